@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { deviceAppearance } from '@/services/platform/deviceAppearance';
+import { createDeviceClock } from '@/services/platform/deviceClock';
+import { deviceFilePicker } from '@/services/platform/deviceFilePicker';
+import { createDeviceFileSharing } from '@/services/platform/deviceFileSharing';
+import { deviceHaptics } from '@/services/platform/deviceHaptics';
+import { getDeviceLocale } from '@/services/platform/deviceLocale';
+import { devicePhotoPicker } from '@/services/platform/devicePhotoPicker';
+import { DeviceTimePicker } from '@/services/platform/DeviceTimePicker';
+import { deviceViewCapture } from '@/services/platform/deviceViewCapture';
+import type { Adapters } from '@/shared/types/adapters';
+
+import { createAdjustableClock } from './standIns/adjustableClock';
+import { browserFilePicker, downloadFile } from './standIns/browserFiles';
+import { browserPhotoPicker, browserViewCapture } from './standIns/browserImages';
+import { BrowserTimePicker } from './standIns/BrowserTimePicker';
+import { createFaultInjector } from './standIns/faultInjector';
+import { createMemoryFileSharing } from './standIns/memoryFiles';
+import { persistStore } from './standIns/persistStore';
+
+function createBrowserAdapters() {
+  return {
+    haptics: { playFeedback: () => undefined },
+    systemAppearance: { setAppearance: () => undefined },
+    filePicker: browserFilePicker,
+    fileSharing: createMemoryFileSharing(downloadFile),
+    photoPicker: browserPhotoPicker,
+    viewCapture: browserViewCapture,
+    TimePicker: BrowserTimePicker,
+  };
+}
+
+function createPhoneAdapters() {
+  return {
+    haptics: deviceHaptics,
+    systemAppearance: deviceAppearance,
+    filePicker: deviceFilePicker,
+    fileSharing: createDeviceFileSharing(),
+    photoPicker: devicePhotoPicker,
+    viewCapture: deviceViewCapture,
+    TimePicker: DeviceTimePicker,
+  };
+}
+
+/** Returns the dev entry's adapters, typed with the controls that the stand-ins add. */
+export function createDevAdapters() {
+  const faults = createFaultInjector();
+  const clock = createAdjustableClock({
+    anchorTime: 0,
+    anchorSystemTime: 0,
+    rate: 1,
+    timeZone: createDeviceClock().getTimeZone(),
+  });
+  persistStore('daystride.clock', clock.state);
+
+  const adapters = {
+    ...(Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
+    openConnection: async () => faults.wrapConnection(await openDatabaseAsync('daystride-dev.db')),
+    clock,
+    generateId: randomUUID,
+    getLocale: getDeviceLocale,
+  } satisfies Adapters;
+  return { ...adapters, faults };
+}
+
+export type DevAdapters = ReturnType<typeof createDevAdapters>;

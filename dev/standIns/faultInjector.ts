@@ -1,0 +1,42 @@
+import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+
+export const DISK_FULL_MESSAGE = 'database or disk is full';
+
+type FaultPredicate = (sql: string, params: SqlValue[]) => boolean;
+
+export interface FaultInjector {
+  wrapConnection(connection: SqlConnection): SqlConnection;
+  /** Calls `shouldFail` before each statement except ROLLBACK, and fails it if that is true. */
+  failWhen(shouldFail: FaultPredicate): void;
+  /** Fails every COMMIT, as a full disk does. Reads keep working. */
+  failCommits(): void;
+  clearFaults(): void;
+}
+
+export function createFaultInjector(): FaultInjector {
+  let shouldFail: FaultPredicate | null = null;
+
+  function guardStatement<Result>(sql: string, params: SqlValue[], run: () => Promise<Result>) {
+    const isFailing = sql !== 'ROLLBACK' && shouldFail?.(sql, params);
+    return isFailing ? Promise.reject(new Error(DISK_FULL_MESSAGE)) : run();
+  }
+
+  return {
+    wrapConnection: (connection) => ({
+      execAsync: (sql) => guardStatement(sql, [], () => connection.execAsync(sql)),
+      runAsync: (sql, params) =>
+        guardStatement(sql, params, () => connection.runAsync(sql, params)),
+      getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+        guardStatement(sql, params, () => connection.getAllAsync<Row>(sql, params)),
+    }),
+    failWhen(predicate) {
+      shouldFail = predicate;
+    },
+    failCommits() {
+      shouldFail = (sql) => sql === 'COMMIT';
+    },
+    clearFaults() {
+      shouldFail = null;
+    },
+  };
+}

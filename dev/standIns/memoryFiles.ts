@@ -1,0 +1,58 @@
+import type { FilePicker, FileSharing, InputFile } from '@/shared/types/files';
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  blob: Blob;
+}
+
+export interface MemoryFileSharing extends FileSharing {
+  sharedFiles: SharedFile[];
+}
+
+export interface MemoryFilePicker extends FilePicker {
+  /** Sets the result of the next `pickFiles` call. */
+  setNextFiles(files: InputFile[]): void;
+}
+
+export function createInputFile(name: string, content: Blob | Uint8Array | string): InputFile {
+  const blob = new Blob([content as BlobPart]);
+  return {
+    name,
+    sizeBytes: blob.size,
+    readBytes: async (offset, byteCount) =>
+      new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
+  };
+}
+
+export function createMemoryFileSharing(onShare?: (file: SharedFile) => void): MemoryFileSharing {
+  const sharedFiles: SharedFile[] = [];
+  return {
+    sharedFiles,
+    async shareFile(output) {
+      const chunks: Blob[] = [];
+      await output.writeContent((chunk) => {
+        chunks.push(new Blob([chunk as BlobPart]));
+        return Promise.resolve();
+      });
+      const { name, mimeType } = output;
+      const file = { name, mimeType, blob: new Blob(chunks, { type: mimeType }) };
+      sharedFiles.push(file);
+      onShare?.(file);
+    },
+    deleteCachedFiles() {
+      sharedFiles.length = 0;
+      return Promise.resolve();
+    },
+  };
+}
+
+export function createMemoryFilePicker(): MemoryFilePicker {
+  let nextFiles: InputFile[] = [];
+  return {
+    setNextFiles(files) {
+      nextFiles = files;
+    },
+    pickFiles: () => Promise.resolve(nextFiles.splice(0)),
+  };
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAdjustableClock } from '@/dev/standIns/adjustableClock';
+import { createFaultInjector } from '@/dev/standIns/faultInjector';
+import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
+import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
+import type { Adapters } from '@/shared/types/adapters';
+
+export interface TestOptions {
+  /** Epoch milliseconds or an ISO 8601 string with an offset. Default: Monday 2027-01-11 09:00Z. */
+  time?: number | string;
+  timeZone?: string;
+  /** The content of an existing database file. */
+  databaseBytes?: Uint8Array;
+}
+
+/** Returns stand-ins that run in Node: real SQLite in memory, and a stopped clock. */
+export async function createTestAdapters(options: TestOptions = {}) {
+  const { time = '2027-01-11T09:00:00Z', timeZone = 'UTC', databaseBytes } = options;
+  const connection = await openSqlJsConnection(databaseBytes);
+  const faults = createFaultInjector();
+  const anchorTime = new Date(time).getTime();
+
+  const adapters = {
+    openConnection: () => Promise.resolve(faults.wrapConnection(connection)),
+    clock: createAdjustableClock({ anchorTime, anchorSystemTime: 0, rate: 0, timeZone }),
+    generateId: (): string => randomUUID(),
+    getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true }),
+    haptics: { playFeedback: () => undefined },
+    systemAppearance: { setAppearance: () => undefined },
+    filePicker: createMemoryFilePicker(),
+    fileSharing: createMemoryFileSharing(),
+    photoPicker: { pickPhoto: () => Promise.resolve({ status: 'canceled' }) },
+    viewCapture: { capturePng: () => Promise.resolve(new Uint8Array()) },
+    TimePicker: () => null,
+  } satisfies Adapters;
+  return { ...adapters, connection, faults };
+}
+
+export type TestAdapters = Awaited<ReturnType<typeof createTestAdapters>>;

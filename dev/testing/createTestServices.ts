@@ -1,0 +1,23 @@
+import { createServices, type Services } from '@/services/createServices';
+
+import { createTestAdapters, type TestAdapters, type TestOptions } from './createTestAdapters';
+
+export interface TestServices extends Services {
+  adapters: TestAdapters;
+  clock: TestAdapters['clock'];
+  /** Simulates a process kill and relaunch: new services on the same database and stand-ins. */
+  restartApp: () => Promise<TestServices>;
+}
+
+async function startServices(adapters: TestAdapters): Promise<TestServices> {
+  return {
+    ...(await createServices(adapters)),
+    adapters,
+    clock: adapters.clock,
+    restartApp: () => startServices(adapters),
+  };
+}
+
+export async function createTestServices(options?: TestOptions): Promise<TestServices> {
+  return startServices(await createTestAdapters(options));
+}

@@ -1,0 +1,39 @@
+import { UserError } from '@/shared/domain/errors';
+import type { SqlConnection } from '@/shared/types/sqlConnection';
+
+import { runTransaction } from './database';
+import { DIRECTION_SCHEMA } from './schema/direction';
+import { LOG_SCHEMA } from './schema/log';
+import { NOTES_SCHEMA } from './schema/notes';
+import { PLANNER_SCHEMA } from './schema/planner';
+import { RUNS_SCHEMA } from './schema/runs';
+import { SETTINGS_SCHEMA } from './schema/settings';
+
+/** `MIGRATIONS[n]` upgrades `user_version` n to n + 1. A released entry never changes. */
+const MIGRATIONS = [
+  [DIRECTION_SCHEMA, LOG_SCHEMA, PLANNER_SCHEMA, RUNS_SCHEMA, NOTES_SCHEMA, SETTINGS_SCHEMA].join(
+    '\n',
+  ),
+];
+
+/** Configures `connection` and applies each pending migration in its own transaction. */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new UserError(
+      'Your data was saved by a newer version of Daystride. Update the app to open it.',
+    );
+  }
+  for (const [index, sql] of migrations.entries()) {
+    if (index >= storedVersion) {
+      await runTransaction(connection, () =>
+        connection.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`),
+      );
+    }
+  }
+}

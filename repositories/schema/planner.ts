@@ -1,0 +1,50 @@
+import { defineDateColumn } from './columns';
+
+/** The fields that a series copies to each of its occurrences. */
+const TEMPLATE_COLUMNS = `title TEXT NOT NULL CHECK (title <> ''),
+  notes TEXT,
+  priority TEXT NOT NULL CHECK (priority IN ('high', 'medium', 'low', 'none')),
+  lifeAreaId TEXT REFERENCES LifeArea (id) ON DELETE SET NULL,
+  activityKind TEXT CHECK (activityKind IN ('run', 'meditation', 'training')),
+  activityMeters INTEGER CHECK (activityMeters IS NULL OR (activityMeters > 0 AND activityKind IS 'run')),
+  activityCategoryId TEXT REFERENCES ExerciseCategory (id)
+    CHECK ((activityCategoryId IS NOT NULL) = (activityKind IS 'training')),
+  sortIndex INTEGER NOT NULL`;
+
+export const PLANNER_SCHEMA = `
+CREATE TABLE RepeatSeries (
+  id TEXT PRIMARY KEY,
+  ${TEMPLATE_COLUMNS},
+  rule TEXT NOT NULL CHECK (rule IN ('daily', 'weekdays', 'weekly', 'everyN')),
+  -- JSON array of ISO weekdays: 1 is Monday.
+  weekdays TEXT NOT NULL CHECK ((json_array_length(weekdays) > 0) = (rule = 'weekly')),
+  intervalDays INTEGER CHECK (intervalDays BETWEEN 1 AND 365),
+  ${defineDateColumn('startDate')} NOT NULL,
+  ${defineDateColumn('endDate')},
+  CHECK ((intervalDays IS NOT NULL) = (rule = 'everyN'))
+) STRICT;
+
+CREATE TABLE Task (
+  id TEXT PRIMARY KEY,
+  ${TEMPLATE_COLUMNS},
+  ${defineDateColumn('dueDate')} NOT NULL,
+  seriesId TEXT REFERENCES RepeatSeries (id),
+  -- The date that the series generated this row for. It stays fixed when dueDate changes.
+  ${defineDateColumn('occurrenceDate')},
+  completedAt INTEGER,
+  createdAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  UNIQUE (seriesId, occurrenceDate),
+  CHECK ((seriesId IS NULL) = (occurrenceDate IS NULL))
+) STRICT;
+
+CREATE INDEX TaskByDueDate ON Task (dueDate);
+CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, dueDate) WHERE lifeAreaId IS NOT NULL;
+CREATE INDEX TaskByActivityCategory ON Task (activityCategoryId)
+  WHERE activityCategoryId IS NOT NULL;
+
+CREATE TABLE DayFocus (
+  ${defineDateColumn('date')} PRIMARY KEY,
+  text TEXT NOT NULL CHECK (text <> '')
+) STRICT, WITHOUT ROWID;
+`;

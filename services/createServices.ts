@@ -1,0 +1,27 @@
+import { createDatabase, type RepositoryContext } from '@/repositories/database';
+import { migrateDatabase } from '@/repositories/migrations';
+import { catchUpOccurrences } from '@/repositories/occurrences';
+import { logError } from '@/shared/domain/errors';
+import type { Adapters } from '@/shared/types/adapters';
+
+export interface Services extends RepositoryContext {
+  adapters: Adapters;
+}
+
+/** Opens and migrates the database, then starts the long-lived services. Needs no React tree. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const connection = await adapters.openConnection();
+  await migrateDatabase(connection);
+  const context: RepositoryContext = {
+    database: createDatabase(connection),
+    clock: adapters.clock,
+    generateId: adapters.generateId,
+  };
+
+  // Neither failure blocks the launch: with a full disk the user must still read and export data.
+  await catchUpOccurrences(context).catch(logError);
+  // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
+  adapters.fileSharing.deleteCachedFiles().catch(logError);
+
+  return { ...context, adapters };
+}

@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+
+import { UserError } from './errors';
+import { isLocalDate } from './localDate';
+import { truncateText } from './text';
+
+const MAX_INSTANT = Date.UTC(9999, 0, 1);
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+export const idSchema = v.pipe(v.string(), v.uuid());
+
+export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Choose a valid date.'));
+
+/** Epoch milliseconds. */
+export const instantSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(0),
+  v.maxValue(MAX_INSTANT),
+);
+
+export const utcOffsetMinutesSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(-MAX_UTC_OFFSET_MINUTES),
+  v.maxValue(MAX_UTC_OFFSET_MINUTES),
+);
+
+export const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/, 'Choose a colour.'));
+
+/** Trimmed text of at most `maxLength` user-perceived characters; it may be empty. */
+export function createTextSchema(maxLength: number) {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.check(
+      (text) => truncateText(text, maxLength) === text,
+      `Use ${maxLength.toLocaleString('en')} characters or fewer.`,
+    ),
+  );
+}
+
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {
+  return v.pipe(createTextSchema(maxLength), v.nonEmpty(emptyMessage));
+}
+
+/** Like `createTextSchema`, but accepts null and converts empty text to null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return v.pipe(
+    v.nullable(createTextSchema(maxLength)),
+    v.transform((text) => text || null),
+  );
+}
+
+export function createIntegerSchema(min: number, max: number, message: string) {
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+}
+
+/** Parses typed text with `.` or `,` as the decimal separator. Returns NaN for any other text. */
+export function parseDecimal(text: string): number {
+  const normalizedText = text.normalize('NFKC').trim().replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
+}
+
+/** Adapts `numberSchema` to a text field. */
+export function createNumberFieldSchema(numberSchema: v.GenericSchema<number>) {
+  return v.pipe(v.string(), v.transform(parseDecimal), numberSchema);
+}
+
+/** Returns the parsed `input`, or throws a `UserError` with the first issue's message. */
+export function parseInput<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, input);
+  if (!result.success) {
+    throw new UserError(result.issues[0].message);
+  }
+  return result.output;
+}

@@ -1,0 +1,43 @@
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
+
+import { getDistanceMeters } from './haversine';
+import type { LocationFix, RunPoint } from './run';
+
+export const MAX_ACCURACY_METERS = 30;
+const MAX_SPEED_METERS_PER_SECOND = 12;
+// Keeps a speed of exactly 12 m/s despite floating-point error in the haversine distance.
+const DISTANCE_EPSILON_METERS = 1e-6;
+
+export type RejectionReason = 'accuracy' | 'timestamp' | 'speed';
+
+/** Returns why `fix` is discarded after the segment's `lastKeptFix`, or null if it is kept. */
+export function getRejectionReason(
+  fix: LocationFix,
+  lastKeptFix: LocationFix | undefined,
+): RejectionReason | null {
+  if (fix.accuracyM !== null && fix.accuracyM > MAX_ACCURACY_METERS) {
+    return 'accuracy';
+  }
+  if (!lastKeptFix) {
+    return null;
+  }
+  if (fix.t <= lastKeptFix.t) {
+    return 'timestamp';
+  }
+  const maxMeters = (MAX_SPEED_METERS_PER_SECOND * (fix.t - lastKeptFix.t)) / MS_PER_SECOND;
+  return getDistanceMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
+}
+
+/** Filters a complete recording whose `points` are grouped by segment. */
+export function filterPoints(points: readonly RunPoint[]): RunPoint[] {
+  const keptPoints: RunPoint[] = [];
+  let lastKeptPoint: RunPoint | undefined;
+  for (const point of points) {
+    const reference = lastKeptPoint?.segment === point.segment ? lastKeptPoint : undefined;
+    if (getRejectionReason(point, reference) === null) {
+      keptPoints.push(point);
+      lastKeptPoint = point;
+    }
+  }
+  return keptPoints;
+}

@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import type { LocaleSettings } from '@/shared/domain/formatter';
+import type { Settings } from '@/shared/domain/settings';
+
+import type { Clock } from './clock';
+import type { FilePicker, FileSharing } from './files';
+import type { PhotoPicker, ViewCapture } from './images';
+import type { SqlConnection } from './sqlConnection';
+import type { TimePickerProps } from './timePicker';
+
+export interface Haptics {
+  playFeedback(kind: 'light' | 'success'): void;
+}
+
+export interface SystemAppearance {
+  /** Makes system UI (keyboard, pickers, share sheet) follow the appearance setting. */
+  setAppearance(appearance: Settings['appearance']): void;
+}
+
+/** Every device capability. An entry point passes real adapters or stand-ins to `startApp`. */
+export interface Adapters {
+  openConnection: () => Promise<SqlConnection>;
+  clock: Clock;
+  generateId: () => string;
+  getLocale: () => LocaleSettings;
+  haptics: Haptics;
+  systemAppearance: SystemAppearance;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
+  photoPicker: PhotoPicker;
+  viewCapture: ViewCapture;
+  TimePicker: ComponentType<TimePickerProps>;
+}

@@ -1,0 +1,11 @@
+export interface Clock {
+  /** Returns the current instant in epoch milliseconds. */
+  getTime(): number;
+  /** Returns the current IANA time zone, such as `Europe/Berlin`. */
+  getTimeZone(): string;
+  /**
+   * Calls `listener` when the time may have jumped or the time zone may have changed.
+   * Returns the unsubscribe function.
+   */
+  onChange(listener: () => void): () => void;
+}

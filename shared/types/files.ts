@@ -1,0 +1,25 @@
+export interface InputFile {
+  name: string;
+  sizeBytes: number;
+  /** Returns at most `byteCount` bytes from `offset`; fewer at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Resolves to an empty array when the user cancels. */
+  pickFiles(options: { isMultiple: boolean }): Promise<InputFile[]>;
+}
+
+export interface OutputFile {
+  name: string;
+  mimeType: string;
+  /** Produces the content by calling `append` for each chunk. A rejection cancels the share. */
+  writeContent(append: (chunk: string | Uint8Array) => Promise<void>): Promise<void>;
+}
+
+export interface FileSharing {
+  /** Writes `file` to the cache and opens the share sheet. Also resolves when the user cancels. */
+  shareFile(file: OutputFile): Promise<void>;
+  /** Deletes every cached copy of the user's data: shared files, captures and picked files. */
+  deleteCachedFiles(): Promise<void>;
+}

@@ -1,0 +1,16 @@
+import type { ComponentRef } from 'react';
+import type { View } from 'react-native';
+
+export type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto(): Promise<PhotoPickResult>;
+}
+
+export interface ViewCapture {
+  /** Renders `view` to PNG bytes of exactly `sizePixels`. */
+  capturePng(
+    view: ComponentRef<typeof View>,
+    sizePixels: { width: number; height: number },
+  ): Promise<Uint8Array>;
+}

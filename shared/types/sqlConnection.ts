@@ -1,0 +1,8 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
