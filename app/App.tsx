@@ -1,0 +1,78 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
+import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ServicesContext } from '@/features/core';
+import type { Services } from '@/services/createServices';
+import { getUserMessage, logError } from '@/shared/domain/errors';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { FailureScreen } from './FailureScreen';
+import { LocalContextProvider } from './LocalContextProvider';
+import { RootNavigator } from './RootNavigator';
+import { SettingsProvider } from './SettingsProvider';
+
+const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold };
+
+const OPEN_FAILURE_MESSAGE =
+  'Nothing has been deleted. Check that your phone has free space, then try again.';
+
+type Startup = { services: Services } | { failureMessage: string };
+
+export function App({ loadServices }: { loadServices: () => Promise<Services> }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [startup, setStartup] = useState<Startup>();
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    loadServices().then(
+      (services) => setStartup({ services }),
+      (error: unknown) => {
+        logError(error);
+        setStartup({ failureMessage: getUserMessage(error, OPEN_FAILURE_MESSAGE) });
+      },
+    );
+  }, [loadServices, attemptCount]);
+
+  useEffect(() => {
+    if (fontError) {
+      logError(fontError);
+    }
+  }, [fontError]);
+
+  // The splash screen covers this wait. After a font error, text uses the system font.
+  if (!startup || !(areFontsLoaded || fontError)) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          {'services' in startup ? (
+            <ErrorBoundary>
+              <ServicesContext value={startup.services}>
+                <SettingsProvider>
+                  <LocalContextProvider>
+                    <RootNavigator />
+                  </LocalContextProvider>
+                </SettingsProvider>
+              </ServicesContext>
+            </ErrorBoundary>
+          ) : (
+            <FailureScreen
+              title="Daystride can’t open your data"
+              message={startup.failureMessage}
+              onRetry={() => setAttemptCount(attemptCount + 1)}
+            />
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

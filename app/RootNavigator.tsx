@@ -1,0 +1,66 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
+
+import { RunRecoveryPrompt } from '@/features/recording';
+import { WatchRunAnnouncer } from '@/features/watch';
+import { DialogHost } from '@/shared/components/overlays/DialogHost';
+import { useSheetStore } from '@/shared/components/overlays/sheetStore';
+import { ToastHost } from '@/shared/components/overlays/ToastHost';
+import { useTheme } from '@/shared/hooks/useTheme';
+import type { ScreenRegistry, StackRoutes } from '@/shared/types/navigation';
+
+import { SCREENS } from './screens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SCREEN_NAMES = Object.keys(SCREENS) as (keyof ScreenRegistry)[];
+
+function renderScreen<Name extends keyof ScreenRegistry>(name: Name, screen: ScreenRegistry[Name]) {
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={screen.getComponent}
+      options={screen.options}
+    />
+  );
+}
+
+function Screens() {
+  const isCovered = useSheetStore((state) => state.openSheetCount > 0);
+  return (
+    <View
+      style={{ flex: 1 }}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {SCREEN_NAMES.map((name) => renderScreen(name, SCREENS[name]))}
+      </Stack.Navigator>
+    </View>
+  );
+}
+
+export function RootNavigator() {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <BottomSheetModalProvider>
+        <Screens />
+      </BottomSheetModalProvider>
+      <RunRecoveryPrompt />
+      <WatchRunAnnouncer />
+      <ToastHost />
+      <DialogHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import { DIRECTION_SCREENS } from '@/features/direction';
+import { MANTRA_SCREENS } from '@/features/mantra';
+import { MEDITATION_SCREENS } from '@/features/meditation';
+import { NOTE_SCREENS } from '@/features/notes';
+import { PLANNER_SCREENS } from '@/features/planner';
+import { RECORDING_SCREENS } from '@/features/recording';
+import { REVIEW_SCREENS } from '@/features/review';
+import { RUN_IMPORT_SCREENS } from '@/features/runImport';
+import { RUN_SCREENS } from '@/features/runs';
+import { SETTINGS_SCREENS } from '@/features/settings';
+import { TRAINING_SCREENS } from '@/features/training';
+import type { ScreenRegistry } from '@/shared/types/navigation';
+
+/** Every screen above the tabs. A route without a screen is a type error. */
+export const SCREENS: ScreenRegistry = {
+  ...PLANNER_SCREENS,
+  ...RECORDING_SCREENS,
+  ...RUN_SCREENS,
+  ...RUN_IMPORT_SCREENS,
+  ...TRAINING_SCREENS,
+  ...MEDITATION_SCREENS,
+  ...MANTRA_SCREENS,
+  ...DIRECTION_SCREENS,
+  ...REVIEW_SCREENS,
+  ...NOTE_SCREENS,
+  ...SETTINGS_SCREENS,
+};

@@ -1,0 +1,6 @@
+import type { Services } from '@/services/createServices';
+
+// SCAFFOLD: the feature's owner implements this.
+export function addDemoNotes(services: Services): Promise<void> {
+  return services.database.read(() => Promise.resolve());
+}

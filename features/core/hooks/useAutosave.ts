@@ -1,0 +1,95 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+
+import { runWrite } from '../runWrite';
+
+const DEBOUNCE_MS = 400;
+const MAX_WAIT_MS = 2000;
+
+type Save = () => Promise<unknown>;
+
+interface Autosave {
+  /** `failed` lasts from a failed save until one succeeds. */
+  status: 'saved' | 'failed';
+  /** Replaces the pending save. `save` captures its own record key and text, and is idempotent. */
+  scheduleSave: (save: Save) => void;
+  /** Runs the pending save now, and resolves to false if it fails. A failed save stays pending. */
+  flush: () => Promise<boolean>;
+  cancel: () => void;
+}
+
+/** Debounces saves, and flushes when the screen blurs or unmounts or the app backgrounds. */
+export function useAutosave(): Autosave {
+  const navigation = useNavigation();
+  const pendingSave = useRef<Save | null>(null);
+  const [status, setStatus] = useState<Autosave['status']>('saved');
+
+  async function flush() {
+    const save = pendingSave.current;
+    if (!save) {
+      return true;
+    }
+    const isSaved = await runWrite(save);
+    if (isSaved && pendingSave.current === save) {
+      pendingSave.current = null;
+    }
+    setStatus(isSaved ? 'saved' : 'failed');
+    return isSaved;
+  }
+
+  const flushLater = useDebouncedCallback((run: typeof flush) => run(), DEBOUNCE_MS, {
+    maxWait: MAX_WAIT_MS,
+  });
+  const handleExit = useEffectEvent(() => void flush());
+  useAppStateChange(() => void flush());
+  useEffect(() => {
+    const unsubscribe = navigation.addListener('blur', () => handleExit());
+    return () => {
+      unsubscribe();
+      handleExit();
+    };
+  }, [navigation]);
+
+  return {
+    status,
+    flush,
+    scheduleSave(save) {
+      pendingSave.current = save;
+      void flushLater(flush);
+    },
+    cancel() {
+      pendingSave.current = null;
+      setStatus('saved');
+    },
+  };
+}
+
+/** Holds an autosaving screen open after a failed save, until a retry works or the user discards. */
+export function useFlushBeforeExit(autosave: Autosave, isEdited: boolean): void {
+  const navigation = useNavigation();
+
+  async function confirmExit() {
+    return (
+      (await autosave.flush()) ||
+      confirmDestructiveAction({
+        title: 'Your last changes aren’t saved',
+        message: 'Free up some space on your phone, then try again.',
+        confirmLabel: 'Leave without saving',
+        cancelLabel: 'Keep editing',
+      })
+    );
+  }
+
+  usePreventRemove(isEdited, ({ data }) => {
+    void confirmExit().then((isConfirmed) => {
+      if (isConfirmed) {
+        autosave.cancel();
+        navigation.dispatch(data.action);
+      }
+    });
+  });
+}

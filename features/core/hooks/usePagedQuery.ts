@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+
+import type { TableGroup } from '@/repositories/database';
+import type { Services } from '@/services/createServices';
+import { logError } from '@/shared/domain/errors';
+import { createSerialQueue } from '@/shared/domain/serialQueue';
+import { shareStructure } from '@/shared/domain/structuralSharing';
+import type { PageRequest } from '@/shared/types/page';
+
+import type { LiveQuery } from './useLiveQuery';
+import { useReloadOnChange } from './useReloadOnChange';
+import { useServices } from './useServices';
+
+export const PAGE_SIZE = 40;
+
+/**
+ * Like `useLiveQuery`, for a list with keyset pagination. `loadMore` appends the next page, and a
+ * commit re-reads the loaded items so that the scroll position holds.
+ */
+export function usePagedQuery<Args extends unknown[], Item>(
+  groups: readonly TableGroup[],
+  query: (services: Services, page: PageRequest<Item>, ...args: Args) => Promise<Item[]>,
+  ...args: Args
+): LiveQuery<Item[]> & { loadMore: () => void } {
+  const services = useServices();
+  const queryKey = JSON.stringify(args);
+  const [data, setData] = useState<Item[]>();
+  const [hasError, setHasError] = useState(false);
+  const [enqueue] = useState(() => createSerialQueue());
+  const loaded = useRef({ queryKey, items: [] as Item[], hasMore: false });
+
+  async function loadPage(precedingItems: Item[], limit: number) {
+    try {
+      const page = await query(services, { after: precedingItems.at(-1) ?? null, limit }, ...args);
+      const items = shareStructure(loaded.current.items, [...precedingItems, ...page]);
+      loaded.current = { queryKey, items, hasMore: page.length === limit };
+      setData(items);
+      setHasError(false);
+    } catch (error) {
+      logError(error);
+      setData(undefined);
+      setHasError(true);
+    }
+  }
+
+  function reload() {
+    void enqueue(() => {
+      const itemCount = loaded.current.queryKey === queryKey ? loaded.current.items.length : 0;
+      const pageCount = Math.max(1, Math.ceil(itemCount / PAGE_SIZE));
+      return loadPage([], pageCount * PAGE_SIZE);
+    });
+  }
+
+  function loadMore() {
+    void enqueue(async () => {
+      if (loaded.current.hasMore && loaded.current.queryKey === queryKey) {
+        await loadPage(loaded.current.items, PAGE_SIZE);
+      }
+    });
+  }
+
+  useReloadOnChange(groups, queryKey, reload);
+  return { data, hasError, retry: reload, loadMore };
+}

@@ -1,0 +1,10 @@
+export { runWrite } from './runWrite';
+export { showLinkedTaskToast } from './showLinkedTaskToast';
+export { useAutosave, useFlushBeforeExit } from './hooks/useAutosave';
+export { useEditor } from './hooks/useEditor';
+export { useExclusiveWrite } from './hooks/useExclusiveWrite';
+export { useLiveQuery } from './hooks/useLiveQuery';
+export { useNow } from './hooks/useNow';
+export { usePagedQuery } from './hooks/usePagedQuery';
+export { ServicesContext, useServices } from './hooks/useServices';
+export { SettingsContext, useSettings } from './hooks/useSettings';

@@ -1,0 +1,2 @@
+export { DIRECTION_SCREENS } from './routes';
+export { ScaffoldScreen as DirectionScreen } from '@/shared/components/ScaffoldScreen';

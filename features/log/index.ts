@@ -1,0 +1,1 @@
+export { ScaffoldScreen as LogScreen } from '@/shared/components/ScaffoldScreen';

@@ -1,0 +1,1 @@
+export { MEDITATION_SCREENS } from './routes';

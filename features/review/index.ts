@@ -1,0 +1,1 @@
+export { REVIEW_SCREENS } from './routes';

@@ -1,0 +1,1 @@
+export { RUN_IMPORT_SCREENS } from './routes';

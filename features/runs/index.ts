@@ -1,0 +1,2 @@
+export { RUN_SCREENS } from './routes';
+export { ScaffoldScreen as RunListScreen } from '@/shared/components/ScaffoldScreen';

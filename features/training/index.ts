@@ -1,0 +1,1 @@
+export { TRAINING_SCREENS } from './routes';

@@ -1,0 +1,1 @@
+export { ScaffoldScreen as WatchRunAnnouncer } from '@/shared/components/ScaffoldScreen';

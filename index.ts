@@ -1,0 +1,4 @@
+import { startApp } from '@/app/startApp';
+import { createDeviceAdapters } from '@/services/platform/createDeviceAdapters';
+
+startApp(createDeviceAdapters());

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/shared/constants/colors';
+import { SPACING } from '@/shared/constants/layout';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  /** The current value, shown at the right. */
+  value?: string;
+  /** Usually a `Tile`. */
+  leading?: ReactNode;
+  /** Replaces the chevron that a pressable row shows. Pass null for none. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+  /** Defaults to the title, subtitle and value. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" size={18} color="textSecondary" />,
+  isDisabled,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/shared/constants/colors';
+import {
+  FONTS,
+  getMaxFontScale,
+  TEXT_STYLES,
+  type FontWeight,
+  type TextVariant,
+} from '@/shared/constants/typography';
+import { useTheme } from '@/shared/hooks/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+  /** Uses equal-width digits, so that a changing number does not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...props}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        weight && { fontFamily: FONTS[weight] },
+        isCentered && { textAlign: 'center' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

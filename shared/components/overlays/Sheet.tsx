@@ -1,0 +1,128 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { registerOpenSheet } from './sheetStore';
+
+export interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Rendered in a portal, outside the screen's navigation context. Must not hold a text input. */
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Dismiss"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+// The library's default background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // The library never presents a modal again after `dismiss` is called while it is closed.
+  const isPresentedRef = useRef(false);
+  useAndroidBack(isVisible, onClose);
+
+  useEffect(() => {
+    if (!isVisible) {
+      if (isPresentedRef.current) {
+        modalRef.current?.dismiss();
+      }
+      return;
+    }
+    Keyboard.dismiss();
+    isPresentedRef.current = true;
+    modalRef.current?.present();
+    return registerOpenSheet();
+  }, [isVisible]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.lg}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={() => {
+        isPresentedRef.current = false;
+        onClose();
+      }}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" accessibilityLabel="Close" variant="plain" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: RADII.card + SPACING.xs,
+    borderTopRightRadius: RADII.card + SPACING.xs,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: SPACING.xs,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.switchOff,
+  },
+  content: { paddingHorizontal: SCREEN_GUTTER },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  title: { flex: 1 },
+}));

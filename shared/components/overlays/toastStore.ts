@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+
+const MAX_TOAST_COUNT = 3;
+
+export interface Toast {
+  /** A new toast replaces the visible one with the same key. */
+  key: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** The number of operations that this toast reports. */
+  count: number;
+}
+
+export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+function addToast(toast: Toast): void {
+  useToastStore.setState(({ toasts }) => ({
+    toasts: [...toasts.filter(({ key }) => key !== toast.key), toast].slice(-MAX_TOAST_COUNT),
+  }));
+}
+
+export function showToast(message: string, action?: Toast['action']): void {
+  addToast({ key: message, message, action, count: 1 });
+}
+
+/** Offers Undo. Calls with one `key` merge while the toast is visible, and Undo reverts them all. */
+export function showUndoToast(options: {
+  key: string;
+  getMessage: (count: number) => string;
+  onUndo: () => void;
+}): void {
+  const { key, getMessage, onUndo } = options;
+  const previousToast = useToastStore.getState().toasts.find((toast) => toast.key === key);
+  const count = (previousToast?.count ?? 0) + 1;
+  const onPress = () => {
+    onUndo();
+    previousToast?.action?.onPress();
+  };
+  addToast({ key, count, message: getMessage(count), action: { label: 'Undo', onPress } });
+}
+
+export function hideToast(key: string): void {
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.key !== key) }));
+}

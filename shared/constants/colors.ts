@@ -1,0 +1,88 @@
+export type ColorScheme = 'light' | 'dark';
+
+const WHITE = '#FFFFFF';
+
+const LIGHT_COLORS = {
+  background: '#FAFAFA',
+  surface: WHITE,
+  surfaceRaised: '#F0F2F3',
+  border: '#E2E8F0',
+  text: '#111827',
+  textSecondary: '#4B5563',
+  accentFill: '#2C6C54',
+  onAccent: WHITE,
+  accentText: '#2C6C54',
+  accentSurface: '#E4F1EA',
+  accentMuted: '#9DBBAF',
+  danger: '#C81E1E',
+  warning: '#A84D08',
+  info: '#2563EB',
+  switchOff: '#8B939F',
+  scrim: '#11182766',
+  toast: '#26262B',
+  onToast: '#F4F4F5',
+  toastAction: '#6FD0AB',
+  /** Text and its backing gradient over a photo. Equal in both schemes. */
+  onImage: WHITE,
+  imageScrim: '#050A08',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const COLORS: Record<ColorScheme, Colors> = {
+  light: LIGHT_COLORS,
+  dark: {
+    ...LIGHT_COLORS,
+    background: '#121215',
+    surface: '#1C1C21',
+    surfaceRaised: '#26262B',
+    border: '#2B2B32',
+    text: '#E4E4E7',
+    textSecondary: '#A1A1AA',
+    accentFill: '#358366',
+    accentText: '#52B891',
+    accentSurface: '#1B2E28',
+    accentMuted: '#2F5A4A',
+    danger: '#F87171',
+    warning: '#FBBF24',
+    info: '#60A5FA',
+    switchOff: '#62626C',
+    scrim: '#000000A6',
+    toast: '#323239',
+  },
+};
+
+/** Colours of life areas, categories and icon tiles. A record stores the `light` value. */
+export const PALETTE = {
+  green: { label: 'Green', light: '#2C6C54', dark: '#52B891' },
+  blue: { label: 'Blue', light: '#1D4ED8', dark: '#7DB4FB' },
+  violet: { label: 'Violet', light: '#6D28D9', dark: '#B9A2FB' },
+  amber: { label: 'Amber', light: '#9A4A08', dark: '#FBBF24' },
+  rose: { label: 'Rose', light: '#B5123A', dark: '#FB8A9B' },
+  teal: { label: 'Teal', light: '#0F6B66', dark: '#3DD0C0' },
+  magenta: { label: 'Magenta', light: '#9A1AA6', dark: '#E994F5' },
+  olive: { label: 'Olive', light: '#4D6B0F', dark: '#B0D65A' },
+  sky: { label: 'Sky', light: '#036596', dark: '#56C5F5' },
+  slate: { label: 'Slate', light: '#475569', dark: '#A9B6C8' },
+};
+
+export const PALETTE_COLORS = Object.values(PALETTE);
+
+/** Returns the variant of `storedColor` that is legible in `scheme`. */
+export function resolveColor(storedColor: string, scheme: ColorScheme): string {
+  return PALETTE_COLORS.find((color) => color.light === storedColor)?.[scheme] ?? storedColor;
+}
+
+/** Returns a translucent background for text or an icon in `color`, which must be `#RRGGBB`. */
+export function getTint(color: string): string {
+  return `${color}1F`;
+}
+
+/** Returns the first palette colour that is not in `usedColors`, cycling once all are used. */
+export function getNextColor(usedColors: readonly string[]): string {
+  const color =
+    PALETTE_COLORS.find(({ light }) => !usedColors.includes(light)) ??
+    PALETTE_COLORS[usedColors.length % PALETTE_COLORS.length];
+  return (color ?? PALETTE.green).light;
+}

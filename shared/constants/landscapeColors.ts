@@ -1,0 +1,31 @@
+import type { TimeOfDay } from '@/shared/domain/timeOfDay';
+
+import type { ColorScheme } from './colors';
+
+interface LandscapeColors {
+  skyTop: string;
+  skyBottom: string;
+  sun: string;
+  /** From the farthest hill to the nearest. */
+  hills: readonly [string, string, string];
+  trail: string;
+}
+
+const LIGHT_GROUND = { hills: ['#B7D2CE', '#9CC7B0', '#C9E2D3'], trail: '#D9892B' } as const;
+const DARK_GROUND = { hills: ['#2C3F4C', '#1F3A38', '#172A26'], trail: '#F4E4BF' } as const;
+
+/** Every sky keeps a contrast of at least 4.5 with the `text` colour of its scheme. */
+export const LANDSCAPE_COLORS: Record<ColorScheme, Record<TimeOfDay, LandscapeColors>> = {
+  light: {
+    morning: { ...LIGHT_GROUND, skyTop: '#CFE5EC', skyBottom: '#FDE6C8', sun: '#FDB863' },
+    day: { ...LIGHT_GROUND, skyTop: '#B5DCF2', skyBottom: '#EAF6F4', sun: '#FFD35C' },
+    evening: { ...LIGHT_GROUND, skyTop: '#DCCFEC', skyBottom: '#FDCDAE', sun: '#F58B54' },
+    night: { ...LIGHT_GROUND, skyTop: '#AEB8E2', skyBottom: '#DDDDF3', sun: '#FFF9E6' },
+  },
+  dark: {
+    morning: { ...DARK_GROUND, skyTop: '#182636', skyBottom: '#5C4A48', sun: '#F6B76A' },
+    day: { ...DARK_GROUND, skyTop: '#132C44', skyBottom: '#2C5A6B', sun: '#F8D678' },
+    evening: { ...DARK_GROUND, skyTop: '#201A36', skyBottom: '#6B3D48', sun: '#F29A62' },
+    night: { ...DARK_GROUND, skyTop: '#13172B', skyBottom: '#3B3D61', sun: '#F4E4BF' },
+  },
+};

@@ -1,0 +1,3 @@
+export interface RunImportRoutes {
+  RunImport: undefined;
+}

@@ -1,0 +1,6 @@
+export interface RunRoutes {
+  RunDetail: { runId: string };
+  RunTrim: { runId: string };
+  ShareComposer: { runId: string };
+  TreadmillRunEditor: undefined;
+}
