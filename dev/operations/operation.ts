@@ -1,0 +1,21 @@
+import type { TestServices } from '@/dev/testing/createTestServices';
+
+/**
+ * The data work behind one screen read or one user action. The benchmark, the query plan test and
+ * the fault test each run every operation.
+ */
+export interface Operation {
+  name: string;
+  kind: 'read' | 'write';
+  /** The limit with ten years of data. Defaults to one frame, 16 ms. */
+  budgetMs?: number;
+  /** False if the cost may grow with the data. Defaults to true. */
+  isBounded?: boolean;
+  /**
+   * Selects or creates what the operation needs, and returns the function to measure. Runs before
+   * every measurement, on a database that holds generated data and the effects of earlier runs.
+   */
+  prepare: (services: TestServices) => Promise<Measured> | Measured;
+}
+
+type Measured = () => Promise<unknown>;
