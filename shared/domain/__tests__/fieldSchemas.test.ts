@@ -1,0 +1,38 @@
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  parseDecimal,
+  parseInput,
+} from '../fieldSchemas';
+
+describe('parseDecimal', () => {
+  it.each(['7.5', '7,5', ' 7.50 ', '７．５'])('parses "%s" as 7.5', (text) => {
+    expect(parseDecimal(text)).toBe(7.5);
+  });
+
+  it.each(['', '1e3', '-1', '1,2,3', '0x10', 'five'])('returns NaN for "%s"', (text) => {
+    expect(parseDecimal(text)).toBeNaN();
+  });
+});
+
+describe('createRequiredTextSchema', () => {
+  const schema = createRequiredTextSchema(3, 'Enter a name.');
+
+  it('trims before it checks the length', () => {
+    expect(parseInput(schema, '  abc ')).toBe('abc');
+  });
+
+  it('rejects whitespace with emptyMessage', () => {
+    expect(() => parseInput(schema, '  ')).toThrow('Enter a name.');
+  });
+
+  it('rejects longer text with the limit in the message', () => {
+    expect(() => parseInput(schema, 'abcd')).toThrow('Use 3 characters or fewer.');
+  });
+});
+
+describe('createOptionalTextSchema', () => {
+  it('converts whitespace to null', () => {
+    expect(parseInput(createOptionalTextSchema(3), ' ')).toBeNull();
+  });
+});

@@ -1,0 +1,40 @@
+import { createFormatter, formatDuration } from '../formatter';
+
+const createLocaleFormatter = (languageTag, uses24HourClock = null) =>
+  createFormatter({ languageTag, uses24HourClock }, '2027-01-21');
+
+describe('createFormatter', () => {
+  it('follows the 24-hour setting over the locale', () => {
+    expect(createLocaleFormatter('en-US', true).formatTime(19 * 60 + 5)).toBe('19:05');
+  });
+
+  it('uses the decimal separator of the locale', () => {
+    expect(createLocaleFormatter('de-DE').formatNumber(5.2, 2)).toBe('5,20');
+  });
+
+  it('adds the year to a date in another year', () => {
+    expect(createLocaleFormatter('en-GB').formatDate('2026-12-28', 'dayMonth')).toBe(
+      '28 December 2026',
+    );
+  });
+
+  it('names the previous day', () => {
+    expect(createLocaleFormatter('en-GB').formatRelativeDate('2027-01-20', 'long')).toBe(
+      'Yesterday',
+    );
+  });
+
+  it('uses the singular for a count of 1', () => {
+    expect(createLocaleFormatter('en-GB').formatCount(1, 'day')).toBe('1 day');
+  });
+});
+
+describe('formatDuration', () => {
+  it.each([
+    [359.6, '6:00'],
+    [3599.5, '1:00:00'],
+    [-4, '0:00'],
+  ])('formats %d seconds as %s', (seconds, expectedText) => {
+    expect(formatDuration(seconds)).toBe(expectedText);
+  });
+});
