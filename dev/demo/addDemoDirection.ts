@@ -1,6 +1,27 @@
+import { loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas';
+import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 import type { Services } from '@/services/createServices';
+import { PALETTE } from '@/shared/constants/colors';
+import { getNameConflictMessage } from '@/shared/domain/direction/lifeArea';
 
-// SCAFFOLD: the feature's owner implements this.
-export function addDemoDirection(services: Services): Promise<void> {
-  return services.database.read(() => Promise.resolve());
+const MISSION =
+  'Do careful work, stay strong enough for long days outside, and be there for the people I love.';
+
+const LIFE_AREAS = [
+  { name: 'Health', color: PALETTE.green.light, description: 'Half marathon in May' },
+  { name: 'Work', color: PALETTE.blue.light, description: 'Fewer projects, done better' },
+  { name: 'Family', color: PALETTE.violet.light, description: 'Sunday dinners, no phones' },
+  { name: 'Learning', color: PALETTE.amber.light, description: 'Conversational Spanish' },
+];
+
+export async function addDemoDirection(services: Services): Promise<void> {
+  if ((await loadMissionText(services)) === '') {
+    await saveMission(services, MISSION);
+  }
+  const existingAreas = await loadLifeAreas(services);
+  for (const area of LIFE_AREAS) {
+    if (!getNameConflictMessage(area.name, existingAreas)) {
+      await saveLifeArea(services, services.generateId(), area);
+    }
+  }
 }

@@ -1,0 +1,65 @@
+import type { Reader, RepositoryContext } from '@/repositories/database';
+import {
+  getNameConflictMessage,
+  lifeAreaInputSchema,
+  type LifeArea,
+  type LifeAreaInput,
+} from '@/shared/domain/direction/lifeArea';
+import { UserError } from '@/shared/domain/errors';
+import { parseInput } from '@/shared/domain/fieldSchemas';
+import { toNameKey } from '@/shared/domain/text';
+
+export function selectLifeAreas(reader: Reader): Promise<LifeArea[]> {
+  return reader.getAll<LifeArea>(
+    'SELECT id, name, color, description, sortIndex FROM LifeArea ORDER BY sortIndex, nameKey',
+  );
+}
+
+/** Returns every life area in Roadmap order. */
+export function loadLifeAreas({ database }: RepositoryContext): Promise<LifeArea[]> {
+  return database.read(selectLifeAreas);
+}
+
+/** Updates the area with `lifeAreaId`, or creates it at the end of the Roadmap. */
+export async function saveLifeArea(
+  { database }: RepositoryContext,
+  lifeAreaId: string,
+  input: LifeAreaInput,
+): Promise<void> {
+  const { name, color, description } = parseInput(lifeAreaInputSchema, input);
+  await database.write(['lifeAreas'], async (transaction) => {
+    const otherAreas = (await selectLifeAreas(transaction)).filter(({ id }) => id !== lifeAreaId);
+    const conflictMessage = getNameConflictMessage(name, otherAreas);
+    if (conflictMessage) {
+      throw new UserError(conflictMessage);
+    }
+    await transaction.run(
+      `INSERT INTO LifeArea (id, name, nameKey, color, description, sortIndex)
+       VALUES (?, ?, ?, ?, ?, (SELECT ifnull(max(sortIndex) + 1, 0) FROM LifeArea))
+       ON CONFLICT (id) DO UPDATE SET name = excluded.name, nameKey = excluded.nameKey,
+         color = excluded.color, description = excluded.description`,
+      [lifeAreaId, name, toNameKey(name), color, description],
+    );
+  });
+}
+
+/** Stores the order of `lifeAreaIds` as the Roadmap order. */
+export function reorderLifeAreas(
+  { database }: RepositoryContext,
+  lifeAreaIds: readonly string[],
+): Promise<void> {
+  return database.write(['lifeAreas'], async (transaction) => {
+    await transaction.run(
+      `UPDATE LifeArea SET sortIndex = position.key
+       FROM json_each(?) AS position WHERE LifeArea.id = position.value`,
+      [JSON.stringify(lifeAreaIds)],
+    );
+  });
+}
+
+/** Deletes the area. Foreign keys clear it from its tasks and series templates, which stay. */
+export function deleteLifeArea({ database }: RepositoryContext, lifeAreaId: string): Promise<void> {
+  return database.write(['lifeAreas', 'tasks'], async (transaction) => {
+    await transaction.run('DELETE FROM LifeArea WHERE id = ?', [lifeAreaId]);
+  });
+}

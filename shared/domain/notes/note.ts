@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+import { idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
+
+/** The fields that the user edits. Neither has a length limit. */
+export const noteContentSchema = v.object({
+  title: v.pipe(v.string(), v.trim()),
+  body: v.pipe(v.string(), v.trim()),
+});
+
+export const noteSchema = v.object({
+  id: idSchema,
+  ...noteContentSchema.entries,
+  createdAt: instantSchema,
+  /** The offset at `createdAt`, which fixes the day that the note belongs to. */
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+  updatedAt: instantSchema,
+});
+
+export type NoteContent = v.InferOutput<typeof noteContentSchema>;
+export type Note = v.InferOutput<typeof noteSchema>;
+
+export function isNoteEmpty({ title, body }: NoteContent): boolean {
+  return !/\S/.test(title) && !/\S/.test(body);
+}
