@@ -1,6 +1,9 @@
-import type { LocalDate } from '@/shared/domain/localDate';
+import { addDays, type LocalDate } from '@/shared/domain/localDate';
+import { applyUtcOffset } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from './database';
+import { createOccurrences } from './occurrences';
+import { TASK_ORDER } from './planner/taskListItems';
 
 export type SavedActivity = { date: LocalDate } & (
   | { kind: 'run'; distanceMeters: number }
@@ -26,12 +29,16 @@ export async function completeLinkedTask(
   activity: SavedActivity,
   completedAt: number,
 ): Promise<LinkedTask | null> {
+  // In the background no screen has created the date's occurrences. No local date is later than
+  // the day after the UTC date, so a misdated file cannot create occurrences far ahead.
+  if (activity.date <= addDays(applyUtcOffset(completedAt, 0).date, 1)) {
+    await createOccurrences(transaction, activity.date, completedAt);
+  }
   const task = await transaction.getFirst<LinkedTask>(
     `SELECT id, title FROM Task
      WHERE dueDate = ? AND completedAt IS NULL AND deletedAt IS NULL
        AND activityKind = ? AND +activityCategoryId IS ? AND ifnull(activityMeters, 0) <= ?
-     ORDER BY activityMeters DESC NULLS LAST,
-       CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END, sortIndex
+     ORDER BY activityMeters DESC NULLS LAST, ${TASK_ORDER}
      LIMIT 1`,
     [
       activity.date,

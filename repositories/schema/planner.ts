@@ -19,8 +19,11 @@ CREATE TABLE RepeatSeries (
   -- JSON array of ISO weekdays: 1 is Monday.
   weekdays TEXT NOT NULL CHECK ((json_array_length(weekdays) > 0) = (rule = 'weekly')),
   intervalDays INTEGER CHECK (intervalDays BETWEEN 1 AND 365),
+  -- The date from which the current rule applies. A rule change moves it.
   ${defineDateColumn('startDate')} NOT NULL,
   ${defineDateColumn('endDate')},
+  -- Every occurrence up to this date has been created. NULL before the first one.
+  ${defineDateColumn('generatedUntil')},
   CHECK ((intervalDays IS NOT NULL) = (rule = 'everyN'))
 ) STRICT;
 
@@ -39,6 +42,9 @@ CREATE TABLE Task (
 ) STRICT;
 
 CREATE INDEX TaskByDueDate ON Task (dueDate);
+CREATE INDEX TaskBySeries ON Task (seriesId, dueDate) WHERE seriesId IS NOT NULL;
+CREATE INDEX SingleTaskByCompletion ON Task (completedAt, dueDate)
+  WHERE seriesId IS NULL AND deletedAt IS NULL;
 CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, dueDate) WHERE lifeAreaId IS NOT NULL;
 CREATE INDEX TaskByActivityCategory ON Task (activityCategoryId)
   WHERE activityCategoryId IS NOT NULL;

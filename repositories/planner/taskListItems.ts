@@ -1,0 +1,99 @@
+import type { DateRange, LocalDate } from '@/shared/domain/localDate';
+import type {
+  DayProgress,
+  Priority,
+  TaskListItem,
+  TaskSummary,
+} from '@/shared/domain/planner/task';
+import type { SqlValue } from '@/shared/types/sqlConnection';
+
+import type { Reader } from '../database';
+import { toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
+
+/** The order of a day's tasks: priority, then manual order. The last key is equal across days. */
+export const TASK_ORDER = `
+  CASE Task.priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
+  Task.sortIndex, ifnull(Task.seriesId, Task.id)`;
+
+export type SummaryRow = ActivityRow &
+  (RepeatRow | { rule: null }) & {
+    id: string;
+    title: string;
+    priority: Priority;
+    hasNotes: number;
+    lifeAreaName: string | null;
+    lifeAreaColor: string | null;
+    categoryName: string | null;
+  };
+
+type TaskListRow = SummaryRow & {
+  dueDate: LocalDate;
+  seriesId: string | null;
+  completedAt: number | null;
+};
+
+/** Returns the columns and joins that give a `SummaryRow` of `table`. */
+export function getSummarySql(table: 'Task' | 'RepeatSeries') {
+  return {
+    columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
+      ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
+      rule, weekdays, intervalDays, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
+      ExerciseCategory.name AS categoryName`,
+    joins: `LEFT JOIN LifeArea ON LifeArea.id = ${table}.lifeAreaId
+      LEFT JOIN ExerciseCategory ON ExerciseCategory.id = ${table}.activityCategoryId`,
+  };
+}
+
+export function toTaskSummary(row: SummaryRow): TaskSummary {
+  const { id, title, priority, categoryName, lifeAreaName: name, lifeAreaColor: color } = row;
+  return {
+    id,
+    title,
+    priority,
+    categoryName,
+    hasNotes: row.hasNotes === 1,
+    repeat: row.rule === null ? null : toRepeat(row),
+    lifeArea: name !== null && color !== null ? { name, color } : null,
+    activity: toActivity(row),
+  };
+}
+
+/**
+ * Reads the rows of a task list. `clauses` starts with WHERE, prefixes its columns with `Task.`,
+ * and must exclude deleted tasks.
+ */
+export async function selectTaskListItems(
+  reader: Reader,
+  clauses: string,
+  params: SqlValue[],
+): Promise<TaskListItem[]> {
+  const { columns, joins } = getSummarySql('Task');
+  const rows = await reader.getAll<TaskListRow>(
+    `SELECT ${columns}, Task.dueDate, Task.seriesId, Task.completedAt
+     FROM Task LEFT JOIN RepeatSeries ON RepeatSeries.id = Task.seriesId ${joins} ${clauses}`,
+    params,
+  );
+  return rows.map((row) => ({
+    ...toTaskSummary(row),
+    dueDate: row.dueDate,
+    seriesId: row.seriesId,
+    isCompleted: row.completedAt !== null,
+  }));
+}
+
+export function selectDayTasks(reader: Reader, date: LocalDate): Promise<TaskListItem[]> {
+  return selectTaskListItems(
+    reader,
+    `WHERE Task.dueDate = ? AND Task.deletedAt IS NULL ORDER BY ${TASK_ORDER}`,
+    [date],
+  );
+}
+
+/** Returns the counts of each date in `range` that has a task. */
+export function selectDayProgress(reader: Reader, range: DateRange): Promise<DayProgress[]> {
+  return reader.getAll<DayProgress>(
+    `SELECT dueDate AS date, count(completedAt) AS doneCount, count(*) AS totalCount FROM Task
+     WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL GROUP BY dueDate`,
+    [range.startDate, range.endDate],
+  );
+}

@@ -1,0 +1,103 @@
+import * as v from 'valibot';
+
+import {
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+} from '../fieldSchemas';
+import type { LocalDate } from '../localDate';
+import { toSingleLine } from '../text';
+import { repeatSchema, type Repeat, type Schedule } from './repeat';
+
+export const MAX_TITLE_LENGTH = 140;
+export const MAX_FOCUS_LENGTH = 120;
+const MAX_NOTES_LENGTH = 10_000;
+
+// The range of a run's distance target: 0.5 km to 100 mi.
+const MIN_ACTIVITY_METERS = 500;
+const MAX_ACTIVITY_METERS = 160_935;
+
+/** In list order. */
+export const PRIORITIES = ['high', 'medium', 'low', 'none'] as const;
+
+export type Priority = (typeof PRIORITIES)[number];
+
+export const activityMetersSchema = createIntegerSchema(
+  MIN_ACTIVITY_METERS,
+  MAX_ACTIVITY_METERS,
+  'Choose a distance between 0.5 and 100.',
+);
+
+export const taskActivitySchema = v.variant('kind', [
+  v.object({ kind: v.literal('run'), distanceMeters: v.nullable(activityMetersSchema) }),
+  v.object({ kind: v.literal('meditation') }),
+  v.object({ kind: v.literal('training'), categoryId: idSchema }),
+]);
+
+/** The activity that completes a task when it is saved. */
+export type TaskActivity = v.InferOutput<typeof taskActivitySchema>;
+
+export const taskInputSchema = v.object({
+  title: v.pipe(
+    v.string(),
+    v.transform(toSingleLine),
+    createRequiredTextSchema(MAX_TITLE_LENGTH, 'Give the task a title.'),
+  ),
+  notes: v.optional(createOptionalTextSchema(MAX_NOTES_LENGTH), null),
+  priority: v.optional(v.picklist(PRIORITIES), 'none'),
+  lifeAreaId: v.optional(v.nullable(idSchema), null),
+  activity: v.optional(v.nullable(taskActivitySchema), null),
+  dueDate: localDateSchema,
+  repeat: v.optional(v.nullable(repeatSchema), null),
+});
+
+/** What a caller passes to create or edit a task. Only `title` and `dueDate` are required. */
+export type TaskInput = v.InferInput<typeof taskInputSchema>;
+
+export type TaskValues = v.InferOutput<typeof taskInputSchema>;
+
+/** The fields that a series copies to each of its occurrences. */
+export type TaskTemplate = Omit<TaskValues, 'dueDate' | 'repeat'>;
+
+/** Empty text means that the day has no focus. */
+export const focusTextSchema = v.pipe(
+  v.string(),
+  v.transform(toSingleLine),
+  createTextSchema(MAX_FOCUS_LENGTH),
+);
+
+export interface Series extends TaskTemplate, Schedule {
+  id: string;
+}
+
+/** What a list row shows of a task or a series. */
+export interface TaskSummary {
+  id: string;
+  title: string;
+  priority: Priority;
+  hasNotes: boolean;
+  repeat: Repeat | null;
+  lifeArea: { name: string; color: string } | null;
+  activity: TaskActivity | null;
+  /** The name of a training activity's category. */
+  categoryName: string | null;
+}
+
+export interface TaskListItem extends TaskSummary {
+  dueDate: LocalDate;
+  seriesId: string | null;
+  isCompleted: boolean;
+}
+
+export interface SeriesListItem extends TaskSummary {
+  nextDate: LocalDate;
+}
+
+export interface DayProgress {
+  date: LocalDate;
+  doneCount: number;
+  totalCount: number;
+}
