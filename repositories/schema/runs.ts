@@ -24,7 +24,7 @@ CREATE TABLE Run (
   CHECK ((endedAt IS NULL) = (state IN ('recording', 'paused')))
 ) STRICT;
 
-CREATE INDEX RunByStart ON Run (state, startedAt);
+CREATE INDEX RunByStart ON Run (state, startedAt, id);
 CREATE INDEX RunByDate ON Run (state, date);
 CREATE UNIQUE INDEX SingleActiveRun ON Run (endedAt IS NULL) WHERE endedAt IS NULL;
 

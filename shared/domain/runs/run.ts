@@ -1,8 +1,12 @@
 import type { LocalDate } from '@/shared/domain/localDate';
 
-export type RunSource = 'phone' | 'watch' | 'file' | 'manual';
-export type RunMode = 'open' | 'target';
-export type RunState = 'recording' | 'paused' | 'finished' | 'saved';
+export const RUN_SOURCES = ['phone', 'watch', 'file', 'manual'] as const;
+export const RUN_MODES = ['open', 'target'] as const;
+export const RUN_STATES = ['recording', 'paused', 'finished', 'saved'] as const;
+
+export type RunSource = (typeof RUN_SOURCES)[number];
+export type RunMode = (typeof RUN_MODES)[number];
+export type RunState = (typeof RUN_STATES)[number];
 
 export interface Run {
   id: string;
@@ -19,6 +23,13 @@ export interface Run {
   movingSeconds: number;
   distanceMeters: number;
   state: RunState;
+}
+
+export type RunTotals = Pick<Run, 'distanceMeters' | 'movingSeconds'>;
+
+export interface RunListItem extends Run {
+  /** SVG path data in a square of `THUMBNAIL_SIZE`; null for a run with no route. */
+  thumbnailPath: string | null;
 }
 
 export interface Position {
@@ -42,4 +53,10 @@ export interface RunSegment {
   segment: number;
   startedAt: number;
   endedAt: number;
+}
+
+/** What a run recorded. Both arrays are in chronological order. */
+export interface RunTrack {
+  segments: RunSegment[];
+  points: RunPoint[];
 }

@@ -1,0 +1,119 @@
+import { MS_PER_MINUTE } from '@/shared/domain/localDate';
+import { filterPoints } from '@/shared/domain/runs/gpsFilter';
+import type { Run, RunPoint, RunSource, RunTrack } from '@/shared/domain/runs/run';
+import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
+
+import type { Reader, RepositoryContext, Transaction } from '../database';
+import type { LinkedTask } from '../linkedTasks';
+
+import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
+import { selectExistingRun } from './runRows';
+import { completeRunTask } from './runWrites';
+
+/** `points` may be unfiltered. Each one belongs to one of `segments`. */
+export interface CompletedRun extends RunTrack {
+  /** Generated if omitted. */
+  id?: string;
+  source: RunSource;
+  startedAt: number;
+  endedAt: number;
+  utcOffsetMinutes: number;
+  /** The distance of a run that has no points. */
+  distanceMeters?: number;
+}
+
+export type InsertRunResult =
+  | { status: 'inserted'; run: Run; linkedTask: LinkedTask | null }
+  | { status: 'duplicate' | 'deleted' | 'tooShort' };
+
+/** Exports of one activity in different formats disagree on its start by a few seconds. */
+const SAME_START_TOLERANCE_MS = MS_PER_MINUTE;
+
+/** A point is keyed by its time, so times must also increase from one segment to the next. */
+function dropOverlappingPoints(points: readonly RunPoint[]): RunPoint[] {
+  let latestTime = -Infinity;
+  return points.filter((point) => {
+    const isLater = point.t > latestTime;
+    latestTime = isLater ? point.t : latestTime;
+    return isLater;
+  });
+}
+
+async function selectConflict(reader: Reader, runId: string, { source, startedAt }: CompletedRun) {
+  if (await reader.getFirst('SELECT 1 FROM DeletedRun WHERE id = ?', [runId])) {
+    return 'deleted';
+  }
+  if (await reader.getFirst('SELECT 1 FROM Run WHERE id = ?', [runId])) {
+    return 'duplicate';
+  }
+  const hasSameStart =
+    source === 'file' &&
+    (await reader.getFirst(
+      `SELECT 1 FROM Run
+       WHERE state IN ('finished', 'saved') AND startedAt > ? AND startedAt < ? AND source <> 'manual'`,
+      [startedAt - SAME_START_TOLERANCE_MS, startedAt + SAME_START_TOLERANCE_MS],
+    ));
+  return hasSameStart ? 'duplicate' : null;
+}
+
+async function insertTrack(transaction: Transaction, runKey: number, track: RunTrack) {
+  await transaction.run(
+    `INSERT INTO RunSegment (runKey, segment, startedAt, endedAt)
+     SELECT ?, value ->> 'segment', value ->> 'startedAt', value ->> 'endedAt' FROM json_each(?)`,
+    [runKey, JSON.stringify(track.segments)],
+  );
+  const pointRows = track.points.map(({ t, lat, lon, accuracyM, segment }) => [
+    t,
+    lat,
+    lon,
+    accuracyM,
+    segment,
+  ]);
+  await transaction.run(
+    `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    [runKey, JSON.stringify(pointRows)],
+  );
+}
+
+/**
+ * Filters, analyses and saves a run that was not recorded by this phone's recorder. A watch run
+ * below the saveable limits is stored as finished, so that the user decides; any other is refused.
+ * A file is also a duplicate if a recorded run starts within a minute of it.
+ */
+export function insertCompletedRun(
+  { database, clock, generateId }: RepositoryContext,
+  input: CompletedRun,
+): Promise<InsertRunResult> {
+  return database.write(['runs', 'tasks'], async (transaction) => {
+    const runId = input.id ?? generateId();
+    const conflict = await selectConflict(transaction, runId, input);
+    if (conflict) {
+      return { status: conflict };
+    }
+    const points = dropOverlappingPoints(filterPoints(input.points));
+    const track = { segments: input.segments, points };
+    const timeline = createRunTimeline(track, input.distanceMeters ?? 0);
+    const isSaveable = getUnsaveableReason(timeline) === null;
+    if (!isSaveable && input.source !== 'watch') {
+      return { status: 'tooShort' };
+    }
+    const { lastInsertRowId: runKey } = await transaction.run(
+      `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state)
+       VALUES (?, ?, 'open', ?, ?, ?, ?)`,
+      [
+        runId,
+        input.source,
+        input.startedAt,
+        input.endedAt,
+        input.utcOffsetMinutes,
+        isSaveable ? 'saved' : 'finished',
+      ],
+    );
+    await insertTrack(transaction, runKey, track);
+    await storeRunAnalysis(transaction, runKey, timeline);
+    const run = await selectExistingRun(transaction, runId);
+    const linkedTask = isSaveable ? await completeRunTask(transaction, run, clock.getTime()) : null;
+    return { status: 'inserted', run, linkedTask };
+  });
+}

@@ -1,0 +1,81 @@
+import {
+  getPeriodRange,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '@/shared/domain/localDate';
+import type { RunListItem } from '@/shared/domain/runs/run';
+import type { PageRequest } from '@/shared/types/page';
+
+import type { Reader, RepositoryContext } from '../database';
+
+import { RUN_LIST_COLUMNS } from './runRows';
+
+export interface RunTabSummary {
+  /** Monday to Sunday of the current week. */
+  weekDays: { date: LocalDate; distanceMeters: number }[];
+  weekMeters: number;
+  monthMeters: number;
+  /** Finished runs that are neither saved nor discarded, newest first. */
+  unsavedRuns: RunListItem[];
+  hasActiveRun: boolean;
+}
+
+/** Returns saved runs, newest first. */
+export function loadRunPage(
+  { database }: RepositoryContext,
+  { after, limit }: PageRequest<RunListItem>,
+): Promise<RunListItem[]> {
+  return database.read((reader) =>
+    reader.getAll(
+      `SELECT ${RUN_LIST_COLUMNS} FROM Run
+       WHERE state = 'saved' AND (startedAt, id) < (?, ?)
+       ORDER BY startedAt DESC, id DESC LIMIT ?`,
+      [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+    ),
+  );
+}
+
+/** Returns the saved runs that started on `date`, oldest first. */
+export function selectDayRuns(reader: Reader, date: LocalDate): Promise<RunListItem[]> {
+  // The unary plus keeps SQLite from choosing the index on startedAt for the order.
+  return reader.getAll(
+    `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'saved' AND date = ? ORDER BY +startedAt`,
+    [date],
+  );
+}
+
+/** Returns the total distance of the saved runs in `range`. */
+export async function selectRunMeters(reader: Reader, range: DateRange): Promise<number> {
+  const row = await reader.getFirst<{ meters: number }>(
+    `SELECT total(distanceMeters) AS meters FROM Run WHERE state = 'saved' AND date BETWEEN ? AND ?`,
+    [range.startDate, range.endDate],
+  );
+  return row?.meters ?? 0;
+}
+
+export function loadRunTabSummary(
+  { database }: RepositoryContext,
+  today: LocalDate,
+): Promise<RunTabSummary> {
+  return database.read(async (reader) => {
+    const weekDays = await Promise.all(
+      listDates(getPeriodRange(today, 'week')).map(async (date) => ({
+        date,
+        distanceMeters: await selectRunMeters(reader, { startDate: date, endDate: date }),
+      })),
+    );
+    const activeRun = await reader.getFirst(
+      `SELECT 1 FROM Run WHERE state IN ('recording', 'paused')`,
+    );
+    return {
+      weekDays,
+      weekMeters: weekDays.reduce((sum, day) => sum + day.distanceMeters, 0),
+      monthMeters: await selectRunMeters(reader, getPeriodRange(today, 'month')),
+      unsavedRuns: await reader.getAll<RunListItem>(
+        `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'finished' ORDER BY startedAt DESC`,
+      ),
+      hasActiveRun: activeRun !== null,
+    };
+  });
+}

@@ -1,0 +1,57 @@
+import { UserError } from '@/shared/domain/errors';
+import type { RunListItem, RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+import { trimTrack } from '@/shared/domain/runs/trim';
+
+import type { Reader, RepositoryContext } from '../database';
+
+/** The columns of a `Run`. */
+export const RUN_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
+  utcOffsetMinutes, date, movingSeconds, distanceMeters, state`;
+
+export const RUN_LIST_COLUMNS = `${RUN_COLUMNS}, thumbnailPath`;
+
+export interface StoredRun extends RunListItem {
+  key: number;
+  trimEndAt: number | null;
+}
+
+export function selectRun(reader: Reader, runId: string): Promise<StoredRun | null> {
+  return reader.getFirst(`SELECT key, trimEndAt, ${RUN_LIST_COLUMNS} FROM Run WHERE id = ?`, [
+    runId,
+  ]);
+}
+
+/** Like `selectRun`, but throws a `UserError` if the run does not exist. */
+export async function selectExistingRun(reader: Reader, runId: string): Promise<StoredRun> {
+  const run = await selectRun(reader, runId);
+  if (!run) {
+    throw new UserError('This run has been deleted.');
+  }
+  return run;
+}
+
+/** Returns everything recorded, including a trimmed end. An open segment has no duration. */
+export async function selectFullTrack(reader: Reader, runKey: number): Promise<RunTrack> {
+  return {
+    segments: await reader.getAll<RunSegment>(
+      `SELECT segment, startedAt, ifnull(endedAt, startedAt) AS endedAt
+       FROM RunSegment WHERE runKey = ? ORDER BY segment`,
+      [runKey],
+    ),
+    points: await reader.getAll<RunPoint>(
+      'SELECT t, lat, lon, accuracyM, segment FROM RunPoint WHERE runKey = ? ORDER BY t',
+      [runKey],
+    ),
+  };
+}
+
+/** Returns a run with its segments and points, without a trimmed end. */
+export function loadRunTrack(
+  { database }: RepositoryContext,
+  runId: string,
+): Promise<RunTrack & { run: StoredRun }> {
+  return database.read(async (reader) => {
+    const run = await selectExistingRun(reader, runId);
+    return { run, ...trimTrack(await selectFullTrack(reader, run.key), run.trimEndAt) };
+  });
+}

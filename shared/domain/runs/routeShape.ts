@@ -1,0 +1,103 @@
+import simplify from 'simplify-js';
+
+import { RADIANS_PER_DEGREE } from './haversine';
+import type { Position } from './run';
+import type { TimelineSample } from './timeline';
+
+export interface RouteVertex {
+  x: number;
+  y: number;
+  /** Cumulative distance since the start of the run. */
+  meters: number;
+}
+
+/** A route on a plane with north up. It starts at x = 0 and y = 0, and its longer side is 1. */
+export interface RouteShape {
+  width: number;
+  height: number;
+  /** One simplified polyline per segment. */
+  lines: RouteVertex[][];
+}
+
+/** As a fraction of the route's longer side: under one point at the largest drawn size. */
+const DEFAULT_TOLERANCE = 1 / 500;
+
+/**
+ * Projects `samples` orthographically around `origin`, which preserves the aspect ratio at every
+ * latitude and has no discontinuity at the antimeridian.
+ */
+function projectSamples(samples: readonly TimelineSample[], origin: Position) {
+  const originSine = Math.sin(origin.lat * RADIANS_PER_DEGREE);
+  const originCosine = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const bounds = { minX: 0, maxX: 0, minY: 0, maxY: 0 };
+  const lines: RouteVertex[][] = [];
+  let line: RouteVertex[] = [];
+  let lineSegment = -1;
+  for (const { lat, lon, meters, segment } of samples) {
+    const latitude = lat * RADIANS_PER_DEGREE;
+    const longitude = (lon - origin.lon) * RADIANS_PER_DEGREE;
+    const cosine = Math.cos(latitude);
+    const x = cosine * Math.sin(longitude);
+    const y = originSine * cosine * Math.cos(longitude) - originCosine * Math.sin(latitude);
+    bounds.minX = x < bounds.minX ? x : bounds.minX;
+    bounds.maxX = x > bounds.maxX ? x : bounds.maxX;
+    bounds.minY = y < bounds.minY ? y : bounds.minY;
+    bounds.maxY = y > bounds.maxY ? y : bounds.maxY;
+    if (segment !== lineSegment) {
+      line = [];
+      lines.push(line);
+      lineSegment = segment;
+    }
+    line.push({ x, y, meters });
+  }
+  return { lines, ...bounds };
+}
+
+/** Returns null when `samples` cover no distance. */
+export function createRouteShape(
+  samples: readonly TimelineSample[],
+  tolerance = DEFAULT_TOLERANCE,
+): RouteShape | null {
+  const origin = samples[0];
+  if (!origin || samples.at(-1)?.meters === 0) {
+    return null;
+  }
+  const { lines, minX, maxX, minY, maxY } = projectSamples(samples, origin);
+  const extent = Math.max(maxX - minX, maxY - minY, Number.EPSILON);
+  return {
+    width: (maxX - minX) / extent,
+    height: (maxY - minY) / extent,
+    lines: lines.map((line) =>
+      // simplify-js returns a subset of the objects that it receives.
+      (simplify(line, tolerance * extent) as RouteVertex[]).map(({ x, y, meters }) => ({
+        x: (x - minX) / extent,
+        y: (y - minY) / extent,
+        meters,
+      })),
+    ),
+  };
+}
+
+/** Scales `shape` uniformly and centres it in a box, at least `padding` from each edge. */
+export function fitRoute(
+  shape: RouteShape,
+  box: { width: number; height: number; padding: number },
+): RouteVertex[][] {
+  const scale = Math.min(
+    (box.width - 2 * box.padding) / shape.width,
+    (box.height - 2 * box.padding) / shape.height,
+  );
+  const left = (box.width - shape.width * scale) / 2;
+  const top = (box.height - shape.height * scale) / 2;
+  return shape.lines.map((line) =>
+    line.map(({ x, y, meters }) => ({ x: left + x * scale, y: top + y * scale, meters })),
+  );
+}
+
+/** Returns SVG path data with one subpath per line. */
+export function toPathData(lines: readonly RouteVertex[][]): string {
+  const round = (value: number) => Math.round(value * 10) / 10;
+  return lines
+    .map((line) => `M${line.map(({ x, y }) => `${round(x)} ${round(y)}`).join('L')}`)
+    .join('');
+}

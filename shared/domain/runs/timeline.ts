@@ -1,0 +1,61 @@
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
+
+import { getDistanceMeters } from './haversine';
+import type { Position, RunSegment, RunTotals, RunTrack } from './run';
+
+/** Cumulative distance and moving time since the start of a run. */
+export interface Progress {
+  meters: number;
+  seconds: number;
+}
+
+export interface TimelineSample extends Progress, Position {
+  segment: number;
+}
+
+/** A run with its pauses removed. `meters` and `seconds` never decrease along `samples`. */
+export interface Timeline extends RunTotals {
+  samples: TimelineSample[];
+}
+
+/** A distance that falls short of a split or personal best distance by less than this reaches it. */
+export const DISTANCE_TOLERANCE_METERS = 0.5;
+
+/** Returns the moving time, rounded to whole seconds. */
+export function sumMovingSeconds(segments: readonly RunSegment[]): number {
+  const movingMs = segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
+  return Math.round(movingMs / MS_PER_SECOND);
+}
+
+export function createTimeline({ segments, points }: RunTrack): Timeline {
+  const samples: TimelineSample[] = [];
+  let meters = 0;
+  let previousSegmentsMs = 0;
+  let pointIndex = 0;
+  for (const { segment, startedAt, endedAt } of segments) {
+    const durationMs = endedAt - startedAt;
+    let previousPoint: Position | undefined;
+    for (let point = points[pointIndex]; point?.segment === segment; point = points[++pointIndex]) {
+      meters += previousPoint ? getDistanceMeters(previousPoint, point) : 0;
+      previousPoint = point;
+      // The GPS clock and the device clock can disagree, so a point can fall outside its segment.
+      const segmentMs = Math.min(Math.max(point.t - startedAt, 0), durationMs);
+      const seconds = (previousSegmentsMs + segmentMs) / MS_PER_SECOND;
+      samples.push({ meters, seconds, lat: point.lat, lon: point.lon, segment });
+    }
+    previousSegmentsMs += durationMs;
+  }
+  return { samples, distanceMeters: meters, movingSeconds: sumMovingSeconds(segments) };
+}
+
+/** Returns the moving time at `meters`, by linear interpolation clamped to `from` and `to`. */
+export function interpolateSeconds(from: Progress, to: Progress, meters: number): number {
+  if (meters >= to.meters) {
+    return to.seconds;
+  }
+  if (meters <= from.meters) {
+    return from.seconds;
+  }
+  const fraction = (meters - from.meters) / (to.meters - from.meters);
+  return from.seconds + fraction * (to.seconds - from.seconds);
+}
