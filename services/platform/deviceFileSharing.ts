@@ -1,16 +1,12 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { createSerialQueue } from '@/shared/domain/serialQueue';
 import type { FileSharing, OutputFile } from '@/shared/types/files';
 
-function getOutputDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared');
-}
+import { deleteCacheDirectories, getCacheDirectory } from './cacheDirectories';
 
-async function writeFile(output: OutputFile): Promise<File> {
-  const file = new File(getOutputDirectory(), output.name);
-  file.create({ intermediates: true, overwrite: true });
+async function writeContent(file: File, output: OutputFile): Promise<void> {
   const handle = file.open(FileMode.WriteOnly);
   const encoder = new TextEncoder();
   try {
@@ -20,25 +16,25 @@ async function writeFile(output: OutputFile): Promise<File> {
   } finally {
     handle.close();
   }
-  return file;
+}
+
+async function writeAndShareFile(output: OutputFile): Promise<void> {
+  const file = new File(getCacheDirectory('sharedFiles'), output.name);
+  file.create({ intermediates: true, overwrite: true });
+  try {
+    await writeContent(file, output);
+    await shareAsync(file.uri, { mimeType: output.mimeType });
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
 }
 
 export function createDeviceFileSharing(): FileSharing {
   // Android rejects a share request while another one is open.
   const enqueue = createSerialQueue();
   return {
-    shareFile: (output) =>
-      enqueue(async () => {
-        const file = await writeFile(output);
-        await shareAsync(file.uri, { mimeType: output.mimeType });
-      }),
-    deleteCachedFiles: () =>
-      enqueue(() => {
-        const directory = getOutputDirectory();
-        if (directory.exists) {
-          directory.delete();
-        }
-        return Promise.resolve();
-      }),
+    shareFile: (output) => enqueue(() => writeAndShareFile(output)),
+    deleteCachedFiles: () => enqueue(() => Promise.resolve().then(deleteCacheDirectories)),
   };
 }

@@ -1,0 +1,58 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { deviceFilePicker } from '../deviceFilePicker';
+import { createDeviceFileSharing } from '../deviceFileSharing';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-sharing', () => ({}));
+
+async function createDocument(path, text) {
+  const file = new File(Paths.document, path);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(text);
+  return file;
+}
+
+function pickFiles(result) {
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result, canceled: result === null });
+  return deviceFilePicker.pickFiles({ isMultiple: Array.isArray(result) });
+}
+
+async function readText(file, offset, byteCount) {
+  return new TextDecoder().decode(await file.readBytes(offset, byteCount));
+}
+
+it('returns no file when the user cancels', async () => {
+  expect(await pickFiles(null)).toEqual([]);
+});
+
+it('reports the name and size of the picked file', async () => {
+  const files = await pickFiles(await createDocument('backup.json', '0123456789'));
+
+  expect(files).toMatchObject([{ name: 'backup.json', sizeBytes: 10 }]);
+});
+
+it('reads from an offset up to the end of the file', async () => {
+  const [file] = await pickFiles(await createDocument('backup.json', '0123456789'));
+
+  expect(await readText(file, 7, 100)).toBe('789');
+});
+
+it('keeps two files of one name apart', async () => {
+  const files = await pickFiles([
+    await createDocument('a/run.gpx', 'first'),
+    await createDocument('b/run.gpx', 'second'),
+  ]);
+
+  expect(await Promise.all(files.map((file) => readText(file, 0, 9)))).toEqual(['first', 'second']);
+});
+
+it('lets deleteCachedFiles delete the copy on iOS, but not the original on Android', async () => {
+  const file = await createDocument('backup.json', '{}');
+  await pickFiles(file);
+
+  await createDeviceFileSharing().deleteCachedFiles();
+
+  expect(file.exists).toBe(Platform.OS === 'android');
+});
