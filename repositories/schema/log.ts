@@ -16,7 +16,7 @@ CREATE TABLE ExerciseEntry (
   note TEXT
 ) STRICT;
 
-CREATE INDEX ExerciseEntryByDate ON ExerciseEntry (date, at);
+CREATE INDEX ExerciseEntryByDate ON ExerciseEntry (date, at, id);
 CREATE INDEX ExerciseEntryByCategory ON ExerciseEntry (categoryId);
 
 CREATE TABLE MeditationSession (
@@ -27,7 +27,7 @@ CREATE TABLE MeditationSession (
   note TEXT
 ) STRICT;
 
-CREATE INDEX MeditationSessionByDate ON MeditationSession (date, startedAt);
+CREATE INDEX MeditationSessionByDate ON MeditationSession (date, startedAt, id);
 
 -- The meditation in progress, if there is one.
 CREATE TABLE MeditationTimer (

@@ -1,0 +1,107 @@
+import { parseInput } from '@/shared/domain/fieldSchemas';
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+} from '@/shared/domain/localDate';
+import { mantraInputSchema } from '@/shared/domain/mantra/mantra';
+import { getToday } from '@/shared/domain/timeZone';
+
+import type { Reader, RepositoryContext } from '../database';
+
+export interface MantraStatus {
+  /** Null until the user writes a mantra. */
+  text: string | null;
+  isReadToday: boolean;
+  /** Consecutive read days that end today, or yesterday if today is not yet read. */
+  currentStreak: number;
+}
+
+export async function selectMantraText(reader: Reader): Promise<string | null> {
+  const row = await reader.getFirst<{ text: string }>('SELECT text FROM Mantra WHERE id = 1');
+  return row?.text ?? null;
+}
+
+export async function selectMantraReadDates(
+  reader: Reader,
+  { startDate, endDate }: DateRange,
+): Promise<LocalDate[]> {
+  const rows = await reader.getAll<{ date: LocalDate }>(
+    'SELECT date FROM MantraRead WHERE date BETWEEN ? AND ? ORDER BY date',
+    [startDate, endDate],
+  );
+  return rows.map((row) => row.date);
+}
+
+/** Walks the primary key backwards from the read on `endDate`, and stops at the first gap. */
+async function selectStreakLength(reader: Reader, endDate: LocalDate): Promise<number> {
+  const firstRead = await reader.getFirst<{ date: LocalDate }>(
+    `SELECT date FROM MantraRead
+     WHERE date <= ? AND NOT EXISTS (
+       SELECT 1 FROM MantraRead AS previousRead
+       WHERE previousRead.date = date(MantraRead.date, '-1 day')
+     )
+     ORDER BY date DESC LIMIT 1`,
+    [endDate],
+  );
+  return firstRead ? countDaysBetween(firstRead.date, endDate) + 1 : 0;
+}
+
+export function loadMantraStatus(
+  { database }: RepositoryContext,
+  today: LocalDate,
+): Promise<MantraStatus> {
+  return database.read(async (reader) => {
+    const recentRange = { startDate: addDays(today, -1), endDate: today };
+    const lastReadDate = (await selectMantraReadDates(reader, recentRange)).at(-1);
+    return {
+      text: await selectMantraText(reader),
+      isReadToday: lastReadDate === today,
+      currentStreak: lastReadDate ? await selectStreakLength(reader, lastReadDate) : 0,
+    };
+  });
+}
+
+export async function loadLongestStreak({ database }: RepositoryContext): Promise<number> {
+  // The day number minus the row number is constant within a streak, and differs between streaks.
+  const row = await database.read((reader) =>
+    reader.getFirst<{ dayCount: number }>(
+      `SELECT count(*) AS dayCount
+       FROM (SELECT julianday(date) - row_number() OVER (ORDER BY date) AS streakKey FROM MantraRead)
+       GROUP BY streakKey ORDER BY dayCount DESC LIMIT 1`,
+    ),
+  );
+  return row?.dayCount ?? 0;
+}
+
+export function loadMantraText({ database }: RepositoryContext): Promise<string | null> {
+  return database.read(selectMantraText);
+}
+
+export function loadMantraReadDates(
+  { database }: RepositoryContext,
+  range: DateRange,
+): Promise<LocalDate[]> {
+  return database.read((reader) => selectMantraReadDates(reader, range));
+}
+
+export function saveMantra({ database, clock }: RepositoryContext, text: string): Promise<void> {
+  return database.write(['mantra'], async (transaction) => {
+    await transaction.run('INSERT OR REPLACE INTO Mantra (id, text, updatedAt) VALUES (1, ?, ?)', [
+      parseInput(mantraInputSchema, { text }).text,
+      clock.getTime(),
+    ]);
+  });
+}
+
+/** Records a read on the current local date. A second call on that date changes nothing. */
+export function markMantraRead({ database, clock }: RepositoryContext): Promise<void> {
+  const params = [getToday(clock), clock.getTime()];
+  return database.write(['mantra'], async (transaction) => {
+    await transaction.run(
+      'INSERT INTO MantraRead (date, readAt) VALUES (?, ?) ON CONFLICT DO NOTHING',
+      params,
+    );
+  });
+}

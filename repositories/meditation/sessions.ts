@@ -1,0 +1,149 @@
+import { parseInput } from '@/shared/domain/fieldSchemas';
+import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
+import {
+  createSessionInputSchema,
+  getStartTime,
+  type MeditationSession,
+  type MeditationSessionInput,
+  type MeditationSessionItem,
+  type MeditationTimer,
+} from '@/shared/domain/meditation/meditationSession';
+import { resolveRecordTime } from '@/shared/domain/recordTime';
+import { applyUtcOffset } from '@/shared/domain/timeZone';
+import type { Clock } from '@/shared/types/clock';
+import type { PageRequest } from '@/shared/types/page';
+
+import type { Reader, RepositoryContext, Transaction } from '../database';
+import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
+
+const SELECT_ITEMS =
+  'SELECT id, startedAt, utcOffsetMinutes, date, minutes, note FROM MeditationSession';
+
+const FIRST_PAGE_CURSOR = { date: '9999-12-31', startedAt: 0, id: '' };
+
+/** Returns a page of sessions, newest first. */
+export function loadMeditationSessions(
+  { database }: RepositoryContext,
+  { after, limit }: PageRequest<MeditationSessionItem>,
+): Promise<MeditationSessionItem[]> {
+  const { date, startedAt, id } = after ?? FIRST_PAGE_CURSOR;
+  return database.read((reader) =>
+    reader.getAll(
+      `${SELECT_ITEMS} WHERE (date, startedAt, id) < (?, ?, ?)
+       ORDER BY date DESC, startedAt DESC, id DESC LIMIT ?`,
+      [date, startedAt, id, limit],
+    ),
+  );
+}
+
+export function selectDayMeditationSessions(
+  reader: Reader,
+  date: LocalDate,
+): Promise<MeditationSessionItem[]> {
+  return reader.getAll(`${SELECT_ITEMS} WHERE date = ? ORDER BY startedAt`, [date]);
+}
+
+function selectSession(reader: Reader, sessionId: string): Promise<MeditationSessionItem | null> {
+  return reader.getFirst(`${SELECT_ITEMS} WHERE id = ?`, [sessionId]);
+}
+
+export function loadMeditationSession(
+  { database }: RepositoryContext,
+  sessionId: string,
+): Promise<MeditationSessionItem | null> {
+  return database.read((reader) => selectSession(reader, sessionId));
+}
+
+export async function selectMeditationMinutes(reader: Reader, range: DateRange): Promise<number> {
+  const row = await reader.getFirst<{ minutes: number | null }>(
+    'SELECT sum(minutes) AS minutes FROM MeditationSession WHERE date BETWEEN ? AND ?',
+    [range.startDate, range.endDate],
+  );
+  return row?.minutes ?? 0;
+}
+
+export interface MeditationTotals {
+  weekMinutes: number;
+  monthMinutes: number;
+  allTimeMinutes: number;
+}
+
+export function loadMeditationTotals(
+  { database }: RepositoryContext,
+  today: LocalDate,
+): Promise<MeditationTotals> {
+  return database.read(async (reader) => {
+    const allTime = await reader.getFirst<{ minutes: number | null }>(
+      'SELECT sum(minutes) AS minutes FROM MeditationSession',
+    );
+    return {
+      weekMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'week')),
+      monthMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'month')),
+      allTimeMinutes: allTime?.minutes ?? 0,
+    };
+  });
+}
+
+/** Validates `input`, which edits `storedRecord` unless that is null, and converts its time. */
+export function parseSessionInput(
+  clock: Clock,
+  input: MeditationSessionInput,
+  storedRecord: MeditationTimer | null,
+): Omit<MeditationSession, 'id'> {
+  const { dateTime, ...fields } = parseInput(createSessionInputSchema(clock, storedRecord), input);
+  const time = resolveRecordTime(dateTime, clock.getTimeZone(), getStartTime(storedRecord));
+  return { ...fields, startedAt: time.instant, utcOffsetMinutes: time.utcOffsetMinutes };
+}
+
+async function upsertSession(transaction: Transaction, session: MeditationSession): Promise<void> {
+  await transaction.run(
+    `INSERT OR REPLACE INTO MeditationSession (id, startedAt, utcOffsetMinutes, minutes, note)
+     VALUES (?, ?, ?, ?, ?)`,
+    [session.id, session.startedAt, session.utcOffsetMinutes, session.minutes, session.note],
+  );
+}
+
+/** Stores a new session, and returns the linked task that it completes. */
+export async function insertSession(
+  transaction: Transaction,
+  session: MeditationSession,
+  now: number,
+): Promise<LinkedTask | null> {
+  await upsertSession(transaction, session);
+  const { date } = applyUtcOffset(session.startedAt, session.utcOffsetMinutes);
+  return completeLinkedTask(transaction, { kind: 'meditation', date }, now);
+}
+
+/** Creates or updates the session. Returns the linked task that a new session completes, if any. */
+export function saveMeditationSession(
+  { database, clock }: RepositoryContext,
+  sessionId: string,
+  input: MeditationSessionInput,
+): Promise<LinkedTask | null> {
+  return database.write(['meditation', 'tasks'], async (transaction) => {
+    const storedSession = await selectSession(transaction, sessionId);
+    const session = { id: sessionId, ...parseSessionInput(clock, input, storedSession) };
+    if (!storedSession) {
+      return insertSession(transaction, session, clock.getTime());
+    }
+    await upsertSession(transaction, session);
+    return null;
+  });
+}
+
+export function deleteMeditationSession(
+  { database }: RepositoryContext,
+  sessionId: string,
+): Promise<void> {
+  return database.write(['meditation'], async (transaction) => {
+    await transaction.run('DELETE FROM MeditationSession WHERE id = ?', [sessionId]);
+  });
+}
+
+/** Reverts `deleteMeditationSession`. */
+export function restoreMeditationSession(
+  { database }: RepositoryContext,
+  session: MeditationSession,
+): Promise<void> {
+  return database.write(['meditation'], (transaction) => upsertSession(transaction, session));
+}

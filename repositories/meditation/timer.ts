@@ -1,0 +1,83 @@
+import {
+  roundTimerDuration,
+  type MeditationSessionInput,
+  type MeditationTimer,
+} from '@/shared/domain/meditation/meditationSession';
+import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
+
+import type { Reader, RepositoryContext, Transaction } from '../database';
+import type { LinkedTask } from '../linkedTasks';
+import { insertSession, parseSessionInput } from './sessions';
+
+/** The timer keeps running after `tooShort` and `tooLong`. */
+export type StopResult =
+  | { status: 'saved'; minutes: number; linkedTask: LinkedTask | null }
+  | { status: 'notRunning' | 'tooShort' | 'tooLong' };
+
+function selectTimer(reader: Reader): Promise<MeditationTimer | null> {
+  return reader.getFirst('SELECT startedAt, utcOffsetMinutes FROM MeditationTimer WHERE id = 1');
+}
+
+async function deleteTimer(transaction: Transaction): Promise<void> {
+  await transaction.run('DELETE FROM MeditationTimer WHERE id = 1');
+}
+
+export function loadMeditationTimer({
+  database,
+}: RepositoryContext): Promise<MeditationTimer | null> {
+  return database.read(selectTimer);
+}
+
+/** Has no effect on a timer that is already running. */
+export function startMeditationTimer({ database, clock }: RepositoryContext): Promise<void> {
+  const now = clock.getTime();
+  return database.write(['meditation'], async (transaction) => {
+    await transaction.run(
+      `INSERT INTO MeditationTimer (id, startedAt, utcOffsetMinutes) VALUES (1, ?, ?)
+       ON CONFLICT DO NOTHING`,
+      [now, getUtcOffsetMinutes(now, clock.getTimeZone())],
+    );
+  });
+}
+
+/** Replaces the timer by a session of the elapsed time. */
+export function stopMeditationTimer({
+  database,
+  clock,
+  generateId,
+}: RepositoryContext): Promise<StopResult> {
+  const now = clock.getTime();
+  return database.write(['meditation', 'tasks'], async (transaction): Promise<StopResult> => {
+    const timer = await selectTimer(transaction);
+    if (!timer) {
+      return { status: 'notRunning' };
+    }
+    const minutes = roundTimerDuration(now - timer.startedAt);
+    if (typeof minutes === 'string') {
+      return { status: minutes };
+    }
+    await deleteTimer(transaction);
+    const session = { ...timer, id: generateId(), minutes, note: null };
+    return { status: 'saved', minutes, linkedTask: await insertSession(transaction, session, now) };
+  });
+}
+
+/** Replaces the timer by a session whose real duration the user entered. */
+export function saveMeditationTimer(
+  { database, clock, generateId }: RepositoryContext,
+  input: MeditationSessionInput,
+): Promise<LinkedTask | null> {
+  return database.write(['meditation', 'tasks'], async (transaction) => {
+    const timer = await selectTimer(transaction);
+    if (!timer) {
+      return null;
+    }
+    const session = { id: generateId(), ...parseSessionInput(clock, input, timer) };
+    await deleteTimer(transaction);
+    return insertSession(transaction, session, clock.getTime());
+  });
+}
+
+export function discardMeditationTimer({ database }: RepositoryContext): Promise<void> {
+  return database.write(['meditation'], deleteTimer);
+}

@@ -1,0 +1,93 @@
+import { UserError } from '@/shared/domain/errors';
+import { parseInput } from '@/shared/domain/fieldSchemas';
+import { toNameKey } from '@/shared/domain/text';
+import {
+  createUniqueCategorySchema,
+  type ExerciseCategory,
+} from '@/shared/domain/training/exerciseCategory';
+
+import type { Reader, RepositoryContext } from '../database';
+
+export interface CategoryUsage extends ExerciseCategory {
+  entryCount: number;
+  hasLinkedTasks: boolean;
+}
+
+const LINKED_TABLES = ['Task', 'RepeatSeries'];
+
+export function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
+  return reader.getAll('SELECT id, name, color FROM ExerciseCategory ORDER BY nameKey');
+}
+
+export function loadExerciseCategories({
+  database,
+}: RepositoryContext): Promise<ExerciseCategory[]> {
+  return database.read(selectExerciseCategories);
+}
+
+/** Returns every category with what deleting it would affect. */
+export async function loadCategoryUsage({ database }: RepositoryContext): Promise<CategoryUsage[]> {
+  const rows = await database.read((reader) =>
+    reader.getAll<ExerciseCategory & { entryCount: number; hasLinkedTasks: number }>(
+      `SELECT id, name, color,
+         (SELECT count(*) FROM ExerciseEntry WHERE categoryId = ExerciseCategory.id) AS entryCount,
+         EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryId = ExerciseCategory.id)
+           OR EXISTS (
+             SELECT 1 FROM Task WHERE activityCategoryId = ExerciseCategory.id AND deletedAt IS NULL
+           ) AS hasLinkedTasks
+       FROM ExerciseCategory ORDER BY nameKey`,
+    ),
+  );
+  return rows.map((row) => ({ ...row, hasLinkedTasks: row.hasLinkedTasks === 1 }));
+}
+
+/** Creates the category, or renames and recolours the one with this id. */
+export function saveExerciseCategory(
+  { database }: RepositoryContext,
+  category: ExerciseCategory,
+): Promise<void> {
+  return database.write(['training'], async (transaction) => {
+    const categories = await selectExerciseCategories(transaction);
+    const schema = createUniqueCategorySchema(categories.filter(({ id }) => id !== category.id));
+    const { id, name, color } = parseInput(schema, category);
+    await transaction.run(
+      `INSERT INTO ExerciseCategory (id, name, nameKey, color) VALUES (?, ?, ?, ?)
+       ON CONFLICT (id) DO UPDATE
+         SET name = excluded.name, nameKey = excluded.nameKey, color = excluded.color`,
+      [id, name, toNameKey(name), color],
+    );
+  });
+}
+
+/**
+ * Moves the category's entries and task links to `targetCategoryId`, then deletes it. With a null
+ * target it clears the links, and refuses if the category has an entry.
+ */
+export function deleteExerciseCategory(
+  { database }: RepositoryContext,
+  categoryId: string,
+  targetCategoryId: string | null,
+): Promise<void> {
+  return database.write(['training', 'tasks'], async (transaction) => {
+    if (targetCategoryId !== null) {
+      await transaction.run('UPDATE ExerciseEntry SET categoryId = ? WHERE categoryId = ?', [
+        targetCategoryId,
+        categoryId,
+      ]);
+    }
+    const remainingEntry = await transaction.getFirst(
+      'SELECT 1 FROM ExerciseEntry WHERE categoryId = ? LIMIT 1',
+      [categoryId],
+    );
+    if (remainingEntry) {
+      throw new UserError('Move this category’s entries to another category first.');
+    }
+    for (const table of LINKED_TABLES) {
+      await transaction.run(
+        `UPDATE ${table} SET activityKind = ?, activityCategoryId = ? WHERE activityCategoryId = ?`,
+        [targetCategoryId === null ? null : 'training', targetCategoryId, categoryId],
+      );
+    }
+    await transaction.run('DELETE FROM ExerciseCategory WHERE id = ?', [categoryId]);
+  });
+}

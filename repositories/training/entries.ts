@@ -1,0 +1,131 @@
+import { UserError } from '@/shared/domain/errors';
+import { parseInput } from '@/shared/domain/fieldSchemas';
+import type { LocalDate } from '@/shared/domain/localDate';
+import { resolveRecordTime } from '@/shared/domain/recordTime';
+import {
+  createEntryInputSchema,
+  getEntryTime,
+  type ExerciseEntry,
+  type ExerciseEntryInput,
+  type ExerciseEntryItem,
+} from '@/shared/domain/training/exerciseEntry';
+import type { PageRequest } from '@/shared/types/page';
+
+import type { Reader, RepositoryContext, Transaction } from '../database';
+import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
+
+// CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order.
+const SELECT_ITEMS = `
+  SELECT ExerciseEntry.id, categoryId, at, utcOffsetMinutes, date, minutes, count, note,
+    name AS categoryName, color AS categoryColor
+  FROM ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId`;
+
+const FIRST_PAGE_CURSOR = { date: '9999-12-31', at: 0, id: '' };
+
+/** Returns a page of entries, newest first. */
+export function loadExerciseEntries(
+  { database }: RepositoryContext,
+  { after, limit }: PageRequest<ExerciseEntryItem>,
+): Promise<ExerciseEntryItem[]> {
+  const { date, at, id } = after ?? FIRST_PAGE_CURSOR;
+  return database.read((reader) =>
+    reader.getAll(
+      `${SELECT_ITEMS} WHERE (date, at, ExerciseEntry.id) < (?, ?, ?)
+       ORDER BY date DESC, at DESC, ExerciseEntry.id DESC LIMIT ?`,
+      [date, at, id, limit],
+    ),
+  );
+}
+
+export function selectDayExerciseEntries(
+  reader: Reader,
+  date: LocalDate,
+): Promise<ExerciseEntryItem[]> {
+  return reader.getAll(`${SELECT_ITEMS} WHERE date = ? ORDER BY at`, [date]);
+}
+
+function selectEntry(reader: Reader, entryId: string): Promise<ExerciseEntryItem | null> {
+  return reader.getFirst(`${SELECT_ITEMS} WHERE ExerciseEntry.id = ?`, [entryId]);
+}
+
+export interface EntryEditorData {
+  entry: ExerciseEntry | null;
+  /** The category of the entry that was added last, or else the first category. */
+  defaultCategoryId: string | null;
+}
+
+export function loadEntryEditorData(
+  { database }: RepositoryContext,
+  entryId: string | null,
+): Promise<EntryEditorData> {
+  return database.read(async (reader) => {
+    const row = await reader.getFirst<{ categoryId: string | null }>(
+      `SELECT ifnull(
+         (SELECT categoryId FROM ExerciseEntry WHERE rowid = (SELECT max(rowid) FROM ExerciseEntry)),
+         (SELECT id FROM ExerciseCategory ORDER BY nameKey LIMIT 1)
+       ) AS categoryId`,
+    );
+    return {
+      entry: entryId === null ? null : await selectEntry(reader, entryId),
+      defaultCategoryId: row?.categoryId ?? null,
+    };
+  });
+}
+
+async function upsertEntry(transaction: Transaction, entry: ExerciseEntry): Promise<void> {
+  const { id, categoryId, at, utcOffsetMinutes, minutes, count, note } = entry;
+  if (!(await transaction.getFirst('SELECT 1 FROM ExerciseCategory WHERE id = ?', [categoryId]))) {
+    throw new UserError('This entry’s category has been deleted.');
+  }
+  await transaction.run(
+    `INSERT INTO ExerciseEntry (id, categoryId, at, utcOffsetMinutes, minutes, count, note)
+     VALUES (?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET categoryId = excluded.categoryId, at = excluded.at,
+       utcOffsetMinutes = excluded.utcOffsetMinutes, minutes = excluded.minutes,
+       count = excluded.count, note = excluded.note`,
+    [id, categoryId, at, utcOffsetMinutes, minutes, count, note],
+  );
+}
+
+/** Creates or updates the entry. Returns the linked task that a new entry completes, if any. */
+export function saveExerciseEntry(
+  { database, clock }: RepositoryContext,
+  entryId: string,
+  input: ExerciseEntryInput,
+): Promise<LinkedTask | null> {
+  return database.write(['training', 'tasks'], async (transaction) => {
+    const storedEntry = await selectEntry(transaction, entryId);
+    const { dateTime, ...fields } = parseInput(createEntryInputSchema(clock, storedEntry), input);
+    const { instant, utcOffsetMinutes } = resolveRecordTime(
+      dateTime,
+      clock.getTimeZone(),
+      getEntryTime(storedEntry),
+    );
+    await upsertEntry(transaction, { ...fields, id: entryId, at: instant, utcOffsetMinutes });
+    if (storedEntry) {
+      return null;
+    }
+    return completeLinkedTask(
+      transaction,
+      { kind: 'training', date: dateTime.date, categoryId: fields.categoryId },
+      clock.getTime(),
+    );
+  });
+}
+
+export function deleteExerciseEntry(
+  { database }: RepositoryContext,
+  entryId: string,
+): Promise<void> {
+  return database.write(['training'], async (transaction) => {
+    await transaction.run('DELETE FROM ExerciseEntry WHERE id = ?', [entryId]);
+  });
+}
+
+/** Reverts `deleteExerciseEntry`. */
+export function restoreExerciseEntry(
+  { database }: RepositoryContext,
+  entry: ExerciseEntry,
+): Promise<void> {
+  return database.write(['training'], (transaction) => upsertEntry(transaction, entry));
+}

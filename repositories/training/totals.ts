@@ -1,0 +1,35 @@
+import { getPeriodRange, type LocalDate, type Period } from '@/shared/domain/localDate';
+import {
+  summarizeTraining,
+  type BucketTotal,
+  type TrainingTotals,
+} from '@/shared/domain/training/trainingTotals';
+
+import type { Reader, RepositoryContext } from '../database';
+
+/** Returns the totals of the `period` that contains `date`. */
+export async function selectTrainingTotals(
+  reader: Reader,
+  date: LocalDate,
+  period: Period,
+): Promise<TrainingTotals> {
+  const { startDate, endDate } = getPeriodRange(date, period);
+  const bucketStartDate = period === 'year' ? `date(date, 'start of month')` : 'date';
+  const bucketTotals = await reader.getAll<BucketTotal>(
+    `SELECT ${bucketStartDate} AS bucketStartDate, categoryId AS id, name, color,
+       sum(minutes) AS minutes, ifnull(sum(count), 0) AS count
+     FROM ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId
+     WHERE date BETWEEN ? AND ?
+     GROUP BY bucketStartDate, categoryId`,
+    [startDate, endDate],
+  );
+  return summarizeTraining(bucketTotals, date, period);
+}
+
+export function loadTrainingTotals(
+  { database }: RepositoryContext,
+  date: LocalDate,
+  period: Period,
+): Promise<TrainingTotals> {
+  return database.read((reader) => selectTrainingTotals(reader, date, period));
+}

@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+
+import type { Clock } from '@/shared/types/clock';
+
+import { createIntegerSchema, localDateSchema } from './fieldSchemas';
+import { MS_PER_DAY, MS_PER_MINUTE } from './localDate';
+import { applyUtcOffset, getUtcOffsetMinutes, toInstant, type LocalDateTime } from './timeZone';
+
+/** When a record started, and the UTC offset of the location where it was recorded. */
+export interface RecordTime {
+  instant: number;
+  utcOffsetMinutes: number;
+}
+
+const LAST_MINUTE_OF_DAY = MS_PER_DAY / MS_PER_MINUTE - 1;
+
+/**
+ * Converts a form's wall clock reading. An edit within the date of `storedTime` keeps the stored
+ * offset, so that travel does not move the record; any other reading is in `timeZone`.
+ */
+export function resolveRecordTime(
+  dateTime: LocalDateTime,
+  timeZone: string,
+  storedTime: RecordTime | null,
+): RecordTime {
+  if (storedTime) {
+    const { instant, utcOffsetMinutes } = storedTime;
+    const { date, minuteOfDay } = applyUtcOffset(instant, utcOffsetMinutes);
+    if (date === dateTime.date) {
+      const shiftMs = (dateTime.minuteOfDay - minuteOfDay) * MS_PER_MINUTE;
+      return { instant: instant + shiftMs, utcOffsetMinutes };
+    }
+  }
+  const instant = toInstant(dateTime, timeZone);
+  return { instant, utcOffsetMinutes: getUtcOffsetMinutes(instant, timeZone) };
+}
+
+/** Refuses a reading in the future, unless it is the unchanged `storedTime`. */
+export function createPastDateTimeSchema(clock: Clock, storedTime: RecordTime | null) {
+  function isPast(dateTime: LocalDateTime) {
+    const { instant } = resolveRecordTime(dateTime, clock.getTimeZone(), storedTime);
+    return instant <= clock.getTime() || instant === storedTime?.instant;
+  }
+  return v.config(
+    v.pipe(
+      v.object({
+        date: localDateSchema,
+        minuteOfDay: createIntegerSchema(0, LAST_MINUTE_OF_DAY, 'Choose a valid time.'),
+      }),
+      v.check(isPast, 'That’s in the future. Choose an earlier date or time.'),
+    ),
+    // isPast requires a valid date.
+    { abortPipeEarly: true },
+  );
+}

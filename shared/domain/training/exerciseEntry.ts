@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+
+import type { Clock } from '@/shared/types/clock';
+
+import {
+  createIntegerSchema,
+  createNumberFieldSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  parseDecimal,
+  utcOffsetMinutesSchema,
+} from '../fieldSchemas';
+import type { LocalDate } from '../localDate';
+import { createPastDateTimeSchema } from '../recordTime';
+
+const MAX_NOTE_LENGTH = 1000;
+const CATEGORY_MESSAGE = 'Choose a category.';
+
+export const exerciseEntrySchema = v.object({
+  id: idSchema,
+  categoryId: v.message(idSchema, CATEGORY_MESSAGE),
+  at: instantSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+  minutes: createIntegerSchema(1, 600, 'Enter whole minutes, from 1 to 600.'),
+  count: v.nullable(
+    createIntegerSchema(1, 999_999, 'Enter a whole number from 1 to 999,999, or leave this empty.'),
+  ),
+  note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+});
+
+export type ExerciseEntry = v.InferOutput<typeof exerciseEntrySchema>;
+
+export interface ExerciseEntryItem extends ExerciseEntry {
+  date: LocalDate;
+  categoryName: string;
+  categoryColor: string;
+}
+
+export function getEntryTime(entry: ExerciseEntry | null) {
+  return entry && { instant: entry.at, utcOffsetMinutes: entry.utcOffsetMinutes };
+}
+
+/** `storedEntry` is the entry being edited, or null for a new one. */
+export function createEntryInputSchema(clock: Clock, storedEntry: ExerciseEntry | null) {
+  return v.object({
+    ...v.pick(exerciseEntrySchema, ['categoryId', 'minutes', 'count', 'note']).entries,
+    dateTime: createPastDateTimeSchema(clock, getEntryTime(storedEntry)),
+  });
+}
+
+export type ExerciseEntryInput = v.InferOutput<ReturnType<typeof createEntryInputSchema>>;
+
+/** Parses the form's text fields to an `ExerciseEntryInput`. */
+export function createEntryFormSchema(clock: Clock, storedEntry: ExerciseEntry | null) {
+  const { entries } = createEntryInputSchema(clock, storedEntry);
+  return v.object({
+    ...entries,
+    minutes: createNumberFieldSchema(entries.minutes),
+    count: v.pipe(
+      v.string(),
+      v.transform((text) => (text.trim() === '' ? null : parseDecimal(text))),
+      entries.count,
+    ),
+    note: createTextSchema(MAX_NOTE_LENGTH),
+  });
+}
