@@ -1,5 +1,6 @@
 import { logError } from '@/shared/domain/errors';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
+import { getEarlierDate } from '@/shared/domain/planner/dateOrder';
 import { listOccurrenceDates, MAX_DAYS_AHEAD } from '@/shared/domain/planner/repeat';
 import { getToday } from '@/shared/domain/timeZone';
 
@@ -31,8 +32,7 @@ function selectPendingSeries(reader: Reader, endDate: LocalDate): Promise<Pendin
 
 /** Returns `date`, or the last date that may have occurrences if that is earlier. */
 export function clampToHorizon(date: LocalDate, today: LocalDate): LocalDate {
-  const horizonDate = addDays(today, MAX_DAYS_AHEAD);
-  return date < horizonDate ? date : horizonDate;
+  return getEarlierDate(date, addDays(today, MAX_DAYS_AHEAD));
 }
 
 /**

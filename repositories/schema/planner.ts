@@ -45,7 +45,8 @@ CREATE INDEX TaskByDueDate ON Task (dueDate);
 CREATE INDEX TaskBySeries ON Task (seriesId, dueDate) WHERE seriesId IS NOT NULL;
 CREATE INDEX SingleTaskByCompletion ON Task (completedAt, dueDate)
   WHERE seriesId IS NULL AND deletedAt IS NULL;
-CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, dueDate) WHERE lifeAreaId IS NOT NULL;
+CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, seriesId, deletedAt, completedAt, dueDate)
+  WHERE lifeAreaId IS NOT NULL;
 CREATE INDEX TaskByActivityCategory ON Task (activityCategoryId)
   WHERE activityCategoryId IS NOT NULL;
 

@@ -9,6 +9,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../localDate';
+import { getEarlierDate, getLaterDate } from './dateOrder';
 
 /** Occurrences are created at most this many days after today. */
 export const MAX_DAYS_AHEAD = 60;
@@ -68,7 +69,7 @@ function countDaysToOccurrence({ repeat, startDate }: Schedule, date: LocalDate)
 
 /** Returns the first date on or after `fromDate` that matches the rule, ignoring `endDate`. */
 export function findMatchingDate(schedule: Schedule, fromDate: LocalDate): LocalDate {
-  const date = fromDate > schedule.startDate ? fromDate : schedule.startDate;
+  const date = getLaterDate(fromDate, schedule.startDate);
   return addDays(date, countDaysToOccurrence(schedule, date));
 }
 
@@ -78,8 +79,7 @@ export function listOccurrenceDates(
   range: DateRange,
   maxCount = Infinity,
 ): LocalDate[] {
-  const { endDate } = schedule;
-  const lastDate = endDate !== null && endDate < range.endDate ? endDate : range.endDate;
+  const lastDate = getEarlierDate(schedule.endDate ?? range.endDate, range.endDate);
   const dates: LocalDate[] = [];
   let date = findMatchingDate(schedule, range.startDate);
   while (date <= lastDate && dates.length < maxCount) {

@@ -69,8 +69,13 @@ export const focusTextSchema = v.pipe(
   createTextSchema(MAX_FOCUS_LENGTH),
 );
 
-export interface Series extends TaskTemplate, Schedule {
-  id: string;
+/** What the editor opens on: a single task, an occurrence with its series, or a series alone. */
+export interface EditorSubject {
+  template: TaskTemplate;
+  /** The task's due date, or the series' next date. */
+  dueDate: LocalDate;
+  task: { id: string; isCompleted: boolean } | null;
+  series: { id: string; schedule: Schedule } | null;
 }
 
 /** What a list row shows of a task or a series. */

@@ -1,0 +1,102 @@
+import { getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
+import { getEarlierDate, getLaterDate } from '@/shared/domain/planner/dateOrder';
+import type { DayProgress, TaskListItem } from '@/shared/domain/planner/task';
+import { getToday, toInstant } from '@/shared/domain/timeZone';
+
+import type { Reader, RepositoryContext } from '../database';
+import { tryEnsureOccurrences } from '../occurrences';
+import { selectEarlierTasks } from './earlierTasks';
+import { selectFocus } from './focus';
+import { selectDayProgress, selectDayTasks } from './taskListItems';
+
+export const EARLIER_PAGE_SIZE = 10;
+
+export interface DaySummary {
+  date: LocalDate;
+  focus: string | null;
+  tasks: TaskListItem[];
+  /** The counts of the week that contains `date`. Days after today have none. */
+  weekProgress: DayProgress[];
+}
+
+export interface DayPlan extends DaySummary {
+  /** Empty unless `date` is today. */
+  earlierTasks: TaskListItem[];
+  hasMoreEarlierTasks: boolean;
+  /** False until the user has a task or a series. */
+  hasAnyTask: boolean;
+  /** True if a failed write left the occurrences of repeating tasks uncreated. */
+  hasMissingOccurrences: boolean;
+}
+
+export interface History extends DaySummary {
+  monthProgress: DayProgress[];
+}
+
+function selectPeriodProgress(
+  reader: Reader,
+  date: LocalDate,
+  period: 'week' | 'month',
+  today: LocalDate,
+) {
+  const { startDate, endDate } = getPeriodRange(date, period);
+  return selectDayProgress(reader, { startDate, endDate: getEarlierDate(endDate, today) });
+}
+
+async function selectDaySummary(
+  reader: Reader,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<DaySummary> {
+  return {
+    date,
+    focus: await selectFocus(reader, date),
+    tasks: await selectDayTasks(reader, date),
+    weekProgress: await selectPeriodProgress(reader, date, 'week', today),
+  };
+}
+
+async function selectHasAnyTask(reader: Reader): Promise<boolean> {
+  const row = await reader.getFirst<{ hasAnyTask: number }>(
+    `SELECT (SELECT max(rowid) FROM Task) NOTNULL OR (SELECT max(rowid) FROM RepeatSeries) NOTNULL
+     AS hasAnyTask`,
+  );
+  return row?.hasAnyTask === 1;
+}
+
+/** Everything that the Today tab shows for `date`. */
+export async function loadDayPlan(
+  context: RepositoryContext,
+  date: LocalDate,
+  today = getToday(context.clock),
+  earlierLimit = EARLIER_PAGE_SIZE,
+): Promise<DayPlan> {
+  const hasOccurrences = await tryEnsureOccurrences(context, getLaterDate(date, today));
+  const dayStartTime = toInstant({ date: today, minuteOfDay: 0 }, context.clock.getTimeZone());
+  return context.database.read(async (reader) => {
+    const summary = await selectDaySummary(reader, date, today);
+    const earlierTasks =
+      date === today ? await selectEarlierTasks(reader, today, dayStartTime, earlierLimit + 1) : [];
+    return {
+      ...summary,
+      earlierTasks: earlierTasks.slice(0, earlierLimit),
+      hasMoreEarlierTasks: earlierTasks.length > earlierLimit,
+      hasAnyTask: summary.tasks.length > 0 || (await selectHasAnyTask(reader)),
+      hasMissingOccurrences: !hasOccurrences,
+    };
+  });
+}
+
+/** The selected day, its week, and the counts of the month that contains `month`. */
+export async function loadHistory(
+  context: RepositoryContext,
+  date: LocalDate,
+  month = date,
+  today = getToday(context.clock),
+): Promise<History> {
+  await tryEnsureOccurrences(context, getLaterDate(date, today));
+  return context.database.read(async (reader) => ({
+    ...(await selectDaySummary(reader, date, today)),
+    monthProgress: await selectPeriodProgress(reader, month, 'month', today),
+  }));
+}
