@@ -1,0 +1,1 @@
+export { TitleSuggestions } from './components/TitleSuggestions';
