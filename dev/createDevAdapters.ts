@@ -4,9 +4,11 @@ import { Platform } from 'react-native';
 
 import { deviceAppearance } from '@/services/platform/deviceAppearance';
 import { createDeviceClock } from '@/services/platform/deviceClock';
+import { createDeviceCues } from '@/services/platform/deviceCues';
 import { deviceFilePicker } from '@/services/platform/deviceFilePicker';
 import { createDeviceFileSharing } from '@/services/platform/deviceFileSharing';
 import { deviceHaptics } from '@/services/platform/deviceHaptics';
+import { deviceKeepAwake } from '@/services/platform/deviceKeepAwake';
 import { getDeviceLocale } from '@/services/platform/deviceLocale';
 import { devicePhotoPicker } from '@/services/platform/devicePhotoPicker';
 import { DeviceTimePicker } from '@/services/platform/DeviceTimePicker';
@@ -18,11 +20,16 @@ import { browserFilePicker, downloadFile } from './standIns/browserFiles';
 import { browserPhotoPicker, browserViewCapture } from './standIns/browserImages';
 import { BrowserTimePicker } from './standIns/BrowserTimePicker';
 import { createFaultInjector } from './standIns/faultInjector';
+import { createMemoryCues, createMemoryKeepAwake } from './standIns/memoryCues';
 import { createMemoryFileSharing } from './standIns/memoryFiles';
+import { createMemoryLocation } from './standIns/memoryLocation';
 import { persistStore } from './standIns/persistStore';
+import { createRouteReplay } from './standIns/routeReplay';
 
 function createBrowserAdapters() {
   return {
+    cues: createMemoryCues(),
+    keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },
     systemAppearance: { setAppearance: () => undefined },
     filePicker: browserFilePicker,
@@ -35,6 +42,8 @@ function createBrowserAdapters() {
 
 function createPhoneAdapters() {
   return {
+    cues: createDeviceCues(),
+    keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     systemAppearance: deviceAppearance,
     filePicker: deviceFilePicker,
@@ -55,15 +64,18 @@ export function createDevAdapters() {
     timeZone: createDeviceClock().getTimeZone(),
   });
   persistStore('daystride.clock', clock.state);
+  const location = createMemoryLocation('undetermined');
+  persistStore('daystride.location', location.state);
 
   const adapters = {
     ...(Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
     openConnection: async () => faults.wrapConnection(await openDatabaseAsync('daystride-dev.db')),
     clock,
+    location,
     generateId: randomUUID,
     getLocale: getDeviceLocale,
   } satisfies Adapters;
-  return { ...adapters, faults };
+  return { ...adapters, faults, routeReplay: createRouteReplay(location, clock) };
 }
 
 export type DevAdapters = ReturnType<typeof createDevAdapters>;

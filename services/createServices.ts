@@ -4,8 +4,11 @@ import { catchUpOccurrences } from '@/repositories/occurrences';
 import { logError } from '@/shared/domain/errors';
 import type { Adapters } from '@/shared/types/adapters';
 
+import { createRecorder, type Recorder } from './recorder/createRecorder';
+
 export interface Services extends RepositoryContext {
   adapters: Adapters;
+  recorder: Recorder;
 }
 
 /** Opens and migrates the database, then starts the long-lived services. Needs no React tree. */
@@ -17,11 +20,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     clock: adapters.clock,
     generateId: adapters.generateId,
   };
+  const recorder = await createRecorder(context, adapters);
 
   // Neither failure blocks the launch: with a full disk the user must still read and export data.
   await catchUpOccurrences(context).catch(logError);
   // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
   adapters.fileSharing.deleteCachedFiles().catch(logError);
 
-  return { ...context, adapters };
+  return { ...context, adapters, recorder };
 }

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createAdjustableClock } from '@/dev/standIns/adjustableClock';
 import { createFaultInjector } from '@/dev/standIns/faultInjector';
+import { createMemoryCues, createMemoryKeepAwake } from '@/dev/standIns/memoryCues';
 import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
+import { createMemoryLocation } from '@/dev/standIns/memoryLocation';
 import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
 import type { Adapters } from '@/shared/types/adapters';
 
@@ -26,6 +28,9 @@ export async function createTestAdapters(options: TestOptions = {}) {
     clock: createAdjustableClock({ anchorTime, anchorSystemTime: 0, rate: 0, timeZone }),
     generateId: (): string => randomUUID(),
     getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true }),
+    location: createMemoryLocation('always'),
+    cues: createMemoryCues(),
+    keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },
     systemAppearance: { setAppearance: () => undefined },
     filePicker: createMemoryFilePicker(),

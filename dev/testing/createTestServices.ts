@@ -1,4 +1,5 @@
-import { createServices, type Services } from '@/services/createServices';
+import type { Services } from '@/services/createServices';
+import { createServicesLoader } from '@/services/createServicesLoader';
 
 import { createTestAdapters, type TestAdapters, type TestOptions } from './createTestAdapters';
 
@@ -10,8 +11,9 @@ export interface TestServices extends Services {
 }
 
 async function startServices(adapters: TestAdapters): Promise<TestServices> {
+  const loadServices = createServicesLoader(adapters);
   return {
-    ...(await createServices(adapters)),
+    ...(await loadServices()),
     adapters,
     clock: adapters.clock,
     restartApp: () => startServices(adapters),

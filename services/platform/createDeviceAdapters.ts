@@ -5,10 +5,13 @@ import type { Adapters } from '@/shared/types/adapters';
 
 import { deviceAppearance } from './deviceAppearance';
 import { createDeviceClock } from './deviceClock';
+import { createDeviceCues } from './deviceCues';
 import { deviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
+import { deviceKeepAwake } from './deviceKeepAwake';
 import { getDeviceLocale } from './deviceLocale';
+import { deviceLocation } from './deviceLocation';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { DeviceTimePicker } from './DeviceTimePicker';
 import { deviceViewCapture } from './deviceViewCapture';
@@ -19,6 +22,9 @@ export function createDeviceAdapters(): Adapters {
     clock: createDeviceClock(),
     generateId: randomUUID,
     getLocale: getDeviceLocale,
+    location: deviceLocation,
+    cues: createDeviceCues(),
+    keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     systemAppearance: deviceAppearance,
     filePicker: deviceFilePicker,

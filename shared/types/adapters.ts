@@ -4,8 +4,10 @@ import type { LocaleSettings } from '@/shared/domain/formatter';
 import type { Settings } from '@/shared/domain/settings';
 
 import type { Clock } from './clock';
+import type { CuePlayer, KeepAwake } from './cues';
 import type { FilePicker, FileSharing } from './files';
 import type { PhotoPicker, ViewCapture } from './images';
+import type { LocationSource } from './location';
 import type { SqlConnection } from './sqlConnection';
 import type { TimePickerProps } from './timePicker';
 
@@ -24,6 +26,9 @@ export interface Adapters {
   clock: Clock;
   generateId: () => string;
   getLocale: () => LocaleSettings;
+  location: LocationSource;
+  cues: CuePlayer;
+  keepAwake: KeepAwake;
   haptics: Haptics;
   systemAppearance: SystemAppearance;
   filePicker: FilePicker;

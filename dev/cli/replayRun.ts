@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { parseRouteFile } from '@/dev/routes/parseRouteFile';
+import { recordRoute } from '@/dev/routes/recordRoute';
+import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
+import { loadRunTrack } from '@/repositories/runs/runRows';
+import { computeEfforts } from '@/shared/domain/runs/efforts';
+import { computeSplits } from '@/shared/domain/runs/splits';
+import { createTimeline } from '@/shared/domain/runs/timeline';
+
+/** Returns the figures of a run, computed from its stored segments and points. */
+async function describeStoredRun(services: TestServices, runId: string) {
+  const track = await loadRunTrack(services, runId);
+  const timeline = createTimeline(track);
+  const efforts = computeEfforts(timeline);
+  const getFastestSeconds = (meters: number) =>
+    efforts.find((effort) => effort.distanceMeters === meters)?.seconds ?? null;
+  // A run that is too short to save stays paused, and has no stored totals.
+  const { distanceMeters, movingSeconds } = track.run.endedAt === null ? timeline : track.run;
+  return {
+    distanceMeters,
+    movingSeconds,
+    segmentCount: track.segments.length,
+    splitSeconds: computeSplits(timeline, 'km')
+      .filter((split) => !split.isPartial)
+      .map((split) => split.seconds),
+    fastest1kSeconds: getFastestSeconds(1000),
+    fastest5kSeconds: getFastestSeconds(5000),
+  };
+}
+
+async function replayRun([inputPath, ...extraArguments]: string[]) {
+  if (inputPath === undefined || extraArguments.length > 0) {
+    throw new Error('Usage: npm run -s replay-run -- FILE.route.json');
+  }
+  // npm runs a script in the package root, and keeps the caller's directory in INIT_CWD.
+  const text = await readFile(resolve(process.env.INIT_CWD ?? '.', inputPath), 'utf8');
+  const services = await createTestServices();
+  const run = await recordRoute(services, parseRouteFile(text));
+  console.log(JSON.stringify(await describeStoredRun(services, run.id)));
+}
+
+replayRun(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

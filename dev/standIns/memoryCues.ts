@@ -1,0 +1,26 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CuePlayer, KeepAwake } from '@/shared/types/cues';
+
+/** Records cues instead of playing them. */
+export function createMemoryCues() {
+  const state = createStore(() => ({ vibrationCount: 0, spokenTexts: [] as string[] }));
+  const cues: CuePlayer = {
+    vibrate: () => state.setState(({ vibrationCount }) => ({ vibrationCount: vibrationCount + 1 })),
+    speak: (text) => state.setState(({ spokenTexts }) => ({ spokenTexts: [...spokenTexts, text] })),
+  };
+  return { ...cues, state };
+}
+
+export function createMemoryKeepAwake() {
+  let lockCount = 0;
+  const keepAwake: KeepAwake = {
+    acquireLock() {
+      lockCount += 1;
+      return () => {
+        lockCount -= 1;
+      };
+    },
+  };
+  return { ...keepAwake, isAwake: () => lockCount > 0 };
+}

@@ -1,0 +1,133 @@
+import {
+  Accuracy,
+  ActivityType,
+  getBackgroundPermissionsAsync,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  hasStartedLocationUpdatesAsync,
+  PermissionStatus,
+  requestBackgroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+  watchPositionAsync,
+  type LocationObject,
+  type LocationOptions,
+  type LocationTaskOptions,
+} from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+
+import { COLORS } from '@/shared/constants/colors';
+import { logError } from '@/shared/domain/errors';
+import type { LocationFix } from '@/shared/domain/runs/run';
+import type { LocationAccess, LocationSource } from '@/shared/types/location';
+
+// The system keeps a registration across app updates, so this name must not change.
+const TASK_NAME = 'daystride-run-recording';
+
+const SIGNAL_OPTIONS: LocationOptions = {
+  // The default accuracy is 100 m, which the GPS filter would discard entirely.
+  accuracy: Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
+
+const TASK_OPTIONS: LocationTaskOptions = {
+  ...SIGNAL_OPTIONS,
+  // Suppresses the drift of a runner who stands still.
+  distanceInterval: 5,
+  activityType: ActivityType.Fitness,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'Run in progress',
+    notificationBody: 'Your route stays on this phone.',
+    notificationColor: COLORS.light.accentFill,
+    killServiceOnDestroy: false,
+  },
+};
+
+function toFixes(locations: readonly LocationObject[]): LocationFix[] {
+  return locations.flatMap(({ timestamp, coords: { latitude, longitude, accuracy } }) =>
+    // iOS reports a negative accuracy for an invalid fix, and Android reports 0 for an unknown one.
+    accuracy !== null && accuracy > 0
+      ? { t: Math.round(timestamp), lat: latitude, lon: longitude, accuracyM: accuracy }
+      : [],
+  );
+}
+
+async function getAccess(): Promise<LocationAccess> {
+  // iOS reports every permission as denied while services are off, so this check comes first.
+  if (!(await hasServicesEnabledAsync())) {
+    return 'servicesOff';
+  }
+  const { status, canAskAgain, ios, android } = await getForegroundPermissionsAsync();
+  if (status === PermissionStatus.UNDETERMINED) {
+    return 'undetermined';
+  }
+  if (status === PermissionStatus.DENIED) {
+    return canAskAgain ? 'deniedOnce' : 'denied';
+  }
+  if (ios?.accuracy !== 'full' && android?.accuracy !== 'fine') {
+    return 'approximate';
+  }
+  return (await getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
+}
+
+export const deviceLocation: LocationSource = {
+  getAccess,
+
+  async requestForegroundPermission() {
+    const { granted } = await requestForegroundPermissionsAsync();
+    // Android 13 hides the foreground service's notification without this. A refusal stops nothing.
+    if (granted && Platform.OS === 'android') {
+      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+    }
+  },
+
+  async requestBackgroundPermission() {
+    const { canAskAgain } = await getBackgroundPermissionsAsync();
+    await (canAskAgain ? requestBackgroundPermissionsAsync() : Linking.openSettings());
+  },
+
+  openSettings: (access) =>
+    access === 'servicesOff' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+
+  setFixHandler(handler) {
+    defineTask<{ locations: LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+      if (error) {
+        // Errors are transient, such as kCLErrorLocationUnknown in a tunnel. Updates continue.
+        logError(error);
+        return;
+      }
+      await handler(toFixes(data.locations));
+    });
+  },
+
+  startUpdates: () => startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+
+  async stopUpdates() {
+    // Stopping a task that is not registered throws.
+    if (await hasStartedLocationUpdatesAsync(TASK_NAME)) {
+      await stopLocationUpdatesAsync(TASK_NAME);
+    }
+  },
+
+  async getUpdateState() {
+    if (!(await hasStartedLocationUpdatesAsync(TASK_NAME))) {
+      return 'stopped';
+    }
+    return AppState.currentState === 'background' ? 'deliveringInBackground' : 'registered';
+  },
+
+  watchSignal(listener) {
+    const subscription = watchPositionAsync(SIGNAL_OPTIONS, (location) =>
+      toFixes([location]).forEach((fix) => listener(fix)),
+    ).catch(logError);
+    return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
+  },
+};

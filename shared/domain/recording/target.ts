@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import { createNumberFieldSchema } from '@/shared/domain/fieldSchemas';
+import { METERS_PER_UNIT, toUnitDistance } from '@/shared/domain/runs/units';
+import type { Units } from '@/shared/domain/settings';
+
+/** In kilometres or miles, by the unit setting. */
+export const MIN_TARGET = 0.5;
+export const MAX_TARGET = 100;
+export const TARGET_STEP = 0.1;
+
+export type RunGoal = { mode: 'open' } | { mode: 'target'; targetMeters: number };
+
+function roundToStep(distance: number): number {
+  return Number(distance.toFixed(1));
+}
+
+/** Returns the valid target, in kilometres or miles, that is nearest to `distance`. */
+export function clampTarget(distance: number): number {
+  return Math.min(MAX_TARGET, Math.max(MIN_TARGET, roundToStep(distance)));
+}
+
+/** Returns the shortest valid target in `units` that covers `meters`, such as a task's distance. */
+export function getCoveringTarget(meters: number, units: Units): number {
+  // Targets are stored in whole metres, so 3.1 mi (4,989 m) must not round up to 3.2.
+  return clampTarget(Math.ceil(toUnitDistance(meters - 1, units) / TARGET_STEP) * TARGET_STEP);
+}
+
+/** Parses a typed distance in `units` to whole metres. */
+export function createTargetFieldSchema(units: Units) {
+  const rangeMessage = `Choose between ${MIN_TARGET} and ${MAX_TARGET} ${units}.`;
+  return createNumberFieldSchema(
+    v.pipe(
+      v.number('Enter a distance, such as 5 or 7.5.'),
+      v.minValue(MIN_TARGET, rangeMessage),
+      v.maxValue(MAX_TARGET, rangeMessage),
+      v.check(
+        (distance) => roundToStep(distance) === distance,
+        'Use one decimal place at most, such as 7.5.',
+      ),
+      v.transform((distance) => Math.round(distance * METERS_PER_UNIT[units])),
+    ),
+  );
+}

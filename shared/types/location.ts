@@ -1,0 +1,40 @@
+import type { LocationFix } from '@/shared/domain/runs/run';
+
+/** `deniedOnce` is a refusal after which the system still allows another request. */
+export type LocationAccess =
+  | 'undetermined'
+  | 'deniedOnce'
+  | 'denied'
+  | 'approximate'
+  | 'servicesOff'
+  | 'whileInUse'
+  | 'always';
+
+/**
+ * `registered`: updates were never stopped, which does not prove that they were delivered.
+ * `deliveringInBackground`: the system launched the app without its UI to deliver them.
+ */
+export type LocationUpdateState = 'stopped' | 'registered' | 'deliveringInBackground';
+
+/** Receives one batch. Batches can overlap, repeat and be out of order. */
+export type FixHandler = (fixes: readonly LocationFix[]) => Promise<void>;
+
+export interface LocationSource {
+  getAccess(): Promise<LocationAccess>;
+  requestForegroundPermission(): Promise<void>;
+  /** Opens the system settings instead, if the system does not allow another request. */
+  requestBackgroundPermission(): Promise<void>;
+  /** Opens the system settings page on which the user can change `access`. */
+  openSettings(access: LocationAccess): Promise<void>;
+
+  /** Must be called synchronously while the entry module loads, for a headless launch. */
+  setFixHandler(handler: FixHandler): void;
+  /** Starts foreground and background delivery to the fix handler. Call it in the foreground. */
+  startUpdates(): Promise<void>;
+  /** Does nothing if updates are stopped. */
+  stopUpdates(): Promise<void>;
+  getUpdateState(): Promise<LocationUpdateState>;
+
+  /** Reports each foreground fix, also at a standstill. Returns the unsubscribe function. */
+  watchSignal(listener: (fix: LocationFix) => void): () => void;
+}
