@@ -1,0 +1,17 @@
+import { loadRunTrack } from '@/repositories/runs/runRows';
+import type { Services } from '@/services/createServices';
+import { formatGpx } from '@/shared/domain/activityFiles/formatGpx';
+import { UserError } from '@/shared/domain/errors';
+
+/** Opens the share sheet with the run's route as a GPX file, without a trimmed end. */
+export async function shareRunGpx(services: Services, runId: string): Promise<void> {
+  const { run, ...track } = await loadRunTrack(services, runId);
+  if (track.points.length === 0) {
+    throw new UserError('This run has no GPS route to export.');
+  }
+  await services.adapters.fileSharing.shareFile({
+    name: `daystride-run-${run.date}.gpx`,
+    mimeType: 'application/gpx+xml',
+    writeContent: (append) => append(formatGpx(track, run.utcOffsetMinutes)),
+  });
+}
