@@ -1,3 +1,6 @@
 export interface SettingsRoutes {
   Settings: undefined;
+  Export: undefined;
+  Restore: undefined;
+  Erase: undefined;
 }

@@ -1,0 +1,77 @@
+import { runWrite, useLiveQuery, useServices } from '@/features/core';
+import { loadRecordCounts } from '@/repositories/backup/recordCounts';
+import { TABLE_GROUPS } from '@/repositories/database';
+import { updateSettings } from '@/repositories/settings';
+import { exportBackup } from '@/services/backup/exportBackup';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { Text } from '@/shared/components/Text';
+import { PALETTE } from '@/shared/constants/colors';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { Introduction } from '../components/Introduction';
+import { RecordCountTable } from '../components/RecordCountTable';
+import { TaskProgress } from '../components/TaskProgress';
+import { useCancelableTask } from '../hooks/useCancelableTask';
+
+const FAILURE_MESSAGE = 'Check that your phone has free space, then try again.';
+const DATE_FAILURE_MESSAGE = 'The file was made, but the date of this export wasn’t saved.';
+
+export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
+  const services = useServices();
+  const countsQuery = useLiveQuery(TABLE_GROUPS, loadRecordCounts);
+  const { percent, errorMessage, startTask, cancelTask } = useCancelableTask();
+
+  function startExport() {
+    startTask(async (options) => {
+      options.onProgress(0);
+      const lastExportAt = await exportBackup(services, options);
+      await runWrite(() => updateSettings(services, { lastExportAt }), DATE_FAILURE_MESSAGE);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }, FAILURE_MESSAGE);
+  }
+
+  const footer =
+    percent === null ? (
+      <>
+        {errorMessage !== null && (
+          <Banner
+            tone="danger"
+            icon="alert-triangle"
+            title="The export didn’t finish"
+            message={errorMessage}
+          />
+        )}
+        <Button label="Export" icon="upload" size="large" onPress={startExport} />
+      </>
+    ) : (
+      <TaskProgress label="Writing your file" percent={percent} onCancel={cancelTask} />
+    );
+
+  return (
+    <StackScreen title="Export" footer={footer}>
+      <ScrollContent>
+        <Introduction
+          icon="upload"
+          color={PALETTE.blue.light}
+          title="Everything in one file"
+          message="All your records, with your mission, mantra and settings. You choose where it goes."
+        />
+        {countsQuery.data ? (
+          <RecordCountTable columns={[{ heading: 'Count', counts: countsQuery.data }]} />
+        ) : (
+          <QueryFallback query={countsQuery} />
+        )}
+        <Text variant="caption" color="textSecondary">
+          The file isn’t encrypted, and it holds your notes and the routes you ran. Keep it
+          somewhere private, off this phone.
+        </Text>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

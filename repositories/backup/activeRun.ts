@@ -1,0 +1,22 @@
+import { UserError } from '@/shared/domain/errors';
+
+import type { Reader, RepositoryContext } from '../database';
+
+export const ACTIVE_RUN_MESSAGE =
+  'Export and restore would hold up the recording, so they’re unavailable until you end your run.';
+
+async function selectHasActiveRun(reader: Reader): Promise<boolean> {
+  const row = await reader.getFirst("SELECT 1 FROM Run WHERE state IN ('recording', 'paused')");
+  return row !== null;
+}
+
+export function loadHasActiveRun({ database }: RepositoryContext): Promise<boolean> {
+  return database.read(selectHasActiveRun);
+}
+
+/** Export and restore hold the only connection, which the recorder needs for every fix. */
+export async function assertNoActiveRun(reader: Reader): Promise<void> {
+  if (await selectHasActiveRun(reader)) {
+    throw new UserError(ACTIVE_RUN_MESSAGE);
+  }
+}

@@ -1,0 +1,90 @@
+import { createDamagedBackupError } from '@/shared/domain/backup/backupErrors';
+import type { BackupSummary, EntityName, RecordBatch } from '@/shared/domain/backup/backupFormat';
+import type { SqlValue } from '@/shared/types/sqlConnection';
+
+import { TABLE_GROUPS, type Reader, type RepositoryContext, type Transaction } from '../database';
+import { storeSettings } from '../settings';
+import { assertNoActiveRun } from './activeRun';
+import { deleteAllRows } from './eraseRecords';
+import { TABLE_MAPPINGS, type Row } from './tableMappings';
+
+// Keeps the widest table's statement well below SQLite's limit of 32,766 parameters.
+const ROWS_PER_STATEMENT = 500;
+
+/** Numbers runs in order of first mention, so that points can precede their run in the file. */
+function createRunKeyAllocator(): (runId: string) => number {
+  const keysById = new Map<string, number>();
+  return (runId) => {
+    const key = keysById.get(runId) ?? keysById.size + 1;
+    keysById.set(runId, key);
+    return key;
+  };
+}
+
+async function insertRows(transaction: Transaction, entityName: EntityName, rows: Row[]) {
+  const columns = Object.keys(rows[0] ?? {});
+  const values: SqlValue[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      values.push(row[column] ?? null);
+    }
+  }
+  const tuples = new Array<string>(rows.length).fill(`(${columns.map(() => '?').join()})`);
+  const { changes } = await transaction
+    .run(
+      `INSERT INTO ${entityName} (${columns.join()}) VALUES ${tuples.join()} ON CONFLICT DO NOTHING`,
+      values,
+    )
+    .catch((error: unknown) => {
+      // expo-sqlite exposes the SQLite result code only in the message.
+      throw String(error).includes('CHECK constraint failed')
+        ? createDamagedBackupError(`one ${entityName} has values that contradict each other`)
+        : error;
+    });
+  if (changes < rows.length) {
+    throw createDamagedBackupError(`it has the same ${entityName} twice`);
+  }
+}
+
+async function insertBatch<Name extends EntityName>(
+  transaction: Transaction,
+  { entityName, records }: RecordBatch<Name>,
+  getRunKey: (runId: string) => number,
+): Promise<void> {
+  const rows = records.map((record) => TABLE_MAPPINGS[entityName].toRow(record, getRunKey));
+  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
+    await insertRows(transaction, entityName, rows.slice(index, index + ROWS_PER_STATEMENT));
+  }
+}
+
+function selectBrokenReference(reader: Reader) {
+  return reader.getFirst<{ child: string; parent: string }>(
+    'SELECT "table" AS child, parent FROM pragma_foreign_key_check LIMIT 1',
+  );
+}
+
+/**
+ * In one transaction, deletes every row and inserts the batches that `readBatches` passes to its
+ * callback, in any order. Throws a `UserError` if the records break a constraint.
+ */
+export function replaceRecords(
+  { database }: RepositoryContext,
+  readBatches: (handleBatch: (batch: RecordBatch) => Promise<void>) => Promise<BackupSummary>,
+): Promise<void> {
+  return database.write(TABLE_GROUPS, async (transaction) => {
+    await assertNoActiveRun(transaction);
+    await deleteAllRows(transaction);
+    // SQLite resets this pragma at the end of the transaction.
+    await transaction.run('PRAGMA defer_foreign_keys = ON');
+    const getRunKey = createRunKeyAllocator();
+    const { exportedAt } = await readBatches((batch) => insertBatch(transaction, batch, getRunKey));
+    const reference = await selectBrokenReference(transaction);
+    if (reference) {
+      throw createDamagedBackupError(
+        `one ${reference.child} refers to a missing ${reference.parent}`,
+      );
+    }
+    // The file's own `lastExportAt` names the export before it.
+    await storeSettings(transaction, { lastExportAt: exportedAt });
+  });
+}

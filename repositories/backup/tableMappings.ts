@@ -1,0 +1,89 @@
+import {
+  TEMPLATE_FIELDS,
+  type BackupRecord,
+  type EntityName,
+} from '@/shared/domain/backup/backupFormat';
+import { toNoteSearchText } from '@/shared/domain/notes/searchText';
+import { toNameKey } from '@/shared/domain/text';
+import type { SqlValue } from '@/shared/types/sqlConnection';
+
+import { toSettings, toSettingsRow, type SettingsRow } from '../settings';
+
+export type Row = Record<string, SqlValue>;
+
+type RunIdsByKey = ReadonlyMap<SqlValue | undefined, string>;
+
+/** How a table's rows correspond to the records of the entity with the same name. */
+interface TableMapping<Name extends EntityName> {
+  /** Orders and pages an export. With `rowid`, a restore keeps the order of insertion. */
+  keyColumns: readonly string[];
+  /** Returns the fields that differ from the column of the same name, or have none. */
+  toFields?: (row: Row, runIdsByKey: RunIdsByKey) => object;
+  /** Returns every stored column. */
+  toRow: (record: BackupRecord<Name>, getRunKey: (runId: string) => number) => Row;
+}
+
+function mapDirectly(keyColumn: string) {
+  return { keyColumns: [keyColumn], toRow: (record: Row) => record };
+}
+
+const NAMED_TABLE_MAPPING = {
+  keyColumns: ['rowid'],
+  toRow: (record: Row & { name: string }) => ({ ...record, nameKey: toNameKey(record.name) }),
+};
+
+/** The file refers to a run by its id. The integer key is local to one database. */
+function mapRunChild(keyColumn: string) {
+  return {
+    keyColumns: ['runKey', keyColumn],
+    toFields: (row: Row, runIdsByKey: RunIdsByKey) => ({
+      runId: runIdsByKey.get(row.runKey),
+    }),
+    toRow: ({ runId, ...row }: Row & { runId: string }, getRunKey: (runId: string) => number) => ({
+      ...row,
+      runKey: getRunKey(runId),
+    }),
+  };
+}
+
+export const TABLE_MAPPINGS: { [Name in EntityName]: TableMapping<Name> } = {
+  Settings: {
+    keyColumns: ['id'],
+    toFields: (row) => toSettings(row as SettingsRow),
+    toRow: toSettingsRow,
+  },
+  Mission: mapDirectly('id'),
+  LifeArea: NAMED_TABLE_MAPPING,
+  ExerciseCategory: NAMED_TABLE_MAPPING,
+  ExerciseEntry: mapDirectly('rowid'),
+  RepeatSeries: {
+    keyColumns: ['rowid'],
+    toFields: (row) => ({
+      template: Object.fromEntries(TEMPLATE_FIELDS.map((field) => [field, row[field]])),
+      weekdays: JSON.parse(String(row.weekdays)) as number[],
+    }),
+    toRow: ({ template, ...series }) => ({
+      ...series,
+      ...template,
+      weekdays: JSON.stringify(series.weekdays),
+    }),
+  },
+  Task: mapDirectly('rowid'),
+  DayFocus: mapDirectly('date'),
+  MeditationSession: mapDirectly('rowid'),
+  MeditationTimer: { keyColumns: ['id'], toRow: (timer) => ({ ...timer, id: 1 }) },
+  Mantra: mapDirectly('id'),
+  MantraRead: mapDirectly('date'),
+  Note: {
+    keyColumns: ['rowid'],
+    toRow: (note) => ({ ...note, searchText: toNoteSearchText(note) }),
+  },
+  DeletedRun: mapDirectly('id'),
+  Run: {
+    keyColumns: ['key'],
+    toRow: ({ avgPaceSecPerKm, ...run }, getRunKey) => ({ ...run, key: getRunKey(run.id) }),
+  },
+  RunEffort: mapRunChild('distanceMeters'),
+  RunSegment: mapRunChild('segment'),
+  RunPoint: mapRunChild('t'),
+};

@@ -1,0 +1,80 @@
+import {
+  createDamagedBackupError,
+  createForeignFileError,
+  createTruncatedFileError,
+} from '@/shared/domain/backup/backupErrors';
+import type { BackupSummary, RecordBatch } from '@/shared/domain/backup/backupFormat';
+import { BackupValidator } from '@/shared/domain/backup/backupValidator';
+import { JsonSplitError, JsonSplitter, type JsonMember } from '@/shared/domain/backup/jsonSplitter';
+import { UserError } from '@/shared/domain/errors';
+import type { InputFile } from '@/shared/types/files';
+import type { ProgressOptions } from '@/shared/types/progress';
+
+const CHUNK_BYTES = 256 * 1024;
+
+function decodeChunk(decoder: TextDecoder, bytes: Uint8Array): string {
+  try {
+    return decoder.decode(bytes, { stream: true });
+  } catch (error) {
+    throw new JsonSplitError('malformed', { cause: error });
+  }
+}
+
+async function readMembers(
+  file: InputFile,
+  { signal, onProgress }: ProgressOptions,
+  handleMember: (member: JsonMember) => Promise<void>,
+): Promise<void> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const splitter = new JsonSplitter();
+  let offset = 0;
+  let bytes = await file.readBytes(offset, CHUNK_BYTES);
+  if (bytes.length === 0) {
+    throw new UserError('This file is empty. Copy or download it again.');
+  }
+  while (bytes.length > 0) {
+    for (const member of splitter.write(decodeChunk(decoder, bytes))) {
+      await handleMember(member);
+    }
+    offset += bytes.length;
+    onProgress?.(offset / Math.max(offset, file.sizeBytes));
+    bytes = await file.readBytes(offset, CHUNK_BYTES);
+    signal?.throwIfAborted();
+  }
+  await handleMember(splitter.end());
+}
+
+function toUserError({ reason }: JsonSplitError, isRecognized: boolean): UserError {
+  if (reason === 'truncated') {
+    return createTruncatedFileError();
+  }
+  if (!isRecognized) {
+    return createForeignFileError();
+  }
+  return createDamagedBackupError(
+    reason === 'oversized' ? 'one of its records is too large' : 'part of it isn’t valid JSON',
+  );
+}
+
+/**
+ * Streams and validates `file`, and passes its records to `handleBatch`. A later part of the file
+ * can still be rejected, so whatever `handleBatch` writes must be in a transaction.
+ */
+export async function readBackup(
+  file: InputFile,
+  options: ProgressOptions = {},
+  handleBatch?: (batch: RecordBatch) => Promise<void>,
+): Promise<BackupSummary> {
+  const validator = new BackupValidator();
+  try {
+    await readMembers(file, options, async (member) => {
+      const batch = validator.addMember(member);
+      if (batch) {
+        await handleBatch?.(batch);
+      }
+    });
+  } catch (error) {
+    throw error instanceof JsonSplitError ? toUserError(error, validator.isRecognized) : error;
+  }
+  return validator.finish();
+}
