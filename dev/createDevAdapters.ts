@@ -23,6 +23,7 @@ import { createFaultInjector } from './standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from './standIns/memoryCues';
 import { createMemoryFileSharing } from './standIns/memoryFiles';
 import { createMemoryLocation } from './standIns/memoryLocation';
+import { createMemoryWatchInbox } from './standIns/memoryWatchInbox';
 import { persistStore } from './standIns/persistStore';
 import { createRouteReplay } from './standIns/routeReplay';
 
@@ -72,6 +73,7 @@ export function createDevAdapters() {
     openConnection: async () => faults.wrapConnection(await openDatabaseAsync('daystride-dev.db')),
     clock,
     location,
+    watchInbox: createMemoryWatchInbox(),
     generateId: randomUUID,
     getLocale: getDeviceLocale,
   } satisfies Adapters;

@@ -5,10 +5,12 @@ import { logError } from '@/shared/domain/errors';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createRecorder, type Recorder } from './recorder/createRecorder';
+import { startWatchReceiver, type WatchReceiver } from './watch/startWatchReceiver';
 
 export interface Services extends RepositoryContext {
   adapters: Adapters;
   recorder: Recorder;
+  watchReceiver: WatchReceiver;
 }
 
 /** Opens and migrates the database, then starts the long-lived services. Needs no React tree. */
@@ -27,5 +29,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
   adapters.fileSharing.deleteCachedFiles().catch(logError);
 
-  return { ...context, adapters, recorder };
+  const watchReceiver = startWatchReceiver(context, adapters.watchInbox);
+
+  return { ...context, adapters, recorder, watchReceiver };
 }

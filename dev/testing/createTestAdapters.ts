@@ -5,6 +5,7 @@ import { createFaultInjector } from '@/dev/standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from '@/dev/standIns/memoryCues';
 import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
 import { createMemoryLocation } from '@/dev/standIns/memoryLocation';
+import { createMemoryWatchInbox } from '@/dev/standIns/memoryWatchInbox';
 import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
 import type { Adapters } from '@/shared/types/adapters';
 
@@ -29,6 +30,7 @@ export async function createTestAdapters(options: TestOptions = {}) {
     generateId: (): string => randomUUID(),
     getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true }),
     location: createMemoryLocation('always'),
+    watchInbox: createMemoryWatchInbox(),
     cues: createMemoryCues(),
     keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },

@@ -15,6 +15,7 @@ import { deviceLocation } from './deviceLocation';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { DeviceTimePicker } from './DeviceTimePicker';
 import { deviceViewCapture } from './deviceViewCapture';
+import { deviceWatchInbox } from './deviceWatchInbox';
 
 export function createDeviceAdapters(): Adapters {
   return {
@@ -23,6 +24,7 @@ export function createDeviceAdapters(): Adapters {
     generateId: randomUUID,
     getLocale: getDeviceLocale,
     location: deviceLocation,
+    watchInbox: deviceWatchInbox,
     cues: createDeviceCues(),
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,

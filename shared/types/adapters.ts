@@ -10,6 +10,7 @@ import type { PhotoPicker, ViewCapture } from './images';
 import type { LocationSource } from './location';
 import type { SqlConnection } from './sqlConnection';
 import type { TimePickerProps } from './timePicker';
+import type { WatchInbox } from './watch';
 
 export interface Haptics {
   playFeedback(kind: 'light' | 'success'): void;
@@ -27,6 +28,7 @@ export interface Adapters {
   generateId: () => string;
   getLocale: () => LocaleSettings;
   location: LocationSource;
+  watchInbox: WatchInbox;
   cues: CuePlayer;
   keepAwake: KeepAwake;
   haptics: Haptics;
