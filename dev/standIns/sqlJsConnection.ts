@@ -15,7 +15,8 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
 
 /** Opens real SQLite in memory, for Jest, benchmarks and command-line tools. */
 export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
-  const database = new (await initSqlJs()).Database(fileBytes);
+  // sql.js writes into the array that it is given, so it receives a copy.
+  const database = new (await initSqlJs()).Database(fileBytes?.slice());
 
   function selectRows<Row>(sql: string, params: SqlValue[]): Row[] {
     const statement = database.prepare(sql, params);

@@ -1,0 +1,82 @@
+import { saveMission } from '@/repositories/direction/mission';
+import { catchUpOccurrences } from '@/repositories/occurrences';
+import { PRIORITIES } from '@/shared/domain/planner/task';
+
+import {
+  createNamedRows,
+  createSentence,
+  insertRows,
+  pickTime,
+  spreadDates,
+  type GeneratorContext,
+} from './generatorContext';
+
+const AREA_NAMES = 'Health Work Family Learning Money Home Friends Craft Travel Garden'.split(' ');
+const SERIES_COUNT = 30;
+const TASKS_PER_DAY = 10;
+const COMPLETED_PERCENT = 85;
+
+function createRule({ random }: GeneratorContext, seriesIndex: number) {
+  const noOptions = { weekdays: '[]', intervalDays: null };
+  if (seriesIndex < 4) {
+    return { ...noOptions, rule: seriesIndex < 2 ? 'daily' : 'weekdays' };
+  }
+  return seriesIndex < 14
+    ? { ...noOptions, rule: 'weekly', weekdays: `[${random.getInteger(1, 7)}]` }
+    : { ...noOptions, rule: 'everyN', intervalDays: random.getInteger(7, 90) };
+}
+
+export async function generatePlanner(context: GeneratorContext): Promise<void> {
+  const { services, random, dates } = context;
+  const lifeAreas = createNamedRows(context, AREA_NAMES).map((area, sortIndex) => ({
+    ...area,
+    description: createSentence(random, 4),
+    sortIndex,
+  }));
+  const createTemplate = (sortIndex: number) => ({
+    id: services.generateId(),
+    title: createSentence(random, random.getInteger(2, 6)),
+    notes: random.getFraction() < 0.2 ? createSentence(random, 20) : null,
+    priority: random.pickItem(PRIORITIES),
+    lifeAreaId: random.getFraction() < 0.8 ? random.pickItem(lifeAreas).id : null,
+    sortIndex,
+  });
+
+  await saveMission(services, createSentence(random, 24));
+  await insertRows(context, 'LifeArea', lifeAreas);
+  await insertRows(
+    context,
+    'RepeatSeries',
+    Array.from({ length: SERIES_COUNT }, (_, index) => ({
+      ...createTemplate(index),
+      ...createRule(context, index),
+      startDate: dates[0] ?? null,
+    })),
+  );
+  await catchUpOccurrences(services);
+
+  const occurrences = await services.database.read((reader) => reader.getAll('SELECT 1 FROM Task'));
+  const singleTaskCount = dates.length * TASKS_PER_DAY - occurrences.length;
+  await insertRows(
+    context,
+    'Task',
+    Array.from({ length: singleTaskCount }, (_, index) => {
+      const dueDate = dates[Math.floor((index * dates.length) / singleTaskCount)] ?? '';
+      const createdAt = pickTime(context, dueDate).instant;
+      return { ...createTemplate(SERIES_COUNT + index), dueDate, createdAt };
+    }),
+  );
+  await services.database.write(['tasks'], (transaction) =>
+    transaction.run(
+      `UPDATE Task SET completedAt = unixepoch(dueDate, '+12 hours') * 1000
+       WHERE dueDate < ? AND (rowid * 37 + ?) % 100 < ?`,
+      [dates.at(-1) ?? null, random.getInteger(0, 99), COMPLETED_PERCENT],
+    ),
+  );
+
+  const focusRows = spreadDates(context, 3000).map((date) => ({
+    date,
+    text: createSentence(random, 5),
+  }));
+  await insertRows(context, 'DayFocus', focusRows);
+}

@@ -1,0 +1,34 @@
+import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
+import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
+
+import { pickTime, spreadDates, type GeneratorContext } from './generatorContext';
+
+const MARATHON_METERS = 42_300;
+
+/** With these distances and paces, 1,500 runs have just over 2 million points. */
+const SAMPLE_INTERVAL_SECONDS = 1.8;
+
+/** The first run is a marathon with a point every second. `sparsity` divides every point count. */
+export async function generateRuns(context: GeneratorContext, sparsity: number): Promise<void> {
+  const { services, random } = context;
+  for (const [index, date] of spreadDates(context, 1500).entries()) {
+    const { instant: startedAt, utcOffsetMinutes } = pickTime(context, date);
+    const isMarathon = index === 0;
+    const points = createSyntheticRoute({
+      distanceMeters: isMarathon ? MARATHON_METERS : random.getInteger(3000, 12_000),
+      paceSecondsPerKm: random.getInteger(280, 370),
+      intervalSeconds: (isMarathon ? 1 : SAMPLE_INTERVAL_SECONDS) * sparsity,
+      seed: random.getInteger(1, 1_000_000),
+      startedAt,
+    });
+    const endedAt = points.at(-1)?.t ?? startedAt;
+    await insertCompletedRun(services, {
+      source: random.pickItem(['phone', 'watch'] as const),
+      startedAt,
+      endedAt,
+      utcOffsetMinutes,
+      segments: [{ segment: 0, startedAt, endedAt }],
+      points,
+    });
+  }
+}
