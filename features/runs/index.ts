@@ -1,2 +1,4 @@
+export { RunOverview } from './components/RunOverview';
+export { RunRow } from './components/RunRow';
 export { RUN_SCREENS } from './routes';
-export { ScaffoldScreen as RunListScreen } from '@/shared/components/ScaffoldScreen';
+export { RunListScreen } from './screens/RunListScreen';

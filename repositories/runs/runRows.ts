@@ -30,14 +30,19 @@ export async function selectExistingRun(reader: Reader, runId: string): Promise<
   return run;
 }
 
-/** Returns everything recorded, including a trimmed end. An open segment has no duration. */
+/** An open segment is returned with no duration. */
+export function selectSegments(reader: Reader, runKey: number): Promise<RunSegment[]> {
+  return reader.getAll(
+    `SELECT segment, startedAt, ifnull(endedAt, startedAt) AS endedAt
+     FROM RunSegment WHERE runKey = ? ORDER BY segment`,
+    [runKey],
+  );
+}
+
+/** Returns everything recorded, including a trimmed end. */
 export async function selectFullTrack(reader: Reader, runKey: number): Promise<RunTrack> {
   return {
-    segments: await reader.getAll<RunSegment>(
-      `SELECT segment, startedAt, ifnull(endedAt, startedAt) AS endedAt
-       FROM RunSegment WHERE runKey = ? ORDER BY segment`,
-      [runKey],
-    ),
+    segments: await selectSegments(reader, runKey),
     points: await reader.getAll<RunPoint>(
       'SELECT t, lat, lon, accuracyM, segment FROM RunPoint WHERE runKey = ? ORDER BY t',
       [runKey],

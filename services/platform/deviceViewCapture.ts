@@ -1,11 +1,24 @@
 import { File } from 'expo-file-system';
-import { captureRef } from 'react-native-view-shot';
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import type { ViewCapture } from '@/shared/types/images';
 
-// SCAFFOLD: the saved runs owner checks size units and the iOS path against the library source.
 export const deviceViewCapture: ViewCapture = {
   async capturePng(view, sizePixels) {
-    return new File(await captureRef(view, { format: 'png', ...sizePixels })).bytes();
+    // iOS takes the size in points and returns a path; Android takes pixels and returns a URI.
+    const isIos = Platform.OS === 'ios';
+    const pixelsPerUnit = isIos ? PixelRatio.get() : 1;
+    const location = await captureRef(view, {
+      format: 'png',
+      result: 'tmpfile',
+      width: sizePixels.width / pixelsPerUnit,
+      height: sizePixels.height / pixelsPerUnit,
+    });
+    try {
+      return await new File(isIos ? `file://${location}` : location).bytes();
+    } finally {
+      releaseCapture(location);
+    }
   },
 };

@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 export type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
 
 export interface PhotoPicker {
+  /** Rejects when the chosen photo cannot be read. */
   pickPhoto(): Promise<PhotoPickResult>;
 }
 

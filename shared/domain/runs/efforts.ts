@@ -19,6 +19,14 @@ export interface Effort {
   seconds: number;
 }
 
+export function getBestDistanceName(distanceMeters: number): string {
+  const distance = BEST_DISTANCES.find(({ meters }) => meters === distanceMeters);
+  if (!distance) {
+    throw new RangeError(`distanceMeters must be in BEST_DISTANCES, received ${distanceMeters}`);
+  }
+  return distance.name;
+}
+
 /** Returns the shortest time over the stretches of `distanceMeters` that end at a sample. */
 function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
   let fastestSeconds = Infinity;

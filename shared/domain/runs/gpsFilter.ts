@@ -4,7 +4,7 @@ import { getDistanceMeters } from './haversine';
 import type { LocationFix, RunPoint } from './run';
 
 export const MAX_ACCURACY_METERS = 30;
-const MAX_SPEED_METERS_PER_SECOND = 12;
+export const MAX_SPEED_METERS_PER_SECOND = 12;
 // Keeps a speed of exactly 12 m/s despite floating-point error in the haversine distance.
 const DISTANCE_EPSILON_METERS = 1e-6;
 

@@ -48,14 +48,15 @@ export function createTimeline({ segments, points }: RunTrack): Timeline {
   return { samples, distanceMeters: meters, movingSeconds: sumMovingSeconds(segments) };
 }
 
+/** Returns the position of `value` between `from` and `to`, clamped to the range 0 to 1. */
+export function getFraction(value: number, from: number, to: number): number {
+  if (value >= to) {
+    return 1;
+  }
+  return value <= from ? 0 : (value - from) / (to - from);
+}
+
 /** Returns the moving time at `meters`, by linear interpolation clamped to `from` and `to`. */
 export function interpolateSeconds(from: Progress, to: Progress, meters: number): number {
-  if (meters >= to.meters) {
-    return to.seconds;
-  }
-  if (meters <= from.meters) {
-    return from.seconds;
-  }
-  const fraction = (meters - from.meters) / (to.meters - from.meters);
-  return from.seconds + fraction * (to.seconds - from.seconds);
+  return from.seconds + getFraction(meters, from.meters, to.meters) * (to.seconds - from.seconds);
 }

@@ -1,6 +1,7 @@
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 
 import type { RunSegment, RunTrack } from './run';
+import { getFraction, type Progress, type Timeline } from './timeline';
 
 /** Returns the part of `track` up to and including the instant `trimEndAt`, or all of it if null. */
 export function trimTrack(track: RunTrack, trimEndAt: number | null): RunTrack {
@@ -28,4 +29,30 @@ export function getTrimEndAt(
     remainingMs -= endedAt - startedAt;
   }
   return null;
+}
+
+/** Returns the distance that remains when a run is trimmed at `movingSeconds`. */
+export function getTrimmedMeters(samples: readonly Progress[], movingSeconds: number): number {
+  return samples.findLast((sample) => sample.seconds <= movingSeconds)?.meters ?? 0;
+}
+
+/** Returns the average speed, in metres per second, of each of `intervalCount` equal intervals. */
+export function computeSpeeds(timeline: Timeline, intervalCount: number): number[] {
+  const intervalSeconds = timeline.movingSeconds / intervalCount;
+  const speeds: number[] = [];
+  let startMeters = 0;
+  let previous: Progress = { meters: 0, seconds: 0 };
+  const finish = { meters: timeline.distanceMeters, seconds: Infinity };
+  for (const sample of [...timeline.samples, finish]) {
+    let endSeconds = (speeds.length + 1) * intervalSeconds;
+    while (speeds.length < intervalCount && endSeconds <= sample.seconds) {
+      const fraction = getFraction(endSeconds, previous.seconds, sample.seconds);
+      const endMeters = previous.meters + fraction * (sample.meters - previous.meters);
+      speeds.push((endMeters - startMeters) / intervalSeconds);
+      startMeters = endMeters;
+      endSeconds += intervalSeconds;
+    }
+    previous = sample;
+  }
+  return speeds;
 }

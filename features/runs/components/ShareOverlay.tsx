@@ -1,0 +1,108 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { COLORS } from '@/shared/constants/colors';
+import { FONTS, type FontWeight } from '@/shared/constants/typography';
+import { fitRoute, toPathData, type RouteShape } from '@/shared/domain/runs/routeShape';
+import type { Run } from '@/shared/domain/runs/run';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+
+import { useRunFigures } from '../hooks/useRunFigures';
+import { OVERLAY_HEIGHT } from '../shareLayout';
+import { RouteLine } from './RouteLine';
+
+const PADDING = 24;
+const SCRIM_OVERHANG = 80;
+const ROUTE_BOX = { width: 92, height: 92, padding: 3 };
+const { onImage, imageScrim } = COLORS.dark;
+const SCRIM_COLORS = [
+  `${imageScrim}00`,
+  `${imageScrim}40`,
+  `${imageScrim}99`,
+  `${imageScrim}99`,
+  `${imageScrim}40`,
+  `${imageScrim}00`,
+] as const;
+const SCRIM_LOCATIONS = [0, 0.15, 0.34, 0.72, 0.87, 1] as const;
+
+interface ShareOverlayProps {
+  run: Run;
+  /** Null omits the route. */
+  route: RouteShape | null;
+  /** Points per layout unit. */
+  scale: number;
+}
+
+/** The statistics on the share image. The image is the same at every system text size. */
+export function ShareOverlay({ run, route, scale }: ShareOverlayProps) {
+  const { formatter } = useLocalContext();
+  const { distance, duration, pace, units } = useRunFigures(run);
+
+  function renderText(text: string, fontSize: number, weight: FontWeight) {
+    const style = {
+      color: onImage,
+      fontFamily: FONTS[weight],
+      fontSize: fontSize * scale,
+      lineHeight: fontSize * scale * 1.2,
+    };
+    return (
+      <Text allowFontScaling={false} style={style}>
+        {text}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={[styles.overlay, { height: OVERLAY_HEIGHT * scale, padding: PADDING * scale }]}>
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
+        style={[styles.scrim, { top: -SCRIM_OVERHANG * scale, bottom: -SCRIM_OVERHANG * scale }]}
+      />
+      <View style={styles.column}>
+        <View>
+          {renderText(formatter.formatDate(run.date, 'long'), 13, 'medium')}
+          <View style={[styles.row, { gap: 6 * scale }]}>
+            {renderText(distance, 54, 'bold')}
+            {renderText(units, 18, 'medium')}
+          </View>
+        </View>
+        <View style={[styles.row, { gap: PADDING * scale }]}>
+          <View>
+            {renderText(duration, 21, 'semibold')}
+            {renderText('Time', 13, 'regular')}
+          </View>
+          <View>
+            {renderText(`${pace} /${units}`, 21, 'semibold')}
+            {renderText('Pace', 13, 'regular')}
+          </View>
+        </View>
+      </View>
+      <View style={[styles.column, styles.side]}>
+        <Svg
+          width={ROUTE_BOX.width * scale}
+          height={ROUTE_BOX.height * scale}
+          viewBox={`0 0 ${ROUTE_BOX.width} ${ROUTE_BOX.height}`}
+        >
+          {route && (
+            <RouteLine
+              d={toPathData(fitRoute(route, ROUTE_BOX))}
+              stroke={onImage}
+              strokeWidth={2.5}
+            />
+          )}
+        </Svg>
+        {renderText('Daystride', 13, 'semibold')}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flexDirection: 'row', justifyContent: 'space-between' },
+  scrim: { position: 'absolute', left: 0, right: 0 },
+  column: { justifyContent: 'space-between' },
+  side: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'baseline' },
+});

@@ -1,0 +1,11 @@
+import { useSettings } from '@/features/core';
+import type { RunTotals } from '@/shared/domain/runs/run';
+import { formatRunFigures } from '@/shared/domain/runs/runText';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+
+/** Returns the distance, duration and pace of `run` in the user's units and locale. */
+export function useRunFigures(run: RunTotals) {
+  const { units } = useSettings();
+  const { formatter } = useLocalContext();
+  return { ...formatRunFigures(run, units, formatter), units };
+}

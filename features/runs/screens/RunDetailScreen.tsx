@@ -1,0 +1,89 @@
+import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
+import { loadRunDetail } from '@/repositories/runs/runDetail';
+import { deleteRun } from '@/repositories/runs/runWrites';
+import { shareRunGpx } from '@/services/runExport/shareRunGpx';
+import { Button } from '@/shared/components/Button';
+import { ActionMenu, type MenuAction } from '@/shared/components/overlays/ActionMenu';
+import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { showToast } from '@/shared/components/overlays/toastStore';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { getRunTitle } from '@/shared/domain/runs/runText';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { RunFallback } from '../components/RunFallback';
+import { RunOverview } from '../components/RunOverview';
+
+const EXPORT_FAILURE_MESSAGE = 'The GPX file couldn’t be shared. Try again.';
+
+export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>) {
+  const { runId } = route.params;
+  const services = useServices();
+  const runExclusiveWrite = useExclusiveWrite();
+  const query = useLiveQuery(['runs'], loadRunDetail, runId);
+  const detail = query.data;
+
+  if (!detail) {
+    return <RunFallback title="Run" query={query} />;
+  }
+
+  async function confirmDelete() {
+    const isConfirmed = await confirmDestructiveAction({
+      title: 'Delete this run?',
+      message: 'It will leave your totals and personal bests. This can’t be undone.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed && (await runExclusiveWrite(() => deleteRun(services, runId)))) {
+      navigation.goBack();
+      showToast('Run deleted');
+    }
+  }
+
+  const routeActions: MenuAction[] = [
+    {
+      label: 'Trim the end',
+      subtitle: detail.isTrimmed
+        ? 'Move the end, or bring the whole run back'
+        : 'For a run that was left recording',
+      icon: 'scissors',
+      onPress: () => navigation.navigate('RunTrim', { runId }),
+    },
+    {
+      label: 'Export GPX',
+      subtitle: 'A file with the exact route, for other apps',
+      icon: 'upload',
+      onPress: () =>
+        void runExclusiveWrite(() => shareRunGpx(services, runId), EXPORT_FAILURE_MESSAGE),
+    },
+  ];
+  const deleteAction: MenuAction = {
+    label: 'Delete run',
+    icon: 'trash-2',
+    isDestructive: true,
+    onPress: () => void confirmDelete(),
+  };
+
+  return (
+    <StackScreen
+      title={getRunTitle(detail.run)}
+      actions={
+        <ActionMenu
+          title="Run options"
+          actions={detail.route ? [...routeActions, deleteAction] : [deleteAction]}
+        />
+      }
+      footer={
+        <Button
+          label="Share image"
+          icon="share"
+          size="large"
+          onPress={() => navigation.navigate('ShareComposer', { runId })}
+        />
+      }
+    >
+      <ScrollContent>
+        <RunOverview detail={detail} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLiveQuery, usePagedQuery } from '@/features/core';
+import { loadPersonalBests } from '@/repositories/runs/personalBests';
+import { loadRunPage, loadRunTabSummary } from '@/repositories/runs/runList';
+import { Divider } from '@/shared/components/Divider';
+import { ActionMenu } from '@/shared/components/overlays/ActionMenu';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { TabHeader } from '@/shared/components/TabHeader';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import type { RunListItem } from '@/shared/domain/runs/run';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { TabScreenProps } from '@/shared/types/navigation';
+
+import { RunListHeader } from '../components/RunListHeader';
+import { RunRow } from '../components/RunRow';
+
+export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
+  const { today, formatter } = useLocalContext();
+  const runs = usePagedQuery(['runs'], loadRunPage);
+  const summary = useLiveQuery(['runs'], loadRunTabSummary, today);
+  const bests = useLiveQuery(['runs'], loadPersonalBests);
+  const listRef = useRef<FlashListRef<RunListItem>>(null);
+  useScrollToTop(listRef);
+
+  const queries = [runs, summary, bests];
+  const fallbackQuery = {
+    hasError: queries.some((query) => query.hasError),
+    retry: () => queries.forEach((query) => query.retry()),
+  };
+
+  return (
+    <View style={styles.screen}>
+      <TabHeader overline={formatter.formatDate(today, 'month')} title="Run">
+        <ActionMenu
+          title="Add runs"
+          actions={[
+            {
+              label: 'Add a treadmill run',
+              subtitle: 'Type in the distance and the time',
+              icon: 'edit-3',
+              onPress: () => navigation.navigate('TreadmillRunEditor'),
+            },
+            {
+              label: 'Import runs',
+              subtitle: 'GPX, TCX and FIT files from other devices',
+              icon: 'download',
+              onPress: () => navigation.navigate('RunImport'),
+            },
+          ]}
+        />
+      </TabHeader>
+      {runs.data && summary.data && bests.data ? (
+        <FlashList
+          ref={listRef}
+          data={runs.data}
+          keyExtractor={(run) => run.id}
+          renderItem={({ item }) => <RunRow run={item} />}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <RunListHeader
+              summary={summary.data}
+              bests={bests.data}
+              hasSavedRuns={runs.data.length > 0}
+            />
+          }
+          onEndReached={runs.loadMore}
+          // By default FlashList scrolls to keep the first row still, which would hide a new run.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <QueryFallback query={fallbackQuery} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+});

@@ -1,0 +1,107 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { runWrite, useEditor, useLiveQuery, useServices } from '@/features/core';
+import { loadTrimPreview, trimRun, type TrimPreview } from '@/repositories/runs/runTrim';
+import { Button } from '@/shared/components/Button';
+import { FormScreen } from '@/shared/components/FormScreen';
+import { showToast } from '@/shared/components/overlays/toastStore';
+import { Text } from '@/shared/components/Text';
+import { SPACING } from '@/shared/constants/layout';
+import { formatDuration } from '@/shared/domain/formatter';
+import { getTrimmedMeters } from '@/shared/domain/runs/trim';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { RouteMap } from '../components/RouteMap';
+import { RunFallback } from '../components/RunFallback';
+import { RunFigures } from '../components/RunFigures';
+import { TrimSlider } from '../components/TrimSlider';
+
+const TITLE = 'Trim the end';
+const STEP_SECONDS = [-10, -1, 1, 10];
+const MAP_HEIGHT_FRACTION = 0.28;
+
+function TrimEditor({ preview }: { preview: TrimPreview }) {
+  const { run, route, samples, speeds, minSeconds, maxSeconds } = preview;
+  const services = useServices();
+  const { formatter } = useLocalContext();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
+  const form = useForm({ defaultValues: { seconds: run.movingSeconds } });
+  const editor = useEditor(form);
+  const seconds = useWatch({ control: form.control, name: 'seconds' });
+  const trimmedRun = { movingSeconds: seconds, distanceMeters: getTrimmedMeters(samples, seconds) };
+  const isTrimmed = seconds < maxSeconds;
+
+  function setSeconds(value: number) {
+    const clampedValue = Math.min(maxSeconds, Math.max(minSeconds, value));
+    form.setValue('seconds', clampedValue, { shouldDirty: true });
+  }
+
+  async function saveTrim() {
+    if (seconds === run.movingSeconds) {
+      return;
+    }
+    await trimRun(services, run.id, seconds);
+    showToast(isTrimmed ? `Trimmed to ${formatDuration(seconds)}` : 'The whole run is back', {
+      label: 'Undo',
+      onPress: () => void runWrite(() => trimRun(services, run.id, run.movingSeconds)),
+    });
+  }
+
+  return (
+    <FormScreen title={TITLE} onSave={() => editor.save(saveTrim)}>
+      <RunFigures run={trimmedRun} />
+      <RouteMap route={route} run={trimmedRun} height={mapHeight} />
+      <View style={styles.controls}>
+        <TrimSlider
+          speeds={speeds}
+          seconds={seconds}
+          maxSeconds={maxSeconds}
+          onChange={setSeconds}
+        />
+        <View style={styles.steps}>
+          {STEP_SECONDS.map((step) => (
+            <Button
+              key={step}
+              label={`${step < 0 ? '−' : '+'}${Math.abs(step)} s`}
+              accessibilityLabel={`End ${formatter.formatCount(Math.abs(step), 'second')} ${step < 0 ? 'earlier' : 'later'}`}
+              variant="neutral"
+              isDisabled={seconds === (step < 0 ? minSeconds : maxSeconds)}
+              onPress={() => setSeconds(seconds + step)}
+              style={styles.step}
+            />
+          ))}
+        </View>
+        <Text variant="detail" color="textSecondary" isCentered>
+          {isTrimmed
+            ? `The last ${formatDuration(maxSeconds - seconds)} is left out. You can bring it back at any time.`
+            : 'The bars show your speed. Drag the handle to where you stopped running.'}
+        </Text>
+        {isTrimmed && (
+          <Button
+            label="Keep the whole run"
+            variant="plain"
+            icon="rotate-ccw"
+            onPress={() => setSeconds(maxSeconds)}
+          />
+        )}
+      </View>
+    </FormScreen>
+  );
+}
+
+export function RunTrimScreen({ route }: ScreenProps<'RunTrim'>) {
+  const query = useLiveQuery([], loadTrimPreview, route.params.runId);
+  return query.data ? (
+    <TrimEditor preview={query.data} />
+  ) : (
+    <RunFallback title={TITLE} isModal query={query} />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md },
+  steps: { flexDirection: 'row', gap: SPACING.sm },
+  step: { flex: 1, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,153 @@
+import { useRef, useState, type ComponentRef } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
+import { loadRunDetail, type RunDetail } from '@/repositories/runs/runDetail';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { RunFallback } from '../components/RunFallback';
+import { SharePreview } from '../components/SharePreview';
+import { useSharePhoto } from '../hooks/useSharePhoto';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  SHARE_IMAGE_PIXELS,
+  type OverlayPosition,
+} from '../shareLayout';
+
+const TITLE = 'Share image';
+const EXPORT_FAILURE_MESSAGE = 'The image couldn’t be shared. Try again.';
+/** Leaves the controls in view on a short phone. */
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.53;
+
+const POSITION_OPTIONS = [
+  { value: 'top', label: 'Top' },
+  { value: 'middle', label: 'Middle' },
+  { value: 'bottom', label: 'Bottom' },
+] as const;
+
+const PHOTO_MESSAGES = {
+  denied: 'Daystride isn’t allowed to open your photos, so this uses the plain background.',
+  unreadable: 'That photo couldn’t be opened, so this uses the plain background. Try another.',
+};
+
+function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
+  const { viewCapture, fileSharing } = useServices().adapters;
+  const runExclusiveWrite = useExclusiveWrite();
+  const window = useWindowDimensions();
+  const canvasRef = useRef<ComponentRef<typeof View>>(null);
+  const [position, setPosition] = useState<OverlayPosition>('bottom');
+  const [isRouteShown, setIsRouteShown] = useState(false);
+  const { photo, pickPhoto, removePhoto, handleLoad, handleError } = useSharePhoto();
+  const hasPhoto = 'uri' in photo;
+  const previewWidth = Math.min(
+    window.width - 2 * SCREEN_GUTTER,
+    (window.height * MAX_PREVIEW_HEIGHT_FRACTION * CANVAS_WIDTH) / CANVAS_HEIGHT,
+  );
+
+  async function shareImage() {
+    if (!canvasRef.current) {
+      throw new Error('canvasRef must be mounted before the capture');
+    }
+    const pngBytes = await viewCapture.capturePng(canvasRef.current, SHARE_IMAGE_PIXELS);
+    await fileSharing.shareFile({
+      name: `daystride-run-${run.date}.png`,
+      mimeType: 'image/png',
+      writeContent: (append) => append(pngBytes),
+    });
+  }
+
+  return (
+    <StackScreen
+      title={TITLE}
+      isModal
+      footer={
+        <Button
+          label="Export"
+          icon="share"
+          size="large"
+          isDisabled={photo.status === 'loading'}
+          onPress={() => void runExclusiveWrite(shareImage, EXPORT_FAILURE_MESSAGE)}
+        />
+      }
+    >
+      <ScrollContent style={styles.content}>
+        {(photo.status === 'denied' || photo.status === 'unreadable') && (
+          <Banner tone="warning" icon="image" message={PHOTO_MESSAGES[photo.status]} />
+        )}
+        <SharePreview
+          canvasRef={canvasRef}
+          run={run}
+          route={isRouteShown ? route : null}
+          width={previewWidth}
+          position={position}
+          onPositionChange={setPosition}
+        >
+          {hasPhoto && (
+            <Image
+              key={photo.uri}
+              source={{ uri: photo.uri }}
+              // Android would otherwise decode a camera photo at full size, and fade it in.
+              resizeMethod="resize"
+              fadeDuration={0}
+              onLoad={handleLoad}
+              onError={handleError}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </SharePreview>
+        <SegmentedControl
+          accessibilityLabel="Position of the statistics"
+          options={POSITION_OPTIONS}
+          value={position}
+          onChange={setPosition}
+        />
+        <View style={styles.backgrounds}>
+          <Button
+            label={hasPhoto ? 'Change photo' : 'Choose photo'}
+            icon="image"
+            variant="tonal"
+            onPress={() => void runExclusiveWrite(pickPhoto)}
+            style={styles.background}
+          />
+          <Button
+            label="Plain background"
+            variant="neutral"
+            onPress={removePhoto}
+            style={styles.background}
+          />
+        </View>
+        {route && (
+          <SwitchRow
+            title="Show the route"
+            subtitle="A route can reveal where you live."
+            isOn={isRouteShown}
+            onChange={setIsRouteShown}
+          />
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function ShareComposerScreen({ route }: ScreenProps<'ShareComposer'>) {
+  const query = useLiveQuery(['runs'], loadRunDetail, route.params.runId);
+  return query.data ? (
+    <ShareComposer detail={query.data} />
+  ) : (
+    <RunFallback title={TITLE} isModal query={query} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingBottom: 0 },
+  backgrounds: { flexDirection: 'row', gap: SPACING.sm },
+  background: { flex: 1, paddingHorizontal: SPACING.sm },
+});

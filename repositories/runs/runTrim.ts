@@ -1,0 +1,79 @@
+import { UserError } from '@/shared/domain/errors';
+import { createRouteShape, type RouteShape } from '@/shared/domain/runs/routeShape';
+import type { Run } from '@/shared/domain/runs/run';
+import {
+  getUnsaveableReason,
+  MIN_SAVEABLE_METERS,
+  MIN_SAVEABLE_SECONDS,
+  UNSAVEABLE_MESSAGE,
+} from '@/shared/domain/runs/saveable';
+import { createTimeline, sumMovingSeconds, type Progress } from '@/shared/domain/runs/timeline';
+import { computeSpeeds, getTrimEndAt } from '@/shared/domain/runs/trim';
+
+import type { RepositoryContext } from '../database';
+
+import { finalizeRun } from './finalizeRun';
+import { selectExistingRun, selectFullTrack, selectRun, selectSegments } from './runRows';
+
+const SPEED_INTERVAL_COUNT = 48;
+
+/** Everything except `run` describes the whole recording, including an end that is trimmed. */
+export interface TrimPreview {
+  run: Run;
+  route: RouteShape;
+  samples: Progress[];
+  speeds: number[];
+  /** The shortest moving time that leaves a saveable run. */
+  minSeconds: number;
+  maxSeconds: number;
+}
+
+/** Returns null if the run does not exist or has no route. */
+export function loadTrimPreview(
+  { database }: RepositoryContext,
+  runId: string,
+): Promise<TrimPreview | null> {
+  return database.read(async (reader) => {
+    const run = await selectRun(reader, runId);
+    const timeline = run && createTimeline(await selectFullTrack(reader, run.key));
+    const route = timeline && createRouteShape(timeline.samples);
+    if (!run || !timeline || !route) {
+      return null;
+    }
+    const { samples, movingSeconds: maxSeconds } = timeline;
+    const firstSaveable = samples.find((sample) => sample.meters >= MIN_SAVEABLE_METERS);
+    const minSeconds = Math.max(
+      MIN_SAVEABLE_SECONDS,
+      Math.ceil(firstSaveable?.seconds ?? Infinity),
+    );
+    return {
+      run,
+      route,
+      samples,
+      speeds: computeSpeeds(timeline, SPEED_INTERVAL_COUNT),
+      minSeconds: Math.min(minSeconds, maxSeconds),
+      maxSeconds,
+    };
+  });
+}
+
+/**
+ * Ends a finished or saved run at `movingSeconds`. No point is deleted, so a larger value brings
+ * the rest back, and the recording's full moving time removes the trim.
+ */
+export function trimRun(
+  { database }: RepositoryContext,
+  runId: string,
+  movingSeconds: number,
+): Promise<void> {
+  return database.write(['runs'], async (transaction) => {
+    const { key } = await selectExistingRun(transaction, runId);
+    const segments = await selectSegments(transaction, key);
+    const trimEndAt =
+      movingSeconds < sumMovingSeconds(segments) ? getTrimEndAt(segments, movingSeconds) : null;
+    await transaction.run('UPDATE Run SET trimEndAt = ? WHERE key = ?', [trimEndAt, key]);
+    if (getUnsaveableReason(await finalizeRun(transaction, key))) {
+      throw new UserError(UNSAVEABLE_MESSAGE);
+    }
+  });
+}

@@ -1,0 +1,50 @@
+import { formatDuration, type Formatter } from '@/shared/domain/formatter';
+import type { Units } from '@/shared/domain/settings';
+import { getTimeOfDay, type TimeOfDay } from '@/shared/domain/timeOfDay';
+import { applyUtcOffset } from '@/shared/domain/timeZone';
+
+import type { Run, RunSource, RunTotals } from './run';
+import { formatPace, toUnitDistance } from './units';
+
+export const SOURCE_NAMES: Record<RunSource, string> = {
+  phone: 'Phone',
+  watch: 'Watch',
+  file: 'Imported',
+  manual: 'Treadmill',
+};
+
+const TITLES: Record<TimeOfDay, string> = {
+  morning: 'Morning run',
+  day: 'Afternoon run',
+  evening: 'Evening run',
+  night: 'Night run',
+};
+
+/** The values of a run as every screen and the share image show them, without their units. */
+export function formatRunFigures(run: RunTotals, units: Units, formatter: Formatter) {
+  return {
+    distance: formatter.formatNumber(toUnitDistance(run.distanceMeters, units), 2),
+    duration: formatDuration(run.movingSeconds),
+    pace: formatPace(run.movingSeconds, run.distanceMeters, units),
+  };
+}
+
+function getStartMinute(run: Run): number {
+  return applyUtcOffset(run.startedAt, run.utcOffsetMinutes).minuteOfDay;
+}
+
+export function getRunTimeOfDay(run: Run): TimeOfDay {
+  return getTimeOfDay(getStartMinute(run));
+}
+
+export function getRunTitle(run: Run): string {
+  return run.source === 'manual' ? 'Treadmill run' : TITLES[getRunTimeOfDay(run)];
+}
+
+/** Returns the start where the run was recorded. A run that was typed in has only a date. */
+export function formatRunStart(run: Run, formatter: Formatter): string {
+  const dateText = formatter.formatDate(run.date, 'long');
+  return run.source === 'manual'
+    ? dateText
+    : `${dateText}, ${formatter.formatTime(getStartMinute(run))}`;
+}

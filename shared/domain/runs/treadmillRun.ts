@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+import { createNumberFieldSchema, localDateSchema, parseDecimal } from '../fieldSchemas';
+import type { LocalDate } from '../localDate';
+import type { Units } from '../settings';
+
+import { MAX_SPEED_METERS_PER_SECOND } from './gpsFilter';
+import { MIN_SAVEABLE_METERS, MIN_SAVEABLE_SECONDS } from './saveable';
+import { METERS_PER_UNIT } from './units';
+
+const MAX_DISTANCE_UNITS = 200;
+const MAX_SECONDS = 24 * 3600;
+
+const durationTextSchema = v.object({
+  hours: v.string(),
+  minutes: v.string(),
+  seconds: v.string(),
+});
+
+export type DurationText = v.InferOutput<typeof durationTextSchema>;
+
+/** The form's values as typed. `distance` is in the user's units. */
+export type TreadmillRunInput = v.InferInput<ReturnType<typeof createTreadmillRunSchema>>;
+
+/** Returns whole seconds, or NaN if a part is not a number. An empty part counts as zero. */
+export function parseDurationText({ hours, minutes, seconds }: DurationText): number {
+  const parsePart = (text: string) => (text.trim() === '' ? 0 : parseDecimal(text));
+  return Math.round(parsePart(hours) * 3600 + parsePart(minutes) * 60 + parsePart(seconds));
+}
+
+/** The output's `distance` is in metres and its `duration` in seconds. */
+export function createTreadmillRunSchema(units: Units, today: LocalDate) {
+  return v.pipe(
+    v.object({
+      date: v.pipe(localDateSchema, v.maxValue(today, 'Choose today or an earlier day.')),
+      distance: createNumberFieldSchema(
+        v.pipe(
+          v.number('Enter the distance as a number, such as 5 or 7.5.'),
+          v.maxValue(MAX_DISTANCE_UNITS, `Enter ${MAX_DISTANCE_UNITS} ${units} or less.`),
+          v.transform((distance) => distance * METERS_PER_UNIT[units]),
+          v.minValue(MIN_SAVEABLE_METERS, `A run needs at least ${MIN_SAVEABLE_METERS} m.`),
+        ),
+      ),
+      duration: v.pipe(
+        durationTextSchema,
+        v.transform(parseDurationText),
+        v.number('Enter the time in numbers.'),
+        v.minValue(MIN_SAVEABLE_SECONDS, 'Enter a time of at least 1 minute.'),
+        v.maxValue(MAX_SECONDS, 'Enter a time of 24 hours or less.'),
+      ),
+    }),
+    v.forward(
+      v.check(
+        ({ distance, duration }) => distance <= duration * MAX_SPEED_METERS_PER_SECOND,
+        'That’s faster than anyone runs. Check the distance and the time.',
+      ),
+      ['duration'],
+    ),
+  );
+}
