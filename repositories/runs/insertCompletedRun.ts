@@ -1,13 +1,13 @@
-import { MS_PER_MINUTE } from '@/shared/domain/localDate';
+import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { filterPoints } from '@/shared/domain/runs/gpsFilter';
-import type { Run, RunPoint, RunSource, RunTrack } from '@/shared/domain/runs/run';
+import type { RunListItem, RunPoint, RunSource, RunTrack } from '@/shared/domain/runs/run';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 import type { LinkedTask } from '../linkedTasks';
 
 import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
-import { selectExistingRun } from './runRows';
+import { selectExistingRun, selectRun } from './runRows';
 import { completeRunTask } from './runWrites';
 
 /** `points` may be unfiltered. Each one belongs to one of `segments`. */
@@ -23,11 +23,11 @@ export interface CompletedRun extends RunTrack {
 }
 
 export type InsertRunResult =
-  | { status: 'inserted'; run: Run; linkedTask: LinkedTask | null }
+  | { status: 'inserted'; run: RunListItem; linkedTask: LinkedTask | null }
   | { status: 'duplicate' | 'deleted' | 'tooShort' };
 
-/** Exports of one activity in different formats disagree on its start by a few seconds. */
-const SAME_START_TOLERANCE_MS = MS_PER_MINUTE;
+/** Bounds the search for an overlapping run to the longest activity that a file may hold. */
+const OVERLAP_LOOKBACK_MS = 7 * MS_PER_DAY;
 
 /** A point is keyed by its time, so times must also increase from one segment to the next. */
 function dropOverlappingPoints(points: readonly RunPoint[]): RunPoint[] {
@@ -39,21 +39,27 @@ function dropOverlappingPoints(points: readonly RunPoint[]): RunPoint[] {
   });
 }
 
-async function selectConflict(reader: Reader, runId: string, { source, startedAt }: CompletedRun) {
+/** Returns true if a recorded run shares over half of the shorter of its duration and `input`'s. */
+async function hasOverlappingRun(reader: Reader, { startedAt, endedAt }: CompletedRun) {
+  const candidates = await reader.getAll<{ startedAt: number; endedAt: number }>(
+    `SELECT startedAt, ifnull(trimEndAt, endedAt) AS endedAt FROM Run
+     WHERE state IN ('finished', 'saved') AND startedAt BETWEEN ? AND ? AND source <> 'manual'`,
+    [startedAt - OVERLAP_LOOKBACK_MS, endedAt],
+  );
+  return candidates.some((run) => {
+    const overlapMs = Math.min(run.endedAt, endedAt) - Math.max(run.startedAt, startedAt);
+    return 2 * overlapMs > Math.min(run.endedAt - run.startedAt, endedAt - startedAt);
+  });
+}
+
+async function selectConflict(reader: Reader, runId: string, input: CompletedRun) {
   if (await reader.getFirst('SELECT 1 FROM DeletedRun WHERE id = ?', [runId])) {
     return 'deleted';
   }
-  if (await reader.getFirst('SELECT 1 FROM Run WHERE id = ?', [runId])) {
-    return 'duplicate';
-  }
-  const hasSameStart =
-    source === 'file' &&
-    (await reader.getFirst(
-      `SELECT 1 FROM Run
-       WHERE state IN ('finished', 'saved') AND startedAt > ? AND startedAt < ? AND source <> 'manual'`,
-      [startedAt - SAME_START_TOLERANCE_MS, startedAt + SAME_START_TOLERANCE_MS],
-    ));
-  return hasSameStart ? 'duplicate' : null;
+  const isDuplicate =
+    (await selectRun(reader, runId)) !== null ||
+    (input.source === 'file' && (await hasOverlappingRun(reader, input)));
+  return isDuplicate ? 'duplicate' : null;
 }
 
 async function insertTrack(transaction: Transaction, runKey: number, track: RunTrack) {
@@ -79,7 +85,7 @@ async function insertTrack(transaction: Transaction, runKey: number, track: RunT
 /**
  * Filters, analyses and saves a run that was not recorded by this phone's recorder. A watch run
  * below the saveable limits is stored as finished, so that the user decides; any other is refused.
- * A file is also a duplicate if a recorded run starts within a minute of it.
+ * A file is also a duplicate if it overlaps a recorded run, as two exports of one activity do.
  */
 export function insertCompletedRun(
   { database, clock, generateId }: RepositoryContext,

@@ -5,7 +5,12 @@ import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
 import { roundSplits, type Split } from '@/shared/domain/runs/splits';
-import { formatPace, toUnitDistance, UNIT_NAMES } from '@/shared/domain/runs/units';
+import {
+  formatPace,
+  MIN_PACE_DISTANCE_METERS,
+  toUnitDistance,
+  UNIT_NAMES,
+} from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
@@ -18,6 +23,10 @@ const BAR_EXPONENT = 3;
 
 function getSpeed({ meters, seconds }: Split): number {
   return meters / Math.max(1, seconds);
+}
+
+function hasPace(split: Split): boolean {
+  return split.meters >= MIN_PACE_DISTANCE_METERS;
 }
 
 /** A longer bar is a faster split. */
@@ -34,6 +43,8 @@ export function SplitBars({ splits, units }: { splits: readonly Split[]; units: 
   const fastestSplit = completeSplits.find((split) => getSpeed(split) === maxSpeed);
   const formatDistance = ({ meters }: Split) =>
     formatter.formatNumber(toUnitDistance(meters, units), 2);
+  const formatRemainder = (split: Split) =>
+    hasPace(split) ? `${formatDistance(split)} ${units}` : `${Math.ceil(split.meters)} m`;
 
   function renderSplit(split: Split, index: number) {
     const isFastest = split === fastestSplit && completeSplits.length > 1;
@@ -86,11 +97,10 @@ export function SplitBars({ splits, units }: { splits: readonly Split[]; units: 
           Pace per {UNIT_NAMES[units].singular}
         </Text>
       </SectionHeader>
-      {roundedSplits.map(renderSplit)}
+      {roundedSplits.filter(hasPace).map(renderSplit)}
       {partialSplit && completeSplits.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          The last {formatDistance(partialSplit)} {units} took{' '}
-          {formatDuration(partialSplit.seconds)}.
+          {`The last ${formatRemainder(partialSplit)} took ${formatDuration(partialSplit.seconds)}.`}
         </Text>
       )}
     </View>

@@ -1,15 +1,14 @@
 import type { RunTotals } from './run';
+import { DISTANCE_TOLERANCE_METERS } from './timeline';
 
 export const MIN_SAVEABLE_METERS = 100;
 export const MIN_SAVEABLE_SECONDS = 60;
-// Keeps a route of exactly 100 m saveable despite floating-point error in the haversine sum.
-const DISTANCE_EPSILON_METERS = 1e-3;
 
 export const UNSAVEABLE_MESSAGE = `A run needs at least ${MIN_SAVEABLE_METERS} m and ${MIN_SAVEABLE_SECONDS} seconds to be saved.`;
 
 /** Returns the limit that `run` falls below, or null if it can be saved. Both are inclusive. */
 export function getUnsaveableReason(run: RunTotals): 'distance' | 'duration' | null {
-  if (run.distanceMeters + DISTANCE_EPSILON_METERS < MIN_SAVEABLE_METERS) {
+  if (run.distanceMeters + DISTANCE_TOLERANCE_METERS < MIN_SAVEABLE_METERS) {
     return 'distance';
   }
   return run.movingSeconds < MIN_SAVEABLE_SECONDS ? 'duration' : null;

@@ -18,8 +18,8 @@ export interface Timeline extends RunTotals {
   samples: TimelineSample[];
 }
 
-/** A distance that falls short of a split or personal best distance by less than this reaches it. */
-export const DISTANCE_TOLERANCE_METERS = 0.5;
+/** Absorbs floating-point error, so that a route of exactly 5 km reaches 5 km. */
+export const DISTANCE_TOLERANCE_METERS = 0.01;
 
 /** Returns the moving time, rounded to whole seconds. */
 export function sumMovingSeconds(segments: readonly RunSegment[]): number {

@@ -8,7 +8,7 @@ export const UNIT_NAMES: Record<Units, { singular: string; plural: string }> = {
   mi: { singular: 'mile', plural: 'miles' },
 };
 
-const MIN_PACE_DISTANCE_METERS = 50;
+export const MIN_PACE_DISTANCE_METERS = 50;
 const UNKNOWN_PACE = '–:––';
 
 export function toUnitDistance(meters: number, units: Units): number {
