@@ -1,1 +1,121 @@
-export const LOG_SCENES = {};
+import {
+  createCategoryInline,
+  fillTime,
+  markMantraRead,
+  openLogSegment,
+  saveForm,
+  startTimer,
+  writeMantra,
+} from '../support/log';
+import { expect } from '../support/test';
+
+const LONGEST_CATEGORY_NAME = 'Mountaineering and bouldering!';
+const LONG_NOTE =
+  'Warmed up slowly, then worked the overhang on the left wall until my fingers gave out. '.repeat(
+    3,
+  );
+const LONGEST_MANTRA =
+  'I can do hard things slowly. I can rest without quitting, begin again without shame, and give the next hour my whole attention. '
+    .repeat(3)
+    .slice(0, 300);
+
+export const LOG_SCENES = {
+  async logFirstTraining(app, capture) {
+    await openLogSegment(app, 'Training');
+    await capture('empty');
+    await app.tapButton('Categories');
+    await capture('noCategories');
+    await app.tapButton('Back');
+
+    await app.tapButton('Log your first entry');
+    await fillTime(app, '18:00');
+    await app.tapButton('Save');
+    await capture('entryErrors');
+
+    await createCategoryInline(app, LONGEST_CATEGORY_NAME);
+    await fillTime(app, '07:00');
+    await app.getField('Minutes').fill('600');
+    await app.getField('Reps or count').fill('999999');
+    await app.getField('Note').fill(LONG_NOTE);
+    await saveForm(app, 'New entry');
+    await capture('longestText');
+  },
+
+  async logTraining(app, capture) {
+    await app.loadDemoData();
+    await openLogSegment(app, 'Training');
+    await capture('week');
+    await app.selectOption('Month');
+    await capture('month');
+    await app.selectOption('Year');
+    await app.tapButton('Previous year');
+    await capture('year');
+
+    await app
+      .getButton(/^Yoga, /)
+      .first()
+      .tap();
+    await capture('editEntry');
+    await app.tapButton('Close');
+
+    await app.tapButton('Categories');
+    await capture('categories');
+    await app.tapButton('Delete Cycling');
+    await app.getControl('radio', 'Strength').tap();
+    await capture('moveEntries');
+    await app.tapDialogButton('New category');
+    await app.getField('Name').fill('yoga');
+    await app.tapButton('Save');
+    await capture('duplicateCategory');
+  },
+
+  async logMeditation(app, capture) {
+    await openLogSegment(app, 'Calm');
+    await capture('empty');
+    await app.tapButton('Add session');
+    await app.tapButton('15 minutes');
+    await capture('newSession');
+    await saveForm(app, 'New session');
+
+    await app.loadDemoData();
+    await startTimer(app);
+    await app.tapButton('Stop');
+    await capture('tooShort');
+    await app.tapDialogButton('Keep going');
+    await app.advanceSeconds(395);
+    await capture('running');
+
+    await app.advanceSeconds(6 * 3600);
+    await app.tapButton('Stop');
+    await capture('tooLong');
+  },
+
+  async logMantra(app, capture) {
+    await openLogSegment(app, 'Mantra');
+    await capture('empty');
+    await writeMantra(app, LONGEST_MANTRA);
+    await capture('longestText');
+    await app.openTab('Today');
+    await capture('longestCard');
+
+    await app.loadDemoData();
+    await openLogSegment(app, 'Mantra');
+    await markMantraRead(app);
+    await capture('read');
+    await app.openTab('Today');
+    await capture('readCard');
+
+    await app.openTab('Log');
+    await app.tapButton('Edit mantra');
+    await app.getField('Mantra').fill(`${LONGEST_MANTRA} again`);
+    await app.tapButton('Save');
+    await capture('tooLong');
+  },
+
+  async logLoadFailure(app, capture) {
+    await app.injectFault('FROM ExerciseEntry');
+    await app.openTab('Log');
+    await expect(app.getButton('Try again')).toBeVisible();
+    await capture('error');
+  },
+};

@@ -1,1 +1,1 @@
-export { ScaffoldScreen as LogScreen } from '@/shared/components/ScaffoldScreen';
+export { LogScreen } from './screens/LogScreen';

@@ -1,2 +1,4 @@
+export { MantraActions } from './components/MantraActions';
+export { MantraCard } from './components/MantraCard';
+export { MantraSegment } from './components/MantraSegment';
 export { MANTRA_SCREENS } from './routes';
-export { ScaffoldScreen as MantraCard } from '@/shared/components/ScaffoldScreen';

@@ -1,6 +1,10 @@
-import { ScaffoldScreen } from '@/shared/components/ScaffoldScreen';
+import { MODAL_OPTIONS } from '@/shared/constants/screenOptions';
 import type { ScreenRegistry } from '@/shared/types/navigation';
 
+import { SessionEditorScreen } from './screens/SessionEditorScreen';
+import { TimerEditorScreen } from './screens/TimerEditorScreen';
+
 export const MEDITATION_SCREENS = {
-  MeditationSessionEditor: { getComponent: () => ScaffoldScreen },
+  MeditationSessionEditor: { getComponent: () => SessionEditorScreen, options: MODAL_OPTIONS },
+  MeditationTimerEditor: { getComponent: () => TimerEditorScreen, options: MODAL_OPTIONS },
 } satisfies Partial<ScreenRegistry>;

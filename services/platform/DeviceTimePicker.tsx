@@ -9,7 +9,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { TimePickerProps } from '@/shared/types/timePicker';
 
-// The library drops a value of 0, which midnight on 1970-01-01 would be.
+// Not 1970-01-01: on iOS a timestamp of 0 equals the native default and is not applied.
 const REFERENCE_MIDNIGHT = Date.UTC(2001, 0, 1);
 
 /**

@@ -3,8 +3,14 @@ import * as v from 'valibot';
 import type { Clock } from '@/shared/types/clock';
 
 import { createIntegerSchema, localDateSchema } from './fieldSchemas';
-import { MS_PER_DAY, MS_PER_MINUTE } from './localDate';
-import { applyUtcOffset, getUtcOffsetMinutes, toInstant, type LocalDateTime } from './timeZone';
+import { MS_PER_DAY, MS_PER_MINUTE, type LocalDate } from './localDate';
+import {
+  applyUtcOffset,
+  getUtcOffsetMinutes,
+  toInstant,
+  toLocalDateTime,
+  type LocalDateTime,
+} from './timeZone';
 
 /** When a record started, and the UTC offset of the location where it was recorded. */
 export interface RecordTime {
@@ -13,6 +19,19 @@ export interface RecordTime {
 }
 
 const LAST_MINUTE_OF_DAY = MS_PER_DAY / MS_PER_MINUTE - 1;
+
+/** Returns the reading of `storedTime`, or else the current time on `date`, at the latest today. */
+export function getInitialDateTime(
+  clock: Clock,
+  storedTime: RecordTime | null,
+  date?: LocalDate,
+): LocalDateTime {
+  if (storedTime) {
+    return applyUtcOffset(storedTime.instant, storedTime.utcOffsetMinutes);
+  }
+  const now = toLocalDateTime(clock.getTime(), clock.getTimeZone());
+  return date !== undefined && date < now.date ? { ...now, date } : now;
+}
 
 /**
  * Converts a form's wall clock reading. An edit within the date of `storedTime` keeps the stored

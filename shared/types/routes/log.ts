@@ -6,5 +6,7 @@ export interface LogRoutes {
   /** Creates the category with this id if none exists, so the caller can select it afterwards. */
   ExerciseCategoryEditor: { categoryId: string };
   MeditationSessionEditor: { sessionId?: string };
+  /** Asks for the real duration of a timer that was left running. */
+  MeditationTimerEditor: undefined;
   MantraEditor: undefined;
 }

@@ -1,0 +1,61 @@
+import type { TestServices } from '@/dev/testing/createTestServices';
+import {
+  loadLongestStreak,
+  loadMantraReadDates,
+  loadMantraStatus,
+  loadMantraText,
+  markMantraRead,
+  saveMantra,
+} from '@/repositories/mantra/mantra';
+import { getPeriodRange } from '@/shared/domain/localDate';
+import { getToday } from '@/shared/domain/timeZone';
+
+import { MEDITATION_OPERATIONS } from './meditation';
+import type { Operation } from './operation';
+import { TRAINING_OPERATIONS } from './training';
+
+function deleteTodayRead({ database, clock }: TestServices) {
+  return database.write(['mantra'], (transaction) =>
+    transaction.run('DELETE FROM MantraRead WHERE date = ?', [getToday(clock)]),
+  );
+}
+
+const MANTRA_OPERATIONS: Operation[] = [
+  {
+    name: 'loadMantraStatus',
+    kind: 'read',
+    prepare: (services) => () => loadMantraStatus(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadLongestStreak',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => loadLongestStreak(services),
+  },
+  {
+    name: 'loadMantraReadDates',
+    kind: 'read',
+    prepare: (services) => () =>
+      loadMantraReadDates(services, getPeriodRange(getToday(services.clock), 'month')),
+  },
+  { name: 'loadMantraText', kind: 'read', prepare: (services) => () => loadMantraText(services) },
+  {
+    name: 'saveMantra',
+    kind: 'write',
+    prepare: (services) => () => saveMantra(services, 'One step at a time.'),
+  },
+  {
+    name: 'markMantraRead',
+    kind: 'write',
+    async prepare(services) {
+      await deleteTodayRead(services);
+      return () => markMantraRead(services);
+    },
+  },
+];
+
+export const LOG_OPERATIONS: Operation[] = [
+  ...TRAINING_OPERATIONS,
+  ...MEDITATION_OPERATIONS,
+  ...MANTRA_OPERATIONS,
+];

@@ -1,0 +1,149 @@
+import type { TestServices } from '@/dev/testing/createTestServices';
+import {
+  deleteExerciseCategory,
+  loadCategoryUsage,
+  loadExerciseCategories,
+  saveExerciseCategory,
+} from '@/repositories/training/categories';
+import {
+  deleteExerciseEntry,
+  loadEntryEditorData,
+  loadExerciseEntries,
+  restoreExerciseEntry,
+  saveExerciseEntry,
+} from '@/repositories/training/entries';
+import { loadTrainingTotals } from '@/repositories/training/totals';
+import { PALETTE } from '@/shared/constants/colors';
+import { addPeriods, type Period } from '@/shared/domain/localDate';
+import { getInitialDateTime } from '@/shared/domain/recordTime';
+import { getToday } from '@/shared/domain/timeZone';
+
+import type { Operation } from './operation';
+
+const FIRST_PAGE = { after: null, limit: 40 };
+
+/** Returns the last entry of the first page. */
+async function loadSampleEntry(services: TestServices) {
+  const entries = await loadExerciseEntries(services, FIRST_PAGE);
+  const lastEntry = entries.at(-1);
+  if (!lastEntry) {
+    throw new Error('The database must hold at least one ExerciseEntry');
+  }
+  return lastEntry;
+}
+
+function createCategory({ generateId }: TestServices) {
+  const id = generateId();
+  return { id, name: id.slice(0, 30), color: PALETTE.teal.light };
+}
+
+function createInput({ clock }: TestServices, categoryId: string) {
+  const dateTime = getInitialDateTime(clock, null);
+  return { categoryId, dateTime, minutes: 30, count: 60, note: 'Squats' };
+}
+
+function createTotalsOperation(name: string, period: Period): Operation {
+  return {
+    name,
+    kind: 'read',
+    prepare(services) {
+      const date = addPeriods(getToday(services.clock), -1, period);
+      return () => loadTrainingTotals(services, date, period);
+    },
+  };
+}
+
+export const TRAINING_OPERATIONS: Operation[] = [
+  {
+    name: 'loadExerciseEntries',
+    kind: 'read',
+    prepare: (services) => () => loadExerciseEntries(services, FIRST_PAGE),
+  },
+  {
+    name: 'loadExerciseEntriesNextPage',
+    kind: 'read',
+    async prepare(services) {
+      const after = await loadSampleEntry(services);
+      return () => loadExerciseEntries(services, { ...FIRST_PAGE, after });
+    },
+  },
+  createTotalsOperation('loadTrainingWeekTotals', 'week'),
+  createTotalsOperation('loadTrainingMonthTotals', 'month'),
+  createTotalsOperation('loadTrainingYearTotals', 'year'),
+  {
+    name: 'loadEntryEditorData',
+    kind: 'read',
+    async prepare(services) {
+      const { id } = await loadSampleEntry(services);
+      return () => loadEntryEditorData(services, id);
+    },
+  },
+  {
+    name: 'loadExerciseCategories',
+    kind: 'read',
+    prepare: (services) => () => loadExerciseCategories(services),
+  },
+  {
+    name: 'loadCategoryUsage',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => loadCategoryUsage(services),
+  },
+  {
+    name: 'createExerciseEntry',
+    kind: 'write',
+    async prepare(services) {
+      const { categoryId } = await loadSampleEntry(services);
+      const input = createInput(services, categoryId);
+      return () => saveExerciseEntry(services, services.generateId(), input);
+    },
+  },
+  {
+    name: 'updateExerciseEntry',
+    kind: 'write',
+    async prepare(services) {
+      const { id, categoryId } = await loadSampleEntry(services);
+      const input = createInput(services, categoryId);
+      return () => saveExerciseEntry(services, id, input);
+    },
+  },
+  {
+    name: 'deleteExerciseEntry',
+    kind: 'write',
+    async prepare(services) {
+      const entry = { ...(await loadSampleEntry(services)), id: services.generateId() };
+      await restoreExerciseEntry(services, entry);
+      return () => deleteExerciseEntry(services, entry.id);
+    },
+  },
+  {
+    name: 'restoreExerciseEntry',
+    kind: 'write',
+    async prepare(services) {
+      const entry = await loadSampleEntry(services);
+      await deleteExerciseEntry(services, entry.id);
+      return () => restoreExerciseEntry(services, entry);
+    },
+  },
+  {
+    name: 'saveExerciseCategory',
+    kind: 'write',
+    async prepare(services) {
+      const { categoryId, categoryName } = await loadSampleEntry(services);
+      const category = { id: categoryId, name: categoryName, color: PALETTE.teal.light };
+      return () => saveExerciseCategory(services, category);
+    },
+  },
+  {
+    // Moves every entry of the category.
+    name: 'deleteExerciseCategory',
+    kind: 'write',
+    isBounded: false,
+    async prepare(services) {
+      const { categoryId } = await loadSampleEntry(services);
+      const targetCategory = createCategory(services);
+      await saveExerciseCategory(services, targetCategory);
+      return () => deleteExerciseCategory(services, categoryId, targetCategory.id);
+    },
+  },
+];

@@ -1,0 +1,80 @@
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useExclusiveWrite, useServices } from '@/features/core';
+import { markMantraRead, type MantraStatus } from '@/repositories/mantra/mantra';
+import { Button, type ButtonVariant } from '@/shared/components/Button';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
+
+const RIPPLE_DURATION_MS = 650;
+const RIPPLE_GROWTH = 0.45;
+
+interface MarkReadButtonProps {
+  status: MantraStatus;
+  variant: ButtonVariant;
+}
+
+/** Records today's read, then shows that it is done. */
+export function MarkReadButton({ status, variant }: MarkReadButtonProps) {
+  const styles = useStyles();
+  const services = useServices();
+  const runExclusiveWrite = useExclusiveWrite();
+  const rippleProgress = useSharedValue(1);
+  const rippleStyle = useAnimatedStyle(() => ({
+    opacity: 1 - rippleProgress.get(),
+    transform: [{ scale: 1 + RIPPLE_GROWTH * rippleProgress.get() }],
+  }));
+
+  async function markRead() {
+    await markMantraRead(services);
+    services.adapters.haptics.playFeedback('success');
+    AccessibilityInfo.announceForAccessibility(
+      `Read today. ${status.currentStreak + 1}-day streak`,
+    );
+    rippleProgress.set(0);
+    rippleProgress.set(withTiming(1, { duration: RIPPLE_DURATION_MS }));
+  }
+
+  return (
+    <View>
+      <Animated.View style={[styles.ripple, rippleStyle]} />
+      {status.isReadToday ? (
+        <View style={styles.badge}>
+          <Icon name="check" size={16} color="accentText" />
+          <Text variant="label" color="accentText">
+            Read today
+          </Text>
+        </View>
+      ) : (
+        <Button
+          label="Mark read"
+          variant={variant}
+          onPress={() => void runExclusiveWrite(markRead)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  ripple: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentMuted,
+    pointerEvents: 'none',
+  },
+  badge: {
+    minHeight: TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentSurface,
+  },
+}));

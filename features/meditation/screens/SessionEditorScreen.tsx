@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { runWrite, useLiveQuery, useServices } from '@/features/core';
+import {
+  deleteMeditationSession,
+  loadMeditationSession,
+  restoreMeditationSession,
+  saveMeditationSession,
+} from '@/repositories/meditation/sessions';
+import { FormFallback } from '@/shared/components/FormFallback';
+import { showUndoToast } from '@/shared/components/overlays/toastStore';
+import type { MeditationSession } from '@/shared/domain/meditation/meditationSession';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { SessionForm } from '../components/SessionForm';
+
+export function SessionEditorScreen({ route }: ScreenProps<'MeditationSessionEditor'>) {
+  const services = useServices();
+  const [sessionId] = useState(() => route.params.sessionId ?? services.generateId());
+  const query = useLiveQuery([], loadMeditationSession, sessionId);
+  const session = query.data;
+
+  async function deleteSession(storedSession: MeditationSession) {
+    await deleteMeditationSession(services, storedSession.id);
+    showUndoToast({
+      key: 'deleteMeditationSession',
+      getMessage: (count) => (count === 1 ? 'Session deleted' : `${count} sessions deleted`),
+      onUndo: () => void runWrite(() => restoreMeditationSession(services, storedSession)),
+    });
+  }
+
+  if (session === undefined) {
+    return <FormFallback query={query} />;
+  }
+  return (
+    <SessionForm
+      title={session ? 'Edit session' : 'New session'}
+      storedRecord={session}
+      onSave={(input) => saveMeditationSession(services, sessionId, input)}
+      deleteAction={
+        session ? { label: 'Delete session', onPress: () => deleteSession(session) } : undefined
+      }
+    />
+  );
+}
