@@ -1,0 +1,31 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
+import { addSampleRecords } from '@/dev/testing/addSampleRecords';
+import { exportBlob } from '@/dev/testing/backupFiles';
+import { createTestServices } from '@/dev/testing/createTestServices';
+import { BACKUP_VERSION } from '@/shared/domain/backup/backupFormat';
+
+/** Returns reproducible UUIDs, so that regenerating a fixture changes only what the code changed. */
+function createIdSequence(): () => string {
+  let idCount = 0;
+  return () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
+}
+
+/** Writes a backup and a database of the current versions to fixtures/. */
+async function generateFixtures(): Promise<void> {
+  const services = await createTestServices();
+  await addSampleRecords({ ...services, generateId: createIdSequence() });
+  const backup = await exportBlob(services);
+  const pragma = await services.database.read((reader) =>
+    reader.getFirst<{ user_version: number }>('PRAGMA user_version'),
+  );
+
+  await mkdir('fixtures', { recursive: true });
+  await writeFile(`fixtures/backup-v${BACKUP_VERSION}.json`, await backup.text());
+  await writeFile(
+    `fixtures/database-v${String(pragma?.user_version)}.sqlite`,
+    services.adapters.connection.exportBytes(),
+  );
+}
+
+void generateFixtures();

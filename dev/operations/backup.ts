@@ -1,0 +1,75 @@
+import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
+import { loadHasActiveRun } from '@/repositories/backup/activeRun';
+import { eraseRecords } from '@/repositories/backup/eraseRecords';
+import { loadRecordCounts } from '@/repositories/backup/recordCounts';
+import { loadSettings, updateSettings } from '@/repositories/settings';
+import { readBackup } from '@/services/backup/readBackup';
+import { restoreBackup } from '@/services/backup/restoreBackup';
+import type { TestServices } from '@/dev/testing/createTestServices';
+import type { InputFile } from '@/shared/types/files';
+
+import type { Operation } from './operation';
+
+const WHOLE_DATABASE = { budgetMs: 60_000, isBounded: false };
+
+const backupsByDatabase = new WeakMap<object, InputFile>();
+
+/** Exports each database once, before any of these operations has erased it. */
+async function getBackup(services: TestServices): Promise<InputFile> {
+  const { connection } = services.adapters;
+  await services.recorder.abortRun();
+  const file = backupsByDatabase.get(connection) ?? createBackupFile(await exportBlob(services));
+  backupsByDatabase.set(connection, file);
+  return file;
+}
+
+export const BACKUP_OPERATIONS: Operation[] = [
+  { name: 'loadSettings', kind: 'read', prepare: (services) => () => loadSettings(services) },
+  {
+    name: 'updateSettings',
+    kind: 'write',
+    async prepare(services) {
+      const { spokenSplits } = await loadSettings(services);
+      return () => updateSettings(services, { spokenSplits: !spokenSplits });
+    },
+  },
+  {
+    name: 'loadHasActiveRun',
+    kind: 'read',
+    prepare: (services) => () => loadHasActiveRun(services),
+  },
+  {
+    name: 'loadRecordCounts',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => loadRecordCounts(services),
+  },
+  {
+    name: 'exportBackup',
+    kind: 'read',
+    ...WHOLE_DATABASE,
+    async prepare(services) {
+      await services.recorder.abortRun();
+      return () => exportBlob(services);
+    },
+  },
+  {
+    // Both passes over the file: the check before the question, and the replacement.
+    name: 'restoreBackup',
+    kind: 'write',
+    ...WHOLE_DATABASE,
+    async prepare(services) {
+      const file = await getBackup(services);
+      return () => readBackup(file).then(() => restoreBackup(services, file));
+    },
+  },
+  {
+    name: 'eraseRecords',
+    kind: 'write',
+    ...WHOLE_DATABASE,
+    async prepare(services) {
+      await restoreBackup(services, await getBackup(services));
+      return () => eraseRecords(services);
+    },
+  },
+];

@@ -1,0 +1,83 @@
+import { createTestServices } from '@/dev/testing/createTestServices';
+
+import { eraseAllData } from '../eraseAllData';
+import { exportBackup } from '../exportBackup';
+import {
+  createSampleServices,
+  dumpTables,
+  listNonEmptyTables,
+  listTableNames,
+  selectRows,
+} from './support';
+
+afterEach(() => jest.restoreAllMocks());
+
+it('empties every table in the database', async () => {
+  const services = await createSampleServices();
+  expect(await listNonEmptyTables(services)).toEqual(await listTableNames(services));
+
+  await eraseAllData(services);
+
+  expect(await listNonEmptyTables(services)).toEqual([]);
+});
+
+it('leaves no deleted text in the database file', async () => {
+  const services = await createSampleServices();
+
+  await eraseAllData(services);
+
+  const fileBytes = Buffer.from(services.adapters.connection.exportBytes());
+  expect(fileBytes.includes('Half marathon in May')).toBe(false);
+});
+
+it('leaves no free pages', async () => {
+  const services = await createSampleServices();
+
+  await eraseAllData(services);
+
+  expect(await selectRows(services, 'PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+});
+
+it('deletes cached exports', async () => {
+  const services = await createSampleServices();
+  await exportBackup(services);
+
+  await eraseAllData(services);
+
+  expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
+});
+
+it('stops a run, so that a later fix stores nothing', async () => {
+  const services = await createTestServices();
+  await services.recorder.startRun({ mode: 'open' });
+
+  await eraseAllData(services);
+  services.clock.advanceSeconds(20);
+  await services.recorder.recordFixes([
+    { t: services.clock.getTime(), lat: 1, lon: 1, accuracyM: 5 },
+  ]);
+
+  expect(services.recorder.isRunActive()).toBe(false);
+  expect(await listNonEmptyTables(services)).toEqual([]);
+});
+
+it('keeps every record when the commit fails', async () => {
+  const services = await createSampleServices();
+  const expectedTables = await dumpTables(services);
+  services.adapters.faults.failCommits();
+
+  await expect(eraseAllData(services)).rejects.toThrow('database or disk is full');
+
+  expect(await dumpTables(services)).toEqual(expectedTables);
+});
+
+it('reports a failed VACUUM, and still deletes cached files', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const services = await createSampleServices();
+  await exportBackup(services);
+  services.adapters.faults.failWhen((sql) => sql.includes('VACUUM'));
+
+  await expect(eraseAllData(services)).rejects.toThrow('Erase again to finish');
+
+  expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
+});
