@@ -1,5 +1,10 @@
+import { BACKUP_OPERATIONS } from './backup';
 import { LOG_OPERATIONS } from './log';
 import { STARTUP_OPERATIONS } from './startup';
 import type { Operation } from './operation';
 
-export const OPERATIONS: Operation[] = [...LOG_OPERATIONS, ...STARTUP_OPERATIONS];
+export const OPERATIONS: Operation[] = [
+  ...BACKUP_OPERATIONS,
+  ...LOG_OPERATIONS,
+  ...STARTUP_OPERATIONS,
+];
