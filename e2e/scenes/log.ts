@@ -5,6 +5,7 @@ import {
   openLogSegment,
   saveForm,
   startTimer,
+  stopTimer,
   writeMantra,
 } from '../support/log';
 import { expect } from '../support/test';
@@ -79,14 +80,14 @@ export const LOG_SCENES = {
 
     await app.loadDemoData();
     await startTimer(app);
-    await app.tapButton('Stop');
+    await stopTimer(app);
     await capture('tooShort');
     await app.tapDialogButton('Keep going');
     await app.advanceSeconds(395);
     await capture('running');
 
     await app.advanceSeconds(6 * 3600);
-    await app.tapButton('Stop');
+    await stopTimer(app);
     await capture('tooLong');
   },
 

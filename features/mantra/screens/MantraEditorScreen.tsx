@@ -9,6 +9,7 @@ import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
+import { FONTS } from '@/shared/constants/typography';
 import { mantraInputSchema, MAX_MANTRA_LENGTH } from '@/shared/domain/mantra/mantra';
 import { countCharacters } from '@/shared/domain/text';
 
@@ -64,7 +65,7 @@ export function MantraEditorScreen() {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  input: { minHeight: 160 },
+  input: { minHeight: 160, fontFamily: FONTS.regular },
   footer: { flexDirection: 'row', gap: SPACING.md },
   hint: { flex: 1 },
 });

@@ -52,17 +52,19 @@ export function createEntryInputSchema(clock: Clock, storedEntry: ExerciseEntry 
 
 export type ExerciseEntryInput = v.InferOutput<ReturnType<typeof createEntryInputSchema>>;
 
+/** Returns null for blank text. Ignores a thousands separator, so that "1,000" is not read as 1. */
+function parseCount(text: string): number | null {
+  const digits = text.trim().replace(/^(\d{1,3})[.,\s](\d{3})$/, '$1$2');
+  return digits === '' ? null : parseDecimal(digits);
+}
+
 /** Parses the form's text fields to an `ExerciseEntryInput`. */
 export function createEntryFormSchema(clock: Clock, storedEntry: ExerciseEntry | null) {
   const { entries } = createEntryInputSchema(clock, storedEntry);
   return v.object({
     ...entries,
     minutes: createNumberFieldSchema(entries.minutes),
-    count: v.pipe(
-      v.string(),
-      v.transform((text) => (text.trim() === '' ? null : parseDecimal(text))),
-      entries.count,
-    ),
+    count: v.pipe(v.string(), v.transform(parseCount), entries.count),
     note: createTextSchema(MAX_NOTE_LENGTH),
   });
 }
