@@ -1,2 +1,4 @@
+export { SeriesRow } from './components/SeriesRow';
+export { TaskRow } from './components/TaskRow';
 export { PLANNER_SCREENS } from './routes';
-export { ScaffoldScreen as TodayScreen } from '@/shared/components/ScaffoldScreen';
+export { TodayScreen } from './screens/TodayScreen';

@@ -1,8 +1,9 @@
 import { UserError } from '@/shared/domain/errors';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { EditorSubject } from '@/shared/domain/planner/task';
+import { getToday } from '@/shared/domain/timeZone';
 
-import type { Reader } from '../database';
+import type { Reader, RepositoryContext } from '../database';
 import {
   REPEAT_COLUMNS,
   TEMPLATE_COLUMNS,
@@ -77,6 +78,14 @@ export function selectEditorSubject(
     : selectSeriesSubject(reader, key.seriesId, today);
 }
 
+export function loadEditorSubject(
+  { database, clock }: RepositoryContext,
+  key: SubjectKey,
+): Promise<EditorSubject | null> {
+  return database.read((reader) => selectEditorSubject(reader, key, getToday(clock)));
+}
+
+/** Returns `value`, a part of a task that a write needs, or throws if the task is gone. */
 export function requireValue<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) {
     throw new UserError('This task no longer exists.');

@@ -87,16 +87,15 @@ export async function loadDayPlan(
   });
 }
 
-/** The selected day, its week, and the counts of the month that contains `month`. */
+/** The selected day, with the counts of its week and its month. */
 export async function loadHistory(
   context: RepositoryContext,
   date: LocalDate,
-  month = date,
   today = getToday(context.clock),
 ): Promise<History> {
   await tryEnsureOccurrences(context, getLaterDate(date, today));
   return context.database.read(async (reader) => ({
     ...(await selectDaySummary(reader, date, today)),
-    monthProgress: await selectPeriodProgress(reader, month, 'month', today),
+    monthProgress: await selectPeriodProgress(reader, date, 'month', today),
   }));
 }

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { runWrite, useServices } from '@/features/core';
+import { setTaskCompleted } from '@/repositories/planner/tasks';
+import type { TaskListItem } from '@/shared/domain/planner/task';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { Checkbox } from './Checkbox';
+import { RowAction } from './RowAction';
+import { StartActivityButton } from './StartActivityButton';
+import { SummaryButton, type SummaryButtonProps } from './SummaryButton';
+
+interface TaskRowProps {
+  task: TaskListItem;
+  /** Shows the due date, for a list that spans several days. */
+  showsDate?: boolean;
+  /** Adds a "Move to today" button while the task is open. */
+  onMoveToToday?: (task: TaskListItem) => void;
+  /** Extra behaviour of the row's main button, such as accessibility actions. */
+  buttonProps?: Omit<SummaryButtonProps, 'summary'>;
+}
+
+/** A task that can be checked off, started and opened in the editor. */
+export const TaskRow = memo(function TaskRow({
+  task,
+  showsDate,
+  onMoveToToday,
+  buttonProps,
+}: TaskRowProps) {
+  const services = useServices();
+  const navigation = useStackNavigation();
+  const { today, formatter } = useLocalContext();
+  const { id, title, dueDate, isCompleted, activity } = task;
+
+  function setCompleted(isChecked: boolean) {
+    if (isChecked) {
+      services.adapters.haptics.playFeedback('light');
+    }
+    void runWrite(() => setTaskCompleted(services, id, isChecked));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={setCompleted} />
+      <SummaryButton
+        {...buttonProps}
+        summary={task}
+        isCompleted={isCompleted}
+        detail={showsDate ? formatter.formatRelativeDate(dueDate, 'short') : undefined}
+        onPress={() => navigation.navigate('TaskEditor', { taskId: id })}
+      />
+      {!isCompleted && activity && dueDate === today && (
+        <StartActivityButton title={title} activity={activity} />
+      )}
+      {!isCompleted && onMoveToToday && (
+        <RowAction
+          icon="corner-right-up"
+          accessibilityLabel={`Move ${title} to today`}
+          onPress={() => onMoveToToday(task)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAutosave, useServices } from '@/features/core';
+import { saveFocus } from '@/repositories/planner/focus';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/FieldError';
+import { Icon } from '@/shared/components/Icon';
+import { SectionHeader } from '@/shared/components/SectionHeader';
+import { Text } from '@/shared/components/Text';
+import { TextInput, type TextInputHandle } from '@/shared/components/TextInput';
+import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { FONTS } from '@/shared/constants/typography';
+import type { LocalDate } from '@/shared/domain/localDate';
+import { MAX_FOCUS_LENGTH } from '@/shared/domain/planner/task';
+import { countCharacters, toSingleLine, truncateText } from '@/shared/domain/text';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+
+import { formatDateInSentence } from '../../formatDateInSentence';
+
+const COUNTER_THRESHOLD = MAX_FOCUS_LENGTH - 20;
+
+/** The day's focus, edited in place. Typing that spans midnight stays with the date it began on. */
+export function FocusField({ date, focus }: { date: LocalDate; focus: string | null }) {
+  const services = useServices();
+  const { today, formatter } = useLocalContext();
+  const autosave = useAutosave();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [isEditing, setIsEditing] = useState(false);
+  const [draft, setDraft] = useState<{ date: LocalDate; text: string } | null>(null);
+  const stored = { date, text: focus ?? '' };
+  const shown = draft ?? stored;
+
+  // The draft outlasts the edit until the stored text has caught up, so old text never flashes.
+  const isDraftNeeded =
+    isEditing ||
+    autosave.status === 'failed' ||
+    (shown.date === date && shown.text.trim() !== stored.text);
+  if (draft && !isDraftNeeded) {
+    setDraft(null);
+  }
+
+  useAppStateChange((isForeground) => {
+    if (!isForeground) {
+      inputRef.current?.blur();
+    }
+  });
+
+  function changeText(input: string) {
+    const text = truncateText(toSingleLine(input), MAX_FOCUS_LENGTH);
+    setDraft({ date: shown.date, text });
+    autosave.scheduleSave(() => saveFocus(services, shown.date, text));
+  }
+
+  const isToday = shown.date === today;
+  const label = isToday
+    ? 'Today’s focus'
+    : `Focus for ${formatDateInSentence(shown.date, formatter)}`;
+  const characterCount = countCharacters(shown.text);
+  return (
+    <View>
+      <SectionHeader title={label} color="accentText">
+        {isEditing && characterCount >= COUNTER_THRESHOLD && (
+          <Text variant="small" color="textSecondary" isTabular>
+            {`${characterCount}/${MAX_FOCUS_LENGTH}`}
+          </Text>
+        )}
+      </SectionHeader>
+      <View style={styles.row}>
+        <TextInput
+          ref={inputRef}
+          accessibilityLabel={label}
+          variant="heading"
+          placeholder={isToday ? 'Set today’s focus' : 'Set a focus'}
+          value={shown.text}
+          multiline
+          scrollEnabled={false}
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          onChangeText={changeText}
+          onFocus={() => setIsEditing(true)}
+          onBlur={() => {
+            setIsEditing(false);
+            void autosave.flush();
+          }}
+          style={[styles.input, shown.text === '' && styles.placeholder]}
+        />
+        {shown.text === '' && (
+          <View style={styles.icon}>
+            <Icon name="edit-2" size={16} color="textSecondary" />
+          </View>
+        )}
+      </View>
+      {autosave.status === 'failed' && (
+        <View style={styles.row}>
+          <View style={styles.error}>
+            <FieldError message="Your focus isn’t saved yet." />
+          </View>
+          <Button label="Try again" variant="plain" onPress={() => void autosave.flush()} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minHeight: TARGET_SIZE, paddingVertical: SPACING.sm },
+  placeholder: { fontFamily: FONTS.regular },
+  icon: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
+  error: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { runWrite, useServices } from '@/features/core';
+import { reorderTask } from '@/repositories/planner/taskOrder';
+import { Divider } from '@/shared/components/Divider';
+import { SCREEN_GUTTER } from '@/shared/constants/layout';
+import type { TaskListItem } from '@/shared/domain/planner/task';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
+
+import { TaskRow } from '../TaskRow';
+
+const DRAG_DELAY_MS = 300;
+
+interface SortableRowProps {
+  task: TaskListItem;
+  index: number;
+  taskCount: number;
+  onMove: (taskId: string, toIndex: number) => void;
+}
+
+function SortableRow({ task, index, taskCount, onMove }: SortableRowProps) {
+  const styles = useStyles();
+  const actions = [
+    { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
+    { name: 'moveDown', label: 'Move down', toIndex: index + 1 },
+  ].filter(({ toIndex }) => toIndex >= 0 && toIndex < taskCount);
+  return (
+    <View style={styles.row}>
+      <TaskRow
+        task={task}
+        buttonProps={{
+          // A long press handler stops the release of a drag from counting as a tap.
+          onLongPress: taskCount > 1 ? () => undefined : undefined,
+          delayLongPress: DRAG_DELAY_MS,
+          accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+          onAccessibilityAction: ({ nativeEvent }) => {
+            const action = actions.find(({ name }) => name === nativeEvent.actionName);
+            if (action) {
+              onMove(task.id, action.toIndex);
+            }
+          },
+        }}
+      />
+      <Divider />
+    </View>
+  );
+}
+
+interface PriorityGroupProps {
+  tasks: TaskListItem[];
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+/** The tasks of one day and priority, which a long press and drag reorders. */
+export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
+  const styles = useStyles();
+  const services = useServices();
+  // The grid keeps a dropped order by itself, so a failed write remounts it with the stored one.
+  const [failureCount, setFailureCount] = useState(0);
+  const taskCount = tasks.length;
+
+  function moveTask(taskId: string, toIndex: number) {
+    void runWrite(() => reorderTask(services, taskId, toIndex)).then((isSaved) => {
+      if (!isSaved) {
+        setFailureCount((count) => count + 1);
+      }
+    });
+  }
+
+  const renderItem: SortableGridRenderItem<TaskListItem> = ({ item, index }) => (
+    <SortableRow task={item} index={index} taskCount={taskCount} onMove={moveTask} />
+  );
+
+  return (
+    <View style={styles.group}>
+      <Sortable.Grid
+        key={failureCount}
+        data={tasks}
+        renderItem={renderItem}
+        sortEnabled={taskCount > 1}
+        scrollableRef={scrollRef}
+        dragActivationDelay={DRAG_DELAY_MS}
+        activeItemScale={1.02}
+        inactiveItemOpacity={0.6}
+        enableActiveItemSnap={false}
+        overDrag="none"
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => services.adapters.haptics.playFeedback('light')}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) {
+            moveTask(key, toIndex);
+          }
+        }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // A row spans the screen and is opaque, so a dragged one covers those that it passes.
+  group: { marginHorizontal: -SCREEN_GUTTER },
+  row: { paddingHorizontal: SCREEN_GUTTER, backgroundColor: colors.background },
+}));
