@@ -1,8 +1,12 @@
-import { ScaffoldScreen } from '@/shared/components/ScaffoldScreen';
+import { MODAL_OPTIONS } from '@/shared/constants/screenOptions';
 import type { ScreenRegistry } from '@/shared/types/navigation';
 
+import { HistoryScreen } from './screens/HistoryScreen';
+import { RepeatingTasksScreen } from './screens/RepeatingTasksScreen';
+import { TaskEditorScreen } from './screens/TaskEditorScreen';
+
 export const PLANNER_SCREENS = {
-  TaskEditor: { getComponent: () => ScaffoldScreen },
-  History: { getComponent: () => ScaffoldScreen },
-  RepeatingTasks: { getComponent: () => ScaffoldScreen },
+  TaskEditor: { getComponent: () => TaskEditorScreen, options: MODAL_OPTIONS },
+  History: { getComponent: () => HistoryScreen },
+  RepeatingTasks: { getComponent: () => RepeatingTasksScreen },
 } satisfies Partial<ScreenRegistry>;

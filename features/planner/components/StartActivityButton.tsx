@@ -6,7 +6,13 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { RowAction } from './RowAction';
 
 /** Opens Run Setup, the meditation timer or the training form for a task's activity. */
-export function StartActivityButton({ title, activity }: { title: string; activity: TaskActivity }) {
+export function StartActivityButton({
+  title,
+  activity,
+}: {
+  title: string;
+  activity: TaskActivity;
+}) {
   const services = useServices();
   const navigation = useStackNavigation();
 

@@ -106,3 +106,15 @@ export interface DayProgress {
   doneCount: number;
   totalCount: number;
 }
+
+/** The editor's schema: `taskInputSchema` with every field present and `notes` as typed text. */
+export const taskFormSchema = v.object({
+  ...taskInputSchema.entries,
+  notes: createTextSchema(MAX_NOTES_LENGTH),
+  priority: v.unwrap(taskInputSchema.entries.priority),
+  lifeAreaId: v.unwrap(taskInputSchema.entries.lifeAreaId),
+  activity: v.unwrap(taskInputSchema.entries.activity),
+  repeat: v.unwrap(taskInputSchema.entries.repeat),
+});
+
+export type TaskFormValues = v.InferOutput<typeof taskFormSchema>;

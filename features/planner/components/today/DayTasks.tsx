@@ -55,7 +55,9 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
   function renderGroups(visibleTasks: TaskListItem[]) {
     return PRIORITIES.map((priority) => {
       const group = visibleTasks.filter((task) => task.priority === priority);
-      return group.length > 0 && <PriorityGroup key={priority} tasks={group} scrollRef={scrollRef} />;
+      return (
+        group.length > 0 && <PriorityGroup key={priority} tasks={group} scrollRef={scrollRef} />
+      );
     });
   }
 
@@ -65,7 +67,12 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
       <SectionHeader
         title={hasRatio ? `Tasks · ${describeProgress({ doneCount, totalCount })}` : 'Tasks'}
       >
-        <IconButton icon="plus" variant="primary" accessibilityLabel="Add a task" onPress={addTask} />
+        <IconButton
+          icon="plus"
+          variant="primary"
+          accessibilityLabel="Add a task"
+          onPress={addTask}
+        />
       </SectionHeader>
       {totalCount === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
       <PagedTasks tasks={tasks} renderTasks={renderGroups} />

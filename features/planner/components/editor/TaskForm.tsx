@@ -1,0 +1,155 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+
+import { useEditor, useLiveQuery, useSettings } from '@/features/core';
+import { TitleSuggestions } from '@/features/taskTitle';
+import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
+import { loadExerciseCategories } from '@/repositories/training/categories';
+import { Button } from '@/shared/components/Button';
+import { DateRow } from '@/shared/components/calendar/DateRow';
+import { Field } from '@/shared/components/Field';
+import { FormScreen } from '@/shared/components/FormScreen';
+import { RowGroup } from '@/shared/components/RowGroup';
+import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { PRIORITY_LABELS } from '@/shared/domain/planner/labels';
+import {
+  PRIORITIES,
+  taskFormSchema,
+  type EditorSubject,
+  type TaskFormValues,
+} from '@/shared/domain/planner/task';
+import type { TitleSuggestion } from '@/shared/domain/taskTitle/parseTaskTitle';
+
+import { useTaskWrites } from '../../hooks/useTaskWrites';
+import { ActivityRow } from './ActivityRow';
+import { DistanceField } from './DistanceField';
+import { LifeAreaRow } from './LifeAreaRow';
+import { RepeatDetails } from './RepeatDetails';
+import { RepeatRow } from './RepeatRow';
+import { TitleFields } from './TitleFields';
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+const SUGGESTED_FIELDS = [
+  'title',
+  'dueDate',
+  'repeat',
+  'priority',
+  'lifeAreaId',
+  'activity',
+] as const;
+
+interface TaskFormProps {
+  /** Null for a new task. */
+  subject: EditorSubject | null;
+  initialValues: TaskFormValues;
+}
+
+export function TaskForm({ subject, initialValues }: TaskFormProps) {
+  const { units } = useSettings();
+  const lifeAreas = useLiveQuery(['lifeAreas'], loadLifeAreas).data ?? [];
+  const categories = useLiveQuery(['training'], loadExerciseCategories).data ?? [];
+  const form = useForm({ defaultValues: initialValues, resolver: valibotResolver(taskFormSchema) });
+  const { control } = form;
+  const editor = useEditor(form);
+  const { saveTask, removeTask } = useTaskWrites(subject, initialValues.dueDate);
+  const { isDirty, errors } = useFormState({ control });
+  const priority = useController({ control, name: 'priority' }).field;
+  const dueDate = useController({ control, name: 'dueDate' }).field;
+  const lifeAreaId = useController({ control, name: 'lifeAreaId' }).field;
+  const repeat = useController({ control, name: 'repeat' }).field;
+  const activity = useController({ control, name: 'activity' }).field;
+  // The number fields hold their own text, so applying a suggestion remounts them.
+  const [suggestionCount, setSuggestionCount] = useState(0);
+  const isSeriesOnly = subject?.task === null;
+
+  function applySuggestion(suggestion: TitleSuggestion) {
+    for (const name of SUGGESTED_FIELDS) {
+      const value = suggestion[name];
+      if (value !== undefined) {
+        form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+      }
+    }
+    setSuggestionCount(suggestionCount + 1);
+  }
+
+  function getDateTitle() {
+    if (isSeriesOnly) {
+      return 'Next';
+    }
+    return repeat.value && !subject?.series ? 'Starts' : 'Due';
+  }
+
+  const editTitle = isSeriesOnly ? 'Repeating task' : 'Edit task';
+  return (
+    <FormScreen
+      title={subject ? editTitle : 'New task'}
+      onSave={() => editor.save(subject && !isDirty ? () => Promise.resolve() : saveTask)}
+    >
+      <TitleFields
+        control={control}
+        isNew={subject === null}
+        renderSuggestions={(title) => (
+          <TitleSuggestions
+            title={title}
+            lifeAreas={lifeAreas}
+            categories={categories}
+            units={units}
+            hasActivity={activity.value !== null}
+            onApply={applySuggestion}
+          />
+        )}
+      />
+      <Field label="Priority">
+        <SegmentedControl
+          accessibilityLabel="Priority"
+          options={PRIORITY_OPTIONS}
+          value={priority.value}
+          onChange={priority.onChange}
+        />
+      </Field>
+      <RowGroup>
+        <DateRow title={getDateTitle()} value={dueDate.value} onChange={dueDate.onChange} />
+        <LifeAreaRow
+          lifeAreas={lifeAreas}
+          value={lifeAreaId.value}
+          onChange={lifeAreaId.onChange}
+        />
+        <RepeatRow
+          dueDate={dueDate.value}
+          isRequired={isSeriesOnly}
+          value={repeat.value}
+          onChange={repeat.onChange}
+        />
+      </RowGroup>
+      {repeat.value && (
+        <RepeatDetails
+          key={`repeat${suggestionCount}`}
+          subject={subject}
+          dueDate={dueDate.value}
+          value={repeat.value}
+          onChange={repeat.onChange}
+        />
+      )}
+      <RowGroup>
+        <ActivityRow categories={categories} value={activity.value} onChange={activity.onChange} />
+      </RowGroup>
+      {activity.value?.kind === 'run' && (
+        <DistanceField
+          key={`distance${suggestionCount}`}
+          distanceMeters={activity.value.distanceMeters}
+          isInvalid={errors.activity !== undefined}
+          onChange={(distanceMeters) => activity.onChange({ kind: 'run', distanceMeters })}
+        />
+      )}
+      {subject && (
+        <Button
+          label="Delete task"
+          icon="trash-2"
+          variant="danger"
+          onPress={() => editor.writeAndClose(removeTask)}
+        />
+      )}
+    </FormScreen>
+  );
+}

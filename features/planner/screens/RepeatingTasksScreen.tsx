@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { useLiveQuery } from '@/features/core';
+import { loadSeriesList } from '@/repositories/planner/seriesList';
+import { Divider } from '@/shared/components/Divider';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { SeriesRow } from '../components/SeriesRow';
+
+const ADD_LABEL = 'Add a repeating task';
+
+export function RepeatingTasksScreen({ navigation }: ScreenProps<'RepeatingTasks'>) {
+  const { today } = useLocalContext();
+  const query = useLiveQuery(['tasks', 'lifeAreas', 'training'], loadSeriesList, today);
+  const addSeries = () => navigation.navigate('TaskEditor', { repeat: { rule: 'daily' } });
+  return (
+    <StackScreen
+      title="Repeating tasks"
+      actions={
+        query.data?.length ? (
+          <IconButton
+            icon="plus"
+            variant="primary"
+            accessibilityLabel={ADD_LABEL}
+            onPress={addSeries}
+          />
+        ) : null
+      }
+    >
+      {query.data ? (
+        <FlashList
+          data={query.data}
+          keyExtractor={(series) => series.id}
+          renderItem={({ item }) => <SeriesRow series={item} />}
+          ItemSeparatorComponent={Divider}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={
+            <EmptyState
+              icon="repeat"
+              title="Nothing repeats yet"
+              message="Set a task to repeat, and it comes back on the days you choose."
+              action={{ label: ADD_LABEL, icon: 'plus', onPress: addSeries }}
+            />
+          }
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+});

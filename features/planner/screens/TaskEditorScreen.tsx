@@ -1,0 +1,60 @@
+import { useLiveQuery } from '@/features/core';
+import { loadEditorSubject, type SubjectKey } from '@/repositories/planner/editorSubject';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { ScreenProps } from '@/shared/types/navigation';
+import type { NewTaskParams } from '@/shared/types/routes/planner';
+
+import { TaskForm } from '../components/editor/TaskForm';
+
+function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
+  const { today } = useLocalContext();
+  return (
+    <TaskForm
+      subject={null}
+      initialValues={{
+        title: '',
+        notes: '',
+        priority: 'none',
+        activity: null,
+        dueDate: dueDate ?? today,
+        lifeAreaId: lifeAreaId ?? null,
+        repeat: repeat ?? null,
+      }}
+    />
+  );
+}
+
+function StoredTaskEditor({ subjectKey }: { subjectKey: SubjectKey }) {
+  const query = useLiveQuery([], loadEditorSubject, subjectKey);
+  const subject = query.data;
+  if (subject) {
+    const { template, dueDate, series } = subject;
+    const repeat = series?.schedule.repeat ?? null;
+    return (
+      <TaskForm
+        subject={subject}
+        initialValues={{ ...template, notes: template.notes ?? '', dueDate, repeat }}
+      />
+    );
+  }
+  return (
+    <StackScreen title="Edit task" isModal>
+      {subject === null ? (
+        <EmptyState title="This task is gone" message="It was deleted, or no longer repeats." />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </StackScreen>
+  );
+}
+
+export function TaskEditorScreen({ route: { params } }: ScreenProps<'TaskEditor'>) {
+  return 'taskId' in params || 'seriesId' in params ? (
+    <StoredTaskEditor subjectKey={params} />
+  ) : (
+    <NewTaskEditor {...params} />
+  );
+}
