@@ -44,6 +44,7 @@ export function createMemoryLocation(access: LocationAccess): MemoryLocation {
   return {
     state,
     getAccess: () => Promise.resolve(state.getState().access),
+    onAccessChange: (listener) => state.subscribe(listener),
     requestForegroundPermission: () => updateState({ access: 'whileInUse' }),
     requestBackgroundPermission: () => updateState({ access: 'always' }),
     openSettings: () => updateState({ settingsOpenCount: state.getState().settingsOpenCount + 1 }),

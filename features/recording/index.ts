@@ -1,3 +1,3 @@
 export { RECORDING_SCREENS } from './routes';
-export { ScaffoldScreen as ActiveRunBar } from '@/shared/components/ScaffoldScreen';
-export { ScaffoldScreen as RunRecoveryPrompt } from '@/shared/components/ScaffoldScreen';
+export { ActiveRunBar } from './components/ActiveRunBar';
+export { RunRecoveryPrompt } from './components/RunRecoveryPrompt';

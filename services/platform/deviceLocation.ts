@@ -79,6 +79,15 @@ async function getAccess(): Promise<LocationAccess> {
 export const deviceLocation: LocationSource = {
   getAccess,
 
+  onAccessChange(listener) {
+    // Android's quick settings panel can switch location off, and only takes the window's focus.
+    const subscription = AppState.addEventListener(
+      Platform.OS === 'android' ? 'focus' : 'change',
+      () => listener(),
+    );
+    return () => subscription.remove();
+  },
+
   async requestForegroundPermission() {
     const { granted } = await requestForegroundPermissionsAsync();
     // Android 13 hides the foreground service's notification without this. A refusal stops nothing.

@@ -21,6 +21,8 @@ export type FixHandler = (fixes: readonly LocationFix[]) => Promise<void>;
 
 export interface LocationSource {
   getAccess(): Promise<LocationAccess>;
+  /** Calls `listener` when the access may have changed. Returns the unsubscribe function. */
+  onAccessChange(listener: () => void): () => void;
   requestForegroundPermission(): Promise<void>;
   /** Opens the system settings instead, if the system does not allow another request. */
   requestBackgroundPermission(): Promise<void>;

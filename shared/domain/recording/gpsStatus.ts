@@ -1,6 +1,6 @@
 import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
 
-const SIGNAL_TIMEOUT_MS = 10_000;
+export const SIGNAL_TIMEOUT_MS = 10_000;
 
 export type GpsStatus = 'searching' | 'weak' | 'ready';
 

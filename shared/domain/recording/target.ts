@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { createNumberFieldSchema } from '@/shared/domain/fieldSchemas';
+import type { Formatter } from '@/shared/domain/formatter';
 import { METERS_PER_UNIT, toUnitDistance } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 
@@ -8,6 +9,7 @@ import type { Units } from '@/shared/domain/settings';
 export const MIN_TARGET = 0.5;
 export const MAX_TARGET = 100;
 export const TARGET_STEP = 0.1;
+export const DEFAULT_TARGETS: Record<Units, number> = { km: 5, mi: 3.1 };
 
 export type RunGoal = { mode: 'open' } | { mode: 'target'; targetMeters: number };
 
@@ -24,6 +26,12 @@ export function clampTarget(distance: number): number {
 export function getCoveringTarget(meters: number, units: Units): number {
   // Targets are stored in whole metres, so 3.1 mi (4,989 m) must not round up to 3.2.
   return clampTarget(Math.ceil(toUnitDistance(meters - 1, units) / TARGET_STEP) * TARGET_STEP);
+}
+
+/** Uses the locale's decimal separator, but always the Latin digits that the field parses. */
+export function formatTargetField(distance: number, formatter: Formatter): string {
+  const hasDecimalComma = formatter.formatNumber(MIN_TARGET, 1).includes(',');
+  return distance.toFixed(1).replace('.', hasDecimalComma ? ',' : '.');
 }
 
 /** Parses a typed distance in `units` to whole metres. */

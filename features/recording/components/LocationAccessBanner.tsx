@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+
+import { runWrite, useServices } from '@/features/core';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { SPACING } from '@/shared/constants/layout';
+import type { LocationAccess, LocationSource } from '@/shared/types/location';
+
+interface AccessAction {
+  label: string;
+  run: (location: LocationSource, access: LocationAccess) => Promise<void>;
+}
+
+interface AccessNotice {
+  title: string;
+  message: string;
+  actions: AccessAction[];
+}
+
+const ALLOW_LOCATION: AccessAction = {
+  label: 'Allow location',
+  run: (location) => location.requestForegroundPermission(),
+};
+
+const ALLOW_BACKGROUND: AccessAction = {
+  label: 'Allow all the time',
+  run: (location) => location.requestBackgroundPermission(),
+};
+
+const OPEN_SETTINGS: AccessAction = {
+  label: 'Open settings',
+  run: (location, access) => location.openSettings(access),
+};
+
+const DENIED_TEXT = {
+  title: 'Location isn’t allowed',
+  message: 'Daystride needs your location to measure distance and pace. It stays on this phone.',
+};
+
+const NOTICES: Record<Exclude<LocationAccess, 'always'>, AccessNotice> = {
+  undetermined: {
+    title: 'Measure your run with GPS',
+    message: 'Daystride uses your location for distance, pace and route. It stays on this phone.',
+    actions: [ALLOW_LOCATION],
+  },
+  deniedOnce: { ...DENIED_TEXT, actions: [ALLOW_LOCATION, OPEN_SETTINGS] },
+  denied: { ...DENIED_TEXT, actions: [OPEN_SETTINGS] },
+  approximate: {
+    title: 'Precise location is off',
+    message: 'An approximate location is too rough to measure a run. Turn on precise location.',
+    actions: [OPEN_SETTINGS],
+  },
+  servicesOff: {
+    title: 'Location services are off',
+    message: 'Turn on location in your phone’s settings, so that Daystride can measure your run.',
+    actions: [OPEN_SETTINGS],
+  },
+  whileInUse: {
+    title: 'Tracking may stop when the screen is locked',
+    message: 'Allow location all the time to keep recording with your phone in your pocket.',
+    actions: [ALLOW_BACKGROUND],
+  },
+};
+
+const ACTION_FAILURE_MESSAGE = 'That didn’t open. Change location in your phone’s settings.';
+
+/** Explains what is missing from `access`, and offers the way to grant it. */
+export function LocationAccessBanner({ access }: { access: LocationAccess | undefined }) {
+  const { location } = useServices().adapters;
+  if (access === undefined || access === 'always') {
+    return null;
+  }
+  const { title, message, actions } = NOTICES[access];
+  const isWarning = access === 'whileInUse';
+  return (
+    <Banner
+      tone={access === 'undetermined' ? 'accentText' : 'warning'}
+      icon={isWarning ? 'lock' : 'map-pin'}
+      title={title}
+      message={message}
+    >
+      <View style={styles.actions}>
+        {actions.map(({ label, run }, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={isWarning || index > 0 ? 'neutral' : 'primary'}
+            onPress={() => void runWrite(() => run(location, access), ACTION_FAILURE_MESSAGE)}
+          />
+        ))}
+      </View>
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+});

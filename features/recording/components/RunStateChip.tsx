@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/shared/components/Text';
+import { getTint } from '@/shared/constants/colors';
+import { RADII, SPACING } from '@/shared/constants/layout';
+import { useTheme } from '@/shared/hooks/useTheme';
+
+export function RunStateChip({ isPaused }: { isPaused: boolean }) {
+  const { colors } = useTheme();
+  const color = isPaused ? 'warning' : 'accentText';
+  return (
+    <View style={[styles.chip, { backgroundColor: getTint(colors[color]) }]}>
+      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <Text role="heading" variant="label" color={color} maxFontSizeMultiplier={1.4}>
+        {isPaused ? 'Paused' : 'Recording'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.input,
+  },
+  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
+});
