@@ -6,6 +6,7 @@ import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
+import { catchUpOccurrences } from '@/repositories/occurrences';
 import { saveFocus } from '@/repositories/planner/focus';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
@@ -76,6 +77,7 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
     dueDate,
     repeat: { rule: 'everyN', intervalDays: 3 },
   });
+  await catchUpOccurrences(context);
   await deleteTask(context, await loadFirstOccurrenceId(context, series.id));
 }
 
