@@ -3,7 +3,7 @@ import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import type { Services } from '@/services/createServices';
 import { addDays } from '@/shared/domain/localDate';
-import type { RunSource } from '@/shared/domain/runs/run';
+import type { RunPoint, RunSource } from '@/shared/domain/runs/run';
 import { getToday, getUtcOffsetMinutes, toInstant } from '@/shared/domain/timeZone';
 
 type DemoRun = [
@@ -28,6 +28,17 @@ const DEMO_RUNS: DemoRun[] = [
 ];
 
 const SAMPLING_INTERVAL_SECONDS = 4;
+const MIN_PAUSED_RUN_METERS = 15_000;
+const PAUSE_MS = 150_000;
+
+/** Inserts a pause at the halfway point. */
+function addPause(points: RunPoint[]): RunPoint[] {
+  const pauseIndex = Math.floor(points.length / 2);
+  return [
+    ...points.slice(0, pauseIndex + 1),
+    ...points.slice(pauseIndex).map((point) => ({ ...point, t: point.t + PAUSE_MS, segment: 1 })),
+  ];
+}
 
 export async function addDemoRuns(services: Services): Promise<void> {
   const timeZone = services.clock.getTimeZone();
@@ -43,7 +54,7 @@ export async function addDemoRuns(services: Services): Promise<void> {
     });
     await insertCompletedRun(
       services,
-      createCompletedRun(points, {
+      createCompletedRun(distanceMeters < MIN_PAUSED_RUN_METERS ? points : addPause(points), {
         // An id that derives from the date makes a second load a duplicate.
         id: `${date.replaceAll('-', '')}-0000-4000-8000-000000000000`,
         source,

@@ -1,1 +1,91 @@
-export const RUN_SCENES = {};
+import {
+  choosePhoto,
+  createPhoto,
+  denyPhotos,
+  FIVE_KILOMETRE_ROW,
+  openDemoRun,
+  runSql,
+  selectMenuAction,
+} from '../support/savedRuns';
+
+/** A bright sky over a pale field, which is the hardest backdrop for white text. */
+function getBrightPhotoColor(x, y) {
+  const isField = y > 0.55 + 0.06 * Math.sin(9 * x);
+  return isField ? [225 - 60 * y, 225, 150] : [170 + 130 * y, 210 + 60 * y, 250];
+}
+
+export const RUN_SCENES = {
+  async runList(app, capture) {
+    await app.openTab('Run');
+    await capture('empty');
+    await app.loadDemoData();
+    await app.getButton(/^8\.20 km/).waitFor();
+    await capture('filled');
+    await app.tapButton('Add runs');
+    await capture('menu');
+    await app.restart();
+    await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
+    await app.openTab('Run');
+    await capture('unsaved');
+    await app.tapButton(FIVE_KILOMETRE_ROW);
+    await capture('newBests');
+    await app.restart();
+    await app.injectFault('RunEffort');
+    await app.openTab('Run');
+    await capture('error');
+  },
+
+  async runDetail(app, capture) {
+    await openDemoRun(app);
+    await capture('saved');
+    await app.tapButton('Run options');
+    await capture('menu');
+    await app.tapDialogButton('Delete run');
+    await capture('delete');
+    await app.tapDialogButton('Cancel');
+    await app.tapButton('Back');
+    await app.updateSettings({ units: 'mi' });
+    await app.tapButton(/^Best Half marathon/);
+    await capture('longRunInMiles');
+    await app.getText('Half marathon').scrollIntoViewIfNeeded();
+    await capture('fastestStretches');
+  },
+
+  async runTrim(app, capture) {
+    await openDemoRun(app);
+    await selectMenuAction(app, 'Run options', 'Trim the end');
+    await capture('whole');
+    await app.performGesture(app.getControl('slider', 'End of the run'), { deltaX: 60 });
+    await capture('trimmed');
+    await app.tapButton('Save');
+    await capture('saved');
+  },
+
+  async treadmillRun(app, capture) {
+    await app.openTab('Run');
+    await selectMenuAction(app, 'Add runs', 'Add a treadmill run');
+    await app.tapButton('Save');
+    await capture('invalid');
+    await app.getField('Distance (km)').fill('7.5');
+    await app.getField('Minutes').fill('41');
+    await app.getField('Seconds').fill('15');
+    await capture('filled');
+    await app.tapButton('Save');
+    await app.tapButton(/^7\.50 km/);
+    await capture('detail');
+  },
+
+  async shareComposer(app, capture) {
+    await openDemoRun(app);
+    await app.tapButton('Share image');
+    await capture('plain');
+    await choosePhoto(app, createPhoto(getBrightPhotoColor));
+    await app.getControl('switch', 'Show the route').tap();
+    await app.selectOption('Middle');
+    await capture('photo');
+    await denyPhotos(app);
+    await app.selectOption('Top');
+    await app.tapButton('Change photo');
+    await capture('denied');
+  },
+};

@@ -1,0 +1,182 @@
+import {
+  addTreadmillRun,
+  choosePhoto,
+  countWhitePixels,
+  createPhoto,
+  denyPhotos,
+  exportImage,
+  FIVE_KILOMETRE_ROW,
+  getPixel,
+  openDemoRun,
+  openRunTab,
+  runSql,
+  selectMenuAction,
+} from './support/savedRuns';
+import { expect, test } from './support/test';
+
+/** The route's rectangle in the exported image, with the overlay at the bottom. */
+const ROUTE_AREA = [732, 894, 1008, 1170];
+
+async function openComposer(app) {
+  await openDemoRun(app);
+  await app.tapButton('Share image');
+}
+
+async function openTrim(app) {
+  await openDemoRun(app);
+  await selectMenuAction(app, 'Run options', 'Trim the end');
+}
+
+test('acceptance check 8: the share sheet receives a PNG of the photo with distance, time and pace', async ({
+  app,
+}) => {
+  const photoColor = [200, 60, 40];
+  await openDemoRun(app);
+  await app.tapButton('Share image');
+  await choosePhoto(
+    app,
+    createPhoto(() => photoColor),
+  );
+  await expect(app.getControl('img', 'Share image: 5.21 km in 26:34 at 5:06 /km')).toBeVisible();
+
+  const png = await exportImage(app);
+
+  expect([png.width, png.height]).toEqual([1080, 1350]);
+  expect([getPixel(png, 0, 0), getPixel(png, 1079, 400)]).toEqual([photoColor, photoColor]);
+  const textAreas = {
+    distance: [72, 960, 500, 1130],
+    time: [72, 1155, 250, 1230],
+    pace: [300, 1155, 600, 1230],
+  };
+  for (const [name, area] of Object.entries(textAreas)) {
+    expect(countWhitePixels(png, area), name).toBeGreaterThan(1000);
+  }
+});
+
+test.describe('Share Composer', () => {
+  test('exports the route only after it is turned on', async ({ app }) => {
+    await openComposer(app);
+    expect(countWhitePixels(await exportImage(app), ROUTE_AREA)).toBe(0);
+
+    await app.getControl('switch', 'Show the route').tap();
+
+    expect(countWhitePixels(await exportImage(app), ROUTE_AREA)).toBeGreaterThan(1000);
+  });
+
+  test('snaps a dragged overlay to the nearest position', async ({ app, page }) => {
+    await openComposer(app);
+
+    await app.performGesture(page.getByTestId('shareOverlayHandle'), { deltaY: -250 });
+
+    await expect(app.getControl('radio', 'Top')).toBeChecked();
+  });
+
+  test('falls back to the plain background for a corrupt photo', async ({ app }) => {
+    await openComposer(app);
+    const plainImage = await exportImage(app);
+
+    await choosePhoto(app, Buffer.from('not an image'));
+
+    await expect(app.getText(/^That photo couldn’t be opened/)).toBeVisible();
+    expect(getPixel(await exportImage(app), 540, 100)).toEqual(getPixel(plainImage, 540, 100));
+  });
+
+  test('keeps Export available when photos are refused', async ({ app }) => {
+    await openComposer(app);
+    await denyPhotos(app);
+
+    await app.tapButton('Choose photo');
+
+    await expect(app.getText(/isn’t allowed to open your photos/)).toBeVisible();
+    await expect(app.getButton('Export')).toBeEnabled();
+  });
+});
+
+test.describe('Run tab', () => {
+  test('adds a treadmill run to the weekly total', async ({ app }) => {
+    await app.openTab('Run');
+    await expect(app.getText('No runs yet. Start one.')).toBeVisible();
+
+    await addTreadmillRun(app, '7,5', '40');
+
+    await expect(app.getControl('group', 'This week, 7.5 km')).toBeVisible();
+  });
+
+  test('shows miles in the list, the detail and the share image', async ({ app }) => {
+    await app.openTab('Run');
+    await addTreadmillRun(app, '5', '25');
+
+    await app.updateSettings({ units: 'mi' });
+
+    await app.tapButton('3.11 mi, Today, 25:00, 8:03 /mi, Treadmill');
+    await expect(app.getControl('group', 'Average pace, 8:03 /mi')).toBeVisible();
+    await app.tapButton('Share image');
+    await expect(app.getControl('img', 'Share image: 3.11 mi in 25:00 at 8:03 /mi')).toBeVisible();
+  });
+
+  test('loads older runs as the list scrolls', async ({ app, page }) => {
+    await runSql(
+      app,
+      `WITH RECURSIVE counter (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter WHERE n < 90)
+       INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
+       SELECT n, 'manual', 'open', n * 86400000, n * 86400000, 0, 'saved', 1800, n * 100 FROM counter`,
+    );
+    await app.openTab('Run');
+    await app.getButton(/^9\.00 km/).hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(app.getButton(/^0\.10 km/)).toBeVisible({ timeout: 500 });
+    }).toPass();
+  });
+
+  test('opens the summary of an unsaved run with its new personal bests', async ({ app }) => {
+    await openRunTab(app);
+    await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
+
+    await app.tapButton(/^5\.21 km.*Review$/);
+
+    await expect(app.getText('New personal bests')).toBeVisible();
+  });
+});
+
+test.describe('Run Detail', () => {
+  test('updates the personal bests after a delete', async ({ app }) => {
+    await openRunTab(app);
+    await app.tapButton(/^Best 5 km, .*18 Jan$/);
+
+    await selectMenuAction(app, 'Run options', 'Delete run');
+    await app.tapDialogButton('Delete');
+
+    await expect(app.getButton(/^Best 5 km, .*14 Jan$/)).toBeVisible();
+    await expect(app.getButton(FIVE_KILOMETRE_ROW)).toBeHidden();
+  });
+
+  test('exports a GPX file', async ({ app, page }) => {
+    await openDemoRun(app);
+    const download = page.waitForEvent('download');
+
+    await selectMenuAction(app, 'Run options', 'Export GPX');
+
+    expect((await download).suggestedFilename()).toMatch(/\.gpx$/);
+  });
+
+  test('previews a trim while the handle moves', async ({ app }) => {
+    await openTrim(app);
+
+    await app.performGesture(app.getControl('slider', 'End of the run'), { deltaX: -85 });
+
+    await expect(app.getControl('img', /^Route of 1\.\d\d km/)).toBeVisible();
+  });
+
+  test('undoes a saved trim', async ({ app }) => {
+    await openTrim(app);
+    await app.tapButton('End 10 seconds earlier');
+    await app.tapButton('Save');
+    await expect(app.getText(/Phone · Trimmed$/)).toBeVisible();
+
+    await app.tapButton('Undo');
+
+    await expect(app.getControl('group', 'Moving time, 26:34')).toBeVisible();
+  });
+});

@@ -1,0 +1,31 @@
+import { createCompletedRun } from '@/dev/routes/createCompletedRun';
+import { createStraightRoute } from '@/dev/routes/createStraightRoute';
+
+import { insertCompletedRun } from '../insertCompletedRun';
+import { loadRunPage } from '../runList';
+
+export const FIVE_KILOMETRES = [{ meters: 5000, seconds: 1500 }];
+
+export function createRun({
+  legs = FIVE_KILOMETRES,
+  start = '2027-01-11T07:00Z',
+  ...overrides
+} = {}) {
+  return createCompletedRun(createStraightRoute(legs, Date.parse(start)), overrides);
+}
+
+export async function addSavedRun(services, options?) {
+  return (await insertCompletedRun(services, createRun(options))).run;
+}
+
+export async function addUnsavedRun(services, options?) {
+  const run = await addSavedRun(services, options);
+  await services.database.write(['runs'], (transaction) =>
+    transaction.run(`UPDATE Run SET state = 'finished' WHERE id = ?`, [run.id]),
+  );
+  return run;
+}
+
+export function listRuns(services) {
+  return loadRunPage(services, { after: null, limit: 100 });
+}
