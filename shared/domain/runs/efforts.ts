@@ -36,7 +36,7 @@ function findFastestSeconds(samples: readonly Progress[], distanceMeters: number
   const minStartMeters = (from?.meters ?? 0) - DISTANCE_TOLERANCE_METERS;
   for (const end of samples) {
     const startMeters = end.meters - distanceMeters;
-    while (to && to.meters <= startMeters) {
+    while (to && to.meters <= startMeters + DISTANCE_TOLERANCE_METERS) {
       from = to;
       to = samples[++toIndex];
     }
