@@ -54,10 +54,13 @@ export function resolveRecordTime(
   return { instant, utcOffsetMinutes: getUtcOffsetMinutes(instant, timeZone) };
 }
 
-/** Refuses a reading in the future, unless it is the unchanged `storedTime`. */
+/** Refuses a reading before the epoch, and one in the future unless it is the unchanged `storedTime`. */
 export function createPastDateTimeSchema(clock: Clock, storedTime: RecordTime | null) {
+  function getInstant(dateTime: LocalDateTime) {
+    return resolveRecordTime(dateTime, clock.getTimeZone(), storedTime).instant;
+  }
   function isPast(dateTime: LocalDateTime) {
-    const { instant } = resolveRecordTime(dateTime, clock.getTimeZone(), storedTime);
+    const instant = getInstant(dateTime);
     return instant <= clock.getTime() || instant === storedTime?.instant;
   }
   return v.config(
@@ -66,9 +69,10 @@ export function createPastDateTimeSchema(clock: Clock, storedTime: RecordTime | 
         date: localDateSchema,
         minuteOfDay: createIntegerSchema(0, LAST_MINUTE_OF_DAY, 'Choose a valid time.'),
       }),
+      v.check((dateTime) => getInstant(dateTime) >= 0, 'Choose a date after 1970.'),
       v.check(isPast, 'That’s in the future. Choose an earlier date or time.'),
     ),
-    // isPast requires a valid date.
+    // getInstant requires a valid date.
     { abortPipeEarly: true },
   );
 }

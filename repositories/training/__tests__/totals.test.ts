@@ -5,6 +5,7 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { addCategory, addEntry } from '@/dev/testing/trainingFixtures';
 import { getInitialDateTime } from '@/shared/domain/recordTime';
 
+import { insertCompletedRun } from '../../runs/insertCompletedRun';
 import { loadTrainingTotals } from '../totals';
 
 function sumValues(values) {
@@ -37,6 +38,25 @@ describe('loadTrainingTotals', () => {
 
     expect((await loadTrainingTotals(services, '2027-01-10', 'week')).minutes).toBe(10);
     expect((await loadTrainingTotals(services, '2027-01-11', 'week')).minutes).toBe(25);
+  });
+
+  it('excludes runs', async () => {
+    const services = await createTestServices();
+    const interval = {
+      startedAt: Date.parse('2027-01-11T07:00Z'),
+      endedAt: Date.parse('2027-01-11T07:30Z'),
+    };
+    const { status } = await insertCompletedRun(services, {
+      ...interval,
+      source: 'manual',
+      utcOffsetMinutes: 0,
+      distanceMeters: 5000,
+      segments: [{ ...interval, segment: 0 }],
+      points: [],
+    });
+
+    expect(status).toBe('inserted');
+    expect((await loadTrainingTotals(services, '2027-01-11', 'week')).minutes).toBe(0);
   });
 
   it('buckets a year by month', async () => {

@@ -62,6 +62,10 @@ describe('createPastDateTimeSchema', () => {
     expect(v.is(schema, { date: '2027-06-06', minuteOfDay: 1081 })).toBe(false);
   });
 
+  it('refuses a date before the epoch', () => {
+    expect(v.is(schema, { date: '1969-12-31', minuteOfDay: 0 })).toBe(false);
+  });
+
   it('accepts an unchanged stored time after the clock was set back', () => {
     const clock = { ...CLOCK, getTime: () => Date.parse('2027-06-01T00:00Z') };
     const dateTime = { date: '2027-06-07', minuteOfDay: 420 };
