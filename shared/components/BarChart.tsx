@@ -63,7 +63,7 @@ export function BarChart({ bars, accessibilityLabel, height, maxValue }: BarChar
       aria-label={accessibilityLabel}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View style={[styles.plot, { height }]}>
+      <View style={[styles.plot, { height, paddingLeft: spacing / 2 }]}>
         {width > 0 && (
           <GiftedBarChart
             stackData={bars.map((bar) => ({
@@ -74,7 +74,7 @@ export function BarChart({ bars, accessibilityLabel, height, maxValue }: BarChar
             maxValue={fullValue}
             barWidth={barWidth}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisExtraHeight={0}
