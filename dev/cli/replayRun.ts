@@ -11,6 +11,8 @@ import { computeEfforts } from '@/shared/domain/runs/efforts';
 import { computeSplits } from '@/shared/domain/runs/splits';
 import { createTimeline } from '@/shared/domain/runs/timeline';
 
+import { runCommand } from './runCommand';
+
 /** Returns the figures of a run, computed from its stored segments and points. */
 async function describeStoredRun(services: TestServices, runId: string) {
   const track = await loadRunTrack(services, runId);
@@ -62,7 +64,4 @@ async function replayRun([inputPath, ...extraArguments]: string[]) {
   await replayFile(services, path);
 }
 
-replayRun(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(() => replayRun(process.argv.slice(2)));

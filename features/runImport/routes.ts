@@ -1,6 +1,7 @@
-import { ScaffoldScreen } from '@/shared/components/ScaffoldScreen';
 import type { ScreenRegistry } from '@/shared/types/navigation';
 
+import { RunImportScreen } from './screens/RunImportScreen';
+
 export const RUN_IMPORT_SCREENS = {
-  RunImport: { getComponent: () => ScaffoldScreen },
+  RunImport: { getComponent: () => RunImportScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -1,1 +1,1 @@
-export { ScaffoldScreen as WatchRunAnnouncer } from '@/shared/components/ScaffoldScreen';
+export { WatchRunAnnouncer } from './components/WatchRunAnnouncer';

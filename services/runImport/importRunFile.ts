@@ -6,12 +6,12 @@ import { convertActivity } from '@/shared/domain/activityFiles/convertActivity';
 import { MAX_FILE_BYTES, readActivities } from '@/shared/domain/activityFiles/readActivities';
 import { REFUSALS } from '@/shared/domain/activityFiles/refusals';
 import { getUserMessage, logError, UserError } from '@/shared/domain/errors';
-import type { Run } from '@/shared/domain/runs/run';
+import type { RunListItem } from '@/shared/domain/runs/run';
 import { applyUtcOffset, getUtcOffsetMinutes, type LocalDateTime } from '@/shared/domain/timeZone';
 import type { InputFile } from '@/shared/types/files';
 
 type Outcome =
-  | { status: 'imported'; run: Run; linkedTask: LinkedTask | null }
+  | { status: 'imported'; run: RunListItem; linkedTask: LinkedTask | null }
   /** The app already has the run that began at `localStart`. */
   | { status: 'skipped'; localStart: LocalDateTime }
   | { status: 'refused'; reason: string };

@@ -2,6 +2,7 @@ import type { RepositoryContext } from '@/repositories/database';
 import type { LinkedTask } from '@/repositories/linkedTasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import type { Run } from '@/shared/domain/runs/run';
+import { filterWatchPoints } from '@/shared/domain/watch/filterWatchPoints';
 import type { WatchRun } from '@/shared/domain/watch/watchPayload';
 
 /** The phone's end of the watch link. */
@@ -22,7 +23,8 @@ export function createWatchTransfer(
 ): WatchTransfer {
   return {
     async onRunReceived(run) {
-      const result = await insertCompletedRun(context, { ...run, source: 'watch' });
+      const points = filterWatchPoints(run);
+      const result = await insertCompletedRun(context, { ...run, points, source: 'watch' });
       if (result.status === 'inserted') {
         onRunStored({ run: result.run, linkedTask: result.linkedTask });
       }

@@ -30,7 +30,6 @@ const fieldsSchema = v.object({
     utcOffsetMinutes: utcOffsetMinutesSchema,
   }),
   segments: v.pipe(v.array(runSegmentSchema), v.nonEmpty()),
-  // watchOS reports a negative accuracy for an invalid fix.
   points: v.array(
     v.object({ ...unfilteredPointSchema.entries, accuracyM: v.nullable(v.number()) }),
   ),
@@ -62,20 +61,6 @@ const payloadSchema = v.pipe(
   v.check(hasListedSegments, 'each point must name a listed segment'),
 );
 
-/** Drops invalid fixes and cached ones from outside their segment, and sorts the rest. */
-function toWatchRun({ run, segments, points }: WatchPayload): WatchRun {
-  const segmentsByIndex = new Map(segments.map((segment) => [segment.segment, segment]));
-  const validPoints = points.filter(({ t, accuracyM, segment }) => {
-    const interval = segmentsByIndex.get(segment);
-    return interval && t >= interval.startedAt && t <= interval.endedAt && (accuracyM ?? 0) >= 0;
-  });
-  return {
-    ...run,
-    segments,
-    points: validPoints.sort((a, b) => a.segment - b.segment || a.t - b.t),
-  };
-}
-
 export type ParsedPayload =
   | { status: 'valid'; run: WatchRun }
   | { status: 'newerVersion' }
@@ -91,7 +76,9 @@ export function parseWatchPayload(text: string): ParsedPayload {
     return { status: 'newerVersion' };
   }
   const payload = v.safeParse(payloadSchema, json.output, { abortEarly: true });
-  return payload.success
-    ? { status: 'valid', run: toWatchRun(payload.output) }
-    : { status: 'invalid', cause: v.summarize(payload.issues) };
+  if (!payload.success) {
+    return { status: 'invalid', cause: v.summarize(payload.issues) };
+  }
+  const { run, segments, points } = payload.output;
+  return { status: 'valid', run: { ...run, segments, points } };
 }

@@ -1,0 +1,13 @@
+import type { ImportResult } from '@/services/runImport/importRunFile';
+
+export type ImportStatus = ImportResult['status'];
+
+export const STATUS_LABELS: Record<ImportStatus, string> = {
+  imported: 'Imported',
+  skipped: 'Skipped',
+  refused: 'Refused',
+};
+
+export function filterByStatus(results: readonly ImportResult[], status: ImportStatus) {
+  return results.filter((result) => result.status === status);
+}

@@ -1,0 +1,80 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { runWrite, showLinkedTaskToast, useServices, useSettings } from '@/features/core';
+import { deleteRun } from '@/repositories/runs/runWrites';
+import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { showToast } from '@/shared/components/overlays/toastStore';
+import type { Run } from '@/shared/domain/runs/run';
+import { formatRunFigures } from '@/shared/domain/runs/runText';
+import { UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { reportInboxProblems } from '../reportInboxProblems';
+
+/** Tells the user what the watch sent. Waits during a live run, and while the app is hidden. */
+export function WatchRunAnnouncer() {
+  const services = useServices();
+  const navigation = useStackNavigation();
+  const { formatter } = useLocalContext();
+  const { units } = useSettings();
+  const { watchReceiver, recorder } = services;
+  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  const isRunActive = useStore(recorder.activeRun, (run) => run !== null);
+  const notices = useStore(watchReceiver.notices);
+  useAppStateChange(setIsForeground);
+
+  function announceSavedRuns(runs: Run[]) {
+    const [run] = runs;
+    if (runs.length > 1) {
+      showToast(`${runs.length} new runs from your watch`, {
+        label: 'View',
+        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Run' })),
+      });
+    } else if (run) {
+      const { distance } = formatRunFigures(run, units, formatter);
+      showToast(`New ${distance} ${units} run from your watch`, {
+        label: 'View',
+        onPress: () => navigation.navigate('RunDetail', { runId: run.id }),
+      });
+    }
+  }
+
+  async function offerDiscard(run: Run) {
+    const { distance, duration } = formatRunFigures(run, units, formatter);
+    const isConfirmed = await confirmDestructiveAction({
+      title: 'Discard?',
+      message: `Your watch sent a run of ${distance} ${units} in ${duration}. ${UNSAVEABLE_MESSAGE}`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Not now',
+    });
+    if (isConfirmed) {
+      await runWrite(() => deleteRun(services, run.id));
+    }
+  }
+
+  const announceNotices = useEffectEvent(() => {
+    const { receivedRuns, problems } = watchReceiver.takeNotices();
+    const runs = receivedRuns.map(({ run }) => run);
+    announceSavedRuns(runs.filter(({ state }) => state === 'saved'));
+    showLinkedTaskToast(
+      services,
+      receivedRuns.map(({ linkedTask }) => linkedTask),
+    );
+    runs.filter(({ state }) => state === 'finished').forEach((run) => void offerDiscard(run));
+    reportInboxProblems(problems);
+  });
+
+  useEffect(() => {
+    const hasNotices = notices.receivedRuns.length + notices.problems.length > 0;
+    if (hasNotices && isForeground && !isRunActive) {
+      announceNotices();
+    }
+  }, [notices, isForeground, isRunActive]);
+
+  return null;
+}
