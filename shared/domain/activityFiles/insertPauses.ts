@@ -8,6 +8,8 @@ const MIN_PAUSE_MS = 2000;
 /** A longer interval between two fixes may hide a pause, whatever distance it covers. */
 const MIN_GAP_MS = 30_000;
 const SLOW_SPEED_FRACTION = 0.5;
+/** Below the GPS filter's limit, with a margin for times that are rounded to milliseconds. */
+const FILTER_SAFE_METERS_PER_MS = 0.01;
 
 /** Consecutive fixes between which the runner was slow or the device recorded nothing. */
 interface Stop {
@@ -40,16 +42,20 @@ function findStops(fixes: readonly LocationFix[], metersPerMs: number): Stop[] {
   return stops;
 }
 
-/** Distributes `excessMs` over `stops`, largest capacity first, and returns what is left. */
-function assignPauses(stops: Stop[], excessMs: number, getCapacityMs: (stop: Stop) => number) {
+/**
+ * Distributes `excessMs` over `stops`, longest first, and returns what is left. Each stop keeps
+ * the time that its distance takes at `metersPerMs`.
+ */
+function assignPauses(stops: Stop[], excessMs: number, metersPerMs: number): number {
+  const getSpareMs = (stop: Stop) =>
+    Math.floor(stop.durationMs - stop.pauseMs - stop.meters / metersPerMs);
   let remainingMs = excessMs;
-  for (const stop of stops.sort((a, b) => getCapacityMs(b) - getCapacityMs(a))) {
-    const pauseMs = Math.min(remainingMs, Math.floor(getCapacityMs(stop)));
-    if (pauseMs < MIN_PAUSE_MS) {
-      break;
+  for (const stop of stops.sort((a, b) => getSpareMs(b) - getSpareMs(a))) {
+    const addedMs = Math.min(remainingMs, getSpareMs(stop));
+    if (addedMs > 0 && stop.pauseMs + addedMs >= MIN_PAUSE_MS) {
+      stop.pauseMs += addedMs;
+      remainingMs -= addedMs;
     }
-    stop.pauseMs += pauseMs;
-    remainingMs -= pauseMs;
   }
   return remainingMs;
 }
@@ -97,9 +103,12 @@ export function insertPauses(
 ): TrackSegment[] {
   const stopsBySegment = segments.map(({ fixes }) => findStops(fixes, metersPerMs));
   const stops = stopsBySegment.flat();
-  const getIdleMs = (stop: Stop) => stop.durationMs - stop.meters / metersPerMs;
-  const remainingMs = assignPauses(stops, excessMs, getIdleMs);
-  // Time is left over when the runner moved on while the timer was stopped.
-  assignPauses(stops, remainingMs, (stop) => stop.durationMs - stop.pauseMs);
+  let remainingMs = excessMs;
+  // The last speed gives up a distance, which the runner covered while the timer was stopped.
+  for (const stopMetersPerMs of [metersPerMs, FILTER_SAFE_METERS_PER_MS, Infinity]) {
+    if (remainingMs >= MIN_PAUSE_MS) {
+      remainingMs = assignPauses(stops, remainingMs, stopMetersPerMs);
+    }
+  }
   return segments.flatMap((segment, index) => splitSegment(segment, stopsBySegment[index] ?? []));
 }

@@ -1,0 +1,25 @@
+import { createInputFile } from '@/dev/standIns/memoryFiles';
+import { loadRunDetail } from '@/repositories/runs/runDetail';
+import { importRunFile } from '@/services/runImport/importRunFile';
+
+import type { TestServices } from './createTestServices';
+
+/** Imports `content`, and describes each result with values that a test can state literally. */
+export async function importContent(services: TestServices, content: Blob | Uint8Array | string) {
+  const results = await importRunFile(services, createInputFile('activity', content));
+  return Promise.all(
+    results.map(async (result) => {
+      if (result.status !== 'imported') {
+        return result.status === 'refused' ? result.reason : result.status;
+      }
+      const { run } = result;
+      return {
+        meters: Math.round(run.distanceMeters),
+        seconds: run.movingSeconds,
+        segmentCount: (await loadRunDetail(services, run.id))?.segmentCount,
+        startedAt: new Date(run.startedAt).toISOString(),
+        utcOffsetMinutes: run.utcOffsetMinutes,
+      };
+    }),
+  );
+}
