@@ -1,4 +1,4 @@
-import { restoreNote } from '@/repositories/notes/notes';
+import { storeNote } from '@/repositories/notes/notes';
 import type { Services } from '@/services/createServices';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/shared/domain/localDate';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
@@ -35,7 +35,7 @@ export async function addDemoNotes(services: Services): Promise<void> {
   const { clock } = services;
   for (const [index, { ageDays, ...content }] of NOTES.entries()) {
     const createdAt = clock.getTime() - ageDays * MS_PER_DAY - 62 * MS_PER_MINUTE;
-    await restoreNote(services, {
+    await storeNote(services, {
       // A fixed id, so that loading the demo data again adds no duplicate.
       id: `00000000-0000-4000-8000-00000000d0${String(index).padStart(2, '0')}`,
       ...content,

@@ -1,2 +1,2 @@
 export { NOTE_SCREENS } from './routes';
-export { ScaffoldScreen as NotesScreen } from '@/shared/components/ScaffoldScreen';
+export { NotesScreen } from './screens/NotesScreen';

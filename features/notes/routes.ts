@@ -1,6 +1,7 @@
-import { ScaffoldScreen } from '@/shared/components/ScaffoldScreen';
 import type { ScreenRegistry } from '@/shared/types/navigation';
 
+import { NoteEditorScreen } from './screens/NoteEditorScreen';
+
 export const NOTE_SCREENS = {
-  NoteEditor: { getComponent: () => ScaffoldScreen },
+  NoteEditor: { getComponent: () => NoteEditorScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -20,6 +20,9 @@ export const noteSchema = v.object({
 export type NoteContent = v.InferOutput<typeof noteContentSchema>;
 export type Note = v.InferOutput<typeof noteSchema>;
 
+/** A note in the editor. `updatedAt` is null if it was not stored when the editor opened. */
+export type NoteDraft = Omit<Note, 'updatedAt'> & { updatedAt: number | null };
+
 export function isNoteEmpty({ title, body }: NoteContent): boolean {
   return !/\S/.test(title) && !/\S/.test(body);
 }

@@ -1,0 +1,74 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { usePagedQuery } from '@/features/core';
+import { searchNotes } from '@/repositories/notes/noteLists';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import type { NoteListItem } from '@/shared/domain/notes/notePreview';
+import { parseSearchTerms } from '@/shared/domain/notes/searchText';
+
+import { SearchField } from './SearchField';
+import { SwipeableNoteRow } from './SwipeableNoteRow';
+
+const SEARCH_DEBOUNCE_MS = 120;
+
+function SearchResults({ query }: { query: string }) {
+  const terms = parseSearchTerms(query);
+  const notes = usePagedQuery(['notes'], searchNotes, terms);
+  const list = useRef<FlashListRef<NoteListItem>>(null);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  if (!notes.data) {
+    return <QueryFallback query={notes} />;
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={notes.data}
+      keyExtractor={(note) => note.id}
+      renderItem={({ item, index }) => (
+        <SwipeableNoteRow note={item} terms={terms} hasDivider={index > 0} />
+      )}
+      onEndReached={notes.loadMore}
+      // Holding the visible rows in position would hide a note that is added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={
+        terms.length > 0 ? (
+          <View style={styles.noResults}>
+            <EmptyState
+              icon="search"
+              timeOfDay="evening"
+              title="No matching notes"
+              message="Check the spelling, or try fewer words."
+            />
+          </View>
+        ) : null
+      }
+    />
+  );
+}
+
+/** The search field above the notes that match it. */
+export function NoteList() {
+  const [query, setQuery] = useState('');
+  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+  return (
+    <>
+      <SearchField value={query} onChange={setQuery} />
+      <SearchResults query={debouncedQuery} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACING.xxl },
+  noResults: { paddingHorizontal: SCREEN_GUTTER },
+});
