@@ -1,2 +1,3 @@
+export { MissionCard } from './components/MissionCard';
 export { DIRECTION_SCREENS } from './routes';
-export { ScaffoldScreen as DirectionScreen } from '@/shared/components/ScaffoldScreen';
+export { DirectionScreen } from './screens/DirectionScreen';

@@ -6,6 +6,7 @@ import {
   createRequiredTextSchema,
   idSchema,
 } from '@/shared/domain/fieldSchemas';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { toNameKey } from '@/shared/domain/text';
 
 const MAX_NAME_LENGTH = 40;
@@ -27,6 +28,22 @@ export const lifeAreaSchema = v.object({
 export type LifeAreaInput = v.InferOutput<typeof lifeAreaInputSchema>;
 export type LifeArea = v.InferOutput<typeof lifeAreaSchema>;
 
+export interface LifeAreaProgress extends LifeArea {
+  doneCount: number;
+  totalCount: number;
+}
+
+/** A series that has tasks in a life area. */
+export interface LifeAreaSeries {
+  id: string;
+  title: string;
+  /** Null if no occurrence in this area is still to come. */
+  nextDate: LocalDate | null;
+  doneCount: number;
+  /** If the series has ended or its template is in another area, the occurrence that represents it. */
+  taskId: string | null;
+}
+
 /** Returns the error message if one of `otherAreas` already has `name`, and otherwise null. */
 export function getNameConflictMessage(
   name: string,
@@ -36,4 +53,20 @@ export function getNameConflictMessage(
   return conflictingArea
     ? `You already have “${conflictingArea.name}”. Choose another name.`
     : null;
+}
+
+/** Like `lifeAreaInputSchema`, but accepts text fields and rejects a name in `otherAreas`. */
+export function createLifeAreaFormSchema(otherAreas: readonly LifeArea[]) {
+  const { name, description } = lifeAreaInputSchema.entries;
+  return v.object({
+    ...lifeAreaInputSchema.entries,
+    name: v.pipe(
+      name,
+      v.check(
+        (text) => getNameConflictMessage(text, otherAreas) === null,
+        (issue) => getNameConflictMessage(issue.input, otherAreas) ?? '',
+      ),
+    ),
+    description: v.pipe(v.string(), v.transform((text): string | null => text), description),
+  });
 }

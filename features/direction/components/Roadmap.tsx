@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { runWrite, useServices } from '@/features/core';
+import { reorderLifeAreas } from '@/repositories/direction/lifeAreas';
+import { Divider } from '@/shared/components/Divider';
+import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
+
+import { DRAG_DELAY_MS, RoadmapRow } from './RoadmapRow';
+
+interface RoadmapProps {
+  areas: LifeAreaProgress[];
+  /** The enclosing scroll view, which scrolls while a row is dragged near its edge. */
+  scrollViewRef: AnimatedRef<Animated.ScrollView>;
+}
+
+export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
+  const services = useServices();
+  // The grid keeps a dropped order by itself. After a failed write, a new key restores the stored one.
+  const [failureCount, setFailureCount] = useState(0);
+
+  async function moveArea(fromIndex: number, toIndex: number) {
+    const area = areas[fromIndex];
+    if (!area || !areas[toIndex] || fromIndex === toIndex) {
+      return;
+    }
+    const lifeAreaIds = areas.filter((other) => other !== area).map(({ id }) => id);
+    lifeAreaIds.splice(toIndex, 0, area.id);
+    if (await runWrite(() => reorderLifeAreas(services, lifeAreaIds))) {
+      AccessibilityInfo.announceForAccessibility(`${area.name}, ${toIndex + 1} of ${areas.length}`);
+    } else {
+      setFailureCount((count) => count + 1);
+    }
+  }
+
+  return (
+    <Sortable.Grid
+      key={failureCount}
+      data={areas}
+      keyExtractor={(area) => area.id}
+      renderItem={({ item, index }) => (
+        <View>
+          <RoadmapRow area={item} onMove={(offset) => void moveArea(index, index + offset)} />
+          {index < areas.length - 1 && <Divider />}
+        </View>
+      )}
+      onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}
+      scrollableRef={scrollViewRef}
+      dragActivationDelay={DRAG_DELAY_MS}
+      overDrag="vertical"
+      activeItemScale={1.04}
+      activeItemShadowOpacity={0}
+      itemEntering={null}
+      itemExiting={null}
+    />
+  );
+}

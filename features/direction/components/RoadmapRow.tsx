@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import { useServices } from '@/features/core';
+import { Text } from '@/shared/components/Text';
+import { Tile } from '@/shared/components/Tile';
+import { Touchable } from '@/shared/components/Touchable';
+import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
+
+import { formatWeekProgress } from '../formatWeekProgress';
+import { WeekProgressBar } from './WeekProgressBar';
+
+/** A press that lasts this long starts a drag instead of opening the area. */
+export const DRAG_DELAY_MS = 300;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+interface RoadmapRowProps {
+  area: LifeAreaProgress;
+  /** The accessibility action that replaces the drag. */
+  onMove: (indexOffset: -1 | 1) => void;
+}
+
+export function RoadmapRow({ area, onMove }: RoadmapRowProps) {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const { haptics } = useServices().adapters;
+  const { formatter } = useLocalContext();
+  const progressText = formatWeekProgress(area, formatter);
+  return (
+    <Touchable
+      accessibilityLabel={[area.name, area.description, progressText].filter(Boolean).join(', ')}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+      }
+      onPress={() => navigation.navigate('LifeArea', { lifeAreaId: area.id })}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={() => haptics.playFeedback('light')}
+      style={styles.row}
+    >
+      <Tile name={area.name} color={area.color} size={TARGET_SIZE} />
+      <View style={styles.content}>
+        <View style={styles.firstLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {area.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" isTabular style={styles.progressText}>
+            {progressText}
+          </Text>
+        </View>
+        {area.description !== null && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {area.description}
+          </Text>
+        )}
+        <View aria-hidden style={styles.bar}>
+          <WeekProgressBar area={area} height={4} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md + 2,
+    // Opaque, so that a dragged row covers the rows beneath it.
+    backgroundColor: colors.background,
+  },
+  content: { flex: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  name: { flex: 1 },
+  progressText: { maxWidth: '50%', textAlign: 'right' },
+  bar: { marginTop: SPACING.sm },
+}));

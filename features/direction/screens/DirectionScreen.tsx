@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { useLiveQuery, useServices } from '@/features/core';
+import { loadMissionText } from '@/repositories/direction/mission';
+import { loadRoadmap } from '@/repositories/direction/roadmap';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { SectionHeader } from '@/shared/components/SectionHeader';
+import { TabHeader } from '@/shared/components/TabHeader';
+import { Text } from '@/shared/components/Text';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { MissionCard } from '../components/MissionCard';
+import { Roadmap } from '../components/Roadmap';
+
+export function DirectionScreen() {
+  const navigation = useStackNavigation();
+  const { generateId } = useServices();
+  const { today } = useLocalContext();
+  const mission = useLiveQuery(['mission'], loadMissionText);
+  const roadmap = useLiveQuery(['lifeAreas', 'tasks'], loadRoadmap, today);
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const openNewArea = () => navigation.navigate('LifeAreaEditor', { lifeAreaId: generateId() });
+  const reloadAll = () => [mission, roadmap].forEach((query) => query.retry());
+
+  return (
+    <View style={styles.screen}>
+      <TabHeader overline="The long view" title="Direction">
+        <Button
+          label="Review"
+          accessibilityLabel="Weekly review"
+          icon="calendar"
+          variant="neutral"
+          onPress={() => navigation.navigate('WeeklyReview')}
+        />
+      </TabHeader>
+      <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {mission.data === undefined || roadmap.data === undefined ? (
+          <QueryFallback
+            query={{ hasError: mission.hasError || roadmap.hasError, retry: reloadAll }}
+          />
+        ) : (
+          <>
+            <MissionCard text={mission.data} />
+            <View>
+              <SectionHeader title="Roadmap">
+                <IconButton
+                  icon="plus"
+                  accessibilityLabel="Add life area"
+                  variant="primary"
+                  onPress={openNewArea}
+                />
+              </SectionHeader>
+              {roadmap.data.length === 0 ? (
+                <EmptyState
+                  icon="compass"
+                  timeOfDay="day"
+                  title="No life areas yet"
+                  message="Name the parts of life you want to look after, such as health, work or family."
+                  action={{ label: 'Add your first area', icon: 'plus', onPress: openNewArea }}
+                />
+              ) : (
+                <Roadmap areas={roadmap.data} scrollViewRef={scrollViewRef} />
+              )}
+            </View>
+            {roadmap.data.length > 1 && (
+              <Text variant="caption" color="textSecondary" isCentered>
+                Hold an area to move it.
+              </Text>
+            )}
+          </>
+        )}
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+});

@@ -1,0 +1,90 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { Controller, useForm } from 'react-hook-form';
+
+import { useEditor, useLiveQuery, useServices } from '@/features/core';
+import { deleteLifeArea, loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas';
+import { Button } from '@/shared/components/Button';
+import { ColorPicker } from '@/shared/components/ColorPicker';
+import { FormScreen } from '@/shared/components/FormScreen';
+import { FormTextField } from '@/shared/components/FormTextField';
+import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { getNextColor } from '@/shared/constants/colors';
+import { createLifeAreaFormSchema, type LifeArea } from '@/shared/domain/direction/lifeArea';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+function LifeAreaForm({ lifeAreaId, areas }: { lifeAreaId: string; areas: LifeArea[] }) {
+  const services = useServices();
+  const area = areas.find(({ id }) => id === lifeAreaId);
+  const otherAreas = areas.filter((other) => other !== area);
+  const form = useForm({
+    resolver: valibotResolver(createLifeAreaFormSchema(otherAreas)),
+    defaultValues: {
+      name: area?.name ?? '',
+      description: area?.description ?? '',
+      color: area?.color ?? getNextColor(otherAreas.map(({ color }) => color)),
+    },
+  });
+  const editor = useEditor(form);
+
+  async function confirmDelete(name: string) {
+    const isConfirmed = await confirmDestructiveAction({
+      title: `Delete “${name}”?`,
+      message: 'Its tasks are kept, without a life area.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      editor.writeAndClose(() => deleteLifeArea(services, lifeAreaId));
+    }
+  }
+
+  return (
+    <FormScreen
+      title={area ? 'Edit life area' : 'New life area'}
+      onSave={() => editor.save((input) => saveLifeArea(services, lifeAreaId, input))}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Health, Work, Family…"
+        autoFocus={!area}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label="Description"
+        placeholder="Where are you heading here? (optional)"
+        multiline
+      />
+      <Controller
+        control={form.control}
+        name="color"
+        render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+      />
+      {area && (
+        <Button
+          label="Delete life area"
+          icon="trash-2"
+          variant="danger"
+          onPress={() => void confirmDelete(area.name)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function LifeAreaEditorScreen({ route }: ScreenProps<'LifeAreaEditor'>) {
+  const areas = useLiveQuery([], loadLifeAreas);
+  return areas.data ? (
+    <LifeAreaForm lifeAreaId={route.params.lifeAreaId} areas={areas.data} />
+  ) : (
+    <StackScreen title="Life area" isModal>
+      <QueryFallback query={areas} />
+    </StackScreen>
+  );
+}

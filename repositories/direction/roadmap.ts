@@ -1,0 +1,35 @@
+import type { Reader, RepositoryContext } from '@/repositories/database';
+import { tryEnsureOccurrences } from '@/repositories/occurrences';
+import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
+import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
+
+import { selectLifeAreas } from './lifeAreas';
+
+/** Returns every life area in Roadmap order, with the counts of its tasks that are due in `range`. */
+export async function selectLifeAreaProgress(
+  reader: Reader,
+  range: DateRange,
+): Promise<LifeAreaProgress[]> {
+  // The unary plus keeps SQLite from grouping through the life area index, which spans all dates.
+  const counts = await reader.getAll<Pick<LifeAreaProgress, 'id' | 'doneCount' | 'totalCount'>>(
+    `SELECT lifeAreaId AS id, count(completedAt) AS doneCount, count(*) AS totalCount FROM Task
+     WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL GROUP BY +lifeAreaId`,
+    [range.startDate, range.endDate],
+  );
+  return (await selectLifeAreas(reader)).map((area) => ({
+    ...area,
+    doneCount: 0,
+    totalCount: 0,
+    ...counts.find(({ id }) => id === area.id),
+  }));
+}
+
+/** Returns the life areas with their progress in the week of `today`, Monday to Sunday. */
+export async function loadRoadmap(
+  context: RepositoryContext,
+  today: LocalDate,
+): Promise<LifeAreaProgress[]> {
+  const week = getPeriodRange(today, 'week');
+  await tryEnsureOccurrences(context, week.endDate);
+  return context.database.read((reader) => selectLifeAreaProgress(reader, week));
+}

@@ -1,0 +1,30 @@
+import type { RepositoryContext } from '@/repositories/database';
+import { selectMantraReadDates } from '@/repositories/mantra/mantra';
+import { selectDayMeditationSessions } from '@/repositories/meditation/sessions';
+import { selectDayNotes } from '@/repositories/notes/noteLists';
+import { tryEnsureOccurrences } from '@/repositories/occurrences';
+import { selectFocus } from '@/repositories/planner/focus';
+import { selectDayTasks } from '@/repositories/planner/taskListItems';
+import { selectDayRuns } from '@/repositories/runs/runList';
+import { selectDayExerciseEntries } from '@/repositories/training/entries';
+import type { LocalDate } from '@/shared/domain/localDate';
+
+/** Returns every record that belongs to `date`. */
+export async function loadDay(context: RepositoryContext, date: LocalDate) {
+  await tryEnsureOccurrences(context, date);
+  return context.database.read(async (reader) => {
+    const readDates = await selectMantraReadDates(reader, { startDate: date, endDate: date });
+    return {
+      date,
+      focus: await selectFocus(reader, date),
+      tasks: await selectDayTasks(reader, date),
+      runs: await selectDayRuns(reader, date),
+      exerciseEntries: await selectDayExerciseEntries(reader, date),
+      meditationSessions: await selectDayMeditationSessions(reader, date),
+      isMantraRead: readDates.length > 0,
+      notes: await selectDayNotes(reader, date),
+    };
+  });
+}
+
+export type DayRecords = Awaited<ReturnType<typeof loadDay>>;
