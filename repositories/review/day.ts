@@ -1,4 +1,4 @@
-import type { RepositoryContext } from '@/repositories/database';
+import type { RepositoryContext, TableGroup } from '@/repositories/database';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
 import { selectDayMeditationSessions } from '@/repositories/meditation/sessions';
 import { selectDayNotes } from '@/repositories/notes/noteLists';
@@ -8,6 +8,8 @@ import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { selectDayRuns } from '@/repositories/runs/runList';
 import { selectDayExerciseEntries } from '@/repositories/training/entries';
 import type { LocalDate } from '@/shared/domain/localDate';
+
+export const DAY_GROUPS: readonly TableGroup[] = ['focus','tasks','lifeAreas','runs','training','meditation','mantra','notes'];
 
 /** Returns every record that belongs to `date`. */
 export async function loadDay(context: RepositoryContext, date: LocalDate) {

@@ -1,4 +1,4 @@
-import type { Reader, RepositoryContext } from '@/repositories/database';
+import type { Reader, RepositoryContext, TableGroup } from '@/repositories/database';
 import { selectMissionText } from '@/repositories/direction/mission';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
@@ -16,6 +16,8 @@ import {
 } from '@/shared/domain/localDate';
 import { getReflectionNoteId } from '@/shared/domain/review/reflection';
 import { toInstant } from '@/shared/domain/timeZone';
+
+export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = ['mission','tasks','lifeAreas','runs','training','meditation','mantra','notes'];
 
 const INACTIVITY_DAY_COUNT = 14;
 

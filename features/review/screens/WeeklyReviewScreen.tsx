@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLiveQuery } from '@/features/core';
+import { loadWeeklyReview, WEEKLY_REVIEW_GROUPS } from '@/repositories/review/weeklyReview';
+import { Button } from '@/shared/components/Button';
+import { PeriodStepper } from '@/shared/components/PeriodStepper';
+import { QueryFallback } from '@/shared/components/QueryFallback';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { SCREEN_GUTTER } from '@/shared/constants/layout';
+import { addPeriods, getPeriodRange } from '@/shared/domain/localDate';
+import { formatReflectionTitle, getReflectionNoteId } from '@/shared/domain/review/reflection';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { ScreenProps } from '@/shared/types/navigation';
+
+import { WeekSummary } from '../components/WeekSummary';
+
+export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) {
+  const { today, formatter } = useLocalContext();
+  const [date, setDate] = useState(today);
+  const review = useLiveQuery(WEEKLY_REVIEW_GROUPS, loadWeeklyReview, date, today);
+  const week = getPeriodRange(date, 'week');
+  const hasEnded = week.endDate < today;
+  const rangeText = formatter.formatDateRange(week);
+
+  function openReflection() {
+    navigation.navigate('NoteEditor', {
+      noteId: getReflectionNoteId(week),
+      initialTitle: formatReflectionTitle(week, formatter),
+    });
+  }
+
+  return (
+    <StackScreen
+      title="Weekly review"
+      footer={
+        review.data && (
+          <Button
+            label={review.data.hasReflection ? 'Open your reflection' : 'Write a reflection'}
+            icon="edit-3"
+            size="large"
+            onPress={openReflection}
+          />
+        )
+      }
+    >
+      <View style={styles.stepper}>
+        <PeriodStepper
+          period="week"
+          title={hasEnded ? rangeText : `${rangeText}, so far`}
+          hasNext={hasEnded}
+          onStep={(weekCount) => setDate(addPeriods(date, weekCount, 'week'))}
+        />
+      </View>
+      <ScrollContent>
+        {review.data ? <WeekSummary review={review.data} /> : <QueryFallback query={review} />}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ stepper: { paddingHorizontal: SCREEN_GUTTER } });
