@@ -69,4 +69,3 @@ export function deleteNote({ database }: RepositoryContext, noteId: string): Pro
     return note;
   });
 }
-

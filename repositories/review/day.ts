@@ -9,7 +9,16 @@ import { selectDayRuns } from '@/repositories/runs/runList';
 import { selectDayExerciseEntries } from '@/repositories/training/entries';
 import type { LocalDate } from '@/shared/domain/localDate';
 
-export const DAY_GROUPS: readonly TableGroup[] = ['focus','tasks','lifeAreas','runs','training','meditation','mantra','notes'];
+export const DAY_GROUPS: readonly TableGroup[] = [
+  'focus',
+  'tasks',
+  'lifeAreas',
+  'runs',
+  'training',
+  'meditation',
+  'mantra',
+  'notes',
+];
 
 /** Returns every record that belongs to `date`. */
 export async function loadDay(context: RepositoryContext, date: LocalDate) {

@@ -17,7 +17,16 @@ import {
 import { getReflectionNoteId } from '@/shared/domain/review/reflection';
 import { toInstant } from '@/shared/domain/timeZone';
 
-export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = ['mission','tasks','lifeAreas','runs','training','meditation','mantra','notes'];
+export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = [
+  'mission',
+  'tasks',
+  'lifeAreas',
+  'runs',
+  'training',
+  'meditation',
+  'mantra',
+  'notes',
+];
 
 const INACTIVITY_DAY_COUNT = 14;
 

@@ -85,7 +85,10 @@ export function ActivityCards({ review }: { review: WeeklyReview }) {
         kind="mantra"
         title="Mantra"
         comparison={review.mantraDayCount}
-        formatValue={(count) => ({ value: formatNumber(count), unit: count === 1 ? 'day' : 'days' })}
+        formatValue={(count) => ({
+          value: formatNumber(count),
+          unit: count === 1 ? 'day' : 'days',
+        })}
       />
     </>
   );

@@ -67,6 +67,10 @@ export function createLifeAreaFormSchema(otherAreas: readonly LifeArea[]) {
         (issue) => getNameConflictMessage(issue.input, otherAreas) ?? '',
       ),
     ),
-    description: v.pipe(v.string(), v.transform((text): string | null => text), description),
+    description: v.pipe(
+      v.string(),
+      v.transform((text): string | null => text),
+      description,
+    ),
   });
 }
