@@ -1,8 +1,11 @@
 import type { RepositoryContext } from '@/repositories/database';
 import { saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { loadNoteDraft, saveNote } from '@/repositories/notes/notes';
+import { selectDayTasks } from '@/repositories/planner/taskListItems';
+import { createTask } from '@/repositories/planner/tasks';
 import { PALETTE } from '@/shared/constants/colors';
 import type { NoteContent } from '@/shared/domain/notes/note';
+import type { TaskInput } from '@/shared/domain/planner/task';
 
 /** Creates a life area, and returns its id. */
 export async function addLifeArea(context: RepositoryContext, name: string): Promise<string> {
@@ -19,4 +22,11 @@ export async function writeNote(
 ): Promise<string> {
   await saveNote(context, { ...(await loadNoteDraft(context, noteId)), ...content });
   return noteId;
+}
+
+/** Creates a task or a series, and returns the id of the task or of the first occurrence. */
+export async function addFirstTask(context: RepositoryContext, input: TaskInput): Promise<string> {
+  const { id, dueDate } = await createTask(context, input);
+  const tasks = await context.database.read((reader) => selectDayTasks(reader, dueDate));
+  return tasks.find((task) => task.seriesId === id)?.id ?? id;
 }

@@ -1,7 +1,7 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addLifeArea } from '@/dev/testing/directionRecords';
+import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
 import { deleteSeries } from '@/repositories/planner/series';
-import { createTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+import { setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
 
 import { loadLifeAreaOverview, loadLifeAreaTasks } from '../lifeAreaTasks';
 
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 async function addTask(input, isCompleted = false) {
-  const { id } = await createTask(services, { dueDate: MONDAY, lifeAreaId, ...input });
+  const id = await addFirstTask(services, { dueDate: MONDAY, lifeAreaId, ...input });
   services.clock.advanceSeconds(1);
   await setTaskCompleted(services, id, isCompleted);
   return id;

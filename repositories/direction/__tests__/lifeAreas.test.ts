@@ -1,8 +1,8 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addLifeArea } from '@/dev/testing/directionRecords';
+import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
 import { ensureOccurrences } from '@/repositories/occurrences';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
-import { createTask, deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
+import { deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
 
 import { deleteLifeArea, loadLifeAreas, reorderLifeAreas, saveLifeArea } from '../lifeAreas';
 import { loadRoadmap } from '../roadmap';
@@ -23,7 +23,7 @@ async function listNames() {
 
 function addTask(fields) {
   const input = { title: 'Stretch', dueDate: MONDAY, lifeAreaId: healthId };
-  return createTask(services, { ...input, ...fields });
+  return addFirstTask(services, { ...input, ...fields });
 }
 
 function loadDayTasks(date) {
@@ -90,7 +90,7 @@ describe('deleteLifeArea', () => {
 describe('loadRoadmap', () => {
   it('counts the tasks that are due from Monday to Sunday', async () => {
     for (const dueDate of ['2027-01-10', MONDAY, '2027-01-18']) {
-      await setTaskCompleted(services, (await addTask({ dueDate })).id, true);
+      await setTaskCompleted(services, await addTask({ dueDate }), true);
     }
     await addTask({ dueDate: '2027-01-17' });
 
@@ -104,7 +104,7 @@ describe('loadRoadmap', () => {
   });
 
   it('excludes a deleted occurrence', async () => {
-    await deleteTask(services, (await addTask({ repeat: { rule: 'daily' } })).id);
+    await deleteTask(services, await addTask({ repeat: { rule: 'daily' } }));
 
     expect(await loadRoadmap(services, MONDAY)).toMatchObject([{ totalCount: 6 }]);
   });

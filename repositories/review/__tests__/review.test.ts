@@ -1,9 +1,9 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addLifeArea, writeNote } from '@/dev/testing/directionRecords';
+import { addFirstTask, addLifeArea, writeNote } from '@/dev/testing/directionRecords';
 import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { saveFocus } from '@/repositories/planner/focus';
-import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
+import { setTaskCompleted } from '@/repositories/planner/tasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { saveExerciseCategory } from '@/repositories/training/categories';
 import { saveExerciseEntry } from '@/repositories/training/entries';
@@ -32,7 +32,7 @@ function setDate(date) {
 
 async function addDoneTask(dueDate, completionDate = dueDate, repeat = null) {
   setDate(dueDate);
-  const { id } = await createTask(services, { title: 'Stretch', dueDate, lifeAreaId, repeat });
+  const id = await addFirstTask(services, { title: 'Stretch', dueDate, lifeAreaId, repeat });
   setDate(completionDate);
   await setTaskCompleted(services, id, true);
 }
