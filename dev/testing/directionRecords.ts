@@ -1,6 +1,7 @@
 import type { RepositoryContext } from '@/repositories/database';
 import { saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { loadNoteDraft, saveNote } from '@/repositories/notes/notes';
+import { ensureOccurrences } from '@/repositories/occurrences';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { createTask } from '@/repositories/planner/tasks';
 import { PALETTE } from '@/shared/constants/colors';
@@ -27,6 +28,7 @@ export async function writeNote(
 /** Creates a task or a series, and returns the id of the task or of the first occurrence. */
 export async function addFirstTask(context: RepositoryContext, input: TaskInput): Promise<string> {
   const { id, dueDate } = await createTask(context, input);
+  await ensureOccurrences(context, dueDate);
   const tasks = await context.database.read((reader) => selectDayTasks(reader, dueDate));
   return tasks.find((task) => task.seriesId === id)?.id ?? id;
 }
