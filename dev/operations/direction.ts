@@ -81,9 +81,10 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     },
   },
   {
-    // Clears the area from every task that it ever had. This one has a tenth of all tasks.
+    // Exceeds one frame: it rewrites every task that the area ever had, here a tenth of all tasks.
     name: 'deleteLifeArea',
     kind: 'write',
+    budgetMs: 50,
     isBounded: false,
     async prepare(services) {
       const lifeAreaId = await addLifeArea(services, services.generateId());

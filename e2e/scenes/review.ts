@@ -1,1 +1,34 @@
-export const REVIEW_SCENES = {};
+import { addLifeArea } from '../support/direction';
+import { openDayPage, openWeeklyReview } from '../support/review';
+import { expect } from '../support/test';
+
+export const REVIEW_SCENES = {
+  async dayPage(app, capture) {
+    await openDayPage(app);
+    await expect(app.getText('Nothing here yet')).toBeVisible();
+    await capture('empty');
+
+    await app.loadDemoData();
+    await app.tapButton('Previous day');
+    await expect(app.getControl('heading', 'Runs')).toBeVisible();
+    await capture('filled');
+
+    await app.getButton('You read your mantra').scrollIntoViewIfNeeded();
+    await capture('filledEnd');
+  },
+
+  async weeklyReview(app, capture) {
+    await app.openTab('Direction');
+    await addLifeArea(app, 'Friends, neighbours and my community too');
+    await openWeeklyReview(app);
+    await expect(app.getText('A quiet week')).toBeVisible();
+    await capture('empty');
+
+    await app.loadDemoData();
+    await expect(app.getControl('group', /^Running/)).toBeVisible();
+    await capture('filled');
+
+    await app.getButton(/^Add task to Friends/).scrollIntoViewIfNeeded();
+    await capture('filledEnd');
+  },
+};

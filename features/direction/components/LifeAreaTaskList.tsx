@@ -80,7 +80,7 @@ export function LifeAreaTaskList({ overview, tasks, onEndReached }: LifeAreaTask
             <EmptyState
               icon="check"
               title="No tasks here yet"
-              message="What’s one small step you could take? Add it, and it appears on Today too."
+              message="What’s one small step you could take? Tasks you link to this area gather here."
             />
           </View>
         ) : null
