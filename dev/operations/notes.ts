@@ -14,7 +14,7 @@ const LONG_NOTE_ID = '00000000-0000-4000-8000-000000100000';
 /** Returns a function that saves a change to the note with `noteId`. */
 async function prepareEdit(context: RepositoryContext, noteId: string, body: string) {
   const draft = await loadNoteDraft(context, await writeNote(context, { body }, noteId));
-  return () => saveNote(context, { ...draft, body: `${body} More.` });
+  return () => saveNote(context, noteId, { ...draft, body: `${body} More.` });
 }
 
 export const NOTE_OPERATIONS: Operation[] = [

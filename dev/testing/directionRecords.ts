@@ -21,7 +21,7 @@ export async function writeNote(
   content: Partial<NoteContent>,
   noteId = context.generateId(),
 ): Promise<string> {
-  await saveNote(context, { ...(await loadNoteDraft(context, noteId)), ...content });
+  await saveNote(context, noteId, { ...(await loadNoteDraft(context, noteId)), ...content });
   return noteId;
 }
 

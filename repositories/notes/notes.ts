@@ -4,10 +4,14 @@ import {
   isNoteEmpty,
   noteContentSchema,
   type Note,
+  type NoteContent,
   type NoteDraft,
 } from '@/shared/domain/notes/note';
 import { toNoteSearchText } from '@/shared/domain/notes/searchText';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
+import type { Clock } from '@/shared/types/clock';
+
+type CreationTime = Pick<Note, 'createdAt' | 'utcOffsetMinutes'>;
 
 function selectNote(reader: Reader, noteId: string): Promise<Note | null> {
   return reader.getFirst<Note>(
@@ -31,6 +35,11 @@ export function storeNote({ database }: RepositoryContext, note: Note): Promise<
   });
 }
 
+function getCurrentCreationTime(clock: Clock): CreationTime {
+  const createdAt = clock.getTime();
+  return { createdAt, utcOffsetMinutes: getUtcOffsetMinutes(createdAt, clock.getTimeZone()) };
+}
+
 /** Returns the stored note with `noteId`, or an unsaved one that starts now. */
 export async function loadNoteDraft(
   { database, clock }: RepositoryContext,
@@ -38,27 +47,28 @@ export async function loadNoteDraft(
   initialTitle = '',
 ): Promise<NoteDraft> {
   const note = await database.read((reader) => selectNote(reader, noteId));
-  const now = clock.getTime();
-  return (
-    note ?? {
-      id: noteId,
-      title: initialTitle,
-      body: '',
-      createdAt: now,
-      utcOffsetMinutes: getUtcOffsetMinutes(now, clock.getTimeZone()),
-      updatedAt: null,
-    }
-  );
+  const content = { title: initialTitle, body: '' };
+  return note ?? { id: noteId, ...content, ...getCurrentCreationTime(clock), updatedAt: null };
 }
 
-/** Creates or updates the note of `draft`. Empty content deletes it. */
-export async function saveNote(context: RepositoryContext, draft: NoteDraft): Promise<void> {
-  const content = parseInput(noteContentSchema, draft);
+/** Updates the note, or creates it at the creation time in `input` or now. Empty content deletes it. */
+export async function saveNote(
+  context: RepositoryContext,
+  noteId: string,
+  input: NoteContent & Partial<CreationTime>,
+): Promise<void> {
+  const content = parseInput(noteContentSchema, input);
   if (isNoteEmpty(content)) {
-    await deleteNote(context, draft.id);
-  } else {
-    await storeNote(context, { ...draft, ...content, updatedAt: context.clock.getTime() });
+    await deleteNote(context, noteId);
+    return;
   }
+  await storeNote(context, {
+    ...getCurrentCreationTime(context.clock),
+    ...input,
+    ...content,
+    id: noteId,
+    updatedAt: context.clock.getTime(),
+  });
 }
 
 /** Deletes the note, and returns it for `storeNote`. Returns null if there is none. */

@@ -47,7 +47,7 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
   function updateDraft(changes: Partial<NoteContent>) {
     const nextDraft = { ...draft.current, ...changes };
     draft.current = nextDraft;
-    autosave.scheduleSave(() => saveNote(services, nextDraft));
+    autosave.scheduleSave(() => saveNote(services, nextDraft.id, nextDraft));
     setIsEdited(true);
   }
 

@@ -53,8 +53,8 @@ it('keeps createdAt when a note is emptied and rewritten in one editor', async (
   const draft = await loadNoteDraft(services, await writeNote(services, { body: 'Buy oats' }));
   services.clock.advanceSeconds(86_400);
 
-  await saveNote(services, { ...draft, body: '' });
-  await saveNote(services, { ...draft, body: 'Buy rye' });
+  await saveNote(services, draft.id, { ...draft, body: '' });
+  await saveNote(services, draft.id, { ...draft, body: 'Buy rye' });
 
   expect(await loadNoteDraft(services, draft.id)).toMatchObject({ createdAt: 1000 });
 });
