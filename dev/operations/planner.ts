@@ -1,0 +1,210 @@
+import type { TestServices } from '@/dev/testing/createTestServices';
+import { ensureOccurrences } from '@/repositories/occurrences';
+import { reopenLinkedTasks } from '@/repositories/linkedTasks';
+import {
+  countEarlierTasks,
+  moveTasksToToday,
+  restoreTaskPositions,
+} from '@/repositories/planner/earlierTasks';
+import { loadEditorSubject } from '@/repositories/planner/editorSubject';
+import { saveFocus } from '@/repositories/planner/focus';
+import { loadDayPlan, loadHistory } from '@/repositories/planner/plans';
+import { deleteSeries, updateSeries } from '@/repositories/planner/series';
+import { loadSeriesList } from '@/repositories/planner/seriesList';
+import { reorderTask } from '@/repositories/planner/taskOrder';
+import { createTask, deleteTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+import { addDays, addPeriods } from '@/shared/domain/localDate';
+import { MAX_DAYS_AHEAD } from '@/shared/domain/planner/repeat';
+import type { TaskInput } from '@/shared/domain/planner/task';
+import { getToday } from '@/shared/domain/timeZone';
+
+import type { Operation } from './operation';
+
+const TITLE = 'Measured task';
+const DAILY = { rule: 'daily' } as const;
+
+function getInput({ clock }: TestServices, changes: Partial<TaskInput> = {}): TaskInput {
+  return { title: TITLE, dueDate: getToday(clock), ...changes };
+}
+
+/** Removes what earlier runs added, so that repeated measurements see the same data. */
+function removeMeasuredTasks({ database }: TestServices): Promise<void> {
+  return database.write(['tasks'], async (transaction) => {
+    await transaction.run('DELETE FROM Task WHERE title = ?', [TITLE]);
+    await transaction.run('DELETE FROM RepeatSeries WHERE title = ?', [TITLE]);
+  });
+}
+
+async function addTask(services: TestServices, changes?: Partial<TaskInput>): Promise<string> {
+  await removeMeasuredTasks(services);
+  return (await createTask(services, getInput(services, changes))).id;
+}
+
+function addOverdueTask(services: TestServices): Promise<string> {
+  return addTask(services, { dueDate: addDays(getToday(services.clock), -1) });
+}
+
+/** Adds a daily series with every occurrence that may exist, which is the most an edit rewrites. */
+async function addSeries(services: TestServices): Promise<string> {
+  const seriesId = await addTask(services, { repeat: DAILY });
+  await ensureOccurrences(services, addDays(getToday(services.clock), MAX_DAYS_AHEAD));
+  return seriesId;
+}
+
+export const PLANNER_OPERATIONS: Operation[] = [
+  {
+    name: 'loadToday',
+    kind: 'read',
+    budgetMs: 3,
+    prepare: (services) => () => loadDayPlan(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadHistoryMonth',
+    kind: 'read',
+    prepare: (services) => () =>
+      loadHistory(services, addPeriods(getToday(services.clock), -1, 'month')),
+  },
+  {
+    name: 'loadSeriesList',
+    kind: 'read',
+    prepare: (services) => () => loadSeriesList(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadEditorSubject',
+    kind: 'read',
+    async prepare(services) {
+      const taskId = await addTask(services);
+      return () => loadEditorSubject(services, { taskId });
+    },
+  },
+  {
+    name: 'countEarlierTasks',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => countEarlierTasks(services),
+  },
+  {
+    name: 'completeTask',
+    kind: 'write',
+    budgetMs: 3,
+    async prepare(services) {
+      const taskId = await addTask(services);
+      return () => setTaskCompleted(services, taskId, true);
+    },
+  },
+  {
+    name: 'reopenLinkedTasks',
+    kind: 'write',
+    async prepare(services) {
+      const id = await addTask(services);
+      await setTaskCompleted(services, id, true);
+      return () => reopenLinkedTasks(services, [{ id, title: TITLE }]);
+    },
+  },
+  {
+    name: 'saveFocus',
+    kind: 'write',
+    prepare: (services) => () => saveFocus(services, getToday(services.clock), 'One thing'),
+  },
+  {
+    name: 'createTask',
+    kind: 'write',
+    async prepare(services) {
+      await removeMeasuredTasks(services);
+      return () => createTask(services, getInput(services));
+    },
+  },
+  {
+    name: 'createSeries',
+    kind: 'write',
+    async prepare(services) {
+      await removeMeasuredTasks(services);
+      return () => createTask(services, getInput(services, { repeat: DAILY }));
+    },
+  },
+  {
+    name: 'updateTask',
+    kind: 'write',
+    async prepare(services) {
+      const taskId = await addTask(services);
+      return () => updateTask(services, taskId, getInput(services, { repeat: DAILY }));
+    },
+  },
+  {
+    name: 'deleteTask',
+    kind: 'write',
+    async prepare(services) {
+      const taskId = await addTask(services);
+      return () => deleteTask(services, taskId);
+    },
+  },
+  {
+    name: 'moveTaskToToday',
+    kind: 'write',
+    async prepare(services) {
+      const taskId = await addOverdueTask(services);
+      return () => moveTasksToToday(services, taskId);
+    },
+  },
+  {
+    name: 'restoreTaskPositions',
+    kind: 'write',
+    async prepare(services) {
+      const positions = await moveTasksToToday(services, await addOverdueTask(services));
+      return () => restoreTaskPositions(services, positions);
+    },
+  },
+  {
+    name: 'moveAllTasksToToday',
+    kind: 'write',
+    isBounded: false,
+    async prepare(services) {
+      // Moving the generated tasks as well would change the day that `loadToday` measures.
+      await removeMeasuredTasks(services);
+      const { clock } = services;
+      const pastServices = { ...services, clock: { ...clock, getTime: () => 0 } };
+      const dueDate = addDays(getToday(pastServices.clock), -1);
+      for (let index = 0; index < 100; index += 1) {
+        await createTask(services, { title: TITLE, dueDate });
+      }
+      return () => moveTasksToToday(pastServices, null);
+    },
+  },
+  {
+    name: 'createOccurrences',
+    kind: 'write',
+    async prepare(services) {
+      const horizonDate = addDays(getToday(services.clock), MAX_DAYS_AHEAD);
+      await ensureOccurrences(services, horizonDate);
+      await addTask(services, { repeat: DAILY });
+      return () => ensureOccurrences(services, horizonDate);
+    },
+  },
+  {
+    name: 'reorderTask',
+    kind: 'write',
+    async prepare(services) {
+      const seriesId = await addSeries(services);
+      const { tasks } = await loadDayPlan(services, getToday(services.clock));
+      const taskId = tasks.find((task) => task.seriesId === seriesId)?.id ?? '';
+      return () => reorderTask(services, taskId, 0);
+    },
+  },
+  {
+    name: 'updateSeries',
+    kind: 'write',
+    async prepare(services) {
+      const seriesId = await addSeries(services);
+      const input = getInput(services, { repeat: { rule: 'weekdays' } });
+      return () => updateSeries(services, { seriesId }, input);
+    },
+  },
+  {
+    name: 'deleteSeries',
+    kind: 'write',
+    async prepare(services) {
+      const seriesId = await addSeries(services);
+      return () => deleteSeries(services, { seriesId });
+    },
+  },
+];
