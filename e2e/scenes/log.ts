@@ -78,6 +78,7 @@ export const LOG_SCENES = {
     await capture('newSession');
     await saveForm(app, 'New session');
 
+    await app.openTab('Notes');
     await app.loadDemoData();
     await startTimer(app);
     await stopTimer(app);

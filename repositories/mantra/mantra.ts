@@ -6,6 +6,7 @@ import {
   type LocalDate,
 } from '@/shared/domain/localDate';
 import { mantraInputSchema } from '@/shared/domain/mantra/mantra';
+import { findLongestStreak } from '@/shared/domain/mantra/streak';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
@@ -64,15 +65,14 @@ export function loadMantraStatus(
 }
 
 export async function loadLongestStreak({ database }: RepositoryContext): Promise<number> {
-  // The day number minus the row number is constant within a streak, and differs between streaks.
+  // One JSON array reaches JavaScript several times faster than a row for each read.
   const row = await database.read((reader) =>
-    reader.getFirst<{ dayCount: number }>(
-      `SELECT count(*) AS dayCount
-       FROM (SELECT julianday(date) - row_number() OVER (ORDER BY date) AS streakKey FROM MantraRead)
-       GROUP BY streakKey ORDER BY dayCount DESC LIMIT 1`,
+    reader.getFirst<{ epochDays: string }>(
+      `SELECT json_group_array(unixepoch(date) / 86400) AS epochDays
+       FROM (SELECT date FROM MantraRead ORDER BY date)`,
     ),
   );
-  return row?.dayCount ?? 0;
+  return findLongestStreak(JSON.parse(row?.epochDays ?? '[]') as number[]);
 }
 
 export function loadMantraText({ database }: RepositoryContext): Promise<string | null> {
