@@ -1,7 +1,8 @@
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
+import { catchUpOccurrences } from '@/repositories/occurrences';
 import { saveFocus } from '@/repositories/planner/focus';
-import { loadDayPlan } from '@/repositories/planner/plans';
 import { loadSeriesList } from '@/repositories/planner/seriesList';
+import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
 import type { Services } from '@/services/createServices';
 import { addDays, listDates, type LocalDate } from '@/shared/domain/localDate';
@@ -9,6 +10,7 @@ import type { TaskInput } from '@/shared/domain/planner/task';
 import { getToday, toInstant } from '@/shared/domain/timeZone';
 
 import { createRandom } from './random';
+import { runInOneTransaction } from './runInOneTransaction';
 
 type DemoTask = Omit<TaskInput, 'dueDate'> & { area?: string };
 
@@ -68,7 +70,7 @@ function withEveningClock(services: Services, date: LocalDate): Services {
   return { ...services, clock: { ...clock, getTime: () => Math.min(evening, clock.getTime()) } };
 }
 
-export async function addDemoTasks(services: Services): Promise<void> {
+async function addTasks(services: Services): Promise<void> {
   const today = getToday(services.clock);
   const existingSeries = await loadSeriesList(services, today);
   if (existingSeries.some(({ title }) => title === 'Change the water filter')) {
@@ -86,6 +88,7 @@ export async function addDemoTasks(services: Services): Promise<void> {
   for (const series of SERIES) {
     await addTask(series, startDate);
   }
+  await catchUpOccurrences(services);
   for (const date of listDates({ startDate, endDate: today })) {
     if (date < today) {
       const firstIndex = random.getInteger(0, PAST_TASKS.length - 1);
@@ -95,7 +98,7 @@ export async function addDemoTasks(services: Services): Promise<void> {
       await saveFocus(services, date, random.pickItem(PAST_FOCUSES));
     }
     const isRecent = date >= addDays(today, -1);
-    for (const task of (await loadDayPlan(services, date)).tasks) {
+    for (const task of await services.database.read((reader) => selectDayTasks(reader, date))) {
       if (task.seriesId === null || isRecent || random.getFraction() < SERIES_COMPLETION_RATE) {
         await setTaskCompleted(withEveningClock(services, date), task.id, true);
       }
@@ -105,4 +108,8 @@ export async function addDemoTasks(services: Services): Promise<void> {
     await addTask(task, addDays(today, dayOffset));
   }
   await saveFocus(services, today, 'Finish the proposal before lunch');
+}
+
+export function addDemoTasks(services: Services): Promise<void> {
+  return runInOneTransaction(services, addTasks);
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 export const LONGEST_TITLE =
-  'Ring the council about the recycling collection, then write to the neighbours with the new dates and put a copy on the noticeboard downstairs';
+  'Ask the council about the recycling collection, then write to our neighbour with the new dates and pin a copy on the noticeboard in the hall';
 
 /** Opens the editor from Today, whether its list is empty or not, and types `title`. */
 export async function openNewTask(app: AppDriver, title: string) {

@@ -1,4 +1,4 @@
-export { SeriesRow } from './components/SeriesRow';
+export { PagedTasks } from './components/PagedTasks';
 export { TaskRow } from './components/TaskRow';
 export { PLANNER_SCREENS } from './routes';
 export { TodayScreen } from './screens/TodayScreen';

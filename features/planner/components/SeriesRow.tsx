@@ -9,14 +9,8 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { formatDateInSentence } from '../formatDateInSentence';
 import { SummaryButton } from './SummaryButton';
 
-interface SeriesRowProps {
-  series: SeriesListItem;
-  /** Text that follows the next date, such as a done count. */
-  detail?: string;
-}
-
 /** A repeating task with its next date. Opens the editor on the series. */
-export function SeriesRow({ series, detail }: SeriesRowProps) {
+export function SeriesRow({ series }: { series: SeriesListItem }) {
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
   const nextDateText = `Next ${formatDateInSentence(series.nextDate, formatter)}`;
@@ -27,7 +21,7 @@ export function SeriesRow({ series, detail }: SeriesRowProps) {
       </View>
       <SummaryButton
         summary={series}
-        detail={[nextDateText, detail].filter(Boolean).join(' · ')}
+        detail={nextDateText}
         onPress={() => navigation.navigate('TaskEditor', { seriesId: series.id })}
       />
     </View>
@@ -36,6 +30,5 @@ export function SeriesRow({ series, detail }: SeriesRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  // As wide as a task row's checkbox, so that titles align in a mixed list.
-  icon: { width: SPACING.xxl, marginRight: 10, alignItems: 'center' },
+  icon: { width: SPACING.xxl, marginRight: SPACING.md, alignItems: 'center' },
 });

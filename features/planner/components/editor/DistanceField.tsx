@@ -1,13 +1,15 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import * as v from 'valibot';
 
 import { useSettings } from '@/features/core';
 import { TextField } from '@/shared/components/TextField';
+import type { TextInputHandle } from '@/shared/components/TextInput';
 import { formatTaskDistance } from '@/shared/domain/planner/labels';
 import { createTargetFieldSchema } from '@/shared/domain/recording/target';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 interface DistanceFieldProps {
+  ref: Ref<TextInputHandle>;
   distanceMeters: number | null;
   /** True once the form has rejected the value. */
   isInvalid: boolean;
@@ -16,7 +18,7 @@ interface DistanceFieldProps {
 }
 
 /** The stored distance changes only with the text, so a change of units never rounds it. */
-export function DistanceField({ distanceMeters, isInvalid, onChange }: DistanceFieldProps) {
+export function DistanceField({ ref, distanceMeters, isInvalid, onChange }: DistanceFieldProps) {
   const { units } = useSettings();
   const { formatter } = useLocalContext();
   const [text, setText] = useState(
@@ -33,6 +35,7 @@ export function DistanceField({ distanceMeters, isInvalid, onChange }: DistanceF
 
   return (
     <TextField
+      ref={ref}
       label={`Distance in ${units}`}
       placeholder="Any distance"
       inputMode="decimal"

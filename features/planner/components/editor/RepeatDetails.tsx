@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { Field } from '@/shared/components/Field';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
+import type { TextInputHandle } from '@/shared/components/TextInput';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { parseDecimal } from '@/shared/domain/fieldSchemas';
@@ -66,10 +67,16 @@ function WeekdayPicker({ value, errorMessage, onChange }: DetailProps<number[]>)
   );
 }
 
-function IntervalField({ value, errorMessage, onChange }: DetailProps<number>) {
+function IntervalField({
+  value,
+  errorMessage,
+  onChange,
+  ref,
+}: DetailProps<number> & { ref: Ref<TextInputHandle> }) {
   const [text, setText] = useState(String(value));
   return (
     <TextField
+      ref={ref}
       label="Days apart"
       inputMode="numeric"
       selectTextOnFocus
@@ -87,11 +94,13 @@ interface RepeatDetailsProps {
   subject: EditorSubject | null;
   dueDate: LocalDate;
   value: Repeat;
+  /** The interval's input, which the form focuses when it is invalid. */
+  ref: Ref<TextInputHandle>;
   onChange: (repeat: Repeat) => void;
 }
 
 /** The weekdays or interval of a rule, and either its error or its next three dates. */
-export function RepeatDetails({ subject, dueDate, value, onChange }: RepeatDetailsProps) {
+export function RepeatDetails({ subject, dueDate, value, onChange, ref }: RepeatDetailsProps) {
   const styles = useStyles();
   const { today, formatter } = useLocalContext();
   const result = v.safeParse(repeatSchema, value);
@@ -102,7 +111,9 @@ export function RepeatDetails({ subject, dueDate, value, onChange }: RepeatDetai
   return (
     <View style={styles.details}>
       {value.rule === 'weekly' && <WeekdayPicker value={value.weekdays} {...fieldProps} />}
-      {value.rule === 'everyN' && <IntervalField value={value.intervalDays} {...fieldProps} />}
+      {value.rule === 'everyN' && (
+        <IntervalField ref={ref} value={value.intervalDays} {...fieldProps} />
+      )}
       {dates.length > 0 && (
         <Text variant="caption" color="textSecondary" aria-live="polite">
           {`Next: ${dates.map((date) => formatDateInSentence(date, formatter)).join(' · ')}`}
@@ -115,8 +126,19 @@ export function RepeatDetails({ subject, dueDate, value, onChange }: RepeatDetai
 const useStyles = createThemedStyles((colors) => ({
   details: { gap: SPACING.md },
   // Seven 44 pt targets need part of the gutters on a 320 pt screen.
-  weekdays: { flexDirection: 'row', marginHorizontal: -10 },
-  target: { flex: 1, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  weekdays: {
+    width: '100%',
+    minWidth: WEEKDAYS.length * TARGET_SIZE,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  target: {
+    width: TARGET_SIZE,
+    height: TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   circle: {
     width: TARGET_SIZE - SPACING.xs,
     height: TARGET_SIZE - SPACING.xs,

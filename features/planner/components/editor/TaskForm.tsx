@@ -57,8 +57,8 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const priority = useController({ control, name: 'priority' }).field;
   const dueDate = useController({ control, name: 'dueDate' }).field;
   const lifeAreaId = useController({ control, name: 'lifeAreaId' }).field;
-  const repeat = useController({ control, name: 'repeat' }).field;
-  const activity = useController({ control, name: 'activity' }).field;
+  const { ref: repeatRef, ...repeat } = useController({ control, name: 'repeat' }).field;
+  const { ref: activityRef, ...activity } = useController({ control, name: 'activity' }).field;
   // The number fields hold their own text, so applying a suggestion remounts them.
   const [suggestionCount, setSuggestionCount] = useState(0);
   const isSeriesOnly = subject?.task === null;
@@ -125,6 +125,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
       {repeat.value && (
         <RepeatDetails
           key={`repeat${suggestionCount}`}
+          ref={repeatRef}
           subject={subject}
           dueDate={dueDate.value}
           value={repeat.value}
@@ -137,6 +138,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
       {activity.value?.kind === 'run' && (
         <DistanceField
           key={`distance${suggestionCount}`}
+          ref={activityRef}
           distanceMeters={activity.value.distanceMeters}
           isInvalid={errors.activity !== undefined}
           onChange={(distanceMeters) => activity.onChange({ kind: 'run', distanceMeters })}

@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 
+import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -16,6 +17,9 @@ import { describeProgress } from '../../describeProgress';
 import { PagedTasks } from '../PagedTasks';
 import { AllDoneNote } from './AllDoneNote';
 import { PriorityGroup } from './PriorityGroup';
+
+/** On a shorter screen the empty state's illustration would push its button out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 interface DayTasksProps {
   date: LocalDate;
@@ -36,6 +40,7 @@ function getEmptyMessage(daysAhead: number): string {
 export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayTasksProps) {
   const navigation = useStackNavigation();
   const { today } = useLocalContext();
+  const { height } = useWindowDimensions();
   const addTask = () => navigation.navigate('TaskEditor', { dueDate: date });
   const totalCount = tasks.length;
   const doneCount = tasks.filter((task) => task.isCompleted).length;
@@ -43,12 +48,16 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
 
   if (totalCount === 0 && !isCompact) {
     const label = hasAnyTask ? 'Add a task' : 'Add your first task';
-    return (
-      <EmptyState
-        title="A clear day"
-        message={emptyMessage}
-        action={{ label, icon: 'plus', onPress: addTask }}
-      />
+    const action = { label, icon: 'plus', onPress: addTask } as const;
+    return height >= MIN_ILLUSTRATED_HEIGHT ? (
+      <EmptyState title="A clear day" message={emptyMessage} action={action} />
+    ) : (
+      <>
+        <Text color="textSecondary" isCentered>
+          {emptyMessage}
+        </Text>
+        <Button {...action} size="large" />
+      </>
     );
   }
 

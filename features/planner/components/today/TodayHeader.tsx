@@ -13,7 +13,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 /** The distance by which the hills extend behind the week strip. */
-const LANDSCAPE_OVERLAP = 44;
+const LANDSCAPE_OVERLAP = 20;
 
 function CurrentLandscape() {
   const { timeZone } = useLocalContext();
