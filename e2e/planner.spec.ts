@@ -56,6 +56,7 @@ test('acceptance check 3: a life area lists its task, which outlives it', async 
 });
 
 test('a dragged life area keeps its position in the task editor', async ({ app }) => {
+  await app.openTab('Direction');
   await addLifeArea(app, 'Health');
   await addLifeArea(app, 'Work');
 
@@ -208,7 +209,8 @@ test.describe('the editor', () => {
     await app.tapButton('Delete task');
     await app.tapDialogButton('Delete');
 
-    await expect(app.getText('A clear day')).toBeVisible();
+    await expect(app.getButton(/^Add (a|your first) task$/)).toBeVisible();
+    await expectTitles(app, []);
   });
 
   for (const [scope, expectedTitle] of [
