@@ -16,12 +16,16 @@ const MIGRATIONS = [
   ),
 ];
 
+// A restore grows the WAL to the size of the data. Without a size limit it would never shrink.
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 4194304; PRAGMA foreign_keys = ON';
+
 /** Configures `connection` and applies each pending migration in its own transaction. */
 export async function migrateDatabase(
   connection: SqlConnection,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<void> {
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.execAsync(CONNECTION_PRAGMAS);
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > migrations.length) {
