@@ -111,6 +111,10 @@ export function createRouteReplay(location: MemoryLocation, clock: AdjustableClo
     updatePlayState();
   }
 
+  // This runs at launch, after the stored state of `location` was restored.
+  if (location.state.getState().updateStateAfterKill === 'stopped') {
+    location.state.setState({ isUpdating: false });
+  }
   location.state.subscribe(({ isUpdating }, previousState) => {
     if (isUpdating && !previousState.isUpdating && playback.getState().nextIndex >= fixes.length) {
       playback.setState({ nextIndex: 0 });

@@ -4,6 +4,7 @@ import {
   setGpsSignal,
   setLocationState,
   startRun,
+  waitUntilStored,
 } from '../support/recording';
 import { expect } from '../support/test';
 
@@ -36,6 +37,7 @@ export const RECORDING_SCENES = {
     await app.advanceSeconds(1047);
     await capture('recording');
 
+    await waitUntilStored(app);
     await app.tapButton('Minimise run');
     await capture('activeRunBar');
     await app.tapButton(/Return to run$/);
@@ -44,7 +46,7 @@ export const RECORDING_SCENES = {
     await expect(app.getText('5.0 km target reached')).toBeVisible();
     await capture('targetReached');
 
-    await app.selectRows('SELECT 1');
+    await waitUntilStored(app);
     await app.restart();
     await capture('recoveryPrompt');
 
@@ -71,10 +73,10 @@ export const RECORDING_SCENES = {
     await expect(app.getText('Recording')).toBeVisible();
     await app.advanceSeconds(3700);
     await app.tapButton('Pause');
-    await expect(app.getText('Paused')).toBeVisible({ timeout: 30_000 });
+    await expect(app.getText('Paused')).toBeVisible();
     await capture('pausedLongRun');
 
-    await app.selectRows('SELECT 1');
+    await waitUntilStored(app);
     await app.injectFault();
     await app.tapButton('Resume');
     await setGpsSignal(app, 'searching');

@@ -4,7 +4,6 @@ import { TEXT_STYLES } from '@/shared/constants/typography';
 const DIGIT_WIDTH_EMS = 0.62;
 const SEPARATOR_WIDTH_EMS = 0.3;
 const LINE_HEIGHT_RATIO = TEXT_STYLES.hero.lineHeight / TEXT_STYLES.hero.fontSize;
-const LETTER_SPACING_RATIO = TEXT_STYLES.hero.letterSpacing / TEXT_STYLES.hero.fontSize;
 
 /**
  * Returns the largest font, up to `maxFontSize`, in which the number `text` fits `width`. Unlike
@@ -17,6 +16,7 @@ export function getFittedFigureStyle(text: string, width: number, maxFontSize: n
   return {
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
-    letterSpacing: fontSize * LETTER_SPACING_RATIO,
+    // Tabular digits already touch at any tighter spacing.
+    letterSpacing: 0,
   };
 }

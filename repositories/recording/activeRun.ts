@@ -20,11 +20,20 @@ interface StoredActiveRun {
 }
 
 export type RunChange =
-  | { type: 'addPoint'; point: RunPoint }
+  | { type: 'addPoints'; points: RunPoint[] }
   | { type: 'clearSegment'; segment: TrackSegment }
   | { type: 'putSegment'; segment: TrackSegment }
   | { type: 'reachTarget'; time: number }
   | { type: 'finish'; time: number };
+
+function insertRunPoints(transaction: Transaction, runKey: number, points: readonly RunPoint[]) {
+  const rows = points.map(({ t, lat, lon, accuracyM, segment }) => [t, lat, lon, accuracyM, segment]);
+  return transaction.run(
+    `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    [runKey, JSON.stringify(rows)],
+  );
+}
 
 async function putSegment(transaction: Transaction, runKey: number, segment: TrackSegment) {
   await transaction.run(
@@ -39,13 +48,8 @@ async function putSegment(transaction: Transaction, runKey: number, segment: Tra
 
 async function applyChange(transaction: Transaction, runKey: number, change: RunChange) {
   switch (change.type) {
-    case 'addPoint': {
-      const { t, lat, lon, accuracyM, segment } = change.point;
-      return transaction.run(
-        'INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment) VALUES (?, ?, ?, ?, ?, ?)',
-        [runKey, t, lat, lon, accuracyM, segment],
-      );
-    }
+    case 'addPoints':
+      return insertRunPoints(transaction, runKey, change.points);
     case 'clearSegment':
       return transaction.run('DELETE FROM RunPoint WHERE runKey = ? AND t >= ? AND segment = ?', [
         runKey,
@@ -75,7 +79,7 @@ export function storeRunChanges(
   changes: readonly RunChange[],
 ): Promise<void> {
   // Points have their own group, so that a fix does not make the run screens read again.
-  const hasOnlyPoints = changes.every(({ type }) => type === 'addPoint');
+  const hasOnlyPoints = changes.every(({ type }) => type === 'addPoints');
   return database.write(hasOnlyPoints ? ['gps'] : ['gps', 'runs'], async (transaction) => {
     for (const change of changes) {
       await applyChange(transaction, runKey, change);

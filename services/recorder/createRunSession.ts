@@ -13,7 +13,7 @@ import {
   startNextSegment,
   type Track,
 } from '@/shared/domain/recording/track';
-import type { LocationFix } from '@/shared/domain/runs/run';
+import type { LocationFix, RunPoint } from '@/shared/domain/runs/run';
 
 import { createRunClock } from './createRunClock';
 
@@ -71,6 +71,16 @@ export function createRunSession(
     return commitChanges();
   }
 
+  /** Consecutive points share one change, so that a batch or a backlog is one statement. */
+  function queuePoint(point: RunPoint) {
+    const lastChange = pendingChanges.at(-1);
+    if (lastChange?.type === 'addPoints') {
+      lastChange.points.push(point);
+    } else {
+      pendingChanges.push({ type: 'addPoints', points: [point] });
+    }
+  }
+
   function addFixes(fixes: readonly LocationFix[]) {
     let { track, targetReachedAt } = run;
     for (const fix of runClock.alignFixes(fixes, track)) {
@@ -79,7 +89,7 @@ export function createRunSession(
       if (update.isRepair) {
         pendingChanges.push({ type: 'clearSegment', segment: track });
       }
-      update.addedPoints.forEach((point) => pendingChanges.push({ type: 'addPoint', point }));
+      update.addedPoints.forEach(queuePoint);
       if (targetReachedAt === null && coversTarget(track, targetMeters)) {
         targetReachedAt = track.lastPointTime;
         pendingChanges.push({ type: 'reachTarget', time: targetReachedAt });

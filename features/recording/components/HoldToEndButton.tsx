@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   Easing,
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useServices } from '@/features/core';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -24,6 +25,8 @@ const FILL_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
+const LABELS = { idle: 'Hold to end', filling: 'Keep holding', filled: 'Let go to end' };
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'End run' }];
 
 interface HoldToEndButtonProps {
@@ -31,9 +34,13 @@ interface HoldToEndButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Ends on release, so that the next screen's buttons never appear under a finger that is down. */
 export function HoldToEndButton({ onEnd, style }: HoldToEndButtonProps) {
   const styles = useStyles();
-  const [isHeld, setIsHeld] = useState(false);
+  const { haptics } = useServices().adapters;
+  const [phase, setPhase] = useState<keyof typeof LABELS>('idle');
+  // The release can arrive before the render that follows the long press.
+  const isFilled = useRef(false);
   const fillFraction = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fillFraction.get() }] }));
 
@@ -44,21 +51,29 @@ export function HoldToEndButton({ onEnd, style }: HoldToEndButtonProps) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onEnd()}
       delayLongPress={HOLD_DURATION_MS}
-      onLongPress={() => onEnd()}
+      onLongPress={() => {
+        isFilled.current = true;
+        setPhase('filled');
+        haptics.playFeedback('success');
+      }}
       onPressIn={() => {
-        setIsHeld(true);
+        isFilled.current = false;
+        setPhase('filling');
         fillFraction.set(withTiming(1, FILL_TIMING));
       }}
       onPressOut={() => {
-        setIsHeld(false);
+        setPhase('idle');
         fillFraction.set(withTiming(0, { duration: FADE_DURATION_MS }));
+        if (isFilled.current) {
+          onEnd();
+        }
       }}
       style={[styles.button, style]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fillStyle]} />
       <Icon name="square" size={16} />
       <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={1.4} style={styles.label}>
-        {isHeld ? 'Keep holding' : 'Hold to end'}
+        {LABELS[phase]}
       </Text>
     </Touchable>
   );

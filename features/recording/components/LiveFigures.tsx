@@ -27,11 +27,12 @@ interface LiveFigureProps {
 function LiveFigure({ value, label, valueStyle }: LiveFigureProps) {
   const isDimmed = useActiveRun(isPaused);
   return (
-    <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.figure}>
+    <View accessible role="group" aria-label={`${label}, ${value}`}>
       <Text
         variant="hero"
         color={isDimmed ? 'textSecondary' : 'text'}
         isTabular
+        isCentered
         numberOfLines={1}
         style={valueStyle}
       >
@@ -81,7 +82,6 @@ export function LiveFigures() {
 
 const styles = StyleSheet.create({
   figures: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.md },
-  figure: { alignItems: 'center' },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
 });

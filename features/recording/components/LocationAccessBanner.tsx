@@ -22,11 +22,6 @@ const ALLOW_LOCATION: AccessAction = {
   run: (location) => location.requestForegroundPermission(),
 };
 
-const ALLOW_BACKGROUND: AccessAction = {
-  label: 'Allow all the time',
-  run: (location) => location.requestBackgroundPermission(),
-};
-
 const OPEN_SETTINGS: AccessAction = {
   label: 'Open settings',
   run: (location, access) => location.openSettings(access),
@@ -37,7 +32,7 @@ const DENIED_TEXT = {
   message: 'Daystride needs your location to measure distance and pace. It stays on this phone.',
 };
 
-const NOTICES: Record<Exclude<LocationAccess, 'always'>, AccessNotice> = {
+const NOTICES: Partial<Record<LocationAccess, AccessNotice>> = {
   undetermined: {
     title: 'Measure your run with GPS',
     message: 'Daystride uses your location for distance, pace and route. It stays on this phone.',
@@ -55,27 +50,22 @@ const NOTICES: Record<Exclude<LocationAccess, 'always'>, AccessNotice> = {
     message: 'Turn on location in your phone’s settings, so that Daystride can measure your run.',
     actions: [OPEN_SETTINGS],
   },
-  whileInUse: {
-    title: 'Tracking may stop when the screen is locked',
-    message: 'Allow location all the time to keep recording with your phone in your pocket.',
-    actions: [ALLOW_BACKGROUND],
-  },
 };
 
-const ACTION_FAILURE_MESSAGE = 'That didn’t open. Change location in your phone’s settings.';
+export const ACCESS_FAILURE_MESSAGE = 'That didn’t open. Change location in your phone’s settings.';
 
-/** Explains what is missing from `access`, and offers the way to grant it. */
+/** Explains an `access` that prevents recording, and offers the way to change it. */
 export function LocationAccessBanner({ access }: { access: LocationAccess | undefined }) {
   const { location } = useServices().adapters;
-  if (access === undefined || access === 'always') {
+  const notice = access && NOTICES[access];
+  if (!notice) {
     return null;
   }
-  const { title, message, actions } = NOTICES[access];
-  const isWarning = access === 'whileInUse';
+  const { title, message, actions } = notice;
   return (
     <Banner
       tone={access === 'undetermined' ? 'accentText' : 'warning'}
-      icon={isWarning ? 'lock' : 'map-pin'}
+      icon="map-pin"
       title={title}
       message={message}
     >
@@ -84,8 +74,8 @@ export function LocationAccessBanner({ access }: { access: LocationAccess | unde
           <Button
             key={label}
             label={label}
-            variant={isWarning || index > 0 ? 'neutral' : 'primary'}
-            onPress={() => void runWrite(() => run(location, access), ACTION_FAILURE_MESSAGE)}
+            variant={index === 0 ? 'primary' : 'neutral'}
+            onPress={() => void runWrite(() => run(location, access), ACCESS_FAILURE_MESSAGE)}
           />
         ))}
       </View>

@@ -38,7 +38,7 @@ export function RunRecoveryPrompt() {
     const totals = describeTotals(getLiveTotals(run, clock.getTime()), units, formatter);
     const action = await showDialog({
       title: 'Carry on with your run?',
-      message: `Daystride closed during your run. Your ${totals} is safe.`,
+      message: `Daystride closed while you were out. It kept what you had run: ${totals}.`,
       choices: [
         { value: resumeRun, label: 'Resume' },
         { value: finishRun, label: 'Finish', variant: 'neutral' },

@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { TextInput } from '@/shared/components/TextInput';
@@ -38,6 +37,9 @@ const PRESETS: Record<Units, { label: string; distance: number }[]> = {
 };
 
 const STEPPER_WIDTH = 2 * (TARGET_SIZE + SPACING.sm);
+/** Caps the figure by the window's height, so that the presets stay in view on a small phone. */
+const HEIGHT_FRACTION = 0.135;
+const INPUT_HEIGHT_EMS = 1.26;
 
 interface TargetPickerProps {
   /** The typed distance, in kilometres or miles. */
@@ -50,8 +52,10 @@ interface TargetPickerProps {
 export function TargetPicker({ text, errorMessage, onChangeText, onBlur }: TargetPickerProps) {
   const { units } = useSettings();
   const { formatter } = useLocalContext();
-  const inputWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER - STEPPER_WIDTH;
-  const { fontSize } = getFittedFigureStyle(text, inputWidth, TEXT_STYLES.hero.fontSize);
+  const { width, height } = useWindowDimensions();
+  const maxFontSize = Math.min(TEXT_STYLES.hero.fontSize, Math.round(height * HEIGHT_FRACTION));
+  const inputWidth = width - 2 * SCREEN_GUTTER - STEPPER_WIDTH;
+  const { fontSize } = getFittedFigureStyle(text, inputWidth, maxFontSize);
   const distance = parseDecimal(text) || 0;
   const selectDistance = (value: number) =>
     onChangeText(formatTargetField(clampTarget(value), formatter));
@@ -74,7 +78,7 @@ export function TargetPicker({ text, errorMessage, onChangeText, onBlur }: Targe
           value={text}
           onChangeText={onChangeText}
           onBlur={onBlur}
-          style={[styles.input, { fontSize }]}
+          style={[styles.input, { fontSize, height: maxFontSize * INPUT_HEIGHT_EMS }]}
         />
         <IconButton
           icon="plus"
@@ -85,7 +89,11 @@ export function TargetPicker({ text, errorMessage, onChangeText, onBlur }: Targe
       </View>
       <Text color="textSecondary">{UNIT_NAMES[units].plural}</Text>
       <View style={styles.error}>
-        <FieldError message={errorMessage} />
+        {errorMessage !== undefined && (
+          <Text role="alert" aria-live="polite" variant="detail" color="danger" isCentered>
+            {errorMessage}
+          </Text>
+        )}
       </View>
       <View style={styles.presets}>
         {PRESETS[units].map((preset) => (
@@ -104,7 +112,7 @@ export function TargetPicker({ text, errorMessage, onChangeText, onBlur }: Targe
 const styles = StyleSheet.create({
   picker: { alignItems: 'center' },
   stepper: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  input: { flex: 1, height: TEXT_STYLES.hero.lineHeight + SPACING.lg, textAlign: 'center' },
+  input: { flex: 1, textAlign: 'center' },
   error: { alignSelf: 'stretch', minHeight: SPACING.xxxl, justifyContent: 'center' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -21,6 +21,7 @@ import type { RunMode } from '@/shared/domain/runs/run';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
+import { BackgroundAccessBanner } from '../components/BackgroundAccessBanner';
 import { GpsStatusCard } from '../components/GpsStatus';
 import { LocationAccessBanner } from '../components/LocationAccessBanner';
 import { TargetPicker } from '../components/TargetPicker';
@@ -97,6 +98,7 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
           onChange={setMode}
         />
         <LocationAccessBanner access={access} />
+        {access === 'whileInUse' && <BackgroundAccessBanner />}
         <View style={styles.goal}>
           {mode === 'open' ? (
             <EmptyState title="Just run" message="No target. Go as far as feels good today." />
