@@ -27,7 +27,13 @@ export type RunChange =
   | { type: 'finish'; time: number };
 
 function insertRunPoints(transaction: Transaction, runKey: number, points: readonly RunPoint[]) {
-  const rows = points.map(({ t, lat, lon, accuracyM, segment }) => [t, lat, lon, accuracyM, segment]);
+  const rows = points.map(({ t, lat, lon, accuracyM, segment }) => [
+    t,
+    lat,
+    lon,
+    accuracyM,
+    segment,
+  ]);
   return transaction.run(
     `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
