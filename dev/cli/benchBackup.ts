@@ -11,6 +11,8 @@ import { MS_PER_DAY } from '@/shared/domain/localDate';
 import type { InputFile, OutputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 
+import { runCommand } from './runCommand';
+
 const POINT_COUNTS = [200_000, 1_000_000, 2_000_000];
 const POINTS_PER_RUN = 2000;
 // At 5:00 per km with one point every 3 s, consecutive points are 10 m apart.
@@ -96,4 +98,4 @@ async function benchmarkBackup(): Promise<void> {
   console.table(results);
 }
 
-void benchmarkBackup();
+runCommand(benchmarkBackup);

@@ -5,6 +5,8 @@ import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { BACKUP_VERSION } from '@/shared/domain/backup/backupFormat';
 
+import { runCommand } from './runCommand';
+
 /** Returns reproducible UUIDs, so that regenerating a fixture changes only what the code changed. */
 function createIdSequence(): () => string {
   let idCount = 0;
@@ -28,4 +30,4 @@ async function generateFixtures(): Promise<void> {
   );
 }
 
-void generateFixtures();
+runCommand(generateFixtures);

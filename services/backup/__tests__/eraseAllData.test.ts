@@ -47,6 +47,17 @@ it('deletes cached exports', async () => {
   expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
 });
 
+it('empties the watch inbox, including files that were set aside', async () => {
+  const services = await createSampleServices();
+  const { files, invalidFiles } = services.adapters.watchInbox;
+  files.set('waiting.json', '{"version":2}');
+  invalidFiles.set('invalid.json', '{');
+
+  await eraseAllData(services);
+
+  expect([...files, ...invalidFiles]).toEqual([]);
+});
+
 it('stops a run, so that a later fix stores nothing', async () => {
   const services = await createTestServices();
   await services.recorder.startRun({ mode: 'open' });
