@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from './AppDriver';
+
+export const SAMPLE_BACKUP = readFileSync(join(__dirname, '../../fixtures/backup-v1.json'), 'utf8');
+
+export async function openSettings(app: AppDriver, rowName?: string | RegExp) {
+  await app.openTab('Today');
+  await app.tapButton('Settings');
+  if (rowName) {
+    await app.tapButton(rowName);
+  }
+}
+
+/** Taps Export on the Export screen, and returns the text of the shared file. */
+export async function exportFile(app: AppDriver) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.tapButton('Export'),
+  ]);
+  await expect(app.getText('Everything in one file')).toBeHidden();
+  return readFileSync(await download.path(), 'utf8');
+}
+
+/** Picks a file with `content` on the Restore screen. */
+export async function chooseFile(app: AppDriver, content: string) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.tapButton(/^Choose (a|another) file$/),
+  ]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
+}
+
+export async function restoreFile(app: AppDriver, content: string) {
+  await openSettings(app, 'Restore from a file');
+  await chooseFile(app, content);
+  await app.tapButton('Replace all data');
+  await expect(app.getText('Backup restored')).toBeVisible();
+}
+
+/** Types the confirmation word on the Erase screen, and erases. */
+export async function confirmErase(app: AppDriver) {
+  await app.getField('Type ERASE to confirm').fill('ERASE');
+  await app.tapButton('Erase all data');
+  await expect(app.getText('All data erased')).toBeVisible();
+}
+
+/** Returns the row count of each table that has a row. */
+export async function countRows(app: AppDriver) {
+  const counts = {};
+  for (const { name } of await app.selectRows(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  )) {
+    const [{ count }] = await app.selectRows(`SELECT count(*) AS count FROM ${name}`);
+    if (count > 0) {
+      counts[name] = count;
+    }
+  }
+  return counts;
+}
+
+/** Holds an export after its first page of run points, until `resumeTransfer`. */
+export async function pauseExport(app: AppDriver) {
+  await app.page.evaluate(() => {
+    const { fileSharing } = globalThis.devTools.adapters;
+    const { shareFile } = fileSharing;
+    const resumed = new Promise((resolve) => (globalThis.resumeTransfer = resolve));
+    let pointPageCount = 0;
+    const wrapAppend = (append) => async (chunk) => {
+      if (chunk.includes('"lat":') && ++pointPageCount > 1) {
+        await resumed;
+      }
+      await append(chunk);
+    };
+    fileSharing.shareFile = (file) =>
+      shareFile({ ...file, writeContent: (append) => file.writeContent(wrapAppend(append)) });
+  });
+}
+
+/** Holds the next picked file half-way through its pass `passNumber`, until `resumeTransfer`. */
+export async function pauseRestore(app: AppDriver, passNumber: 1 | 2) {
+  await app.page.evaluate((pausedPassNumber) => {
+    const { filePicker } = globalThis.devTools.adapters;
+    const { pickFiles } = filePicker;
+    const resumed = new Promise((resolve) => (globalThis.resumeTransfer = resolve));
+    let passCount = 0;
+    const wrapFile = (file) => ({
+      ...file,
+      async readBytes(offset) {
+        if (offset === 0) {
+          passCount += 1;
+        } else if (passCount === pausedPassNumber) {
+          await resumed;
+        }
+        return file.readBytes(offset, Math.ceil(file.sizeBytes / 2));
+      },
+    });
+    filePicker.pickFiles = async (options) => (await pickFiles(options)).map(wrapFile);
+  }, passNumber);
+}
+
+export async function resumeTransfer(app: AppDriver) {
+  await app.page.evaluate(() => globalThis.resumeTransfer());
+}
