@@ -23,7 +23,7 @@ export const SETTINGS_SCENES = {
 
   async settingsDuringRun(app, capture) {
     await startRun(app);
-    await app.tapButton(/^(Back|Minimise)/);
+    await app.tapButton('Minimise run');
     await app.updateSettings({ voiceCues: false });
     await openSettings(app);
     await app.getText('A run is in progress').scrollIntoViewIfNeeded();
@@ -48,7 +48,6 @@ export const SETTINGS_SCENES = {
   },
 
   async settingsRestore(app, capture) {
-    await app.loadDemoData();
     await openSettings(app, 'Restore from a file');
     await capture('start');
     await chooseFile(app, SAMPLE_BACKUP.slice(0, 2000));
@@ -68,7 +67,7 @@ export const SETTINGS_SCENES = {
     await capture('start');
     await app.tapButton(/^Export a copy first/);
     await exportFile(app);
-    await app.getField('Type ERASE to confirm').fill('ERASE');
+    await app.getField('Type “ERASE” to confirm').fill('ERASE');
     await capture('confirmed');
   },
 };

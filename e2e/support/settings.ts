@@ -47,7 +47,7 @@ export async function restoreFile(app: AppDriver, content: string) {
 
 /** Types the confirmation word on the Erase screen, and erases. */
 export async function confirmErase(app: AppDriver) {
-  await app.getField('Type ERASE to confirm').fill('ERASE');
+  await app.getField('Type “ERASE” to confirm').fill('ERASE');
   await app.tapButton('Erase all data');
   await expect(app.getText('All data erased')).toBeVisible();
 }
@@ -66,15 +66,14 @@ export async function countRows(app: AppDriver) {
   return counts;
 }
 
-/** Holds an export after its first page of run points, until `resumeTransfer`. */
+/** Holds an export before its run points, until `resumeTransfer`. */
 export async function pauseExport(app: AppDriver) {
   await app.page.evaluate(() => {
     const { fileSharing } = globalThis.devTools.adapters;
     const { shareFile } = fileSharing;
     const resumed = new Promise((resolve) => (globalThis.resumeTransfer = resolve));
-    let pointPageCount = 0;
     const wrapAppend = (append) => async (chunk) => {
-      if (chunk.includes('"lat":') && ++pointPageCount > 1) {
+      if (chunk.includes('"lat":')) {
         await resumed;
       }
       await append(chunk);

@@ -17,16 +17,18 @@ interface IntroductionProps {
 export function Introduction({ icon, color, title, message }: IntroductionProps) {
   return (
     <View style={styles.container}>
-      <Tile icon={icon} color={color} size={52} />
-      <Text role="heading" variant="title" style={styles.title}>
+      <Tile icon={icon} color={color} size={56} />
+      <Text role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { alignItems: 'center', gap: SPACING.xs },
   title: { marginTop: SPACING.sm },
 });

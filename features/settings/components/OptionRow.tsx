@@ -6,7 +6,7 @@ import { OptionSheet } from '@/shared/components/overlays/OptionSheet';
 interface OptionRowProps<Value> {
   title: string;
   leading: ReactNode;
-  options: readonly { value: Value; label: string; subtitle?: string }[];
+  options: readonly { value: Value; label: string; subtitle?: string; leading?: ReactNode }[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -1,5 +1,6 @@
 import { runWrite, useServices, useSettings } from '@/features/core';
 import { updateSettings } from '@/repositories/settings';
+import { Icon } from '@/shared/components/Icon';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Tile } from '@/shared/components/Tile';
@@ -14,9 +15,14 @@ const UNIT_OPTIONS = [
 ] as const;
 
 const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System', subtitle: 'Follows your phone' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
+  {
+    value: 'system',
+    label: 'System',
+    subtitle: 'Follows your phone',
+    leading: <Icon name="smartphone" />,
+  },
+  { value: 'light', label: 'Light', leading: <Icon name="sun" /> },
+  { value: 'dark', label: 'Dark', leading: <Icon name="moon" /> },
 ] as const;
 
 const SPLIT_SUBTITLES = { km: 'After every kilometre', mi: 'After every mile' };

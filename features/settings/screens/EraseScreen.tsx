@@ -61,7 +61,7 @@ export function EraseScreen() {
         </RowGroup>
         <View style={styles.confirmation}>
           <TextField
-            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            label={`Type “${CONFIRMATION_WORD}” to confirm`}
             value={confirmationText}
             onChangeText={setConfirmationText}
             autoCapitalize="characters"

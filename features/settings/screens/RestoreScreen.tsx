@@ -27,6 +27,7 @@ export function RestoreScreen() {
   const previewedBackup = errorMessage === null ? backup : null;
 
   function chooseFile() {
+    // Starting a task clears the error, which would otherwise uncover the refused backup.
     setBackup(previewedBackup);
     startTask(async (options) => {
       const [file] = await services.adapters.filePicker.pickFiles({ isMultiple: false });
@@ -66,28 +67,40 @@ export function RestoreScreen() {
     return <Button label="Choose a file" icon="folder" size="large" onPress={chooseFile} />;
   }
 
+  function renderContent() {
+    if (errorMessage !== null) {
+      return (
+        <View role="alert">
+          <EmptyState
+            icon="alert-triangle"
+            timeOfDay="night"
+            title="Nothing was changed"
+            message={errorMessage}
+          />
+        </View>
+      );
+    }
+    if (backup) {
+      return <BackupPreview summary={backup.summary} />;
+    }
+    return percent === null ? (
+      <EmptyState
+        icon="download"
+        title="Bring your data back"
+        message="Choose a file made with Export all data. You’ll see what’s in it before anything on this phone changes."
+      />
+    ) : (
+      <EmptyState
+        icon="search"
+        title="Reading your backup"
+        message="Every record is being checked. With years of runs this takes a while, so keep Daystride open."
+      />
+    );
+  }
+
   return (
     <StackScreen title="Restore" footer={renderFooter()}>
-      <ScrollContent style={!previewedBackup && styles.centered}>
-        {previewedBackup && <BackupPreview summary={previewedBackup.summary} />}
-        {errorMessage !== null && (
-          <View role="alert">
-            <EmptyState
-              icon="alert-triangle"
-              timeOfDay="night"
-              title="Nothing was changed"
-              message={errorMessage}
-            />
-          </View>
-        )}
-        {!backup && errorMessage === null && (
-          <EmptyState
-            icon="download"
-            title="Bring your data back"
-            message="Choose a file made with Export all data. You’ll see what’s in it before anything on this phone changes."
-          />
-        )}
-      </ScrollContent>
+      <ScrollContent style={!previewedBackup && styles.centered}>{renderContent()}</ScrollContent>
     </StackScreen>
   );
 }
