@@ -15,8 +15,11 @@ const ROWS_PER_STATEMENT = 500;
 function createRunKeyAllocator(): (runId: string) => number {
   const keysById = new Map<string, number>();
   return (runId) => {
-    const key = keysById.get(runId) ?? keysById.size + 1;
-    keysById.set(runId, key);
+    let key = keysById.get(runId);
+    if (key === undefined) {
+      key = keysById.size + 1;
+      keysById.set(runId, key);
+    }
     return key;
   };
 }

@@ -35,10 +35,10 @@ export async function selectRecordPages(
   const runIdsByKey = await selectRunIdsByKey(reader);
 
   function toRecord(row: Row): object {
-    const values: Record<string, unknown> = { ...row, ...toFields?.(row, runIdsByKey) };
+    const mappedFields = toFields?.(row, runIdsByKey);
     const record: Record<string, unknown> = {};
     for (const fieldName of fieldNames) {
-      record[fieldName] = values[fieldName];
+      record[fieldName] = mappedFields?.[fieldName] ?? row[fieldName];
     }
     return record;
   }

@@ -18,7 +18,7 @@ interface TableMapping<Name extends EntityName> {
   /** Orders and pages an export. With `rowid`, a restore keeps the order of insertion. */
   keyColumns: readonly string[];
   /** Returns the fields that differ from the column of the same name, or have none. */
-  toFields?: (row: Row, runIdsByKey: RunIdsByKey) => object;
+  toFields?: (row: Row, runIdsByKey: RunIdsByKey) => Record<string, unknown>;
   /** Returns every stored column. */
   toRow: (record: BackupRecord<Name>, getRunKey: (runId: string) => number) => Row;
 }
@@ -85,5 +85,16 @@ export const TABLE_MAPPINGS: { [Name in EntityName]: TableMapping<Name> } = {
   },
   RunEffort: mapRunChild('distanceMeters'),
   RunSegment: mapRunChild('segment'),
-  RunPoint: mapRunChild('t'),
+  RunPoint: {
+    ...mapRunChild('t'),
+    // This runs millions of times, and a literal is faster than rest and spread.
+    toRow: ({ runId, t, lat, lon, accuracyM, segment }, getRunKey) => ({
+      runKey: getRunKey(runId),
+      t,
+      lat,
+      lon,
+      accuracyM,
+      segment,
+    }),
+  },
 };
