@@ -33,19 +33,17 @@ async function insertRows(transaction: Transaction, entityName: EntityName, rows
     }
   }
   const tuples = new Array<string>(rows.length).fill(`(${columns.map(() => '?').join()})`);
-  const { changes } = await transaction
-    .run(
-      `INSERT INTO ${entityName} (${columns.join()}) VALUES ${tuples.join()} ON CONFLICT DO NOTHING`,
-      values,
-    )
-    .catch((error: unknown) => {
-      // expo-sqlite exposes the SQLite result code only in the message.
-      throw String(error).includes('CHECK constraint failed')
-        ? createDamagedBackupError(`one ${entityName} has values that contradict each other`)
-        : error;
-    });
+  const target = `INTO ${entityName} (${columns.join()}) VALUES ${tuples.join()}`;
+  // expo-sqlite's errors carry no result code. With OR IGNORE, a row that breaks a constraint is
+  // skipped, so an error here is always a storage failure.
+  const { changes } = await transaction.run(`INSERT OR IGNORE ${target}`, values);
   if (changes < rows.length) {
-    throw createDamagedBackupError(`it has the same ${entityName} twice`);
+    // OR REPLACE resolves a uniqueness conflict but not a failed CHECK, which tells them apart.
+    const cause = await transaction.run(`INSERT OR REPLACE ${target}`, values).then(
+      () => `it has the same ${entityName} twice`,
+      () => `one ${entityName} has values that contradict each other`,
+    );
+    throw createDamagedBackupError(cause);
   }
 }
 

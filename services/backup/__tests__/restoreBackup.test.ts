@@ -75,7 +75,7 @@ it('inserts every stored column of every table', async () => {
   const blob = await exportBlob(services);
   const insertedColumns = {};
   services.adapters.faults.failWhen((sql) => {
-    const [, tableName, columns] = /^INSERT INTO (\w+) \((.*?)\)/.exec(sql) ?? [];
+    const [, tableName, columns] = /^INSERT OR IGNORE INTO (\w+) \((.*?)\)/.exec(sql) ?? [];
     insertedColumns[tableName] = columns?.split(',').sort();
     return false;
   });
@@ -177,7 +177,7 @@ it('changes nothing when canceled', async () => {
 it('reports a full disk as a storage error, not as a damaged file', async () => {
   const services = await createSampleServices();
   const blob = await exportBlob(services);
-  services.adapters.faults.failWhen((sql) => sql.startsWith('INSERT INTO RunPoint'));
+  services.adapters.faults.failWhen((sql) => sql.startsWith('INSERT OR IGNORE INTO RunPoint'));
 
   await expect(restoreContent(services, blob)).rejects.toThrow('database or disk is full');
 });
