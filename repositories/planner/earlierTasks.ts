@@ -15,8 +15,11 @@ export interface TaskPosition {
 
 // In these statements ?1 is today.
 
-const OPEN_SINGLE_TASK_IDS = `SELECT id FROM Task
-  WHERE seriesId IS NULL AND deletedAt IS NULL AND completedAt IS NULL AND dueDate < ?1`;
+// Without the hint SQLite takes "seriesId IS NULL" as selective, and reads every single task.
+const SINGLE_TASKS = `FROM Task INDEXED BY SingleTaskByCompletion
+  WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1`;
+
+const OPEN_SINGLE_TASKS = `${SINGLE_TASKS} AND completedAt IS NULL`;
 
 /**
  * The latest past occurrence of each running series that does not occur today. An occurrence that
@@ -32,16 +35,16 @@ const LATEST_OCCURRENCES = `FROM RepeatSeries CROSS JOIN Task AS Latest
       SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id AND dueDate = ?1 AND deletedAt IS NULL)
     AND NOT EXISTS (
       SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id
-        AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND id <> Latest.id)`;
+        AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND rowid <> Latest.rowid)`;
 
 /** An occurrence that the user moved past the end of its series is a single task in effect. */
-const OUTLIVING_OCCURRENCE_IDS = `SELECT Task.id FROM RepeatSeries CROSS JOIN Task
+const OUTLIVING_OCCURRENCE_ROWIDS = `SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
   WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
     AND completedAt IS NULL AND deletedAt IS NULL`;
 
-const OPEN_TASK_IDS = `${OPEN_SINGLE_TASK_IDS}
-  UNION ALL ${OUTLIVING_OCCURRENCE_IDS}
-  UNION ALL SELECT Latest.id ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL`;
+const OPEN_TASK_ROWIDS = `SELECT rowid ${OPEN_SINGLE_TASKS}
+  UNION ALL ${OUTLIVING_OCCURRENCE_ROWIDS}
+  UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL`;
 
 /**
  * Returns the newest `limit` tasks from before `today` that are open, or were completed since
@@ -56,15 +59,12 @@ export function selectEarlierTasks(
   // The cutoff date admits whole days, so the rows within the limit never depend on index order.
   return selectTaskListItems(
     reader,
-    `WHERE Task.id IN (
-       ${OPEN_SINGLE_TASK_IDS} AND dueDate >= ifnull((
-         SELECT dueDate FROM Task
-         WHERE seriesId IS NULL AND deletedAt IS NULL AND completedAt IS NULL AND dueDate < ?1
-         ORDER BY dueDate DESC LIMIT 1 OFFSET ?3), '')
-       UNION ALL SELECT id FROM Task
-         WHERE seriesId IS NULL AND deletedAt IS NULL AND completedAt >= ?2 AND +dueDate < ?1
-       UNION ALL ${OUTLIVING_OCCURRENCE_IDS}
-       UNION ALL SELECT Latest.id ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?2) >= ?2)
+    `WHERE Task.rowid IN (
+       SELECT rowid ${OPEN_SINGLE_TASKS} AND dueDate >=
+         ifnull((SELECT dueDate ${OPEN_SINGLE_TASKS} ORDER BY dueDate DESC LIMIT 1 OFFSET ?3), '')
+       UNION ALL SELECT rowid ${SINGLE_TASKS} AND completedAt >= ?2
+       UNION ALL ${OUTLIVING_OCCURRENCE_ROWIDS}
+       UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?2) >= ?2)
      ORDER BY Task.dueDate DESC, ${TASK_ORDER} LIMIT ?3`,
     [today, dayStartTime, limit],
   );
@@ -72,9 +72,10 @@ export function selectEarlierTasks(
 
 export async function countEarlierTasks({ database, clock }: RepositoryContext): Promise<number> {
   const row = await database.read((reader) =>
-    reader.getFirst<{ taskCount: number }>(`SELECT count(*) AS taskCount FROM (${OPEN_TASK_IDS})`, [
-      getToday(clock),
-    ]),
+    reader.getFirst<{ taskCount: number }>(
+      `SELECT count(*) AS taskCount FROM (${OPEN_TASK_ROWIDS})`,
+      [getToday(clock)],
+    ),
   );
   return row?.taskCount ?? 0;
 }
@@ -93,7 +94,7 @@ export function moveTasksToToday(
   return database.write(['tasks'], async (transaction) => {
     const today = getToday(clock);
     const positions = await transaction.getAll<TaskPosition>(
-      `SELECT id, dueDate, sortIndex FROM Task WHERE id IN (${taskId ? '?1' : OPEN_TASK_IDS})
+      `SELECT id, dueDate, sortIndex FROM Task WHERE ${taskId ? 'id = ?1' : `rowid IN (${OPEN_TASK_ROWIDS})`}
        ORDER BY dueDate DESC, ${TASK_ORDER}`,
       [taskId ?? today],
     );
