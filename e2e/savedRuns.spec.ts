@@ -130,13 +130,13 @@ test.describe('Run tab', () => {
     }).toPass();
   });
 
-  test('opens the summary of an unsaved run with its new personal bests', async ({ app }) => {
+  test('opens the summary of an unsaved run with its new personal best', async ({ app }) => {
     await openRunTab(app);
     await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
 
     await app.tapButton(/^5\.21 km.*Review$/);
 
-    await expect(app.getText('New personal bests')).toBeVisible();
+    await expect(app.getText('New personal best')).toBeVisible();
   });
 });
 

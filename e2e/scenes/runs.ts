@@ -58,6 +58,7 @@ export const RUN_SCENES = {
     await app.performGesture(app.getControl('slider', 'End of the run'), { deltaX: 60 });
     await capture('trimmed');
     await app.tapButton('Save');
+    await app.getButton('Undo').waitFor();
     await capture('saved');
   },
 

@@ -7,7 +7,7 @@ import type { Reader, RepositoryContext, Transaction } from '../database';
 import type { LinkedTask } from '../linkedTasks';
 
 import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
-import { selectExistingRun, selectRun } from './runRows';
+import { insertRunPoints, selectExistingRun, selectRun } from './runRows';
 import { completeRunTask } from './runWrites';
 
 /** `points` may be unfiltered. Each one belongs to one of `segments`. */
@@ -68,18 +68,7 @@ async function insertTrack(transaction: Transaction, runKey: number, track: RunT
      SELECT ?, value ->> 'segment', value ->> 'startedAt', value ->> 'endedAt' FROM json_each(?)`,
     [runKey, JSON.stringify(track.segments)],
   );
-  const pointRows = track.points.map(({ t, lat, lon, accuracyM, segment }) => [
-    t,
-    lat,
-    lon,
-    accuracyM,
-    segment,
-  ]);
-  await transaction.run(
-    `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-    [runKey, JSON.stringify(pointRows)],
-  );
+  await insertRunPoints(transaction, runKey, track.points);
 }
 
 /**

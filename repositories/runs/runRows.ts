@@ -2,13 +2,15 @@ import { UserError } from '@/shared/domain/errors';
 import type { RunListItem, RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 import { trimTrack } from '@/shared/domain/runs/trim';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader, RepositoryContext, Transaction } from '../database';
 
 /** The columns of a `Run`. */
 export const RUN_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
   utcOffsetMinutes, date, movingSeconds, distanceMeters, state`;
 
 export const RUN_LIST_COLUMNS = `${RUN_COLUMNS}, thumbnailPath`;
+
+const POINTS_PER_STATEMENT = 250;
 
 export interface StoredRun extends RunListItem {
   key: number;
@@ -59,4 +61,27 @@ export function loadRunTrack(
     const run = await selectExistingRun(reader, runId);
     return { run, ...trimTrack(await selectFullTrack(reader, run.key), run.trimEndAt) };
   });
+}
+
+export async function insertRunPoints(
+  transaction: Transaction,
+  runKey: number,
+  points: readonly RunPoint[],
+): Promise<void> {
+  // Bound values take half the time of json_each, which prints and parses every coordinate.
+  for (let index = 0; index < points.length; index += POINTS_PER_STATEMENT) {
+    const batch = points.slice(index, index + POINTS_PER_STATEMENT);
+    await transaction.run(
+      `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
+       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?)').join()}`,
+      batch.flatMap(({ t, lat, lon, accuracyM, segment }) => [
+        runKey,
+        t,
+        lat,
+        lon,
+        accuracyM,
+        segment,
+      ]),
+    );
+  }
 }

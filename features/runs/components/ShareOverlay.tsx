@@ -13,18 +13,19 @@ import { OVERLAY_HEIGHT } from '../shareLayout';
 import { RouteLine } from './RouteLine';
 
 const PADDING = 24;
-const SCRIM_OVERHANG = 80;
+const SCRIM_OVERHANG = 130;
 const ROUTE_BOX = { width: 92, height: 92, padding: 3 };
 const { onImage, imageScrim } = COLORS.dark;
 const SCRIM_COLORS = [
   `${imageScrim}00`,
-  `${imageScrim}40`,
-  `${imageScrim}99`,
-  `${imageScrim}99`,
-  `${imageScrim}40`,
+  `${imageScrim}1A`,
+  `${imageScrim}66`,
+  `${imageScrim}85`,
+  `${imageScrim}66`,
+  `${imageScrim}1A`,
   `${imageScrim}00`,
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.15, 0.34, 0.72, 0.87, 1] as const;
+const SCRIM_LOCATIONS = [0, 0.12, 0.32, 0.5, 0.68, 0.88, 1] as const;
 
 interface ShareOverlayProps {
   run: Run;

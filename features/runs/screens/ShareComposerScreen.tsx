@@ -25,7 +25,7 @@ import {
 const TITLE = 'Share image';
 const EXPORT_FAILURE_MESSAGE = 'The image couldn’t be shared. Try again.';
 /** Leaves the controls in view on a short phone. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.53;
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.515;
 
 const POSITION_OPTIONS = [
   { value: 'top', label: 'Top' },
@@ -69,19 +69,21 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
       title={TITLE}
       isModal
       footer={
-        <Button
-          label="Export"
-          icon="share"
-          size="large"
-          isDisabled={photo.status === 'loading'}
-          onPress={() => void runExclusiveWrite(shareImage, EXPORT_FAILURE_MESSAGE)}
-        />
+        <>
+          {(photo.status === 'denied' || photo.status === 'unreadable') && (
+            <Banner tone="warning" icon="image" message={PHOTO_MESSAGES[photo.status]} />
+          )}
+          <Button
+            label="Export"
+            icon="share"
+            size="large"
+            isDisabled={photo.status === 'loading'}
+            onPress={() => void runExclusiveWrite(shareImage, EXPORT_FAILURE_MESSAGE)}
+          />
+        </>
       }
     >
       <ScrollContent style={styles.content}>
-        {(photo.status === 'denied' || photo.status === 'unreadable') && (
-          <Banner tone="warning" icon="image" message={PHOTO_MESSAGES[photo.status]} />
-        )}
         <SharePreview
           canvasRef={canvasRef}
           run={run}

@@ -21,7 +21,7 @@ import { DurationField } from '../components/DurationField';
 export function TreadmillRunEditorScreen() {
   const services = useServices();
   const { units } = useSettings();
-  const { today, formatter } = useLocalContext();
+  const { today } = useLocalContext();
   const schema = createTreadmillRunSchema(units, today);
   const form = useForm({
     resolver: valibotResolver(schema),
@@ -41,7 +41,7 @@ export function TreadmillRunEditorScreen() {
         control={form.control}
         name="distance"
         label={`Distance (${units})`}
-        placeholder={formatter.formatNumber(5, 1)}
+        placeholder="0"
         inputMode="decimal"
         autoFocus
       />
