@@ -14,10 +14,12 @@ test.describe('day page', () => {
   });
 
   test('opens a note written that day', async ({ app }) => {
-    await app.loadDemoData();
+    await app.openTab('Notes');
+    await writeNote(app, 'After the long run');
+    await app.openTab('Today');
     await openDayPage(app);
 
-    await app.tapButton(/^After the long run/);
+    await app.tapButton('After the long run');
 
     await expect(app.getField('Title')).toHaveValue('After the long run');
   });

@@ -1,5 +1,5 @@
 import { MeditationSessionRow } from '@/features/meditation';
-import { TaskRow } from '@/features/planner';
+import { PagedTasks, TaskRow } from '@/features/planner';
 import { RunRow } from '@/features/runs';
 import { ExerciseEntryRow } from '@/features/training';
 import type { DayRecords } from '@/repositories/review/day';
@@ -44,11 +44,16 @@ export function DaySections({ day }: { day: DayRecords }) {
   return (
     <>
       {focus !== null && <FocusCard date={date} text={focus} />}
-      <RowSection
-        title="Tasks"
-        summary={date > today ? undefined : `${doneCount} of ${tasks.length} done`}
-        items={tasks}
-        renderItem={(task) => <TaskRow task={task} />}
+      <PagedTasks
+        tasks={tasks}
+        renderTasks={(visibleTasks) => (
+          <RowSection
+            title="Tasks"
+            summary={date > today ? undefined : `${doneCount} of ${tasks.length} done`}
+            items={visibleTasks}
+            renderItem={(task) => <TaskRow task={task} />}
+          />
+        )}
       />
       <RowSection title="Runs" items={runs} renderItem={(run) => <RunRow run={run} />} />
       <RowSection
