@@ -1,4 +1,5 @@
 import { addLifeArea } from './support/direction';
+import { markMantraRead, writeMantra } from './support/log';
 import {
   addTask,
   getTaskButton,
@@ -103,7 +104,11 @@ test.describe('dragging a task', () => {
 });
 
 test.describe('dates', () => {
-  test('returning after midnight shows the new day with an empty focus', async ({ app }) => {
+  test('returning after midnight shows a fresh day', async ({ app }) => {
+    await writeMantra(app);
+    await app.openTab('Today');
+    await app.setTime('2027-01-21T23:50:00Z');
+    await markMantraRead(app);
     await app.getField(FOCUS).fill('Rest');
     await app.setForeground(false);
     await app.setTime(FRIDAY_MORNING);
@@ -112,6 +117,7 @@ test.describe('dates', () => {
 
     await expect(app.getControl('heading', 'Friday')).toBeVisible();
     await expect(app.getField(FOCUS)).toHaveValue('');
+    await expect(app.getButton('Mark read')).toBeEnabled();
   });
 
   test('a focus typed across midnight is stored under the day it began', async ({ app }) => {
@@ -166,6 +172,25 @@ test.describe('dates', () => {
 
     await expect(app.getControl('heading', 'Wednesday')).toBeVisible();
     await expectTitles(app, ['Shop']);
+  });
+});
+
+test.describe('on a Sunday in the en-US locale', () => {
+  test.use({ locale: 'en-US' });
+  test.beforeEach(({ app }) => app.setTime('2027-01-10T09:00:00Z'));
+
+  test('the week strip starts on Monday', async ({ page }) => {
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName('Monday, January 4');
+  });
+
+  test('the History calendar starts its rows on Monday', async ({ app }) => {
+    await app.tapButton('History');
+    await expect(app.getText('This week')).toBeVisible();
+
+    const monday = await app.getControl('radio', 'Monday, January 4').boundingBox();
+    const sunday = await app.getControl('radio', 'Sunday, January 10').boundingBox();
+
+    expect(sunday.y).toBe(monday.y);
   });
 });
 
