@@ -7,7 +7,7 @@ import { selectTaskListItems, TASK_ORDER } from './taskListItems';
 import { selectNextSortIndex } from './taskOrder';
 
 /** A task's position before a move, for undo. */
-export interface TaskPosition {
+interface TaskPosition {
   id: string;
   dueDate: LocalDate;
   sortIndex: number;

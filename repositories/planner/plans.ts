@@ -11,7 +11,7 @@ import { selectDayProgress, selectDayTasks } from './taskListItems';
 
 export const EARLIER_PAGE_SIZE = 10;
 
-export interface DaySummary {
+interface DaySummary {
   date: LocalDate;
   focus: string | null;
   tasks: TaskListItem[];
@@ -19,7 +19,7 @@ export interface DaySummary {
   weekProgress: DayProgress[];
 }
 
-export interface DayPlan extends DaySummary {
+interface DayPlan extends DaySummary {
   /** Empty unless `date` is today. */
   earlierTasks: TaskListItem[];
   hasMoreEarlierTasks: boolean;
@@ -29,7 +29,7 @@ export interface DayPlan extends DaySummary {
   hasMissingOccurrences: boolean;
 }
 
-export interface History extends DaySummary {
+interface History extends DaySummary {
   monthProgress: DayProgress[];
 }
 

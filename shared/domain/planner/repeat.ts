@@ -14,7 +14,7 @@ import { getEarlierDate, getLaterDate } from './dateOrder';
 /** Occurrences are created at most this many days after today. */
 export const MAX_DAYS_AHEAD = 60;
 
-export const MAX_INTERVAL_DAYS = 365;
+const MAX_INTERVAL_DAYS = 365;
 
 const FRIDAY = 5;
 

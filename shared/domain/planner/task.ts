@@ -31,7 +31,7 @@ export const activityMetersSchema = createIntegerSchema(
   'Choose a distance between 0.5 and 100.',
 );
 
-export const taskActivitySchema = v.variant('kind', [
+const taskActivitySchema = v.variant('kind', [
   v.object({ kind: v.literal('run'), distanceMeters: v.nullable(activityMetersSchema) }),
   v.object({ kind: v.literal('meditation') }),
   v.object({ kind: v.literal('training'), categoryId: idSchema }),
