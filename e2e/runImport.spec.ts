@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { createFit, createGpx, createTcx } from '../dev/samples/activityFiles';
+import { openNewTask, saveEditor } from './support/planner';
 import { createTracks, openImportScreen, pickFiles, suspendFileRead } from './support/runImport';
 import { expect, test } from './support/test';
 
@@ -45,9 +46,9 @@ test('stops after the file that is being read', async ({ app }) => {
 test('reports the task that an imported run checked off', async ({ app }) => {
   await app.tapButton('Back');
   await app.openTab('Today');
-  await app.tapButton('Add task');
-  await app.getField('Title').fill('Run 1 km');
-  await app.tapButton('Save');
+  await openNewTask(app, 'Run 1 km');
+  await app.tapButton(/^Apply/);
+  await saveEditor(app);
   await openImportScreen(app);
 
   await pickFiles(app, { 'run.gpx': createGpx(createTracks(21)) });

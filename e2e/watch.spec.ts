@@ -42,7 +42,7 @@ test('announces several runs together, and leads to the Run tab', async ({ app }
 test('announces a run only after the live run has ended', async ({ app, page }) => {
   await page.evaluate(async () => {
     const { adapters, loadServices } = globalThis.devTools;
-    await adapters.location.requestAccess();
+    await adapters.location.requestBackgroundPermission();
     await (await loadServices()).recorder.startRun({ mode: 'open' });
   });
   await sendWatchFile(app, createWatchPayload());

@@ -37,7 +37,7 @@ export function ImportGuide() {
       <EmptyState
         icon="download"
         title="Bring your runs with you"
-        message="Choose GPX, TCX or FIT files, as many as you like. Runs you already have are skipped."
+        message="Choose any number of GPX, TCX or FIT files. Runs you have are skipped."
       />
       <View style={styles.section}>
         <SectionHeader title="Where to find your files" />

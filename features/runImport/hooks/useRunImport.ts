@@ -32,6 +32,11 @@ export function useRunImport() {
 
   useEffect(() => stopImport, []);
 
+  // A locked phone suspends the app, and an archive of several years takes minutes.
+  const isImporting = progress !== null && progress.currentFileName !== null;
+  const { keepAwake } = services.adapters;
+  useEffect(() => (isImporting ? keepAwake.acquireLock() : undefined), [isImporting, keepAwake]);
+
   async function importFiles(files: InputFile[]) {
     const fileCount = files.length;
     let results: ImportResult[] = [];
@@ -69,6 +74,7 @@ export function useRunImport() {
 
   return {
     progress,
+    isImporting,
     startImport: () => void runExclusively(pickAndImportFiles, PICKER_FAILURE_MESSAGE),
     stopImport,
   };

@@ -10,13 +10,13 @@ import { ImportResultList } from '../components/ImportResultList';
 import { useRunImport } from '../hooks/useRunImport';
 
 export function RunImportScreen({ navigation }: ScreenProps<'RunImport'>) {
-  const { progress, startImport, stopImport } = useRunImport();
+  const { progress, isImporting, startImport, stopImport } = useRunImport();
 
   function renderFooter() {
     if (!progress) {
       return <Button label="Choose files" icon="folder" size="large" onPress={startImport} />;
     }
-    if (progress.currentFileName !== null) {
+    if (isImporting) {
       return <Button label="Stop" variant="neutral" size="large" onPress={stopImport} />;
     }
     return (

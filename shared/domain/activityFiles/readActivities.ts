@@ -12,8 +12,8 @@ import { createXmlReader } from './xmlReader';
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
 // Without a JIT, one chunk of either kind takes about a frame.
-const XML_CHUNK_BYTES = 128 * 1024;
-const GZIP_CHUNK_BYTES = 16 * 1024;
+const XML_CHUNK_BYTES = 32 * 1024;
+const GZIP_CHUNK_BYTES = 4 * 1024;
 
 const XML_VISITOR_FACTORIES = new Map([
   ['gpx', createGpxVisitor],
