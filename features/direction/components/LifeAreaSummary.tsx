@@ -15,7 +15,7 @@ export function LifeAreaSummary({ area }: { area: LifeAreaProgress }) {
   return (
     <View style={styles.summary}>
       <View style={styles.identity}>
-        <Tile name={area.name} color={area.color} size={56} />
+        <Tile name={area.name} color={area.color} size={48} />
         <View style={styles.text}>
           <Text role="heading" variant="title">
             {area.name}

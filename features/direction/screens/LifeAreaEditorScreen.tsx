@@ -5,11 +5,10 @@ import { useEditor, useLiveQuery, useServices } from '@/features/core';
 import { deleteLifeArea, loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { Button } from '@/shared/components/Button';
 import { ColorPicker } from '@/shared/components/ColorPicker';
+import { FormFallback } from '@/shared/components/FormFallback';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
-import { QueryFallback } from '@/shared/components/QueryFallback';
-import { StackScreen } from '@/shared/components/StackScreen';
 import { getNextColor } from '@/shared/constants/colors';
 import { createLifeAreaFormSchema, type LifeArea } from '@/shared/domain/direction/lifeArea';
 import type { ScreenProps } from '@/shared/types/navigation';
@@ -83,8 +82,6 @@ export function LifeAreaEditorScreen({ route }: ScreenProps<'LifeAreaEditor'>) {
   return areas.data ? (
     <LifeAreaForm lifeAreaId={route.params.lifeAreaId} areas={areas.data} />
   ) : (
-    <StackScreen title="Life area" isModal>
-      <QueryFallback query={areas} />
-    </StackScreen>
+    <FormFallback query={areas} />
   );
 }

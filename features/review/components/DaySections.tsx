@@ -40,7 +40,9 @@ export function DaySections({ day }: { day: DayRecords }) {
 
   const doneCount = tasks.filter((task) => task.isCompleted).length;
   const formatTotalMinutes = (items: readonly { minutes: number }[]) =>
-    `${formatter.formatNumber(items.reduce((sum, item) => sum + item.minutes, 0))} min`;
+    items.length > 1
+      ? `${formatter.formatNumber(items.reduce((sum, item) => sum + item.minutes, 0))} min`
+      : undefined;
   return (
     <>
       {focus !== null && <FocusCard date={date} text={focus} />}

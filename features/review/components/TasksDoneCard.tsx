@@ -10,7 +10,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { ComparisonBars } from './ComparisonBars';
 
-/** Returns a row for each life area, and one for the tasks without an area if any was done. */
+/** Returns a row for each life area, and for no area, that has a task done in either week. */
 function listRows({ areas, doneCount }: WeeklyReview) {
   const countUnassigned = (week: keyof Comparison) =>
     areas.reduce((count, area) => count - area.doneCount[week], doneCount[week]);
@@ -22,7 +22,8 @@ function listRows({ areas, doneCount }: WeeklyReview) {
     color: PALETTE.slate.light,
     doneCount: { current, previous },
   };
-  return areas.length > 0 && current + previous > 0 ? [...areas, unassignedRow] : areas;
+  const rows = areas.length > 0 ? [...areas, unassignedRow] : [];
+  return rows.filter((row) => row.doneCount.current + row.doneCount.previous > 0);
 }
 
 export function TasksDoneCard({ review }: { review: WeeklyReview }) {
