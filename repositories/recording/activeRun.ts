@@ -4,7 +4,7 @@ import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
 import { finalizeRun } from '../runs/finalizeRun';
-import { selectFullTrack } from '../runs/runRows';
+import { insertRunPoints, selectFullTrack } from '../runs/runRows';
 
 export interface ActiveRunRow extends Pick<
   Run,
@@ -25,21 +25,6 @@ export type RunChange =
   | { type: 'putSegment'; segment: TrackSegment }
   | { type: 'reachTarget'; time: number }
   | { type: 'finish'; time: number };
-
-function insertRunPoints(transaction: Transaction, runKey: number, points: readonly RunPoint[]) {
-  const rows = points.map(({ t, lat, lon, accuracyM, segment }) => [
-    t,
-    lat,
-    lon,
-    accuracyM,
-    segment,
-  ]);
-  return transaction.run(
-    `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-    [runKey, JSON.stringify(rows)],
-  );
-}
 
 async function putSegment(transaction: Transaction, runKey: number, segment: TrackSegment) {
   await transaction.run(
