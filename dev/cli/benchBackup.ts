@@ -25,11 +25,14 @@ async function measureOperation(operation: (options: ProgressOptions) => Promise
   const initialBytes = process.memoryUsage().heapUsed;
   let peakBytes = initialBytes;
   const startTime = performance.now();
+  const initialCpuUsage = process.cpuUsage();
   await operation({
     onProgress: () => (peakBytes = Math.max(peakBytes, process.memoryUsage().heapUsed)),
   });
+  const { user, system } = process.cpuUsage(initialCpuUsage);
   return {
     seconds: Number(((performance.now() - startTime) / 1000).toFixed(1)),
+    cpuSeconds: Number(((user + system) / 1e6).toFixed(1)),
     heapMb: Math.round((peakBytes - initialBytes) / BYTES_PER_MB),
   };
 }
@@ -77,8 +80,10 @@ async function measureRoundTrip(pointCount: number, handle: FileHandle) {
     pointCount: row?.pointCount,
     fileMb: Math.round(file.sizeBytes / BYTES_PER_MB),
     exportSeconds: exported.seconds,
+    exportCpuSeconds: exported.cpuSeconds,
     exportHeapMb: exported.heapMb,
     restoreSeconds: restored.seconds,
+    restoreCpuSeconds: restored.cpuSeconds,
     restoreHeapMb: restored.heapMb,
   };
 }
