@@ -7,7 +7,7 @@ import {
   exportImage,
   FIVE_KILOMETRE_ROW,
   getPixel,
-  openDemoRun,
+  openSampleRun,
   openRunTab,
   runSql,
   selectMenuAction,
@@ -18,12 +18,12 @@ import { expect, test } from './support/test';
 const ROUTE_AREA = [732, 894, 1008, 1170];
 
 async function openComposer(app) {
-  await openDemoRun(app);
+  await openSampleRun(app);
   await app.tapButton('Share image');
 }
 
 async function openTrim(app) {
-  await openDemoRun(app);
+  await openSampleRun(app);
   await selectMenuAction(app, 'Run options', 'Trim the end');
 }
 
@@ -31,7 +31,7 @@ test('acceptance check 8: the share sheet receives a PNG of the photo with dista
   app,
 }) => {
   const photoColor = [200, 60, 40];
-  await openDemoRun(app);
+  await openSampleRun(app);
   await app.tapButton('Share image');
   await choosePhoto(
     app,
@@ -153,7 +153,7 @@ test.describe('Run Detail', () => {
   });
 
   test('exports a GPX file', async ({ app, page }) => {
-    await openDemoRun(app);
+    await openSampleRun(app);
     const download = page.waitForEvent('download');
 
     await selectMenuAction(app, 'Run options', 'Export GPX');

@@ -3,7 +3,8 @@ import {
   createPhoto,
   denyPhotos,
   FIVE_KILOMETRE_ROW,
-  openDemoRun,
+  openRunTab,
+  openSampleRun,
   runSql,
   selectMenuAction,
 } from '../support/savedRuns';
@@ -36,7 +37,8 @@ export const RUN_SCENES = {
   },
 
   async runDetail(app, capture) {
-    await openDemoRun(app);
+    await openRunTab(app);
+    await app.tapButton(FIVE_KILOMETRE_ROW);
     await capture('saved');
     await app.tapButton('Run options');
     await capture('menu');
@@ -52,7 +54,7 @@ export const RUN_SCENES = {
   },
 
   async runTrim(app, capture) {
-    await openDemoRun(app);
+    await openSampleRun(app);
     await selectMenuAction(app, 'Run options', 'Trim the end');
     await capture('whole');
     await app.performGesture(app.getControl('slider', 'End of the run'), { deltaX: 60 });
@@ -77,7 +79,7 @@ export const RUN_SCENES = {
   },
 
   async shareComposer(app, capture) {
-    await openDemoRun(app);
+    await openSampleRun(app);
     await app.tapButton('Share image');
     await capture('plain');
     await choosePhoto(app, createPhoto(getBrightPhotoColor));

@@ -1,6 +1,8 @@
 import { PNG } from 'pngjs';
 
-/** A row of the demo data. */
+import { createSyntheticRoute } from '../../dev/routes/createSyntheticRoute';
+
+/** The row of the sample run, and of its twin in the demo data. */
 export const FIVE_KILOMETRE_ROW = /^5\.21 km/;
 
 export async function openRunTab(app) {
@@ -8,8 +10,26 @@ export async function openRunTab(app) {
   await app.openTab('Run');
 }
 
-export async function openDemoRun(app) {
-  await openRunTab(app);
+/** Stores 5.21 km in 26:34 and opens its detail. This is much quicker than the demo data. */
+export async function openSampleRun(app) {
+  const startedAt = Date.parse('2027-01-18T07:02Z');
+  const endedAt = startedAt + 1_594_000;
+  const points = createSyntheticRoute({
+    distanceMeters: 5210,
+    paceSecondsPerKm: 1594 / 5.21,
+    startedAt,
+    intervalSeconds: 4,
+    seed: 3,
+  });
+  await runSql(
+    app,
+    `INSERT INTO Run (key, id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
+     VALUES (1, 'sample', 'phone', 'open', ${startedAt}, ${endedAt}, 0, 'saved', 1594, 5210)`,
+    `INSERT INTO RunSegment (runKey, segment, startedAt, endedAt) VALUES (1, 0, ${startedAt}, ${endedAt})`,
+    `INSERT INTO RunPoint (runKey, segment, t, lat, lon)
+     VALUES ${points.map(({ t, lat, lon }) => `(1, 0, ${t}, ${lat}, ${lon})`).join()}`,
+  );
+  await app.openTab('Run');
   await app.tapButton(FIVE_KILOMETRE_ROW);
 }
 
@@ -25,11 +45,15 @@ export async function addTreadmillRun(app, distance, minutes) {
   await app.tapButton('Save');
 }
 
-export function runSql(app, sql) {
-  return app.page.evaluate(async (statement) => {
+export function runSql(app, ...statements) {
+  return app.page.evaluate(async (sqlTexts) => {
     const { database } = await globalThis.devTools.loadServices();
-    await database.write(['runs'], (transaction) => transaction.run(statement));
-  }, sql);
+    await database.write(['runs'], async (transaction) => {
+      for (const sql of sqlTexts) {
+        await transaction.run(sql);
+      }
+    });
+  }, statements);
 }
 
 /** Returns a landscape PNG whose pixel at each position is `getColor(x, y)`, both from 0 to 1. */

@@ -69,11 +69,10 @@ export function RouteMap({ route, run, height }: RouteMapProps) {
               />
             ))}
             {markers.map(({ x, y, unitCount }) => (
-              <G key={unitCount}>
-                <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={colors.surfaceRaised} />
+              <G key={unitCount} transform={`translate(${x} ${y})`}>
+                <Circle r={MARKER_RADIUS} fill={colors.surfaceRaised} />
                 <SvgText
-                  x={x}
-                  y={y + MARKER_FONT_SIZE * 0.35}
+                  dy={MARKER_FONT_SIZE * 0.35}
                   fill={colors.text}
                   fontFamily={FONTS.semibold}
                   fontSize={MARKER_FONT_SIZE}
