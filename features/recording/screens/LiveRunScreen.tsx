@@ -48,7 +48,10 @@ function StorageFailureBanner() {
 export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
   const { recorder, adapters } = useServices();
   const insets = useSafeAreaInsets();
-  const runExclusiveWrite = useExclusiveWrite();
+  // The screen changes before the commit, so a shared guard would drop a Pause right after Resume.
+  const runPause = useExclusiveWrite();
+  const runResume = useExclusiveWrite();
+  const runEnd = useExclusiveWrite();
   const access = useLocationAccess();
   const isRunPaused = useActiveRun(isPaused);
 
@@ -57,7 +60,9 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
 
   function togglePause() {
     adapters.haptics.playFeedback('light');
-    void runExclusiveWrite(() => (isRunPaused ? recorder.resumeRun() : recorder.pauseRun()));
+    void (isRunPaused
+      ? runResume(() => recorder.resumeRun())
+      : runPause(() => recorder.pauseRun()));
   }
 
   async function endRun() {
@@ -90,7 +95,7 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
         {access === 'whileInUse' && <BackgroundAccessBanner />}
       </ScrollView>
       <View style={styles.controls}>
-        <HoldToEndButton style={styles.endButton} onEnd={() => void runExclusiveWrite(endRun)} />
+        <HoldToEndButton style={styles.endButton} onEnd={() => void runEnd(endRun)} />
         <Button
           label={isRunPaused ? 'Resume' : 'Pause'}
           icon={isRunPaused ? 'play' : 'pause'}
