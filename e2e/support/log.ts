@@ -57,7 +57,7 @@ export async function writeMantra(app: AppDriver, text = 'Slow is smooth.') {
 
 export async function markMantraRead(app: AppDriver) {
   await app.tapButton('Mark read');
-  await expect(app.getText('Read today')).toBeVisible();
+  await expect(app.getText(/^Read( today)?$/)).toBeVisible();
 }
 
 export async function startTimer(app: AppDriver) {

@@ -19,7 +19,7 @@ export interface MantraStatus {
   currentStreak: number;
 }
 
-export async function selectMantraText(reader: Reader): Promise<string | null> {
+async function selectMantraText(reader: Reader): Promise<string | null> {
   const row = await reader.getFirst<{ text: string }>('SELECT text FROM Mantra WHERE id = 1');
   return row?.text ?? null;
 }

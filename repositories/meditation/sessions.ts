@@ -62,7 +62,7 @@ export async function selectMeditationMinutes(reader: Reader, range: DateRange):
   return row?.minutes ?? 0;
 }
 
-export interface MeditationTotals {
+interface MeditationTotals {
   weekMinutes: number;
   monthMinutes: number;
   allTimeMinutes: number;

@@ -10,7 +10,7 @@ import type { LinkedTask } from '../linkedTasks';
 import { insertSession, parseSessionInput } from './sessions';
 
 /** The timer keeps running after `tooShort` and `tooLong`. */
-export type StopResult =
+type StopResult =
   | { status: 'saved'; minutes: number; linkedTask: LinkedTask | null }
   | { status: 'notRunning' | 'tooShort' | 'tooLong' };
 

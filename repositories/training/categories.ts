@@ -15,7 +15,7 @@ export interface CategoryUsage extends ExerciseCategory {
 
 const LINKED_TABLES = ['Task', 'RepeatSeries'];
 
-export function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
+function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
   return reader.getAll('SELECT id, name, color FROM ExerciseCategory ORDER BY nameKey');
 }
 

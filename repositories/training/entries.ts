@@ -48,7 +48,7 @@ function selectEntry(reader: Reader, entryId: string): Promise<ExerciseEntryItem
   return reader.getFirst(`${SELECT_ITEMS} WHERE ExerciseEntry.id = ?`, [entryId]);
 }
 
-export interface EntryEditorData {
+interface EntryEditorData {
   entry: ExerciseEntry | null;
   /** The category of the entry that was added last, or else the first category. */
   defaultCategoryId: string | null;

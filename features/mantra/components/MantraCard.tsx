@@ -81,7 +81,7 @@ export function MantraCard() {
           </Text>
         </PulseOnIncrease>
       </Touchable>
-      <MarkReadButton status={status} variant="tonal" />
+      <MarkReadButton status={status} isCompact />
     </Card>
   );
 }

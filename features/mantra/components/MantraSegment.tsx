@@ -71,7 +71,7 @@ export function MantraSegment() {
         >
           {status.text}
         </Text>
-        <MarkReadButton status={status} variant="primary" />
+        <MarkReadButton status={status} />
       </View>
       <View style={styles.streaks}>
         <StreakFigure label="Current streak" dayCount={status.currentStreak} />

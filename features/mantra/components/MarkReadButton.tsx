@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useExclusiveWrite, useServices } from '@/features/core';
 import { markMantraRead, type MantraStatus } from '@/repositories/mantra/mantra';
-import { Button, type ButtonVariant } from '@/shared/components/Button';
+import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
@@ -11,14 +11,17 @@ import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 const RIPPLE_DURATION_MS = 650;
 const RIPPLE_GROWTH = 0.45;
+/** The width of the button that the badge replaces. */
+const BADGE_MIN_WIDTH = 96;
 
 interface MarkReadButtonProps {
   status: MantraStatus;
-  variant: ButtonVariant;
+  /** For the card on Today, where a wider read state would rewrap the mantra. */
+  isCompact?: boolean;
 }
 
 /** Records today's read, then shows that it is done. */
-export function MarkReadButton({ status, variant }: MarkReadButtonProps) {
+export function MarkReadButton({ status, isCompact = false }: MarkReadButtonProps) {
   const styles = useStyles();
   const services = useServices();
   const runExclusiveWrite = useExclusiveWrite();
@@ -45,13 +48,13 @@ export function MarkReadButton({ status, variant }: MarkReadButtonProps) {
         <View style={styles.badge}>
           <Icon name="check" size={16} color="accentText" />
           <Text variant="label" color="accentText">
-            Read today
+            {isCompact ? 'Read' : 'Read today'}
           </Text>
         </View>
       ) : (
         <Button
           label="Mark read"
-          variant={variant}
+          variant={isCompact ? 'tonal' : 'primary'}
           onPress={() => void runExclusiveWrite(markRead)}
         />
       )}
@@ -68,6 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   badge: {
+    minWidth: BADGE_MIN_WIDTH,
     minHeight: TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ import type { ExerciseCategory } from './exerciseCategory';
 
 const MONTHS_PER_YEAR = 12;
 
-export interface CategoryTotal extends ExerciseCategory {
+interface CategoryTotal extends ExerciseCategory {
   minutes: number;
   count: number;
 }
