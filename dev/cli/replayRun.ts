@@ -58,7 +58,7 @@ async function replayRun([inputPath, ...extraArguments]: string[]) {
     throw new Error('Usage: npm run -s replay-run -- FILE (.route.json, GPX, TCX or FIT)');
   }
   // npm runs a script in the package root, and keeps the caller's directory in INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '.', inputPath);
+  const path = resolve(String(process.env.INIT_CWD ?? '.'), inputPath);
   const services = await createTestServices({ time: Date.now() });
   const replayFile = /\.json$/i.test(path) ? replayRouteFile : replayActivityFile;
   await replayFile(services, path);

@@ -9,7 +9,7 @@ import { drainInbox, type InboxProblem } from './drainInbox';
 import { createWatchTransfer, type ReceivedRun } from './watchTransfer';
 
 /** What the user has not been told yet. */
-export interface WatchNotices {
+interface WatchNotices {
   receivedRuns: ReceivedRun[];
   problems: InboxProblem[];
 }

@@ -13,7 +13,7 @@ const MAX_METERS_PER_MS = 0.012;
 const ORIGIN: Position = { lat: 0, lon: 0 };
 const ORIGIN_RADIUS_METERS = 50_000;
 
-export interface ConvertedRun extends RunTrack {
+interface ConvertedRun extends RunTrack {
   startedAt: number;
   endedAt: number;
   /** The device's distance, for a run that has no points. */
