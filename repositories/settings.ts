@@ -19,7 +19,7 @@ export function toSettingsRow(settings: Settings): SettingsRow {
   };
 }
 
-export async function selectSettings(reader: Reader): Promise<Settings> {
+async function selectSettings(reader: Reader): Promise<Settings> {
   const row = await reader.getFirst<SettingsRow>('SELECT * FROM Settings WHERE id = 1');
   return row ? toSettings(row) : DEFAULT_SETTINGS;
 }
