@@ -4,11 +4,9 @@ import { trimTrack } from '@/shared/domain/runs/trim';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 
-/** The columns of a `Run`. */
-export const RUN_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
-  utcOffsetMinutes, date, movingSeconds, distanceMeters, state`;
-
-export const RUN_LIST_COLUMNS = `${RUN_COLUMNS}, thumbnailPath`;
+/** The columns of a `RunListItem`. */
+export const RUN_LIST_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
+  utcOffsetMinutes, date, movingSeconds, distanceMeters, state, thumbnailPath`;
 
 const POINTS_PER_STATEMENT = 250;
 

@@ -47,10 +47,12 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
   const [isRouteShown, setIsRouteShown] = useState(false);
   const { photo, pickPhoto, removePhoto, handleLoad, handleError } = useSharePhoto();
   const hasPhoto = 'uri' in photo;
-  const previewWidth = Math.min(
+  const maxPreviewWidth = Math.min(
     window.width - 2 * SCREEN_GUTTER,
     (window.height * MAX_PREVIEW_HEIGHT_FRACTION * CANVAS_WIDTH) / CANVAS_HEIGHT,
   );
+  // A multiple of 4 gives the 4:5 preview whole-point edges, so no seam shows beside the photo.
+  const previewWidth = 4 * Math.floor(maxPreviewWidth / 4);
 
   async function shareImage() {
     if (!canvasRef.current) {

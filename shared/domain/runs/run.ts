@@ -6,7 +6,7 @@ export const RUN_STATES = ['recording', 'paused', 'finished', 'saved'] as const;
 
 export type RunSource = (typeof RUN_SOURCES)[number];
 export type RunMode = (typeof RUN_MODES)[number];
-export type RunState = (typeof RUN_STATES)[number];
+type RunState = (typeof RUN_STATES)[number];
 
 export interface Run {
   id: string;

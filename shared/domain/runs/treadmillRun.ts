@@ -23,7 +23,7 @@ export type DurationText = v.InferOutput<typeof durationTextSchema>;
 export type TreadmillRunInput = v.InferInput<ReturnType<typeof createTreadmillRunSchema>>;
 
 /** Returns whole seconds, or NaN if a part is not a number. An empty part counts as zero. */
-export function parseDurationText({ hours, minutes, seconds }: DurationText): number {
+function parseDurationText({ hours, minutes, seconds }: DurationText): number {
   const parsePart = (text: string) => (text.trim() === '' ? 0 : parseDecimal(text));
   return Math.round(parsePart(hours) * 3600 + parsePart(minutes) * 60 + parsePart(seconds));
 }
