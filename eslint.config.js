@@ -52,6 +52,8 @@ module.exports = defineConfig([
         'error',
         ...NETWORK_APIS.map((property) => ({ property, message: NETWORK_MESSAGE })),
       ],
+      // Reports a component or hook that React Compiler skips.
+      'react-hooks/todo': 'error',
       'no-restricted-imports': ['error', { name: 'expo/fetch', message: NETWORK_MESSAGE }],
       'no-restricted-syntax': [
         'error',
