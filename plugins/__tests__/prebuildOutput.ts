@@ -4,28 +4,21 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { XMLParser } from 'fast-xml-parser';
-
-const xmlParser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  isArray: (name) => name === 'uses-permission',
-});
+import { XML } from 'expo/config-plugins';
 
 export const getOutputPath = (...segments) =>
   path.join(process.env.PREBUILD_DIRECTORY, ...segments);
 
 export const readText = (filePath) => readFileSync(filePath, 'utf8');
-export const readXml = (filePath) => xmlParser.parse(readText(filePath));
+export const readXml = (filePath) => XML.parseXMLAsync(readText(filePath));
 export const readPlist = (filePath) => plist.parse(readText(filePath));
 
 /** Returns the short names of the permissions that the manifests request and remove. */
-export function readPermissions(...manifestPaths) {
-  const elements = manifestPaths.flatMap(
-    (manifestPath) => readXml(manifestPath).manifest['uses-permission'] ?? [],
-  );
-  const getName = (element) => element['android:name'].replace('android.permission.', '');
-  const isRemoval = (element) => element['tools:node'] === 'remove';
+export async function readPermissions(...manifestPaths) {
+  const documents = await Promise.all(manifestPaths.map(readXml));
+  const elements = documents.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const getName = (element) => element.$['android:name'].replace('android.permission.', '');
+  const isRemoval = (element) => element.$['tools:node'] === 'remove';
   const removed = new Set(elements.filter(isRemoval).map(getName));
   const requested = new Set(elements.map(getName).filter((name) => !removed.has(name)));
   return { requested: [...requested].sort(), removed: [...removed].sort() };

@@ -33,8 +33,12 @@ describe.each(['default', 'with-watch-apps'])('the %s build', (buildName) => {
     const mainManifest = `${sourceDirectory}/main/AndroidManifest.xml`;
     const releaseManifest = `${sourceDirectory}/release/AndroidManifest.xml`;
 
-    it('requests only the documented permissions in release', () => {
-      const { requested } = readPermissions(releaseManifest, mainManifest, ...libraryManifests);
+    it('requests only the documented permissions in release', async () => {
+      const { requested } = await readPermissions(
+        releaseManifest,
+        mainManifest,
+        ...libraryManifests,
+      );
 
       expect(requested).toEqual([
         'ACCESS_BACKGROUND_LOCATION',
@@ -49,29 +53,34 @@ describe.each(['default', 'with-watch-apps'])('the %s build', (buildName) => {
       ]);
     });
 
-    it('removes the permissions that Maven dependencies add in release', () => {
-      expect(readPermissions(releaseManifest, mainManifest).removed).toEqual(
+    it('removes the permissions that Maven dependencies add in release', async () => {
+      const { removed } = await readPermissions(releaseManifest, mainManifest);
+
+      expect(removed).toEqual(
         expect.arrayContaining(['ACCESS_NETWORK_STATE', 'INTERNET', 'WAKE_LOCK']),
       );
     });
 
-    it('keeps INTERNET in debug', () => {
-      expect(readPermissions(mainManifest).requested).toContain('INTERNET');
+    it('keeps INTERNET in debug', async () => {
+      const { requested } = await readPermissions(mainManifest);
+
+      expect(requested).toContain('INTERNET');
     });
 
-    it('disables backup', () => {
-      expect(readXml(mainManifest).manifest.application).toMatchObject({
+    it('disables backup', async () => {
+      const { manifest } = await readXml(mainManifest);
+
+      expect(manifest.application[0].$).toMatchObject({
         'android:allowBackup': 'false',
         'android:dataExtractionRules': '@xml/data_extraction_rules',
       });
     });
 
-    it.each(['cloud-backup', 'device-transfer'])('excludes all files from %s', (section) => {
-      const rules = readXml(`${sourceDirectory}/main/res/xml/data_extraction_rules.xml`);
+    it.each(['cloud-backup', 'device-transfer'])('excludes all files from %s', async (section) => {
+      const rules = await readXml(`${sourceDirectory}/main/res/xml/data_extraction_rules.xml`);
 
-      expect(rules['data-extraction-rules'][section].exclude).toContainEqual({
-        domain: 'file',
-        path: '.',
+      expect(rules['data-extraction-rules'][section][0].exclude).toContainEqual({
+        $: { domain: 'file', path: '.' },
       });
     });
   });

@@ -54,10 +54,12 @@ describe('with DAYSTRIDE_WATCH_APPS=1', () => {
     expect(existsSync(getOutputPath(iconPath))).toBe(true);
   });
 
-  it('requests only location and notifications in the Wear OS manifest', () => {
+  it('requests only location and notifications in the Wear OS manifest', async () => {
     const manifestPath = getOutputPath('watch/wearos/src/main/AndroidManifest.xml');
 
-    expect(readPermissions(manifestPath).requested).toEqual([
+    const { requested } = await readPermissions(manifestPath);
+
+    expect(requested).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'FOREGROUND_SERVICE',
