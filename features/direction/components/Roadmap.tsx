@@ -7,9 +7,10 @@ import Sortable from 'react-native-sortables';
 import { runWrite, useServices } from '@/features/core';
 import { reorderLifeAreas } from '@/repositories/direction/lifeAreas';
 import { Divider } from '@/shared/components/Divider';
+import { DRAG_DELAY_MS, getReorderProps } from '@/shared/components/reorderProps';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 
-import { DRAG_DELAY_MS, RoadmapRow } from './RoadmapRow';
+import { RoadmapRow } from './RoadmapRow';
 
 interface RoadmapProps {
   areas: LifeAreaProgress[];
@@ -24,7 +25,7 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
 
   async function moveArea(fromIndex: number, toIndex: number) {
     const area = areas[fromIndex];
-    if (!area || !areas[toIndex] || fromIndex === toIndex) {
+    if (!area || fromIndex === toIndex) {
       return;
     }
     const lifeAreaIds = areas.filter((other) => other !== area).map(({ id }) => id);
@@ -43,16 +44,26 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
       keyExtractor={(area) => area.id}
       renderItem={({ item, index }) => (
         <View>
-          <RoadmapRow area={item} onMove={(offset) => void moveArea(index, index + offset)} />
+          <RoadmapRow
+            area={item}
+            reorderProps={getReorderProps(
+              index,
+              areas.length,
+              (toIndex) => void moveArea(index, toIndex),
+            )}
+          />
           {index < areas.length - 1 && <Divider />}
         </View>
       )}
+      sortEnabled={areas.length > 1}
+      onDragStart={() => services.adapters.haptics.playFeedback('light')}
       onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}
       scrollableRef={scrollViewRef}
       dragActivationDelay={DRAG_DELAY_MS}
       overDrag="vertical"
       activeItemScale={1.04}
       activeItemShadowOpacity={0}
+      enableActiveItemSnap={false}
       itemEntering={null}
       itemExiting={null}
     />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useServices } from '@/features/core';
+import type { ReorderProps } from '@/shared/components/reorderProps';
 import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
 import { Touchable } from '@/shared/components/Touchable';
@@ -13,36 +13,21 @@ import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { formatWeekProgress } from '../formatWeekProgress';
 import { WeekProgressBar } from './WeekProgressBar';
 
-/** A press that lasts this long starts a drag instead of opening the area. */
-export const DRAG_DELAY_MS = 300;
-
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
-
 interface RoadmapRowProps {
   area: LifeAreaProgress;
-  /** The accessibility action that replaces the drag. */
-  onMove: (indexOffset: -1 | 1) => void;
+  reorderProps: ReorderProps;
 }
 
-export function RoadmapRow({ area, onMove }: RoadmapRowProps) {
+export function RoadmapRow({ area, reorderProps }: RoadmapRowProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { haptics } = useServices().adapters;
   const { formatter } = useLocalContext();
   const progressText = formatWeekProgress(area, formatter);
   return (
     <Touchable
       accessibilityLabel={[area.name, area.description, progressText].filter(Boolean).join(', ')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
+      {...reorderProps}
       onPress={() => navigation.navigate('LifeArea', { lifeAreaId: area.id })}
-      delayLongPress={DRAG_DELAY_MS}
-      onLongPress={() => haptics.playFeedback('light')}
       style={styles.row}
     >
       <Tile name={area.name} color={area.color} size={TARGET_SIZE} />
