@@ -28,8 +28,12 @@ export function SwipeableNoteRow({ note, terms, hasDivider }: SwipeableNoteRowPr
   const services = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
 
-  // FlashList reuses the row of a deleted note for another one.
-  useEffect(() => swipeable.current?.reset(), [note.id]);
+  // FlashList reuses the row of a deleted note for another one. `reset` returns it without an
+  // animation. Only `close` disables the tap gesture of an open row, which would cancel a press.
+  useEffect(() => {
+    swipeable.current?.reset();
+    swipeable.current?.close();
+  }, [note.id]);
 
   async function deleteRow() {
     if (!(await runWrite(() => deleteNoteWithUndo(services, note.id)))) {
