@@ -69,7 +69,7 @@ test.describe('weekly review', () => {
     await expect(app.getControl('group', /^Running, 23\.0 km/)).toBeVisible();
   });
 
-  test('adds a task to an area with nothing done for two weeks', async ({ app }) => {
+  test('adds a task to an area that has none', async ({ app }) => {
     await app.openTab('Direction');
     await addLifeArea(app, 'Family');
     await openWeeklyReview(app);

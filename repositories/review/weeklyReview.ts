@@ -15,7 +15,8 @@ import {
   type LocalDate,
 } from '@/shared/domain/localDate';
 import { getReflectionNoteId } from '@/shared/domain/review/reflection';
-import { toInstant } from '@/shared/domain/timeZone';
+
+import { selectInactiveAreas, selectUnusedAreas } from './inactiveAreas';
 
 export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = [
   'mission',
@@ -27,8 +28,6 @@ export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = [
   'mantra',
   'notes',
 ];
-
-const INACTIVITY_DAY_COUNT = 14;
 
 /** A figure of the reviewed week, and of the week before it. */
 export interface Comparison {
@@ -47,35 +46,14 @@ export interface WeeklyReview {
   mantraDayCount: Comparison;
   /** The areas with nothing done in the 14 days up to the week's end, or up to today. */
   inactiveAreas: LifeArea[];
+  /** The areas that have no task at all. */
+  unusedAreas: LifeArea[];
   hasReflection: boolean;
 }
 
 async function selectDoneCount(reader: Reader, range: DateRange): Promise<number> {
   const days = await selectDayProgress(reader, range);
   return days.reduce((sum, day) => sum + day.doneCount, 0);
-}
-
-/** A done task counts if it was due in the period, or if it was completed in it, however late. */
-async function selectInactiveAreas(
-  reader: Reader,
-  endDate: LocalDate,
-  timeZone: string,
-): Promise<LifeArea[]> {
-  const startDate = addDays(endDate, 1 - INACTIVITY_DAY_COUNT);
-  const getStartInstant = (date: LocalDate) => toInstant({ date, minuteOfDay: 0 }, timeZone);
-  // The life area index orders completedAt within a series, so each series takes one index search.
-  const activeAreas = await reader.getAll<{ id: string }>(
-    `SELECT id FROM LifeArea WHERE EXISTS (
-       SELECT 1 FROM (SELECT NULL AS id UNION ALL SELECT id FROM RepeatSeries) AS Series
-       CROSS JOIN Task ON Task.lifeAreaId = LifeArea.id AND Task.seriesId IS Series.id
-       WHERE Task.deletedAt IS NULL AND Task.completedAt >= ? AND Task.completedAt < ?
-     )`,
-    [getStartInstant(startDate), getStartInstant(addDays(endDate, 1))],
-  );
-  const areas = await selectLifeAreaProgress(reader, { startDate, endDate });
-  return areas.filter(
-    (area) => area.doneCount === 0 && !activeAreas.some(({ id }) => id === area.id),
-  );
 }
 
 /** Returns the review of the week that contains `date`. A task counts in the week that it was due. */
@@ -118,6 +96,7 @@ export function loadWeeklyReview(
         today < week.endDate ? today : week.endDate,
         clock.getTimeZone(),
       ),
+      unusedAreas: await selectUnusedAreas(reader),
       hasReflection: reflection !== null,
     };
   });

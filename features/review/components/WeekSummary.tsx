@@ -7,6 +7,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { ListRow } from '@/shared/components/ListRow';
 import { Tile } from '@/shared/components/Tile';
 import { SPACING } from '@/shared/constants/layout';
+import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { ActivityCards } from './ActivityCards';
@@ -17,8 +18,26 @@ function hasValue({ current, previous }: Comparison): boolean {
   return current > 0 || previous > 0;
 }
 
-export function WeekSummary({ review }: { review: WeeklyReview }) {
+function AddTaskRow({ area: { id, name, color } }: { area: LifeArea }) {
   const navigation = useStackNavigation();
+  return (
+    <ListRow
+      title={name}
+      leading={<Tile name={name} color={color} />}
+      trailing={
+        <Button
+          label="Add task"
+          accessibilityLabel={`Add task to ${name}`}
+          icon="plus"
+          variant="tonal"
+          onPress={() => navigation.navigate('TaskEditor', { lifeAreaId: id })}
+        />
+      }
+    />
+  );
+}
+
+export function WeekSummary({ review }: { review: WeeklyReview }) {
   const { doneCount, distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount } = review;
   const figures = [doneCount, distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount];
   return (
@@ -43,23 +62,15 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
       )}
       <RowSection
         title="Resting for now"
-        message="These have been quiet for two weeks. Add a small step when you’re ready."
+        message="Quiet for two weeks. Add a small step when you’re ready."
         items={review.inactiveAreas}
-        renderItem={({ id, name, color }) => (
-          <ListRow
-            title={name}
-            leading={<Tile name={name} color={color} />}
-            trailing={
-              <Button
-                label="Add task"
-                accessibilityLabel={`Add task to ${name}`}
-                icon="plus"
-                variant="tonal"
-                onPress={() => navigation.navigate('TaskEditor', { lifeAreaId: id })}
-              />
-            }
-          />
-        )}
+        renderItem={(area) => <AddTaskRow area={area} />}
+      />
+      <RowSection
+        title="Ready when you are"
+        message="No tasks here yet. What could a first step be?"
+        items={review.unusedAreas}
+        renderItem={(area) => <AddTaskRow area={area} />}
       />
     </>
   );

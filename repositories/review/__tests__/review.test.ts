@@ -131,9 +131,35 @@ describe('loadWeeklyReview', () => {
   );
 
   it('ignores later tasks when it finds the inactive areas of a past week', async () => {
+    await addDoneTask('2026-12-01');
     await addDoneTask(TODAY);
 
     expect(await listInactiveNames('2027-01-13')).toEqual(['Health']);
+  });
+
+  it('does not report a new area without tasks as inactive', async () => {
+    expect(await listInactiveNames()).toEqual([]);
+  });
+
+  it.each([
+    ['2027-01-08', ['Health']],
+    ['2027-01-09', []],
+  ])(
+    'with an open first task due on %s, reports the inactive areas %j',
+    async (dueDate, expected) => {
+      await addFirstTask(services, { title: 'Stretch', dueDate, lifeAreaId });
+
+      expect(await listInactiveNames()).toEqual(expected);
+    },
+  );
+
+  it('reports only the areas without tasks as unused', async () => {
+    await addLifeArea(services, 'Family');
+    await addFirstTask(services, { title: 'Stretch', dueDate: TODAY, lifeAreaId });
+
+    const { unusedAreas } = await loadWeeklyReview(services, TODAY, TODAY);
+
+    expect(unusedAreas).toMatchObject([{ name: 'Family' }]);
   });
 
   it('finds the reflection of the week, whatever its title', async () => {
