@@ -8,7 +8,7 @@ import {
 } from '@/repositories/direction/lifeAreas';
 import { loadLifeAreaOverview, loadLifeAreaTasks } from '@/repositories/direction/lifeAreaTasks';
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
-import { loadRoadmap } from '@/repositories/direction/roadmap';
+import { loadDirection } from '@/repositories/direction/roadmap';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { getToday } from '@/shared/domain/timeZone';
 
@@ -28,9 +28,9 @@ export const DIRECTION_OPERATIONS: Operation[] = [
   {
     name: 'loadDirection',
     kind: 'read',
-    prepare: (services) => () =>
-      Promise.all([loadMissionText(services), loadRoadmap(services, getToday(services.clock))]),
+    prepare: (services) => () => loadDirection(services, getToday(services.clock)),
   },
+  { name: 'loadMission', kind: 'read', prepare: (services) => () => loadMissionText(services) },
   { name: 'loadLifeAreas', kind: 'read', prepare: (services) => () => loadLifeAreas(services) },
   {
     name: 'loadLifeAreaOverview',
@@ -81,10 +81,9 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     },
   },
   {
-    // Exceeds one frame: it rewrites every task that the area ever had, here a tenth of all tasks.
+    // Rewrites every task that the area ever had, here a tenth of all tasks.
     name: 'deleteLifeArea',
     kind: 'write',
-    budgetMs: 50,
     isBounded: false,
     async prepare(services) {
       const lifeAreaId = await addLifeArea(services, services.generateId());

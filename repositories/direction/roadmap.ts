@@ -4,6 +4,7 @@ import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 
 import { selectLifeAreas } from './lifeAreas';
+import { loadMissionText } from './mission';
 
 /** Returns every life area in Roadmap order, with the counts of its tasks that are due in `range`. */
 export async function selectLifeAreaProgress(
@@ -32,4 +33,8 @@ export async function loadRoadmap(
   const week = getPeriodRange(today, 'week');
   await tryEnsureOccurrences(context, week.endDate);
   return context.database.read((reader) => selectLifeAreaProgress(reader, week));
+}
+
+export async function loadDirection(context: RepositoryContext, today: LocalDate) {
+  return { missionText: await loadMissionText(context), areas: await loadRoadmap(context, today) };
 }

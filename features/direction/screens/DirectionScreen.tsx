@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useLiveQuery, useServices } from '@/features/core';
-import { loadMissionText } from '@/repositories/direction/mission';
-import { loadRoadmap } from '@/repositories/direction/roadmap';
+import { loadDirection } from '@/repositories/direction/roadmap';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
@@ -22,11 +21,10 @@ export function DirectionScreen() {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const { today } = useLocalContext();
-  const mission = useLiveQuery(['mission'], loadMissionText);
-  const roadmap = useLiveQuery(['lifeAreas', 'tasks'], loadRoadmap, today);
+  const query = useLiveQuery(['mission', 'lifeAreas', 'tasks'], loadDirection, today);
+  const direction = query.data;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const openNewArea = () => navigation.navigate('LifeAreaEditor', { lifeAreaId: generateId() });
-  const reloadAll = () => [mission, roadmap].forEach((query) => query.retry());
 
   return (
     <View style={styles.screen}>
@@ -40,13 +38,11 @@ export function DirectionScreen() {
         />
       </TabHeader>
       <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        {mission.data === undefined || roadmap.data === undefined ? (
-          <QueryFallback
-            query={{ hasError: mission.hasError || roadmap.hasError, retry: reloadAll }}
-          />
+        {direction === undefined ? (
+          <QueryFallback query={query} />
         ) : (
           <>
-            <MissionCard text={mission.data} />
+            <MissionCard text={direction.missionText} />
             <View>
               <SectionHeader title="Roadmap">
                 <IconButton
@@ -56,7 +52,7 @@ export function DirectionScreen() {
                   onPress={openNewArea}
                 />
               </SectionHeader>
-              {roadmap.data.length === 0 ? (
+              {direction.areas.length === 0 ? (
                 <EmptyState
                   icon="compass"
                   timeOfDay="day"
@@ -65,10 +61,10 @@ export function DirectionScreen() {
                   action={{ label: 'Add your first area', icon: 'plus', onPress: openNewArea }}
                 />
               ) : (
-                <Roadmap areas={roadmap.data} scrollViewRef={scrollViewRef} />
+                <Roadmap areas={direction.areas} scrollViewRef={scrollViewRef} />
               )}
             </View>
-            {roadmap.data.length > 1 && (
+            {direction.areas.length > 1 && (
               <Text variant="caption" color="textSecondary" isCentered>
                 Hold an area to move it.
               </Text>
