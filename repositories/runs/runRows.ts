@@ -1,6 +1,7 @@
 import { UserError } from '@/shared/domain/errors';
 import type { RunListItem, RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 import { trimTrack } from '@/shared/domain/runs/trim';
+import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 
@@ -69,17 +70,14 @@ export async function insertRunPoints(
   // Bound values take half the time of json_each, which prints and parses every coordinate.
   for (let index = 0; index < points.length; index += POINTS_PER_STATEMENT) {
     const batch = points.slice(index, index + POINTS_PER_STATEMENT);
+    const params: SqlValue[] = [runKey];
+    for (const { t, lat, lon, accuracyM, segment } of batch) {
+      params.push(t, lat, lon, accuracyM, segment);
+    }
     await transaction.run(
       `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
-       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?)').join()}`,
-      batch.flatMap(({ t, lat, lon, accuracyM, segment }) => [
-        runKey,
-        t,
-        lat,
-        lon,
-        accuracyM,
-        segment,
-      ]),
+       SELECT ?, * FROM (VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()})`,
+      params,
     );
   }
 }

@@ -1,4 +1,5 @@
 import {
+  coversDistance,
   DISTANCE_TOLERANCE_METERS,
   interpolateSeconds,
   type Progress,
@@ -27,43 +28,39 @@ export function getBestDistanceName(distanceMeters: number): string {
   return distance.name;
 }
 
-/** Returns the shortest time over the stretches of `distanceMeters` that end at a sample. */
+/**
+ * Slides a window of `distanceMeters` along `samples`. The fastest stretch starts or ends at a
+ * sample, and its other end is interpolated only if the samples inside it are fast enough.
+ */
 function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
   let fastestSeconds = Infinity;
-  let from = samples[0];
-  let to = samples[1];
-  let toIndex = 1;
-  const minStartMeters = (from?.meters ?? 0) - DISTANCE_TOLERANCE_METERS;
+  // The window starts between `start` and `afterStart`, and ends between `beforeEnd` and `end`.
+  let start: Progress | undefined;
+  let afterStartIndex = 0;
+  let afterStart = samples[afterStartIndex];
+  let beforeEnd: Progress = { meters: 0, seconds: 0 };
   for (const end of samples) {
     const startMeters = end.meters - distanceMeters;
-    while (to && to.meters <= startMeters + DISTANCE_TOLERANCE_METERS) {
-      from = to;
-      to = samples[++toIndex];
+    while (afterStart && afterStart.meters <= startMeters + DISTANCE_TOLERANCE_METERS) {
+      start = afterStart;
+      afterStart = samples[++afterStartIndex];
+      if (beforeEnd.seconds - start.seconds < fastestSeconds) {
+        const endSeconds = interpolateSeconds(beforeEnd, end, start.meters + distanceMeters);
+        fastestSeconds = Math.min(fastestSeconds, endSeconds - start.seconds);
+      }
     }
-    if (from && to && startMeters >= minStartMeters) {
-      const seconds = end.seconds - interpolateSeconds(from, to, startMeters);
-      fastestSeconds = seconds < fastestSeconds ? seconds : fastestSeconds;
+    if (start && afterStart && end.seconds - afterStart.seconds < fastestSeconds) {
+      const startSeconds = interpolateSeconds(start, afterStart, startMeters);
+      fastestSeconds = Math.min(fastestSeconds, end.seconds - startSeconds);
     }
+    beforeEnd = end;
   }
   return fastestSeconds;
 }
 
 /** Returns an effort for each of `BEST_DISTANCES` that the run covers. */
-export function computeEfforts(timeline: Timeline): Effort[] {
-  // The fastest stretch starts or ends at a sample. One that starts at a sample ends at a sample
-  // of the mirrored run.
-  const mirroredSamples = timeline.samples
-    .map(({ meters, seconds }) => ({ meters: -meters, seconds: -seconds }))
-    .reverse();
-  return BEST_DISTANCES.filter(
-    ({ meters }) => meters <= timeline.distanceMeters + DISTANCE_TOLERANCE_METERS,
-  )
-    .map(({ meters }) => ({
-      distanceMeters: meters,
-      seconds: Math.min(
-        findFastestSeconds(timeline.samples, meters),
-        findFastestSeconds(mirroredSamples, meters),
-      ),
-    }))
+export function computeEfforts({ samples, distanceMeters }: Timeline): Effort[] {
+  return BEST_DISTANCES.filter(({ meters }) => coversDistance(distanceMeters, meters))
+    .map(({ meters }) => ({ distanceMeters: meters, seconds: findFastestSeconds(samples, meters) }))
     .filter(({ seconds }) => seconds > 0 && Number.isFinite(seconds));
 }

@@ -4,9 +4,15 @@ import type { TimelineSample } from './timeline';
 export const THUMBNAIL_SIZE = 56;
 const THUMBNAIL_BOX = { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, padding: 10 };
 const THUMBNAIL_TOLERANCE = 1 / 60;
+/** Far more than the thumbnail resolves. A longer run is sampled at a wider stride. */
+const MAX_SAMPLE_COUNT = 1000;
 
 /** Returns SVG path data in a square of `THUMBNAIL_SIZE`, or null if there is no route. */
 export function createThumbnailPath(samples: readonly TimelineSample[]): string | null {
-  const shape = createRouteShape(samples, THUMBNAIL_TOLERANCE);
+  const stride = Math.ceil(samples.length / MAX_SAMPLE_COUNT);
+  const keptSamples = samples.filter(
+    (_, index) => index % stride === 0 || index === samples.length - 1,
+  );
+  const shape = createRouteShape(keptSamples, THUMBNAIL_TOLERANCE);
   return shape && toPathData(fitRoute(shape, THUMBNAIL_BOX));
 }

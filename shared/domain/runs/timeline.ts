@@ -21,10 +21,19 @@ export interface Timeline extends RunTotals {
 /** Absorbs floating-point error, so that a route of exactly 5 km reaches 5 km. */
 export const DISTANCE_TOLERANCE_METERS = 0.01;
 
+/** Returns true if a measured distance of `meters` reaches `requiredMeters`. */
+export function coversDistance(meters: number, requiredMeters: number): boolean {
+  return meters + DISTANCE_TOLERANCE_METERS >= requiredMeters;
+}
+
+export function roundToSeconds(durationMs: number): number {
+  return Math.round(durationMs / MS_PER_SECOND);
+}
+
 /** Returns the moving time, rounded to whole seconds. */
 export function sumMovingSeconds(segments: readonly RunSegment[]): number {
   const movingMs = segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
-  return Math.round(movingMs / MS_PER_SECOND);
+  return roundToSeconds(movingMs);
 }
 
 export function createTimeline({ segments, points }: RunTrack): Timeline {
