@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { canRecordWith } from '@/shared/domain/recording/locationAccess';
-import type { LocationFix } from '@/shared/domain/runs/run';
+import type { LocationFix, Position } from '@/shared/domain/runs/run';
 import type {
   FixHandler,
   LocationAccess,
@@ -14,6 +14,7 @@ interface LocationState {
   isUpdating: boolean;
   /** What `getUpdateState` reports if updates were running when the app was killed. */
   updateStateAfterKill: LocationUpdateState;
+  recentPosition: Position | null;
   settingsOpenCount: number;
 }
 
@@ -31,6 +32,7 @@ export function createMemoryLocation(access: LocationAccess): MemoryLocation {
     access,
     isUpdating: false,
     updateStateAfterKill: 'stopped',
+    recentPosition: null,
     settingsOpenCount: 0,
   }));
   const signalListeners = new Set<(fix: LocationFix) => void>();
@@ -57,6 +59,7 @@ export function createMemoryLocation(access: LocationAccess): MemoryLocation {
       const { isUpdating, updateStateAfterKill } = state.getState();
       return Promise.resolve(isUpdating ? updateStateAfterKill : 'stopped');
     },
+    getRecentPosition: () => Promise.resolve(state.getState().recentPosition),
     watchSignal(listener) {
       signalListeners.add(listener);
       return () => signalListeners.delete(listener);

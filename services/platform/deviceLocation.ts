@@ -3,6 +3,7 @@ import {
   ActivityType,
   getBackgroundPermissionsAsync,
   getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
   PermissionStatus,
@@ -20,6 +21,8 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { COLORS } from '@/shared/constants/colors';
 import { logError } from '@/shared/domain/errors';
+import { SIGNAL_TIMEOUT_MS } from '@/shared/domain/recording/gpsStatus';
+import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
 import type { LocationFix } from '@/shared/domain/runs/run';
 import type { LocationAccess, LocationSource } from '@/shared/types/location';
 
@@ -76,6 +79,20 @@ async function getAccess(): Promise<LocationAccess> {
   return (await getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }
 
+/** Returns false if the system ignored the request, as iOS does after its one prompt. */
+async function promptForBackgroundPermission(): Promise<boolean> {
+  // A system prompt takes the app out of the active state.
+  let isPromptShown = false;
+  const subscription = AppState.addEventListener('change', () => {
+    isPromptShown = true;
+  });
+  try {
+    return (await requestBackgroundPermissionsAsync()).granted || isPromptShown;
+  } finally {
+    subscription.remove();
+  }
+}
+
 export const deviceLocation: LocationSource = {
   getAccess,
 
@@ -98,7 +115,10 @@ export const deviceLocation: LocationSource = {
 
   async requestBackgroundPermission() {
     const { canAskAgain } = await getBackgroundPermissionsAsync();
-    await (canAskAgain ? requestBackgroundPermissionsAsync() : Linking.openSettings());
+    // On iOS, canAskAgain is true again after each launch.
+    if (!canAskAgain || !(await promptForBackgroundPermission())) {
+      await Linking.openSettings();
+    }
   },
 
   openSettings: (access) =>
@@ -131,6 +151,14 @@ export const deviceLocation: LocationSource = {
       return 'stopped';
     }
     return AppState.currentState === 'background' ? 'deliveringInBackground' : 'registered';
+  },
+
+  async getRecentPosition() {
+    const location = await getLastKnownPositionAsync({
+      maxAge: SIGNAL_TIMEOUT_MS,
+      requiredAccuracy: MAX_ACCURACY_METERS,
+    });
+    return location && { lat: location.coords.latitude, lon: location.coords.longitude };
   },
 
   watchSignal(listener) {

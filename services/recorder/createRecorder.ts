@@ -24,6 +24,7 @@ import type { Adapters } from '@/shared/types/adapters';
 import type { FixHandler } from '@/shared/types/location';
 
 import { createRunSession, type RunSession } from './createRunSession';
+import { getTrackingStatus } from './getTrackingStatus';
 import { playCues } from './playCues';
 
 interface EndedRun extends RunTotals {
@@ -98,7 +99,7 @@ export async function createRecorder(
     const { row, segments, points } = storedRun;
     const track = restoreTrack(row.startedAt, segments, points);
     const recoveredSession = openSession(row, track);
-    if (!canReattach(track, await location.getUpdateState(), context.clock.getTime())) {
+    if (!canReattach(track, await getTrackingStatus(location), context.clock.getTime())) {
       await recoveredSession.interrupt();
       await location.stopUpdates().catch(logError);
     }

@@ -4,6 +4,7 @@ import { logError } from '@/shared/domain/errors';
 import type { ActiveRun } from '@/shared/domain/recording/activeRun';
 import { getSplitCueText, getTargetCueText } from '@/shared/domain/recording/cueText';
 import { getMovingMs } from '@/shared/domain/recording/track';
+import { roundToSeconds } from '@/shared/domain/runs/timeline';
 import { DEFAULT_SETTINGS, type Units } from '@/shared/domain/settings';
 import type { CuePlayer } from '@/shared/types/cues';
 
@@ -32,7 +33,8 @@ export async function playCues(
   }
   // The target cue states the distance and time, so it replaces a split at the same fix.
   if (voiceCues && isTargetCueDue) {
-    cues.speak(getTargetCueText(targetMeters, getMovingMs(track, targetReachedAt), units));
+    const movingSeconds = roundToSeconds(getMovingMs(track, targetReachedAt));
+    cues.speak(getTargetCueText(targetMeters, movingSeconds, units));
   } else if (voiceCues && spokenSplits && isSplitCueDue(units)) {
     cues.speak(getSplitCueText(track.progress.lastSplits[units], units));
   }

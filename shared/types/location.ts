@@ -1,4 +1,4 @@
-import type { LocationFix } from '@/shared/domain/runs/run';
+import type { LocationFix, Position } from '@/shared/domain/runs/run';
 
 /** `deniedOnce` is a refusal after which the system still allows another request. */
 export type LocationAccess =
@@ -36,6 +36,8 @@ export interface LocationSource {
   /** Does nothing if updates are stopped. */
   stopUpdates(): Promise<void>;
   getUpdateState(): Promise<LocationUpdateState>;
+  /** Returns the system's latest position if it is precise and seconds old. Starts no search. */
+  getRecentPosition(): Promise<Position | null>;
 
   /** Reports each foreground fix, also at a standstill. Returns the unsubscribe function. */
   watchSignal(listener: (fix: LocationFix) => void): () => void;

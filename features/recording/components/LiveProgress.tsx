@@ -7,7 +7,7 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
-import { MS_PER_SECOND } from '@/shared/domain/localDate';
+import { getWholeSeconds } from '@/shared/domain/runs/splits';
 import { toUnitDistance, UNIT_NAMES } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
@@ -15,6 +15,8 @@ import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useActiveRun } from '../hooks/useActiveRun';
 
 const BAR_HEIGHT = 10;
+/** In kilometres or miles. Keeps the last metres from reading as 0.00 before the cue. */
+const MIN_REMAINING_DISTANCE = 0.01;
 
 interface LabelledBarProps {
   accessibilityLabel: string;
@@ -67,8 +69,9 @@ export function LiveProgress() {
   const distance = toUnitDistance(progress.distanceMeters, units);
 
   if (targetMeters === null) {
-    const { count, durationMs } = progress.lastSplits[units];
-    const lastSplitTime = formatDuration(durationMs / MS_PER_SECOND);
+    const lastSplit = progress.lastSplits[units];
+    const { count } = lastSplit;
+    const lastSplitTime = formatDuration(getWholeSeconds(lastSplit));
     return (
       <LabelledBar
         accessibilityLabel={`Progress through this ${UNIT_NAMES[units].singular}`}
@@ -86,7 +89,7 @@ export function LiveProgress() {
     <LabelledBar
       accessibilityLabel="Progress to target"
       fraction={distance / target}
-      startLabel={`${formatNumber(target - distance, 2)} ${units} to go`}
+      startLabel={`${formatNumber(Math.max(MIN_REMAINING_DISTANCE, target - distance), 2)} ${units} to go`}
       endLabel={targetLabel}
     />
   );

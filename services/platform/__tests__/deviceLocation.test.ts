@@ -9,6 +9,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getBackgroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   requestBackgroundPermissionsAsync: jest.fn(),
@@ -99,6 +100,28 @@ describe('access', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('opens settings when the system ignores the background request', async () => {
+    Location.getBackgroundPermissionsAsync.mockResolvedValue(UNDETERMINED);
+    Location.requestBackgroundPermissionsAsync.mockResolvedValue(DENIED);
+
+    await deviceLocation.requestBackgroundPermission();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not open settings when the user refuses the background prompt', async () => {
+    Location.getBackgroundPermissionsAsync.mockResolvedValue(UNDETERMINED);
+    Location.requestBackgroundPermissionsAsync.mockImplementation(async () => {
+      const [, handleChange] = AppState.addEventListener.mock.lastCall;
+      handleChange('inactive');
+      return DENIED;
+    });
+
+    await deviceLocation.requestBackgroundPermission();
+
+    expect(Linking.openSettings).not.toHaveBeenCalled();
+  });
+
   it('opens the location switch on Android, and the app’s settings on iOS', async () => {
     await deviceLocation.openSettings('servicesOff');
 
@@ -174,6 +197,26 @@ describe('the location task', () => {
     AppState.currentState = appState;
 
     expect(await deviceLocation.getUpdateState()).toBe(updateState);
+  });
+});
+
+describe('getRecentPosition', () => {
+  it.each([
+    [createLocation(5), { lat: 51.5, lon: -0.1 }],
+    [null, null],
+  ])('converts the last known location %#', async (location, position) => {
+    Location.getLastKnownPositionAsync.mockResolvedValue(location);
+
+    expect(await deviceLocation.getRecentPosition()).toEqual(position);
+  });
+
+  it('requires an age of at most 10 s and an accuracy within 30 m', async () => {
+    await deviceLocation.getRecentPosition();
+
+    expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({
+      maxAge: 10_000,
+      requiredAccuracy: 30,
+    });
   });
 });
 

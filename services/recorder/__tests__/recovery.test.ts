@@ -1,5 +1,6 @@
 import { createRandom } from '@/dev/demo/random';
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
+import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
 import { createServicesLoader } from '@/services/createServicesLoader';
@@ -27,6 +28,44 @@ it.each([
   const { recorder } = await recordAndRelaunch(state, gap);
 
   expect(recorder.activeRun.getState().isInterrupted).toBe(isInterrupted);
+});
+
+it.each([
+  [4, 60, false],
+  [4, 901, true],
+  [200, 60, true],
+])(
+  'opened with the GPS running %d m from the last point after %d s, isInterrupted is %s',
+  async (meters, gapSeconds, isInterrupted) => {
+    const services = await recordUntilKill('registered', gapSeconds);
+    const { lastPoint } = services.recorder.activeRun.getState().track;
+    services.adapters.location.state.setState({
+      recentPosition: getDestination(lastPoint, meters, 0),
+    });
+
+    const { recorder } = await services.restartApp();
+
+    expect(recorder.activeRun.getState().isInterrupted).toBe(isInterrupted);
+  },
+);
+
+it('interrupts a run whose location permission was withdrawn', async () => {
+  const services = await recordUntilKill('registered', 5);
+  services.adapters.location.state.setState({ access: 'denied' });
+
+  const { recorder } = await services.restartApp();
+
+  expect(recorder.activeRun.getState().isInterrupted).toBe(true);
+});
+
+it('interrupts the run, and still launches, when the location source fails', async () => {
+  const services = await recordUntilKill('registered', 5);
+  services.adapters.location.getUpdateState = () => Promise.reject(new Error('Task lookup failed'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+  const { recorder } = await services.restartApp();
+
+  expect(recorder.activeRun.getState().isInterrupted).toBe(true);
 });
 
 it('ends an interrupted run at its last stored point', async () => {

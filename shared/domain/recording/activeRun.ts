@@ -1,19 +1,16 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
-import type { RunTotals } from '@/shared/domain/runs/run';
-import { DISTANCE_TOLERANCE_METERS } from '@/shared/domain/runs/timeline';
+import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
+import { getDistanceMeters } from '@/shared/domain/runs/haversine';
+import type { Position, RunTotals } from '@/shared/domain/runs/run';
+import { coversDistance, roundToSeconds } from '@/shared/domain/runs/timeline';
 import type { LocationUpdateState } from '@/shared/types/location';
 
 import { getLatestTime, getMovingMs, type Track } from './track';
 
-/**
- * The longest time without a stored point after which a relaunch still continues the segment.
- * A background launch proves that the system kept tracking, and the runner may have stood still.
- */
-const MAX_REATTACH_GAP_MS: Record<LocationUpdateState, number> = {
-  stopped: -Infinity,
-  registered: 30 * MS_PER_SECOND,
-  deliveringInBackground: 15 * MS_PER_MINUTE,
-};
+/** The longest time without a stored point after which a relaunch still continues the segment. */
+const MAX_GAP_MS = 30 * MS_PER_SECOND;
+/** The same limit when the system is known to be tracking. A standing runner produces no points. */
+const MAX_TRACKED_GAP_MS = 15 * MS_PER_MINUTE;
 
 /** The run that is recording or paused. */
 export interface ActiveRun {
@@ -37,18 +34,31 @@ export function getLiveTotals({ track, clockOffsetMs }: ActiveRun, clockTime: nu
   const movingMs = getMovingMs(track, Math.max(clockTime + clockOffsetMs, getLatestTime(track)));
   return {
     distanceMeters: track.progress.distanceMeters,
-    movingSeconds: Math.round(movingMs / MS_PER_SECOND),
+    movingSeconds: roundToSeconds(movingMs),
   };
 }
 
 export function coversTarget(track: Track, targetMeters: number | null): boolean {
-  return (
-    targetMeters !== null &&
-    track.progress.distanceMeters + DISTANCE_TOLERANCE_METERS >= targetMeters
-  );
+  return targetMeters !== null && coversDistance(track.progress.distanceMeters, targetMeters);
+}
+
+/** What the location source reports at a launch that finds an active run. */
+export interface TrackingStatus {
+  updateState: LocationUpdateState;
+  /** Null unless the GPS was already running before the launch. */
+  recentPosition: Position | null;
 }
 
 /** Returns true if a stored `track` kept recording while the app was not running. */
-export function canReattach(track: Track, updateState: LocationUpdateState, now: number): boolean {
-  return track.endedAt === null && now - getLatestTime(track) <= MAX_REATTACH_GAP_MS[updateState];
+export function canReattach(track: Track, status: TrackingStatus, now: number): boolean {
+  const { updateState, recentPosition } = status;
+  if (track.endedAt !== null || updateState === 'stopped') {
+    return false;
+  }
+  const isAtLastPoint =
+    recentPosition !== null &&
+    track.lastPoint !== undefined &&
+    getDistanceMeters(track.lastPoint, recentPosition) <= MAX_ACCURACY_METERS;
+  const isTracked = updateState === 'deliveringInBackground' || isAtLastPoint;
+  return now - getLatestTime(track) <= (isTracked ? MAX_TRACKED_GAP_MS : MAX_GAP_MS);
 }

@@ -1,8 +1,6 @@
-import { MS_PER_SECOND } from '@/shared/domain/localDate';
+import { getWholeSeconds, type CompletedSplit } from '@/shared/domain/runs/splits';
 import { toUnitDistance, UNIT_NAMES } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
-
-import type { CompletedSplit } from './progress';
 
 // The voice is English whatever the phone's locale, so these texts do not use the formatter.
 function describeCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -14,8 +12,8 @@ function describeDistance(unitCount: number, units: Units): string {
   return describeCount(Number(unitCount.toFixed(1)), singular, plural);
 }
 
-function describeDuration(durationMs: number): string {
-  const totalSeconds = Math.round(durationMs / MS_PER_SECOND);
+function describeDuration(durationSeconds: number): string {
+  const totalSeconds = Math.round(durationSeconds);
   const parts = [
     { count: Math.floor(totalSeconds / 3600), name: 'hour' },
     { count: Math.floor(totalSeconds / 60) % 60, name: 'minute' },
@@ -27,14 +25,18 @@ function describeDuration(durationMs: number): string {
     .join(' ');
 }
 
-export function getTargetCueText(targetMeters: number, movingMs: number, units: Units): string {
+export function getTargetCueText(
+  targetMeters: number,
+  movingSeconds: number,
+  units: Units,
+): string {
   const distance = describeDistance(toUnitDistance(targetMeters, units), units);
-  return `Target reached. ${distance} in ${describeDuration(movingMs)}.`;
+  return `Target reached. ${distance} in ${describeDuration(movingSeconds)}.`;
 }
 
 export function getSplitCueText(split: CompletedSplit, units: Units): string {
-  const total = `${describeDistance(split.count, units)} in ${describeDuration(split.endMovingMs)}.`;
+  const total = `${describeDistance(split.count, units)} in ${describeDuration(split.endSeconds)}.`;
   return split.count === 1
     ? total
-    : `${total} Last ${UNIT_NAMES[units].singular}, ${describeDuration(split.durationMs)}.`;
+    : `${total} Last ${UNIT_NAMES[units].singular}, ${describeDuration(getWholeSeconds(split))}.`;
 }

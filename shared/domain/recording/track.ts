@@ -1,8 +1,9 @@
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
 import { getRejectionReason } from '@/shared/domain/runs/gpsFilter';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { LocationFix, RunPoint } from '@/shared/domain/runs/run';
 
-import { advanceProgress, INITIAL_PROGRESS, type Progress } from './progress';
+import { advanceProgress, INITIAL_PROGRESS, type TrackProgress } from './progress';
 
 const MAX_REPAIRABLE_SPAN_MS = 30_000;
 const REPAIR_FIX_COUNT = 3;
@@ -18,8 +19,8 @@ export interface TrackSegment {
 export interface Track extends TrackSegment {
   /** The moving time and progress of the earlier segments. */
   priorMovingMs: number;
-  priorProgress: Progress;
-  progress: Progress;
+  priorProgress: TrackProgress;
+  progress: TrackProgress;
   /** The first and last kept points of the current segment. */
   firstPoint?: RunPoint;
   lastPoint?: RunPoint;
@@ -76,28 +77,31 @@ export function startNextSegment(track: Track, time: number): Track {
   };
 }
 
-function appendPoint(track: Track, point: RunPoint): Track {
-  const { lastPoint } = track;
-  const progress = lastPoint
-    ? advanceProgress(track.progress, {
+function appendPoints(track: Track, points: readonly RunPoint[]): Track {
+  let { progress, lastPoint } = track;
+  for (const point of points) {
+    if (lastPoint) {
+      progress = advanceProgress(progress, {
         meters: getDistanceMeters(lastPoint, point),
-        startMovingMs: getMovingMs(track, lastPoint.t),
-        endMovingMs: getMovingMs(track, point.t),
-      })
-    : track.progress;
+        startSeconds: getMovingMs(track, lastPoint.t) / MS_PER_SECOND,
+        endSeconds: getMovingMs(track, point.t) / MS_PER_SECOND,
+      });
+    }
+    lastPoint = point;
+  }
   return {
     ...track,
     progress,
-    firstPoint: track.firstPoint ?? point,
-    lastPoint: point,
-    lastPointTime: point.t,
+    firstPoint: track.firstPoint ?? points[0],
+    lastPoint,
+    lastPointTime: lastPoint?.t ?? track.lastPointTime,
     outliers: [],
   };
 }
 
 function keepFixes(track: Track, fixes: readonly LocationFix[], isRepair: boolean): TrackUpdate {
   const addedPoints = fixes.map((fix) => ({ ...fix, segment: track.segment }));
-  return { track: addedPoints.reduce(appendPoint, track), addedPoints, isRepair };
+  return { track: appendPoints(track, addedPoints), addedPoints, isRepair };
 }
 
 function keepNoFix(track: Track): TrackUpdate {
@@ -149,7 +153,10 @@ export function restoreTrack(
     if (segment.segment > 0) {
       track = startNextSegment(track, segment.startedAt);
     }
-    track = points.filter((point) => point.segment === segment.segment).reduce(appendPoint, track);
+    track = appendPoints(
+      track,
+      points.filter((point) => point.segment === segment.segment),
+    );
     if (segment.endedAt !== null) {
       track = endSegment(track, segment.endedAt);
     }

@@ -1,5 +1,5 @@
 import type { RunTotals } from './run';
-import { DISTANCE_TOLERANCE_METERS } from './timeline';
+import { coversDistance } from './timeline';
 
 export const MIN_SAVEABLE_METERS = 100;
 export const MIN_SAVEABLE_SECONDS = 60;
@@ -8,7 +8,7 @@ export const UNSAVEABLE_MESSAGE = `A run needs at least ${MIN_SAVEABLE_METERS} m
 
 /** Returns the limit that `run` falls below, or null if it can be saved. Both are inclusive. */
 export function getUnsaveableReason(run: RunTotals): 'distance' | 'duration' | null {
-  if (run.distanceMeters + DISTANCE_TOLERANCE_METERS < MIN_SAVEABLE_METERS) {
+  if (!coversDistance(run.distanceMeters, MIN_SAVEABLE_METERS)) {
     return 'distance';
   }
   return run.movingSeconds < MIN_SAVEABLE_SECONDS ? 'duration' : null;

@@ -1,11 +1,6 @@
 import type { Units } from '@/shared/domain/settings';
 
-import {
-  DISTANCE_TOLERANCE_METERS,
-  interpolateSeconds,
-  type Progress,
-  type Timeline,
-} from './timeline';
+import { coversDistance, interpolateSeconds, type Progress, type Timeline } from './timeline';
 import { METERS_PER_UNIT } from './units';
 
 export interface Split {
@@ -15,39 +10,68 @@ export interface Split {
   isPartial: boolean;
 }
 
+/** The `count`th complete kilometre or mile, with its ends in moving time. */
+export interface CompletedSplit {
+  count: number;
+  startSeconds: number;
+  endSeconds: number;
+}
+
+export const NO_SPLIT: CompletedSplit = { count: 0, startSeconds: 0, endSeconds: 0 };
+
+/** Returns the split after `lastSplit` if the step from `from` to `to` completes it, or null. */
+export function getNextSplit(
+  lastSplit: CompletedSplit,
+  from: Progress,
+  to: Progress,
+  units: Units,
+): CompletedSplit | null {
+  const count = lastSplit.count + 1;
+  const endMeters = count * METERS_PER_UNIT[units];
+  if (!coversDistance(to.meters, endMeters)) {
+    return null;
+  }
+  const endSeconds = interpolateSeconds(from, to, endMeters);
+  return { count, startSeconds: lastSplit.endSeconds, endSeconds };
+}
+
 /** Returns the splits per kilometre or mile. Their `seconds` sum to the moving time. */
 export function computeSplits(timeline: Timeline, units: Units): Split[] {
   const unitMeters = METERS_PER_UNIT[units];
   const { samples, distanceMeters, movingSeconds } = timeline;
   const splits: Split[] = [];
-  let startMeters = 0;
-  let startSeconds = 0;
+  let lastSplit = NO_SPLIT;
   let previous: Progress = { meters: 0, seconds: 0 };
-  // A boundary at the finish is left to the last split, which takes all the remaining time.
-  const lastBoundaryMeters = distanceMeters - DISTANCE_TOLERANCE_METERS;
   for (const sample of samples) {
-    while (startMeters + unitMeters <= Math.min(sample.meters, lastBoundaryMeters)) {
-      startMeters += unitMeters;
-      const endSeconds = Math.min(interpolateSeconds(previous, sample, startMeters), movingSeconds);
-      splits.push({ meters: unitMeters, seconds: endSeconds - startSeconds, isPartial: false });
-      startSeconds = endSeconds;
+    let split = getNextSplit(lastSplit, previous, sample, units);
+    // A boundary at the finish is left to the last split, which takes all the remaining time.
+    while (split && !coversDistance(split.count * unitMeters, distanceMeters)) {
+      const seconds = split.endSeconds - split.startSeconds;
+      splits.push({ meters: unitMeters, seconds, isPartial: false });
+      lastSplit = split;
+      split = getNextSplit(lastSplit, previous, sample, units);
     }
     previous = sample;
   }
-  const meters = distanceMeters - startMeters;
+  const meters = distanceMeters - lastSplit.count * unitMeters;
   if (meters > 0) {
-    const isPartial = meters < unitMeters - DISTANCE_TOLERANCE_METERS;
-    splits.push({ meters, seconds: movingSeconds - startSeconds, isPartial });
+    // movingSeconds is rounded, so it can precede the last boundary by under half a second.
+    const seconds = Math.max(0, movingSeconds - lastSplit.endSeconds);
+    splits.push({ meters, seconds, isPartial: !coversDistance(meters, unitMeters) });
   }
   return splits;
 }
 
-/** Rounds each boundary instead of each duration, so the whole seconds keep the same sum. */
+/** Rounds each boundary instead of the duration, so whole-second splits keep the same sum. */
+export function getWholeSeconds(split: Omit<CompletedSplit, 'count'>): number {
+  return Math.round(split.endSeconds) - Math.round(split.startSeconds);
+}
+
 export function roundSplits(splits: readonly Split[]): Split[] {
   let endSeconds = 0;
   return splits.map((split) => {
     const startSeconds = endSeconds;
     endSeconds += split.seconds;
-    return { ...split, seconds: Math.round(endSeconds) - Math.round(startSeconds) };
+    return { ...split, seconds: getWholeSeconds({ startSeconds, endSeconds }) };
   });
 }
