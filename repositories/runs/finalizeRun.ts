@@ -50,8 +50,10 @@ export async function finalizeRun(transaction: Transaction, runKey: number): Pro
   if (!run) {
     throw new Error(`No run has runKey ${runKey}`);
   }
-  const track = trimTrack(await selectFullTrack(transaction, runKey), run.trimEndAt);
-  const timeline = createRunTimeline(track, run.distanceMeters);
+  const fullTrack = await selectFullTrack(transaction, runKey);
+  // A trim that removes every point leaves no distance.
+  const reportedMeters = fullTrack.points.length === 0 ? run.distanceMeters : 0;
+  const timeline = createRunTimeline(trimTrack(fullTrack, run.trimEndAt), reportedMeters);
   await storeRunAnalysis(transaction, runKey, timeline);
   return { distanceMeters: timeline.distanceMeters, movingSeconds: timeline.movingSeconds };
 }

@@ -7,7 +7,12 @@ import {
   MIN_SAVEABLE_SECONDS,
   UNSAVEABLE_MESSAGE,
 } from '@/shared/domain/runs/saveable';
-import { createTimeline, sumMovingSeconds, type Progress } from '@/shared/domain/runs/timeline';
+import {
+  coversDistance,
+  createTimeline,
+  sumMovingSeconds,
+  type Progress,
+} from '@/shared/domain/runs/timeline';
 import { computeSpeeds, getTrimEndAt } from '@/shared/domain/runs/trim';
 
 import type { RepositoryContext } from '../database';
@@ -41,7 +46,9 @@ export function loadTrimPreview(
       return null;
     }
     const { samples, movingSeconds: maxSeconds } = timeline;
-    const firstSaveable = samples.find((sample) => sample.meters >= MIN_SAVEABLE_METERS);
+    const firstSaveable = samples.find((sample) =>
+      coversDistance(sample.meters, MIN_SAVEABLE_METERS),
+    );
     const minSeconds = Math.max(
       MIN_SAVEABLE_SECONDS,
       Math.ceil(firstSaveable?.seconds ?? Infinity),

@@ -30,8 +30,12 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
   const form = useForm({ defaultValues: { seconds: run.movingSeconds } });
   const editor = useEditor(form);
   const seconds = useWatch({ control: form.control, name: 'seconds' });
-  const trimmedRun = { movingSeconds: seconds, distanceMeters: getTrimmedMeters(samples, seconds) };
   const isTrimmed = seconds < maxSeconds;
+  const trimmedRun = {
+    movingSeconds: seconds,
+    // maxSeconds is rounded, so the last point can be later.
+    distanceMeters: getTrimmedMeters(samples, isTrimmed ? seconds : Infinity),
+  };
 
   function setSeconds(value: number) {
     const clampedValue = Math.min(maxSeconds, Math.max(minSeconds, value));

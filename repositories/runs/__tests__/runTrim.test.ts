@@ -4,7 +4,7 @@ import { loadRunDetail } from '../runDetail';
 import { loadRunTrack } from '../runRows';
 import { loadTrimPreview, trimRun } from '../runTrim';
 
-import { addSavedRun, addUnsavedRun, FIVE_KILOMETRES, listRuns } from './runFixtures';
+import { addSavedRun, addUnsavedRun, createRun, FIVE_KILOMETRES, listRuns } from './runFixtures';
 
 const RUN_AND_DRIVE = { legs: [...FIVE_KILOMETRES, { meters: 6000, seconds: 600 }] };
 
@@ -68,6 +68,14 @@ describe('trimRun', () => {
 
     await expect(trimRun(services, id, 59)).rejects.toThrow('at least 100 m and 60 seconds');
     expect(await listRuns(services)).toMatchObject([{ movingSeconds: 1500 }]);
+  });
+
+  it('refuses a trim that ends before the first point', async () => {
+    const services = await createTestServices();
+    const { points } = createRun();
+    const { id } = await addSavedRun(services, { points: points.slice(90) });
+
+    await expect(trimRun(services, id, 60)).rejects.toThrow('at least 100 m and 60 seconds');
   });
 });
 
