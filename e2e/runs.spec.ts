@@ -7,6 +7,14 @@ import {
   setLocationState,
   startRun,
 } from './support/recording';
+import {
+  choosePhoto,
+  countWhitePixels,
+  createPhoto,
+  exportImage,
+  getPixel,
+  openSampleRun,
+} from './support/savedRuns';
 import { expect, test } from './support/test';
 
 test.describe('Run Setup', () => {
@@ -93,6 +101,7 @@ test.describe('Live Run', () => {
     await expect(getFigure(app, 'Distance, 40 m')).toBeVisible();
     await expect(app.getButton(/Save|Share/)).toHaveCount(0);
     await app.tapButton('Discard');
+    await app.tapDialogButton('Discard');
     await expect(app.getButton('Start a run')).toBeVisible();
     expect(await app.selectRows('SELECT id FROM Run')).toEqual([]);
   });
@@ -229,6 +238,16 @@ test.describe('Run Summary', () => {
     await expect(app.getButton('Save')).toBeVisible();
   });
 
+  test('a trim before Save changes the figures', async ({ app }) => {
+    await app.tapButton('Forgot to stop? Trim the end');
+    await app.tapButton('End 10 seconds earlier');
+
+    await app.tapButton('Save');
+
+    await expect(app.getText(/Phone · Trimmed$/)).toBeVisible();
+    await expect(getFigure(app, 'Moving time, 5:50')).toBeVisible();
+  });
+
   test('Discard deletes the run only after confirmation', async ({ app }) => {
     await app.tapButton('Discard');
     expect(await app.selectRows('SELECT state FROM Run')).toEqual([{ state: 'finished' }]);
@@ -238,4 +257,30 @@ test.describe('Run Summary', () => {
     await expect(app.getButton('Start a run')).toBeVisible();
     expect(await app.selectRows('SELECT id FROM Run')).toEqual([]);
   });
+});
+
+test('acceptance 8: the share sheet receives a PNG of the photo with distance, time and pace', async ({
+  app,
+}) => {
+  const photoColor = [200, 60, 40];
+  await openSampleRun(app);
+  await app.tapButton('Share image');
+  await choosePhoto(
+    app,
+    createPhoto(() => photoColor),
+  );
+  await expect(app.getControl('img', 'Share image: 5.21 km in 26:34 at 5:06 /km')).toBeVisible();
+
+  const png = await exportImage(app);
+
+  expect([png.width, png.height]).toEqual([1080, 1350]);
+  expect([getPixel(png, 0, 0), getPixel(png, 1079, 400)]).toEqual([photoColor, photoColor]);
+  const textAreas = {
+    distance: [72, 960, 500, 1130],
+    time: [72, 1155, 250, 1230],
+    pace: [300, 1155, 600, 1230],
+  };
+  for (const [name, area] of Object.entries(textAreas)) {
+    expect(countWhitePixels(png, area), name).toBeGreaterThan(1000);
+  }
 });

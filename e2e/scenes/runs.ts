@@ -76,6 +76,9 @@ export const RUN_SCENES = {
     await app.tapButton('Save');
     await app.tapButton(/^7\.50 km/);
     await capture('detail');
+    await runSql(app, 'DELETE FROM Run');
+    await app.getText('This run is gone').waitFor();
+    await capture('deleted');
   },
 
   async shareComposer(app, capture) {

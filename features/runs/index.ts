@@ -1,3 +1,4 @@
+export { RunFallback } from './components/RunFallback';
 export { RunOverview } from './components/RunOverview';
 export { RunRow } from './components/RunRow';
 export { RUN_SCREENS } from './routes';

@@ -35,7 +35,7 @@ export function ShortRunSummary({ totals, isResumable, onDiscard }: ShortRunSumm
     >
       <ScrollContent style={styles.content}>
         <View>
-          <EmptyState timeOfDay="evening" title="Discard this run?" message={UNSAVEABLE_MESSAGE} />
+          <EmptyState timeOfDay="evening" title="Too short to save" message={UNSAVEABLE_MESSAGE} />
           <Card style={styles.figures}>
             <Figure value={meters} unit="m" label="Distance" isCentered style={styles.figure} />
             <Figure

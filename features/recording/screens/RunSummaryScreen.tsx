@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showLinkedTaskToast, useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
-import { RunOverview } from '@/features/runs';
+import { RunFallback, RunOverview } from '@/features/runs';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { deleteRun, saveRun } from '@/repositories/runs/runWrites';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
-import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SPACING } from '@/shared/constants/layout';
@@ -21,36 +19,39 @@ import type { ScreenProps } from '@/shared/types/navigation';
 
 import { ShortRunSummary } from '../components/ShortRunSummary';
 
-/** Returns a function that runs the write which settles the run, and then shows the run list. */
-function useSettleRun() {
+/** Both functions run the write that saves or deletes the run, and then show the run list. */
+function useSummaryActions() {
   const navigation = useStackNavigation();
   const runExclusiveWrite = useExclusiveWrite();
-  return async (write: () => Promise<unknown>) => {
+
+  async function writeAndExit(write: () => Promise<unknown>) {
     if (await runExclusiveWrite(write)) {
       navigation.popTo('Tabs', { screen: 'Run' });
     }
-  };
-}
+  }
 
-function FinishedRunSummary({ runId }: { runId: string }) {
-  const services = useServices();
-  const navigation = useStackNavigation();
-  const settleRun = useSettleRun();
-  const query = useLiveQuery(['runs'], loadRunDetail, runId);
-  const detail = query.data;
-
-  const discardRun = () => settleRun(() => deleteRun(services, runId));
-
-  async function confirmDiscard() {
+  async function confirmDiscard(write: () => Promise<unknown>) {
     const isConfirmed = await confirmDestructiveAction({
       title: 'Discard this run?',
       message: 'Its route and times will be deleted. This can’t be undone.',
       confirmLabel: 'Discard',
     });
     if (isConfirmed) {
-      await discardRun();
+      await writeAndExit(write);
     }
   }
+
+  return { writeAndExit, confirmDiscard };
+}
+
+function FinishedRunSummary({ runId }: { runId: string }) {
+  const services = useServices();
+  const navigation = useStackNavigation();
+  const { writeAndExit, confirmDiscard } = useSummaryActions();
+  const query = useLiveQuery(['runs'], loadRunDetail, runId);
+  const detail = query.data;
+
+  const handleDiscard = () => void confirmDiscard(() => deleteRun(services, runId));
 
   async function saveAndReport() {
     const linkedTask = await saveRun(services, runId);
@@ -63,24 +64,10 @@ function FinishedRunSummary({ runId }: { runId: string }) {
   }
 
   if (!detail) {
-    return (
-      <StackScreen title="Run summary">
-        {detail === null ? (
-          <EmptyState timeOfDay="night" title="This run is gone" message="It was discarded." />
-        ) : (
-          <QueryFallback query={query} />
-        )}
-      </StackScreen>
-    );
+    return <RunFallback title="Run summary" query={query} />;
   }
   if (getUnsaveableReason(detail.run)) {
-    return (
-      <ShortRunSummary
-        totals={detail.run}
-        isResumable={false}
-        onDiscard={() => void discardRun()}
-      />
-    );
+    return <ShortRunSummary totals={detail.run} isResumable={false} onDiscard={handleDiscard} />;
   }
   return (
     <StackScreen
@@ -94,18 +81,13 @@ function FinishedRunSummary({ runId }: { runId: string }) {
       }
       footer={
         <View style={styles.actions}>
-          <Button
-            label="Discard"
-            variant="neutral"
-            size="large"
-            onPress={() => void confirmDiscard()}
-          />
+          <Button label="Discard" variant="neutral" size="large" onPress={handleDiscard} />
           <Button
             label="Save"
             icon="check"
             size="large"
             style={styles.saveButton}
-            onPress={() => void settleRun(saveAndReport)}
+            onPress={() => void writeAndExit(saveAndReport)}
           />
         </View>
       }
@@ -128,7 +110,7 @@ function FinishedRunSummary({ runId }: { runId: string }) {
 export function RunSummaryScreen({ route }: ScreenProps<'RunSummary'>) {
   const { runId } = route.params;
   const { recorder, clock } = useServices();
-  const settleRun = useSettleRun();
+  const { confirmDiscard } = useSummaryActions();
   // A run that was too short to finish is still paused. Its totals are kept here, so that they stay
   // on screen during the transition that follows Discard.
   const [pausedTotals] = useState(() => {
@@ -140,7 +122,7 @@ export function RunSummaryScreen({ route }: ScreenProps<'RunSummary'>) {
     <ShortRunSummary
       totals={pausedTotals}
       isResumable
-      onDiscard={() => void settleRun(() => recorder.abortRun())}
+      onDiscard={() => void confirmDiscard(() => recorder.abortRun())}
     />
   ) : (
     <FinishedRunSummary runId={runId} />

@@ -31,11 +31,11 @@ export function RunRow({ run }: { run: RunListItem }) {
   const { distance, duration, pace, units } = useRunFigures(run);
   const isSaved = run.state === 'saved';
   const title = `${distance} ${units}`;
-  const facts = [formatter.formatRelativeDate(run.date, 'short'), duration, `${pace} /${units}`];
+  const dateText = formatter.formatRelativeDate(run.date, 'short');
   const status = isSaved ? SOURCE_NAMES[run.source] : 'Review';
   return (
     <Touchable
-      accessibilityLabel={[title, ...facts, status].join(', ')}
+      accessibilityLabel={`${title}, ${dateText}, ${duration}, ${pace} /${units}, ${status}`}
       onPress={() => navigation.navigate(isSaved ? 'RunDetail' : 'RunSummary', { runId: run.id })}
       style={styles.row}
     >
@@ -51,7 +51,7 @@ export function RunRow({ run }: { run: RunListItem }) {
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {facts.join(' · ')}
+          {dateText} · {duration} · {pace}&nbsp;/{units}
         </Text>
       </View>
       {isSaved ? (

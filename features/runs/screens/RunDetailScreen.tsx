@@ -30,7 +30,7 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
   async function confirmDelete() {
     const isConfirmed = await confirmDestructiveAction({
       title: 'Delete this run?',
-      message: 'It will leave your totals and personal bests. This can’t be undone.',
+      message: 'It will no longer count in your totals or personal bests. This can’t be undone.',
       confirmLabel: 'Delete',
     });
     if (isConfirmed && (await runExclusiveWrite(() => deleteRun(services, runId)))) {
