@@ -1,7 +1,7 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 
-import { dumpTables, readFixture, restoreContent, selectRows } from './support';
+import { dumpTables, editFixture, readFixture, restoreContent, selectRows } from './support';
 
 const SCHEMA_SQL = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 
@@ -36,4 +36,34 @@ it('restores a version 1 backup to the tables of the database it was exported fr
   await restoreContent(services, readFixture('backup-v1.json'));
 
   expect(await dumpTables(services)).toEqual(await dumpTables(await openDatabaseFixture()));
+});
+
+// Restore shares its schemas with the forms, so a stricter form would lock users out of a backup.
+it.each([
+  ['Mission', 'text', 'x'.repeat(2000)],
+  ['LifeArea', 'name', 'x'.repeat(40)],
+  ['LifeArea', 'description', 'x'.repeat(500)],
+  ['ExerciseCategory', 'name', 'x'.repeat(30)],
+  ['ExerciseEntry', 'minutes', 600],
+  ['ExerciseEntry', 'count', 999_999],
+  ['ExerciseEntry', 'note', 'x'.repeat(1000)],
+  ['Task', 'title', 'x'.repeat(140)],
+  ['Task', 'notes', 'x'.repeat(10_000)],
+  ['DayFocus', 'text', 'x'.repeat(120)],
+  ['MeditationSession', 'minutes', 300],
+  ['MeditationSession', 'note', 'x'.repeat(1000)],
+  ['Mantra', 'text', 'x'.repeat(300)],
+  ['Note', 'body', 'x'.repeat(1_000_000)],
+  ['Run', 'utcOffsetMinutes', 1080],
+  ['RunPoint', 'accuracyM', 30],
+])('restores a version 1 backup with a large %s.%s', async (entityName, fieldName, value) => {
+  const services = await createTestServices();
+
+  await restoreContent(
+    services,
+    editFixture((backup) => (backup[entityName][0][fieldName] = value)),
+  );
+
+  const rows = await selectRows(services, `SELECT ${fieldName} FROM ${entityName}`);
+  expect(rows).toContainEqual({ [fieldName]: value });
 });

@@ -5,6 +5,7 @@ import { UserError } from '@/shared/domain/errors';
 import {
   createSampleServices,
   dumpTables,
+  editFixture,
   readFixture,
   restoreContent,
   selectRows,
@@ -13,12 +14,6 @@ import {
 const FIXTURE_BYTES = readFixture('backup-v1.json');
 const FIXTURE_JSON = FIXTURE_BYTES.toString();
 const UNKNOWN_ID = '99999999-9999-4999-8999-999999999999';
-
-function editFixture(edit) {
-  const backup = JSON.parse(FIXTURE_JSON);
-  edit(backup);
-  return JSON.stringify(backup);
-}
 
 describe.each([
   ['an empty file', '', 'This file is empty'],
@@ -58,6 +53,11 @@ describe.each([
     'a value out of range',
     editFixture((backup) => (backup.RunPoint[4].lat = 91)),
     'RunPoint 5 has an invalid “lat”',
+  ],
+  [
+    'an effort over a distance that has no personal best',
+    editFixture((backup) => (backup.RunEffort[0].distanceMeters = 1234)),
+    'RunEffort 1 has an invalid “distanceMeters”',
   ],
   [
     'a run that has not ended',

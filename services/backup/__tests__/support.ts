@@ -11,6 +11,13 @@ export function readFixture(name) {
   return readFileSync(join(__dirname, '../../../fixtures', name));
 }
 
+/** Returns the version 1 backup as JSON, after `edit` has changed its parsed form. */
+export function editFixture(edit) {
+  const backup = JSON.parse(readFixture('backup-v1.json').toString());
+  edit(backup);
+  return JSON.stringify(backup);
+}
+
 export async function createSampleServices() {
   const services = await createTestServices();
   await addSampleRecords(services);

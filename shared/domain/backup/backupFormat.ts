@@ -7,6 +7,7 @@ import { mantraReadSchema, mantraSchema } from '../mantra/mantra';
 import { meditationSessionSchema, meditationTimerSchema } from '../meditation/meditationSession';
 import { noteSchema } from '../notes/note';
 import { dayFocusRecordSchema, seriesRecordSchema, taskRecordSchema } from '../planner/records';
+import { BEST_DISTANCES } from '../runs/efforts';
 import { runPointSchema, runSchema, runSegmentSchema } from '../runs/runSchemas';
 import { settingsSchema } from '../settings';
 import { exerciseCategorySchema } from '../training/exerciseCategory';
@@ -29,7 +30,6 @@ export const TEMPLATE_FIELDS = [
 ] as const;
 
 const singletonIdSchema = v.literal(1);
-const positiveSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));
 
 // The native SVG renderer throws on path data that it cannot parse, so restore drops such data.
 const pathDataSchema = v.pipe(v.string(), v.regex(/^([ML]-?\d+(\.\d+)? -?\d+(\.\d+)?)+$/));
@@ -60,7 +60,11 @@ export const RECORD_SCHEMAS = {
     avgPaceSecPerKm: v.nullable(v.number()),
     thumbnailPath: v.fallback(v.nullable(pathDataSchema), null),
   }),
-  RunEffort: v.object({ runId: idSchema, distanceMeters: positiveSchema, seconds: positiveSchema }),
+  RunEffort: v.object({
+    runId: idSchema,
+    distanceMeters: v.picklist(BEST_DISTANCES.map(({ meters }) => meters)),
+    seconds: v.pipe(v.number(), v.finite(), v.gtValue(0)),
+  }),
   RunSegment: v.object({ runId: idSchema, ...runSegmentSchema.entries }),
   RunPoint: v.object({ runId: idSchema, ...runPointSchema.entries }),
 };

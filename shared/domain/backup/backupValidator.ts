@@ -19,6 +19,7 @@ import {
   type RecordBatch,
   type RecordCounts,
 } from './backupFormat';
+import { isOrdinaryRunPoint } from './isOrdinaryRunPoint';
 import type { JsonMember } from './jsonSplitter';
 
 const HEADER_KEYS = ['format', 'version', 'exportedAt'];
@@ -110,7 +111,12 @@ export class BackupValidator {
     const precedingCount = this.recordCounts.get(entityName) ?? 0;
     this.recordCounts.set(entityName, precedingCount + member.value.length);
     const records: BackupRecord[] = [];
-    for (const input of member.value) {
+    let pointRunId: string | null = null;
+    for (const input of member.value as unknown[]) {
+      if (pointRunId !== null && isOrdinaryRunPoint(input, pointRunId)) {
+        records.push(input);
+        continue;
+      }
       const result = v.safeParse(RECORD_SCHEMAS[entityName], input);
       if (!result.success) {
         const recordNumber = precedingCount + records.length + 1;
@@ -118,6 +124,9 @@ export class BackupValidator {
         return null;
       }
       records.push(result.output);
+      if (entityName === 'RunPoint') {
+        pointRunId = (result.output as BackupRecord<'RunPoint'>).runId;
+      }
     }
     if (entityName === 'Task') {
       this.deletedTaskCount += records.filter(isDeletedTask).length;

@@ -44,6 +44,15 @@ function parseMember(json: string): [key: string, value: unknown] {
   return member;
 }
 
+/** Returns the elements of `text` if it is a whole number of array elements, and otherwise null. */
+function parseElements(text: string): unknown[] | null {
+  try {
+    return JSON.parse(`[${text}]`) as unknown[];
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Parses one non-empty JSON object from chunks of text, in bounded memory. It cuts the text at
  * commas and closes each piece into a document for `JSON.parse`, which checks all syntax. That is
@@ -52,8 +61,8 @@ function parseMember(json: string): [key: string, value: unknown] {
 export class JsonSplitter {
   /** The text after the last cut. */
   private text = '';
-  /** Whether the last cut was inside an array, rather than between members. */
-  private isContinuation = false;
+  /** The key of the array that the last cut was in; null if that cut was between members. */
+  private arrayKey: string | null = null;
   /** What opens `text` into a document. */
   private prefix = '';
   private scanState = { index: 0, depth: 0, isInString: false, isInArray: false };
@@ -63,6 +72,10 @@ export class JsonSplitter {
     this.text += chunk;
     if (this.prefix === '' && /^\s*[^\s{]/.test(this.text)) {
       throw new JsonSplitError('malformed');
+    }
+    const slice = this.cutAtLastObjectEnd();
+    if (slice) {
+      yield slice;
     }
     while (this.scanToNextCut()) {
       yield this.cutMember();
@@ -78,6 +91,25 @@ export class JsonSplitter {
       throw new JsonSplitError('truncated');
     }
     return this.toMember(this.prefix + this.text);
+  }
+
+  /**
+   * Cuts a long array of objects without scanning it, since the scan is slow without a JIT. The last
+   * `},` usually ends an element. If it does not, the text before it is not valid JSON, this returns
+   * null, and the scan finds the cut or the syntax error.
+   */
+  private cutAtLastObjectEnd(): JsonMember | null {
+    const commaIndex = this.text.lastIndexOf('},') + 1;
+    if (this.arrayKey === null || commaIndex < SLICE_LENGTH) {
+      return null;
+    }
+    const elements = parseElements(this.text.slice(0, commaIndex));
+    if (!elements) {
+      return null;
+    }
+    this.text = this.text.slice(commaIndex + 1);
+    this.scanState = { index: 0, depth: 2, isInString: false, isInArray: true };
+    return { key: this.arrayKey, value: elements, isContinuation: true };
   }
 
   /** Advances to the next comma to cut at. Returns false if the text ends first. */
@@ -118,7 +150,7 @@ export class JsonSplitter {
     const isInsideArray = depth === 2;
     const suffix = isInsideArray ? ']}' : '}';
     const member = this.toMember(this.prefix + this.text.slice(0, index) + suffix, isInsideArray);
-    this.isContinuation = isInsideArray;
+    this.arrayKey = isInsideArray ? member.key : null;
     this.prefix = isInsideArray ? `{${JSON.stringify(member.key)}:[` : '{';
     this.text = this.text.slice(index + 1);
     this.scanState.index = 0;
@@ -127,7 +159,7 @@ export class JsonSplitter {
 
   private toMember(json: string, isContinued = false): JsonMember {
     const [key, value] = parseMember(json);
-    const { isContinuation } = this;
+    const isContinuation = this.arrayKey !== null;
     // An empty slice means that the comma at the cut had no element on this side.
     if ((isContinuation || isContinued) && (value as unknown[]).length === 0) {
       throw new JsonSplitError('malformed');

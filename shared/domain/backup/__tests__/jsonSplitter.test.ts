@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { JsonSplitter, MAX_VALUE_LENGTH } from '../jsonSplitter';
 
 const LONG_STRING = JSON.stringify('x'.repeat(200_000));
+const LONG_OBJECT_LIST = `{"b":${LONG_STRING}},`.repeat(3);
 
 function splitMembers(json, chunkLength = 50_000) {
   const splitter = new JsonSplitter();
@@ -36,6 +37,21 @@ it('yields a long array in slices that together hold every element', () => {
   expect(members.flatMap((member) => member.value)).toEqual(elements);
 });
 
+it.each([
+  ['objects', { text: 'x' }],
+  ['nested objects', { template: { text: 'x' }, rule: 'daily' }],
+  ['strings that look like the end of an object', { text: '},{"text":"},' }],
+])('keeps two long arrays of %s apart', (_, element) => {
+  const root = { first: Array(30_000).fill(element), second: Array(29_000).fill(element) };
+  const output = { first: [], second: [] };
+
+  for (const { key, value } of splitMembers(JSON.stringify(root))) {
+    output[key] = output[key].concat(value);
+  }
+
+  expect(JSON.stringify(output)).toBe(JSON.stringify(root));
+});
+
 it('does not slice a long object', () => {
   expect(splitMembers(`{"a":{"b":${LONG_STRING},"c":1}}`)).toHaveLength(1);
 });
@@ -50,6 +66,8 @@ it.each([
   ['mismatched brackets', '{"a":[1},"b":2}'],
   ['a comma after the last element of a sliced array', `{"a":[${LONG_STRING},]}`],
   ['a comma before the first element of a sliced array', `{"a":[${' '.repeat(200_000)},1]}`],
+  ['a comma after the last object of a sliced array', `{"a":[${LONG_OBJECT_LIST}]}`],
+  ['two commas in a sliced array', `{"a":[${LONG_OBJECT_LIST},${LONG_OBJECT_LIST}{}]}`],
 ])('rejects %s as malformed', (_, json) => {
   expect(() => splitMembers(json)).toThrow('JSON input is malformed');
 });
