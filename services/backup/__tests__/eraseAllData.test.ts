@@ -1,3 +1,4 @@
+import { createWatchPayload } from '@/dev/samples/watchPayloads';
 import { createTestServices } from '@/dev/testing/createTestServices';
 
 import { eraseAllData } from '../eraseAllData';
@@ -45,6 +46,15 @@ it('deletes cached exports', async () => {
   await eraseAllData(services);
 
   expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
+});
+
+it('drops the pending notice of a watch run', async () => {
+  const services = await createTestServices();
+  services.adapters.watchInbox.addFile('run.json', JSON.stringify(createWatchPayload({})));
+
+  await eraseAllData(services);
+
+  expect(services.watchReceiver.takeNotices().receivedRuns).toEqual([]);
 });
 
 it('empties the watch inbox, including files that were set aside', async () => {
