@@ -46,7 +46,7 @@ function exportToDisk(services: TestServices, handle: FileHandle, options: Progr
 
 async function toInputFile(handle: FileHandle): Promise<InputFile> {
   return {
-    name: 'backup.json',
+    readName: () => Promise.resolve('backup.json'),
     sizeBytes: (await handle.stat()).size,
     async readBytes(offset, byteCount) {
       const { buffer, bytesRead } = await handle.read(

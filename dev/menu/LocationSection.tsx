@@ -59,7 +59,7 @@ export function LocationSection({ devTools }: SectionProps) {
     const [file] = await filePicker.pickFiles({ isMultiple: false });
     if (file) {
       const text = new TextDecoder().decode(await file.readBytes(0, file.sizeBytes));
-      routeReplay.selectFileRoute(file.name, parseRouteFile(text));
+      routeReplay.selectFileRoute(await file.readName(), parseRouteFile(text));
     }
   }
 

@@ -18,8 +18,8 @@ export interface MemoryFilePicker extends FilePicker {
 export function createInputFile(name: string, content: Blob | Uint8Array | string): InputFile {
   const blob = new Blob([content as BlobPart]);
   return {
-    name,
     sizeBytes: blob.size,
+    readName: () => Promise.resolve(name),
     readBytes: async (offset, byteCount) =>
       new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
   };

@@ -8,6 +8,9 @@ export const STATUS_LABELS: Record<ImportStatus, string> = {
   refused: 'Refused',
 };
 
-export function filterByStatus(results: readonly ImportResult[], status: ImportStatus) {
+export function filterByStatus<Result extends ImportResult>(
+  results: readonly Result[],
+  status: ImportStatus,
+) {
   return results.filter((result) => result.status === status);
 }

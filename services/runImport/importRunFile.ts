@@ -10,15 +10,13 @@ import type { RunListItem } from '@/shared/domain/runs/run';
 import { applyUtcOffset, getUtcOffsetMinutes, type LocalDateTime } from '@/shared/domain/timeZone';
 import type { InputFile } from '@/shared/types/files';
 
-type Outcome =
+export type ImportResult =
   | { status: 'imported'; run: RunListItem; linkedTask: LinkedTask | null }
   /** The app already has the run that began at `localStart`. */
   | { status: 'skipped'; localStart: LocalDateTime }
   | { status: 'refused'; reason: string };
 
-export type ImportResult = Outcome & { fileName: string };
-
-function toRefusal(error: unknown, fallbackReason: string): Outcome {
+function toRefusal(error: unknown, fallbackReason: string): ImportResult {
   logError(error);
   return { status: 'refused', reason: getUserMessage(error, fallbackReason) };
 }
@@ -30,7 +28,10 @@ async function readFileActivities(file: InputFile): Promise<Activity[]> {
   return readActivities(await file.readBytes(0, file.sizeBytes));
 }
 
-async function importActivity(context: RepositoryContext, activity: Activity): Promise<Outcome> {
+async function importActivity(
+  context: RepositoryContext,
+  activity: Activity,
+): Promise<ImportResult> {
   const conversion = convertActivity(activity, context.clock.getTime());
   if ('refusal' in conversion) {
     return { status: 'refused', reason: conversion.refusal };
@@ -48,14 +49,14 @@ async function importActivity(context: RepositoryContext, activity: Activity): P
 }
 
 /** Two refusals of one file for the same reason would look like the same row twice. */
-function dropRepeatedRefusals(outcomes: readonly Outcome[]): Outcome[] {
+function dropRepeatedRefusals(results: readonly ImportResult[]): ImportResult[] {
   const reasons = new Set<string>();
-  return outcomes.filter((outcome) => {
-    if (outcome.status !== 'refused') {
+  return results.filter((result) => {
+    if (result.status !== 'refused') {
       return true;
     }
-    const isRepeated = reasons.has(outcome.reason);
-    reasons.add(outcome.reason);
+    const isRepeated = reasons.has(result.reason);
+    reasons.add(result.reason);
     return !isRepeated;
   });
 }
@@ -68,17 +69,17 @@ export async function importRunFile(
   context: RepositoryContext,
   file: InputFile,
 ): Promise<ImportResult[]> {
-  const outcomes: Outcome[] = [];
+  const results: ImportResult[] = [];
   try {
     for (const activity of await readFileActivities(file)) {
-      outcomes.push(
+      results.push(
         await importActivity(context, activity).catch((error: unknown) =>
           toRefusal(error, REFUSALS.notSaved),
         ),
       );
     }
   } catch (error) {
-    outcomes.push(toRefusal(error, REFUSALS.unreadable));
+    results.push(toRefusal(error, REFUSALS.unreadable));
   }
-  return dropRepeatedRefusals(outcomes).map((outcome) => ({ ...outcome, fileName: file.name }));
+  return dropRepeatedRefusals(results);
 }

@@ -1,6 +1,7 @@
 export interface InputFile {
-  name: string;
   sizeBytes: number;
+  /** Returns the name that the user knows the file by. Never rejects. */
+  readName(): Promise<string>;
   /** Returns at most `byteCount` bytes from `offset`; fewer at the end of the file. */
   readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
 }

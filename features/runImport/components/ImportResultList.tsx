@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { RunRow } from '@/features/runs';
-import type { ImportResult } from '@/services/runImport/importRunFile';
 import { Divider } from '@/shared/components/Divider';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { PALETTE } from '@/shared/constants/colors';
@@ -10,7 +9,7 @@ import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import type { ImportProgress } from '../hooks/useRunImport';
+import type { FileResult, ImportProgress } from '../hooks/useRunImport';
 import { filterByStatus, STATUS_LABELS } from '../importStatuses';
 import { ExplanationRow } from './ExplanationRow';
 import { ImportSummary } from './ImportSummary';
@@ -18,7 +17,7 @@ import { ImportSummary } from './ImportSummary';
 /** Refusals come first, because only they need the user's attention. */
 const SECTION_ORDER = ['refused', 'imported', 'skipped'] as const;
 
-function ResultRow({ result }: { result: ImportResult }) {
+function ResultRow({ result }: { result: FileResult }) {
   const { formatter } = useLocalContext();
   switch (result.status) {
     case 'imported':

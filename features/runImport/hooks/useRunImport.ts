@@ -5,12 +5,14 @@ import { importRunFile, type ImportResult } from '@/services/runImport/importRun
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { InputFile } from '@/shared/types/files';
 
+export type FileResult = ImportResult & { fileName: string };
+
 export interface ImportProgress {
   fileCount: number;
   finishedFileCount: number;
   /** The file that is being read; null once the import has ended. */
   currentFileName: string | null;
-  results: ImportResult[];
+  results: FileResult[];
 }
 
 const PICKER_FAILURE_MESSAGE = 'Your files couldn’t be opened. Try again.';
@@ -39,17 +41,19 @@ export function useRunImport() {
 
   async function importFiles(files: InputFile[]) {
     const fileCount = files.length;
-    let results: ImportResult[] = [];
+    let results: FileResult[] = [];
     let finishedFileCount = 0;
     for (const file of files) {
       if (isStopRequested.current) {
         showToast(`Import stopped after ${finishedFileCount} of ${fileCount} files`);
         break;
       }
-      setProgress({ fileCount, finishedFileCount, currentFileName: file.name, results });
+      const fileName = await file.readName();
+      setProgress({ fileCount, finishedFileCount, currentFileName: fileName, results });
       // Reading a FIT file blocks JavaScript, so the progress is drawn first.
       await waitForFrame();
-      results = results.concat(await importRunFile(services, file));
+      const fileResults = await importRunFile(services, file);
+      results = results.concat(fileResults.map((result) => ({ ...result, fileName })));
       finishedFileCount += 1;
     }
     setProgress({ fileCount, finishedFileCount, currentFileName: null, results });

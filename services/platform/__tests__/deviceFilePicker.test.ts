@@ -27,10 +27,50 @@ it('returns no file when the user cancels', async () => {
   expect(await pickFiles(null)).toEqual([]);
 });
 
-it('reports the name and size of the picked file', async () => {
+it('reports the size of the picked file', async () => {
   const files = await pickFiles(await createDocument('backup.json', '0123456789'));
 
-  expect(files).toMatchObject([{ name: 'backup.json', sizeBytes: 10 }]);
+  expect(files).toMatchObject([{ sizeBytes: 10 }]);
+});
+
+it('reads the name of the picked file', async () => {
+  const [file] = await pickFiles(await createDocument('backup.json', '{}'));
+
+  expect(await file.readName()).toBe('backup.json');
+});
+
+describe('a file whose URI ends in a document id', () => {
+  async function pickDocument(copy) {
+    const document = await createDocument('1234', 'content');
+    const [file] = await pickFiles(document);
+    jest.spyOn(document, 'copy').mockImplementation(copy);
+    return file;
+  }
+
+  it('has the name that the system gives to its copy', async () => {
+    const file = await pickDocument(async (directory) => new File(directory, 'run.fit').create());
+
+    expect(await file.readName()).toBe('run.fit');
+  });
+
+  it('leaves no copy behind', async () => {
+    let copy;
+    const file = await pickDocument(async (directory) => {
+      copy = new File(directory, 'run.fit');
+      copy.create();
+    });
+
+    await file.readName();
+
+    expect(copy.exists).toBe(false);
+  });
+
+  it('has the id as its name if the copy fails', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    const file = await pickDocument(() => Promise.reject(new Error('ENOSPC')));
+
+    expect(await file.readName()).toBe('1234');
+  });
 });
 
 it('reads from an offset up to the end of the file', async () => {
