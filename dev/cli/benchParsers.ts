@@ -20,8 +20,8 @@ async function readActivityFile(bytes: Uint8Array) {
   }
 }
 
-function readWatchFile(bytes: Uint8Array) {
-  const payload = parseWatchPayload(new TextDecoder().decode(bytes));
+async function readWatchFile(bytes: Uint8Array) {
+  const payload = await parseWatchPayload(new TextDecoder().decode(bytes));
   if (payload.status !== 'valid') {
     throw new Error(`Expected status valid, received ${payload.status}`);
   }

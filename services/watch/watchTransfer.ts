@@ -23,7 +23,7 @@ export function createWatchTransfer(
 ): WatchTransfer {
   return {
     async onRunReceived(run) {
-      const points = filterWatchPoints(run);
+      const points = await filterWatchPoints(run);
       const result = await insertCompletedRun(context, { ...run, points, source: 'watch' });
       if (result.status === 'inserted') {
         onRunStored({ run: result.run, linkedTask: result.linkedTask });

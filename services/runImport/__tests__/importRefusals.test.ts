@@ -45,13 +45,15 @@ it.each([
   ['a ZIP archive', 'PK\x03\x04content', REFUSALS.zipArchive],
   ['other XML', '<kml></kml>', REFUSALS.unknownFormat],
   ['plain text', 'distance,time\n5,25', REFUSALS.unknownFormat],
+  ['FIT over 5 MB', Buffer.concat([FIT], 5 * 2 ** 20 + 1), REFUSALS.fitTooLarge],
+  ['FIT with 101 sessions', createFit(Array(101).fill(NO_POINTS)), REFUSALS.damaged],
   ['gzip that expands past 50 MB', gzipSync(Buffer.alloc(51 * 2 ** 20)), REFUSALS.tooLarge],
 ])('refuses %s', async (_, content, expectedReason) => {
   expect(await importContent(services, content)).toEqual([expectedReason]);
 });
 
 it('refuses a file over 50 MB without reading it', async () => {
-  const file = { name: 'large.gpx', sizeBytes: 50 * 2 ** 20 + 1, readBytes: jest.fn() };
+  const file = { sizeBytes: 50 * 2 ** 20 + 1, readBytes: jest.fn() };
 
   expect(await importRunFile(services, file)).toMatchObject([{ reason: REFUSALS.tooLarge }]);
   expect(file.readBytes).not.toHaveBeenCalled();
@@ -74,7 +76,7 @@ it('gives one reason once for a file with two rides', async () => {
 
 it('reports a file that cannot be opened', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  const file = { name: 'run.fit', sizeBytes: 9, readBytes: () => Promise.reject(new Error('EIO')) };
+  const file = { sizeBytes: 9, readBytes: () => Promise.reject(new Error('EIO')) };
 
   expect(await importRunFile(services, file)).toMatchObject([{ reason: REFUSALS.unreadable }]);
 });

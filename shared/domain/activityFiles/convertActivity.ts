@@ -1,4 +1,5 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@/shared/domain/localDate';
+import { MAX_SPEED_METERS_PER_SECOND } from '@/shared/domain/runs/gpsFilter';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { Position, RunTrack } from '@/shared/domain/runs/run';
 import { MIN_SAVEABLE_METERS } from '@/shared/domain/runs/saveable';
@@ -9,7 +10,7 @@ import { getOtherSportRefusal, REFUSALS } from './refusals';
 import { filterSegments, sumDistanceMeters, sumDurationMs, toRunTrack } from './trackSegments';
 
 /** The GPS filter's speed limit, applied to a device's totals. */
-const MAX_METERS_PER_MS = 0.012;
+const MAX_METERS_PER_MS = MAX_SPEED_METERS_PER_SECOND / MS_PER_SECOND;
 const ORIGIN: Position = { lat: 0, lon: 0 };
 const ORIGIN_RADIUS_METERS = 50_000;
 

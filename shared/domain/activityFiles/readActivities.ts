@@ -1,6 +1,7 @@
 import { Gunzip } from 'fflate';
 
 import { UserError } from '@/shared/domain/errors';
+import { processSlices } from '@/shared/domain/processSlices';
 
 import type { Activity } from './activity';
 import { createGpxVisitor } from './gpxVisitor';
@@ -24,20 +25,6 @@ function hasSignature(bytes: Uint8Array, offset: number, signature: string): boo
   return String.fromCharCode(...bytes.subarray(offset, offset + signature.length)) === signature;
 }
 
-/** Lets React render and handle touches between chunks. */
-async function processChunks(
-  bytes: Uint8Array,
-  chunkBytes: number,
-  process: (chunk: Uint8Array) => void,
-) {
-  for (let offset = 0; offset < bytes.length; offset += chunkBytes) {
-    if (offset > 0) {
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-    process(bytes.subarray(offset, offset + chunkBytes));
-  }
-}
-
 async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
@@ -49,7 +36,7 @@ async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
     chunks.push(chunk);
   });
   try {
-    await processChunks(bytes, GZIP_CHUNK_BYTES, (chunk) => gunzip.push(chunk));
+    await processSlices(bytes, GZIP_CHUNK_BYTES, (chunk) => gunzip.push(chunk));
     gunzip.push(new Uint8Array(), true);
   } catch (cause) {
     throw cause instanceof UserError ? cause : new UserError(REFUSALS.damaged, { cause });
@@ -66,7 +53,7 @@ async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
 async function readXmlActivities(bytes: Uint8Array): Promise<Activity[]> {
   const reader = createXmlReader(XML_VISITOR_FACTORIES);
   const decoder = new TextDecoder();
-  await processChunks(bytes, XML_CHUNK_BYTES, (chunk) =>
+  await processSlices(bytes, XML_CHUNK_BYTES, (chunk) =>
     reader.writeText(decoder.decode(chunk, { stream: true })),
   );
   return reader.readActivities();
@@ -87,9 +74,7 @@ export async function readActivities(fileBytes: Uint8Array): Promise<Activity[]>
     throw new UserError(REFUSALS.zipArchive);
   }
   const isFit = hasSignature(bytes, 8, '.FIT');
-  const activities = await (isFit
-    ? readFitActivities(new Uint8Array(bytes).buffer)
-    : readXmlActivities(bytes));
+  const activities = await (isFit ? readFitActivities(bytes) : readXmlActivities(bytes));
   if (activities.length === 0) {
     throw new UserError(REFUSALS.noActivity);
   }

@@ -18,6 +18,10 @@ import { toUtcOffset } from './xmlValues';
 
 type FitSession = Partial<NonNullable<ParsedFit['sessions']>[number]>;
 
+/** The library decodes a file in one blocking call. This holds a day of records, one a second. */
+const MAX_FIT_BYTES = 5 * 1024 * 1024;
+/** Each session scans the file's events and records. */
+const MAX_SESSION_COUNT = 100;
 const UTC_OFFSET_STEP_MINUTES = 15;
 
 /** Returns NaN for a field that is missing, or that the file defines with the wrong type. */
@@ -106,6 +110,9 @@ function readSessions(fit: ParsedFit): Activity[] {
   if ((fileIds?.[0]?.type ?? 'activity') !== 'activity') {
     return [];
   }
+  if (sessions.length > MAX_SESSION_COUNT) {
+    throw new UserError(REFUSALS.damaged);
+  }
   if (sessions.length === 0) {
     // A device that lost power wrote records but no session.
     const { sport, sub_sport } = sports[0] ?? {};
@@ -115,9 +122,12 @@ function readSessions(fit: ParsedFit): Activity[] {
 }
 
 /** Reads each session of a FIT file, or of several chained ones, as one activity. */
-export async function readFitActivities(buffer: ArrayBuffer): Promise<Activity[]> {
+export async function readFitActivities(bytes: Uint8Array): Promise<Activity[]> {
+  if (bytes.length > MAX_FIT_BYTES) {
+    throw new UserError(REFUSALS.fitTooLarge);
+  }
   const files = await new FitParser({ force: false })
-    .parseFilesAsync(buffer)
+    .parseFilesAsync(new Uint8Array(bytes).buffer)
     .catch((cause: unknown) => {
       throw new UserError(REFUSALS.damaged, { cause });
     });

@@ -1,6 +1,7 @@
 /** The reasons that the user reads when a file or one of its activities is refused. */
 export const REFUSALS = {
   tooLarge: 'This file is larger than 50 MB.',
+  fitTooLarge: 'This FIT file is larger than 5 MB. Export the activity as TCX or GPX instead.',
   empty: 'This file is empty. Export it again.',
   zipArchive: 'This is a ZIP archive. Unzip it, then choose the files inside.',
   unknownFormat: 'This isn’t a GPX, TCX or FIT file.',

@@ -1,11 +1,32 @@
+import { processSlices } from '@/shared/domain/processSlices';
 import { addFix, startTrack } from '@/shared/domain/recording/track';
-import type { RunPoint, RunTrack } from '@/shared/domain/runs/run';
+import type { RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+
+import { POINTS_PER_SLICE } from './watchPayload';
+
+async function filterSegmentFixes(
+  { segment, startedAt, endedAt }: RunSegment,
+  fixes: readonly RunPoint[],
+): Promise<RunPoint[]> {
+  const sortedFixes = fixes.filter(({ t }) => t <= endedAt).sort((a, b) => a.t - b.t);
+  let track = { ...startTrack(startedAt), segment };
+  let keptPoints: RunPoint[] = [];
+  await processSlices(sortedFixes, POINTS_PER_SLICE, (slice) => {
+    for (const fix of slice) {
+      const update = addFix(track, fix);
+      track = update.track;
+      keptPoints = update.isRepair ? [] : keptPoints;
+      keptPoints.push(...update.addedPoints);
+    }
+  });
+  return keptPoints;
+}
 
 /**
  * Passes a watch's raw fixes through the phone recorder's filter, which also replaces a wrong first
  * fix. Drops invalid fixes, and cached ones from outside their segment.
  */
-export function filterWatchPoints({ segments, points }: RunTrack): RunPoint[] {
+export async function filterWatchPoints({ segments, points }: RunTrack): Promise<RunPoint[]> {
   const fixesBySegment = new Map(segments.map(({ segment }) => [segment, [] as RunPoint[]]));
   for (const point of points) {
     // watchOS reports a negative accuracy for an invalid fix.
@@ -13,16 +34,10 @@ export function filterWatchPoints({ segments, points }: RunTrack): RunPoint[] {
       fixesBySegment.get(point.segment)?.push(point);
     }
   }
-  return segments.flatMap(({ segment, startedAt, endedAt }) => {
-    const fixes = (fixesBySegment.get(segment) ?? []).filter(({ t }) => t <= endedAt);
-    let track = { ...startTrack(startedAt), segment };
-    let keptPoints: RunPoint[] = [];
-    for (const fix of fixes.sort((a, b) => a.t - b.t)) {
-      const update = addFix(track, fix);
-      track = update.track;
-      keptPoints = update.isRepair ? [] : keptPoints;
-      keptPoints.push(...update.addedPoints);
-    }
-    return keptPoints;
-  });
+  const pointsBySegment: RunPoint[][] = [];
+  for (const segment of segments) {
+    const fixes = fixesBySegment.get(segment.segment) ?? [];
+    pointsBySegment.push(await filterSegmentFixes(segment, fixes));
+  }
+  return pointsBySegment.flat();
 }

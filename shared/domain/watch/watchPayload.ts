@@ -2,12 +2,15 @@ import * as v from 'valibot';
 
 import { MAX_DURATION_MS, MIN_RECORDED_TIME } from '@/shared/domain/activityFiles/activity';
 import { idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
-import type { RunTrack } from '@/shared/domain/runs/run';
+import { processSlices } from '@/shared/domain/processSlices';
+import type { RunPoint, RunTrack } from '@/shared/domain/runs/run';
 import { runSegmentSchema, unfilteredPointSchema } from '@/shared/domain/runs/runSchemas';
 
 const PAYLOAD_VERSION = 1;
 
 export const MAX_PAYLOAD_BYTES = 20 * 1024 * 1024;
+/** Without a JIT, validating or filtering this many points takes about a frame. */
+export const POINTS_PER_SLICE = 1000;
 
 /** A finished run as the watch recorded it. The points have not passed the GPS filter. */
 export interface WatchRun extends RunTrack {
@@ -30,14 +33,14 @@ const fieldsSchema = v.object({
     utcOffsetMinutes: utcOffsetMinutesSchema,
   }),
   segments: v.pipe(v.array(runSegmentSchema), v.nonEmpty()),
-  points: v.array(
-    v.object({ ...unfilteredPointSchema.entries, accuracyM: v.nullable(v.number()) }),
-  ),
+  points: v.array(v.unknown()),
 });
 
-export type WatchPayload = v.InferOutput<typeof fieldsSchema>;
+type PayloadFields = v.InferOutput<typeof fieldsSchema>;
 
-function hasOrderedSegments({ run, segments }: WatchPayload): boolean {
+export type WatchPayload = Omit<PayloadFields, 'points'> & { points: RunPoint[] };
+
+function hasOrderedSegments({ run, segments }: PayloadFields): boolean {
   return segments.every(({ segment, startedAt, endedAt }, index) => {
     const previous = segments[index - 1] ?? { segment: -1, endedAt: run.startedAt };
     return (
@@ -49,16 +52,10 @@ function hasOrderedSegments({ run, segments }: WatchPayload): boolean {
   });
 }
 
-function hasListedSegments({ segments, points }: WatchPayload): boolean {
-  const segmentIndexes = new Set(segments.map(({ segment }) => segment));
-  return points.every(({ segment }) => segmentIndexes.has(segment));
-}
-
 const payloadSchema = v.pipe(
   fieldsSchema,
   v.check(({ run }) => run.endedAt - run.startedAt <= MAX_DURATION_MS, 'run exceeds 7 days'),
   v.check(hasOrderedSegments, 'segments must ascend without overlap, within the run'),
-  v.check(hasListedSegments, 'each point must name a listed segment'),
 );
 
 export type ParsedPayload =
@@ -67,18 +64,38 @@ export type ParsedPayload =
   /** `cause` is technical, for the device log. */
   | { status: 'invalid'; cause: string };
 
-export function parseWatchPayload(text: string): ParsedPayload {
-  const json = v.safeParse(v.pipe(v.string(), v.trim(), v.parseJson()), text);
-  if (!json.success) {
-    return { status: 'invalid', cause: v.summarize(json.issues) };
+async function parsePoints({ segments, points: inputs }: PayloadFields): Promise<RunPoint[]> {
+  const segmentIndexes = new Set(segments.map(({ segment }) => segment));
+  const pointsSchema = v.array(
+    v.object({
+      ...unfilteredPointSchema.entries,
+      accuracyM: v.nullable(v.number()),
+      segment: v.pipe(
+        v.number(),
+        v.check((segment) => segmentIndexes.has(segment), 'each point must name a listed segment'),
+      ),
+    }),
+  );
+  const points: RunPoint[] = [];
+  await processSlices(inputs, POINTS_PER_SLICE, (slice) => {
+    points.push(...v.parse(pointsSchema, slice, { abortEarly: true }));
+  });
+  return points;
+}
+
+export async function parseWatchPayload(text: string): Promise<ParsedPayload> {
+  try {
+    const json = v.parse(v.pipe(v.string(), v.trim(), v.parseJson()), text);
+    if (v.is(newerPayloadSchema, json)) {
+      return { status: 'newerVersion' };
+    }
+    const fields = v.parse(payloadSchema, json, { abortEarly: true });
+    const points = await parsePoints(fields);
+    return { status: 'valid', run: { ...fields.run, segments: fields.segments, points } };
+  } catch (error) {
+    if (v.isValiError(error)) {
+      return { status: 'invalid', cause: v.summarize(error.issues) };
+    }
+    throw error;
   }
-  if (v.is(newerPayloadSchema, json.output)) {
-    return { status: 'newerVersion' };
-  }
-  const payload = v.safeParse(payloadSchema, json.output, { abortEarly: true });
-  if (!payload.success) {
-    return { status: 'invalid', cause: v.summarize(payload.issues) };
-  }
-  const { run, segments, points } = payload.output;
-  return { status: 'valid', run: { ...run, segments, points } };
 }
