@@ -53,9 +53,10 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
   const numberFormats = new Map<number, Intl.NumberFormat>();
 
   function formatUtc(instant: number, cacheKey: string, options: Intl.DateTimeFormatOptions) {
+    // Month grids and periods are Gregorian, also where the locale's default calendar is not.
     const format =
       dateFormats.get(cacheKey) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+      new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
     dateFormats.set(cacheKey, format);
     return format.format(instant);
   }

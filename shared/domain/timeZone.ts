@@ -31,16 +31,11 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
 
 /** Returns the minutes by which `timeZone` is ahead of UTC at `instant`. */
 export function getUtcOffsetMinutes(instant: number, timeZone: string): number {
-  const parts = getWallClockFormat(timeZone).formatToParts(instant);
-  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
-    Number(parts.find((part) => part.type === type)?.value);
-  const wallClockMs = Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    getPart('hour'),
-    getPart('minute'),
-  );
+  // Hermes only approximates formatToParts on iOS, so this parses the en-US `M/D/YYYY, HH:mm`.
+  const fields = getWallClockFormat(timeZone).format(instant).split(/\D+/).map(Number);
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
+  // On Android, Hermes requests hours from 1 to 24 even for `h23`.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wallClockMs / MS_PER_MINUTE - Math.floor(instant / MS_PER_MINUTE);
 }
 

@@ -18,6 +18,16 @@ describe('createFormatter', () => {
     );
   });
 
+  it('uses the Gregorian calendar in a locale with another default', () => {
+    expect(createLocaleFormatter('th-TH').formatDate('2027-01-21', 'monthYear')).toContain('2027');
+  });
+
+  it('accepts a language tag with Android’s regional preferences', () => {
+    const formatter = createLocaleFormatter('en-GB-u-fw-mon-mu-celsius');
+
+    expect(formatter.formatDate('2027-01-21', 'dayMonth')).toBe('21 January');
+  });
+
   it('names the previous day', () => {
     expect(createLocaleFormatter('en-GB').formatRelativeDate('2027-01-20', 'long')).toBe(
       'Yesterday',
