@@ -3,6 +3,7 @@ import {
   createRequiredTextSchema,
   parseDecimal,
   parseInput,
+  storableTextSchema,
 } from '../fieldSchemas';
 
 describe('parseDecimal', () => {
@@ -12,6 +13,12 @@ describe('parseDecimal', () => {
 
   it.each(['', '1e3', '-1', '1,2,3', '0x10', 'five'])('returns NaN for "%s"', (text) => {
     expect(parseDecimal(text)).toBeNaN();
+  });
+});
+
+describe('storableTextSchema', () => {
+  it('removes NUL and unpaired surrogates, and keeps an emoji', () => {
+    expect(parseInput(storableTextSchema, '\0 a\uD83Cb🏃')).toBe('ab🏃');
   });
 });
 

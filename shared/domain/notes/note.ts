@@ -1,11 +1,16 @@
 import * as v from 'valibot';
 
-import { idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
+import {
+  idSchema,
+  instantSchema,
+  storableTextSchema,
+  utcOffsetMinutesSchema,
+} from '@/shared/domain/fieldSchemas';
 
 /** The fields that the user edits. Neither has a length limit. */
 export const noteContentSchema = v.object({
-  title: v.pipe(v.string(), v.trim()),
-  body: v.pipe(v.string(), v.trim()),
+  title: storableTextSchema,
+  body: storableTextSchema,
 });
 
 export const noteSchema = v.object({
