@@ -15,6 +15,7 @@ type Save = () => Promise<unknown>;
 interface Autosave {
   /** `failed` lasts from a failed save until one succeeds. */
   status: 'saved' | 'failed';
+  hasPendingSave: boolean;
   /** Replaces the pending save. `save` captures its own record key and text, and is idempotent. */
   scheduleSave: (save: Save) => void;
   /** Runs the pending save now, and resolves to false if it fails. A failed save stays pending. */
@@ -27,6 +28,12 @@ export function useAutosave(): Autosave {
   const navigation = useNavigation();
   const pendingSave = useRef<Save | null>(null);
   const [status, setStatus] = useState<Autosave['status']>('saved');
+  const [hasPendingSave, setHasPendingSave] = useState(false);
+
+  function setPendingSave(save: Save | null) {
+    pendingSave.current = save;
+    setHasPendingSave(save !== null);
+  }
 
   async function flush() {
     const save = pendingSave.current;
@@ -35,7 +42,7 @@ export function useAutosave(): Autosave {
     }
     const isSaved = await runWrite(save);
     if (isSaved && pendingSave.current === save) {
-      pendingSave.current = null;
+      setPendingSave(null);
     }
     setStatus(isSaved ? 'saved' : 'failed');
     return isSaved;
@@ -56,20 +63,21 @@ export function useAutosave(): Autosave {
 
   return {
     status,
+    hasPendingSave,
     flush,
     scheduleSave(save) {
-      pendingSave.current = save;
+      setPendingSave(save);
       void flushLater(flush);
     },
     cancel() {
-      pendingSave.current = null;
+      setPendingSave(null);
       setStatus('saved');
     },
   };
 }
 
 /** Holds an autosaving screen open after a failed save, until a retry works or the user discards. */
-export function useFlushBeforeExit(autosave: Autosave, isEdited: boolean): void {
+export function useFlushBeforeExit(autosave: Autosave, isEnabled = true): void {
   const navigation = useNavigation();
 
   async function confirmExit() {
@@ -84,7 +92,8 @@ export function useFlushBeforeExit(autosave: Autosave, isEdited: boolean): void 
     );
   }
 
-  usePreventRemove(isEdited, ({ data }) => {
+  // iOS reverses a back swipe on a screen that prevents removal, so a saved screen does not.
+  usePreventRemove(isEnabled && autosave.hasPendingSave, ({ data }) => {
     void confirmExit().then((isConfirmed) => {
       if (isConfirmed) {
         autosave.cancel();

@@ -52,7 +52,10 @@ export function useEditor<Values extends FieldValues, Output>(
     void runExclusiveWrite(async () => {
       if ((await write()) !== 'stay') {
         isClosing.current = true;
-        navigation.goBack();
+        // After Close during the write, goBack would remove the screen below this one.
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       }
     });
   }

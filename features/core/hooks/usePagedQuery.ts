@@ -29,18 +29,20 @@ export function usePagedQuery<Args extends unknown[], Item>(
   const [enqueue] = useState(() => createSerialQueue());
   const loaded = useRef({ queryKey, items: [] as Item[], hasMore: false });
 
-  async function loadPage(precedingItems: Item[], limit: number) {
-    try {
-      const page = await query(services, { after: precedingItems.at(-1) ?? null, limit }, ...args);
-      const items = shareStructure(loaded.current.items, [...precedingItems, ...page]);
-      loaded.current = { queryKey, items, hasMore: page.length === limit };
-      setData(items);
-      setHasError(false);
-    } catch (error) {
-      logError(error);
-      setData(undefined);
-      setHasError(true);
-    }
+  function loadPage(precedingItems: Item[], limit: number) {
+    return query(services, { after: precedingItems.at(-1) ?? null, limit }, ...args).then(
+      (page) => {
+        const items = shareStructure(loaded.current.items, [...precedingItems, ...page]);
+        loaded.current = { queryKey, items, hasMore: page.length === limit };
+        setData(items);
+        setHasError(false);
+      },
+      (error: unknown) => {
+        logError(error);
+        setData(undefined);
+        setHasError(true);
+      },
+    );
   }
 
   function reload() {
