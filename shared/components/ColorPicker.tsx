@@ -38,8 +38,14 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { width: '20%', alignItems: 'center' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.md,
+  },
+  // At exactly 20%, Yoga's rounding can wrap the fifth cell.
+  cell: { width: '19%', alignItems: 'center' },
   swatch: {
     width: TARGET_SIZE,
     height: TARGET_SIZE,

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/shared/constants/layout';
 
@@ -6,11 +7,18 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View role="alert" style={styles.row}>
       <Icon name="alert-circle" size={14} color="danger" />
       <Text variant="caption" color="danger" style={styles.message}>
         {message}

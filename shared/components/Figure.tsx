@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { TextVariant } from '@/shared/constants/typography';
+import { getMaxFontScale, type TextVariant } from '@/shared/constants/typography';
 
 import { Text } from './Text';
 
@@ -28,7 +28,12 @@ export function Figure({ value, unit, label, variant = 'title', isCentered, styl
       >
         {value}
         {unit !== undefined && (
-          <Text color="textSecondary" style={{ letterSpacing: 0, lineHeight: undefined }}>
+          <Text
+            color="textSecondary"
+            // The unit inherits the number's lineHeight, which must not scale more than the number.
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
+            style={{ letterSpacing: 0, lineHeight: undefined }}
+          >
             {` ${unit}`}
           </Text>
         )}

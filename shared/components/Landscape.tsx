@@ -61,14 +61,17 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
         {HILL_PATHS.map((path, index) => (
           <Path key={path} d={path} fill={palette.hills[index]} />
         ))}
-        <Path
-          d={TRAIL_PATH}
-          fill="none"
-          stroke={palette.trail}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeDasharray="2 6"
-        />
+        {/* On a shared image, the trail would look like the runner's route. */}
+        {region !== 'poster' && (
+          <Path
+            d={TRAIL_PATH}
+            fill="none"
+            stroke={palette.trail}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeDasharray="2 6"
+          />
+        )}
         {region === 'header' && (
           <Path
             d={getRectanglePath(x, height - FADE_HEIGHT, width, FADE_HEIGHT + 1)}

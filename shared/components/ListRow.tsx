@@ -31,10 +31,11 @@ export function ListRow({
   value,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" size={18} color="textSecondary" />,
+  trailing,
   isDisabled,
-  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  accessibilityLabel,
 }: ListRowProps) {
+  const hasChevron = trailing === undefined && onPress !== undefined;
   const content = (
     <>
       {leading}
@@ -53,12 +54,12 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing}
+      {hasChevron ? <Icon name="chevron-right" size={18} color="textSecondary" /> : trailing}
     </>
   );
   return onPress ? (
     <Touchable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}

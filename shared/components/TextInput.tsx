@@ -1,5 +1,6 @@
 import type { ComponentRef, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeProps,
@@ -25,7 +26,9 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}
-      selectionColor={colors.accentText}
+      selectionHandleColor={colors.accentText}
+      // Android paints this colour opaque behind selected text. iOS also uses it for the cursor.
+      selectionColor={Platform.OS === 'android' ? colors.accentMuted : colors.accentText}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}

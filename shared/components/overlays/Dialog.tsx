@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/shared/constants/layout';
+import { FADE_DURATION_MS } from '@/shared/constants/motion';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { Text } from '../Text';
@@ -23,25 +25,28 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // While a modal animates out, iOS refuses to present the next dialog, picker or share sheet.
+      animationType="none"
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.container} bounces={false}>
-        <View style={styles.dialog} onAccessibilityEscape={onClose}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {message !== undefined && <Text color="textSecondary">{message}</Text>}
-          <View style={styles.content}>{children}</View>
-        </View>
-      </ScrollView>
+      <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.container} bounces={false}>
+          <View style={styles.dialog} onAccessibilityEscape={onClose}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="textSecondary">{message}</Text>}
+            <View style={styles.content}>{children}</View>
+          </View>
+        </ScrollView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   container: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,9 +1,15 @@
+import { useEffect } from 'react';
+
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
 import { useDialogStore } from './dialogStore';
 
 export function DialogHost() {
   const dialog = useDialogStore((state) => state.dialogs[0]);
+
+  // The store outlives the screens that wait for an answer, as when Android recreates the activity.
+  useEffect(() => () => useDialogStore.setState({ dialogs: [] }), []);
+
   if (!dialog) {
     return null;
   }

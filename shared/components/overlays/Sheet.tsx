@@ -30,7 +30,10 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Dismiss"
+      // Screen readers use the Close button: they cannot activate the backdrop's tap gesture.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -61,6 +64,7 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
   useEffect(() => {
     if (!isVisible) {
       if (isPresentedRef.current) {
+        isPresentedRef.current = false;
         modalRef.current?.dismiss();
       }
       return;
@@ -70,6 +74,14 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
     modalRef.current?.present();
     return registerOpenSheet();
   }, [isVisible]);
+
+  /** Reports a swipe or a backdrop tap, but not the dismissal that `isVisible` caused. */
+  function handleDismiss() {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
@@ -82,17 +94,18 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={() => {
-        isPresentedRef.current = false;
-        onClose();
-      }}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         <View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.lg },
+            !isVisible && styles.closing,
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -123,6 +136,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.switchOff,
   },
   content: { paddingHorizontal: SCREEN_GUTTER },
+  // A second tap during the closing animation would repeat the action.
+  closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
   title: { flex: 1 },
 }));

@@ -67,7 +67,13 @@ export function ToastHost() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  host: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER, gap: SPACING.sm },
+  host: {
+    position: 'absolute',
+    left: SCREEN_GUTTER,
+    right: SCREEN_GUTTER,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
