@@ -15,7 +15,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@shopify/flash-list|saxen))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|gifted-charts-core|@shopify/flash-list|saxen))',
       '/node_modules/@react-native/babel-preset/',
     ],
   };

@@ -8,15 +8,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ServicesContext } from '@/features/core';
 import type { Services } from '@/services/createServices';
 import { getUserMessage, logError } from '@/shared/domain/errors';
 
+import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FailureScreen } from './FailureScreen';
-import { LocalContextProvider } from './LocalContextProvider';
 import { RootNavigator } from './RootNavigator';
-import { SettingsProvider } from './SettingsProvider';
 
 const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold };
 
@@ -56,13 +54,9 @@ export function App({ loadServices }: { loadServices: () => Promise<Services> })
         <KeyboardProvider>
           {'services' in startup ? (
             <ErrorBoundary>
-              <ServicesContext value={startup.services}>
-                <SettingsProvider>
-                  <LocalContextProvider>
-                    <RootNavigator />
-                  </LocalContextProvider>
-                </SettingsProvider>
-              </ServicesContext>
+              <AppProviders services={startup.services}>
+                <RootNavigator />
+              </AppProviders>
             </ErrorBoundary>
           ) : (
             <FailureScreen

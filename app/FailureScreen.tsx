@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/shared/components/EmptyState';
 import { SPACING } from '@/shared/constants/layout';
@@ -15,19 +16,22 @@ interface FailureScreenProps {
 export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
   return (
     <ThemedRoot appearance="system">
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon="alert-triangle"
-          timeOfDay="night"
-          title={title}
-          message={message}
-          action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
-        />
-      </ScrollView>
+      <SafeAreaView style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            icon="alert-triangle"
+            timeOfDay="night"
+            title={title}
+            message={message}
+            action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
+          />
+        </ScrollView>
+      </SafeAreaView>
     </ThemedRoot>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxxl },
 });

@@ -1,5 +1,4 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 
@@ -8,7 +7,6 @@ import { WatchRunAnnouncer } from '@/features/watch';
 import { DialogHost } from '@/shared/components/overlays/DialogHost';
 import { useSheetStore } from '@/shared/components/overlays/sheetStore';
 import { ToastHost } from '@/shared/components/overlays/ToastHost';
-import { useTheme } from '@/shared/hooks/useTheme';
 import type { ScreenRegistry, StackRoutes } from '@/shared/types/navigation';
 
 import { SCREENS } from './screens';
@@ -45,15 +43,10 @@ function Screens() {
   );
 }
 
+/** The screens, and the overlays above them. Requires a navigation container. */
 export function RootNavigator() {
-  const { scheme, colors } = useTheme();
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
-  };
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <>
       <BottomSheetModalProvider>
         <Screens />
       </BottomSheetModalProvider>
@@ -61,6 +54,6 @@ export function RootNavigator() {
       <WatchRunAnnouncer />
       <ToastHost />
       <DialogHost />
-    </NavigationContainer>
+    </>
   );
 }

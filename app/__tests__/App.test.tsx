@@ -1,0 +1,102 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createTestAdapters } from '@/dev/testing/createTestAdapters';
+import { createServicesLoader } from '@/services/createServicesLoader';
+
+import { App } from '../App';
+import { prepareAppRendering } from './prepareAppRendering';
+
+const OPEN_FAILURE_TITLE = 'Daystride can’t open your data';
+
+prepareAppRendering();
+
+let adapters;
+
+beforeEach(async () => {
+  adapters = await createTestAdapters();
+});
+
+function renderApp() {
+  return render(<App loadServices={createServicesLoader(adapters)} />);
+}
+
+function pressRetry() {
+  return fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+}
+
+describe('start-up', () => {
+  it('opens with five tabs', async () => {
+    await renderApp();
+
+    const tabs = await screen.findAllByRole('tab');
+
+    expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual([
+      'Today',
+      'Run',
+      'Log',
+      'Direction',
+      'Notes',
+    ]);
+  });
+});
+
+describe('start-up failure', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation();
+  });
+
+  it('shows the failure screen when the migration fails', async () => {
+    adapters.faults.failCommits();
+
+    await renderApp();
+
+    expect(await screen.findByText(OPEN_FAILURE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('opens on a retry after the migration failed', async () => {
+    adapters.faults.failCommits();
+    await renderApp();
+    await screen.findByText(OPEN_FAILURE_TITLE);
+    adapters.faults.clearFaults();
+
+    await pressRetry();
+
+    expect(await screen.findByText('Add your first task')).toBeOnTheScreen();
+  });
+
+  it('opens on a retry after the settings failed to load', async () => {
+    adapters.faults.failWhen((sql) => sql.startsWith('SELECT * FROM Settings'));
+    await renderApp();
+    await screen.findByText('Daystride can’t read your settings');
+    adapters.faults.clearFaults();
+
+    await pressRetry();
+
+    expect(await screen.findByText('Add your first task')).toBeOnTheScreen();
+  });
+});
+
+describe('render error', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(adapters, 'getLocale').mockImplementation(() => {
+      throw new Error('getLocale failed');
+    });
+  });
+
+  it('replaces the screens with the failure screen', async () => {
+    await renderApp();
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('mounts the screens again on a retry', async () => {
+    await renderApp();
+    await screen.findByText('Something went wrong');
+    adapters.getLocale.mockRestore();
+
+    await pressRetry();
+
+    expect(await screen.findByText('Add your first task')).toBeOnTheScreen();
+  });
+});
