@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 
 import { SCENES } from './scenes';
 import { inspectColorSchemes } from './support/colorSchemes';
@@ -7,28 +7,40 @@ import { expect, test } from './support/test';
 const MIN_TARGET_SIZE = 44;
 const DEV_MENU_BUTTON = '[data-testid="dev-menu-button"]';
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab', 'textbox'];
+const CONTROLS = ['button', 'input', 'textarea', ...CONTROL_ROLES.map((role) => `[role=${role}]`)];
 
-async function findViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .exclude(DEV_MENU_BUTTON)
-    // A phone scrolls by touch and screen reader gesture; the rule is about desktop keyboards.
-    .disableRules(['scrollable-region-focusable'])
+const AXE_OPTIONS = {
+  // A phone scrolls by touch and screen reader gesture; the rule is about desktop keyboards.
+  light: { rules: { 'scrollable-region-focusable': { enabled: false } } },
+  // The schemes differ only in their colours.
+  dark: { runOnly: ['color-contrast', 'link-in-text-block'] },
+};
 
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+async function findViolations(page, scheme) {
+  // Evaluating axe is slow, so it happens once for each page load.
+  if (!(await page.evaluate(() => 'axe' in globalThis))) {
+    await page.evaluate(axe.source);
+  }
+  return page.evaluate(
+    async ([exclude, options]) => {
+      const { violations } = await globalThis.axe.run({ exclude }, options);
+      return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+          nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+        );
+    },
+    [DEV_MENU_BUTTON, { ...AXE_OPTIONS[scheme], resultTypes: ['violations'], selectors: false }],
+  );
 }
 
 function findSmallTargets(page) {
-  const controls = CONTROL_ROLES.map((role) => page.getByRole(role)).reduce((a, b) => a.or(b));
-  return controls
-    .and(page.locator(`:not(${DEV_MENU_BUTTON})`))
+  return page
+    .locator(`:is(${CONTROLS.join()}):not(${DEV_MENU_BUTTON}, [aria-hidden="true"] *)`)
     .evaluateAll(
       (elements, minSize) =>
         elements
+          .filter((element) => element.checkVisibility({ visibilityProperty: true }))
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
           .map((element) => `${element.ariaLabel}: ${element.offsetWidth}x${element.offsetHeight}`),
       MIN_TARGET_SIZE,
@@ -40,7 +52,7 @@ for (const [sceneName, runScene] of SCENES) {
     test.slow();
     await runScene(app, async (stateName) => {
       await inspectColorSchemes(page, async (scheme) => {
-        expect.soft(await findViolations(page), `${stateName}, ${scheme}`).toEqual([]);
+        expect.soft(await findViolations(page, scheme), `${stateName}, ${scheme}`).toEqual([]);
       });
       expect.soft(await findSmallTargets(page), `${stateName} targets`).toEqual([]);
     });

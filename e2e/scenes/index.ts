@@ -1,4 +1,5 @@
 import { DIRECTION_SCENES } from './direction';
+import { FAILURE_SCENES } from './failure';
 import { LOG_SCENES } from './log';
 import { NOTE_SCENES } from './notes';
 import { PLANNER_SCENES } from './planner';
@@ -22,4 +23,5 @@ export const SCENES = Object.entries({
   ...REVIEW_SCENES,
   ...NOTE_SCENES,
   ...SETTINGS_SCENES,
+  ...FAILURE_SCENES,
 });

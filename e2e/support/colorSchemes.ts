@@ -2,11 +2,20 @@ import type { Page } from '@playwright/test';
 
 const TRANSITION_TIMEOUT_MS = 400;
 
+/** A media query changes at the next frame, and the page is idle once React has rendered it. */
+async function switchColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async (timeout) => {
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout }));
+  }, TRANSITION_TIMEOUT_MS);
+}
+
 /** Calls `inspect` with the current screen in the light scheme, then in the dark one. */
 export async function inspectColorSchemes(page: Page, inspect: (scheme: string) => Promise<void>) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-    await inspect(colorScheme);
-  }
+  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await inspect('light');
+  await switchColorScheme(page, 'dark');
+  await inspect('dark');
+  await switchColorScheme(page, 'light');
 }

@@ -1,0 +1,14 @@
+import { expect } from '../support/test';
+
+export const FAILURE_SCENES = {
+  async appFailure(app, capture) {
+    await app.injectFault('FROM Settings');
+    // A new revision makes the app read its settings again.
+    await app.page.evaluate(async () => {
+      const { database } = await globalThis.devTools.loadServices();
+      database.revisions.setState({ settings: 1 });
+    });
+    await expect(app.getText('Daystride can’t read your settings')).toBeVisible();
+    await capture('settings');
+  },
+};
