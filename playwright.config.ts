@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+    { name: 'bench', testMatch: 'benchScreens.ts' },
   ],
   webServer: {
     command: `npm run serve --workspace dev -- --host 127.0.0.1 --port ${port}`,

@@ -7,7 +7,7 @@ import type { TestServices } from '@/dev/testing/createTestServices';
 export interface Operation {
   name: string;
   kind: 'read' | 'write';
-  /** The limit with ten years of data. Defaults to one frame, 16 ms. */
+  /** The limit with ten years of data. Default: 16, one frame. From 1,000 it is sampled once. */
   budgetMs?: number;
   /** False if the cost may grow with the data. Defaults to true. */
   isBounded?: boolean;

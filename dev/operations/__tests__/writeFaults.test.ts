@@ -11,6 +11,11 @@ beforeAll(async () => {
   databaseBytes = await createGeneratedDatabase({ dayCount: 10, seed: 1, pointSparsity: 100 });
 });
 
+// The recorder and the importer log the injected failures.
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation();
+});
+
 async function countStatements(operation) {
   const services = await createTestServices({ databaseBytes });
   return (await recordStatements(services, await operation.prepare(services))).length;

@@ -1,0 +1,94 @@
+import type { Locator, Page } from '@playwright/test';
+
+const SCROLL_FRAME_COUNT = 120;
+/** 1,800 points a second at 60 frames a second. */
+const SCROLL_POINTS_PER_FRAME = 30;
+/** Lets the animations and background work of one sample end before the next. */
+const SETTLE_MS = 1000;
+
+/** Runs in the page. Resolves to the time after the first frame that shows `selector`. */
+function installPaintTimer() {
+  globalThis.waitForPaint = (selector: string) =>
+    new Promise((resolve) => {
+      function checkFrame() {
+        if (document.querySelector(`${selector}:not([aria-hidden="true"] *)`)) {
+          // A task that is queued in an animation frame runs after that frame's layout and paint.
+          setTimeout(() => resolve(performance.now()));
+        } else {
+          requestAnimationFrame(checkFrame);
+        }
+      }
+      requestAnimationFrame(checkFrame);
+    });
+}
+
+/** Prepares later launches for measurement, and returns a function that slows the main thread. */
+export async function enableTiming(page: Page) {
+  await page.addInitScript(installPaintTimer);
+  const session = await page.context().newCDPSession(page);
+  return (rate: number) => session.send('Emulation.setCPUThrottlingRate', { rate });
+}
+
+export async function measureLaunchMs(page: Page, resultSelector: string): Promise<number> {
+  await page.reload({ waitUntil: 'commit' });
+  return page.evaluate((selector) => globalThis.waitForPaint(selector), resultSelector);
+}
+
+/** Measures from the `eventType` event that `sendInput` causes to the paint of `resultSelector`. */
+async function measureInputMs(
+  page: Page,
+  eventType: string,
+  sendInput: () => Promise<void>,
+  resultSelector: string,
+): Promise<number> {
+  await page.evaluate(
+    ([type, selector]) => {
+      globalThis.responseMs = new Promise((resolve) => {
+        const handleEvent = async ({ timeStamp }) =>
+          resolve((await globalThis.waitForPaint(selector)) - timeStamp);
+        addEventListener(type, handleEvent, { capture: true, once: true });
+      });
+    },
+    [eventType, resultSelector],
+  );
+  await sendInput();
+  return page.evaluate(() => globalThis.responseMs);
+}
+
+export async function measureTapMs(target: Locator, resultSelector: string) {
+  const page = target.page();
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await target.boundingBox();
+  await page.waitForTimeout(SETTLE_MS);
+  // Unlike `target.tap`, this runs no checks in the page during the measurement.
+  const sendTap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  return measureInputMs(page, 'pointerup', sendTap, resultSelector);
+}
+
+export function measureKeystrokeMs(page: Page, key: string) {
+  return measureInputMs(page, 'keydown', () => page.keyboard.press(key), ':focus');
+}
+
+/** Scrolls the list at the centre of the screen, and returns the duration of each frame. */
+export async function measureScrollFramesMs(page: Page): Promise<number[]> {
+  await page.waitForTimeout(SETTLE_MS);
+  const listHandle = await page.waitForFunction(() =>
+    document
+      .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+      .find((element) => getComputedStyle(element).overflowY === 'auto'),
+  );
+  return listHandle.evaluate(
+    async (list, [frameCount, pointsPerFrame]) => {
+      const durationsMs = [];
+      let frameTime = await new Promise(requestAnimationFrame);
+      while (durationsMs.length < frameCount) {
+        list.scrollTop += pointsPerFrame;
+        const previousTime = frameTime;
+        frameTime = await new Promise(requestAnimationFrame);
+        durationsMs.push(frameTime - previousTime);
+      }
+      return durationsMs;
+    },
+    [SCROLL_FRAME_COUNT, SCROLL_POINTS_PER_FRAME],
+  );
+}
