@@ -69,8 +69,9 @@ export async function createOccurrences(
 export async function ensureOccurrences(
   { database, clock }: RepositoryContext,
   date: LocalDate,
+  today = getToday(clock),
 ): Promise<void> {
-  const endDate = clampToHorizon(date, getToday(clock));
+  const endDate = clampToHorizon(date, today);
   const pendingSeries = await database.read((reader) => selectPendingSeries(reader, endDate));
   if (pendingSeries.length > 0) {
     await database.write(['tasks'], (transaction) =>
@@ -86,8 +87,9 @@ export async function ensureOccurrences(
 export function tryEnsureOccurrences(
   context: RepositoryContext,
   date: LocalDate,
+  today?: LocalDate,
 ): Promise<boolean> {
-  return ensureOccurrences(context, date).then(
+  return ensureOccurrences(context, date, today).then(
     () => true,
     (error: unknown) => {
       logError(error);

@@ -28,23 +28,23 @@ const OPEN_SINGLE_TASKS = `${SINGLE_TASKS} AND completedAt IS NULL`;
 const LATEST_OCCURRENCES = `FROM RepeatSeries CROSS JOIN Task AS Latest
   WHERE (endDate IS NULL OR endDate >= ?1)
     AND Latest.rowid = (
-      SELECT rowid FROM Task WHERE seriesId = RepeatSeries.id AND dueDate < ?1
-      ORDER BY dueDate DESC, ifnull(completedAt, deletedAt) IS NOT NULL LIMIT 1)
-    AND Latest.deletedAt IS NULL
-    AND NOT EXISTS (
-      SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id AND dueDate = ?1 AND deletedAt IS NULL)
+      SELECT rowid FROM Task WHERE seriesId = RepeatSeries.id AND dueDate <= ?1
+        AND deletedAt IS NULL ORDER BY dueDate DESC LIMIT 1)
+    AND Latest.dueDate < ?1
     AND NOT EXISTS (
       SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id
         AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND rowid <> Latest.rowid)`;
 
 /** An occurrence that the user moved past the end of its series is a single task in effect. */
-const OUTLIVING_OCCURRENCE_ROWIDS = `SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
+const AFTER_END_DATE_ROWIDS = `SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
   WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
     AND completedAt IS NULL AND deletedAt IS NULL`;
 
 const OPEN_TASK_ROWIDS = `SELECT rowid ${OPEN_SINGLE_TASKS}
-  UNION ALL ${OUTLIVING_OCCURRENCE_ROWIDS}
+  UNION ALL ${AFTER_END_DATE_ROWIDS}
   UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL`;
+
+const EARLIER_ORDER = `ORDER BY Task.dueDate DESC, ${TASK_ORDER}`;
 
 /**
  * Returns the newest `limit` tasks from before `today` that are open, or were completed since
@@ -56,16 +56,15 @@ export function selectEarlierTasks(
   dayStartTime: number,
   limit: number,
 ): Promise<TaskListItem[]> {
-  // The cutoff date admits whole days, so the rows within the limit never depend on index order.
+  // SQLite compiles a statement a second time if its LIMIT is a bare parameter. The + prevents that.
   return selectTaskListItems(
     reader,
     `WHERE Task.rowid IN (
-       SELECT rowid ${OPEN_SINGLE_TASKS} AND dueDate >=
-         ifnull((SELECT dueDate ${OPEN_SINGLE_TASKS} ORDER BY dueDate DESC LIMIT 1 OFFSET ?3), '')
+       SELECT * FROM (SELECT rowid ${OPEN_SINGLE_TASKS} ${EARLIER_ORDER} LIMIT +?3)
        UNION ALL SELECT rowid ${SINGLE_TASKS} AND completedAt >= ?2
-       UNION ALL ${OUTLIVING_OCCURRENCE_ROWIDS}
+       UNION ALL ${AFTER_END_DATE_ROWIDS}
        UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?2) >= ?2)
-     ORDER BY Task.dueDate DESC, ${TASK_ORDER} LIMIT ?3`,
+     ${EARLIER_ORDER} LIMIT +?3`,
     [today, dayStartTime, limit],
   );
 }
@@ -95,7 +94,7 @@ export function moveTasksToToday(
     const today = getToday(clock);
     const positions = await transaction.getAll<TaskPosition>(
       `SELECT id, dueDate, sortIndex FROM Task WHERE ${taskId ? 'id = ?1' : `rowid IN (${OPEN_TASK_ROWIDS})`}
-       ORDER BY dueDate DESC, ${TASK_ORDER}`,
+       ${EARLIER_ORDER}`,
       [taskId ?? today],
     );
     const firstSortIndex = await selectNextSortIndex(transaction, today);

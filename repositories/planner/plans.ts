@@ -71,7 +71,7 @@ export async function loadDayPlan(
   today = getToday(context.clock),
   earlierLimit = EARLIER_PAGE_SIZE,
 ): Promise<DayPlan> {
-  const hasOccurrences = await tryEnsureOccurrences(context, getLaterDate(date, today));
+  const hasOccurrences = await tryEnsureOccurrences(context, getLaterDate(date, today), today);
   const dayStartTime = toInstant({ date: today, minuteOfDay: 0 }, context.clock.getTimeZone());
   return context.database.read(async (reader) => {
     const summary = await selectDaySummary(reader, date, today);
@@ -93,7 +93,7 @@ export async function loadHistory(
   date: LocalDate,
   today = getToday(context.clock),
 ): Promise<History> {
-  await tryEnsureOccurrences(context, getLaterDate(date, today));
+  await tryEnsureOccurrences(context, getLaterDate(date, today), today);
   return context.database.read(async (reader) => ({
     ...(await selectDaySummary(reader, date, today)),
     monthProgress: await selectPeriodProgress(reader, date, 'month', today),

@@ -1,18 +1,20 @@
 import type { DateRange, LocalDate } from '@/shared/domain/localDate';
-import type {
-  DayProgress,
-  Priority,
-  TaskListItem,
-  TaskSummary,
+import {
+  PRIORITIES,
+  type DayProgress,
+  type Priority,
+  type TaskListItem,
+  type TaskSummary,
 } from '@/shared/domain/planner/task';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader } from '../database';
 import { toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
 
+const PRIORITY_RANKS = PRIORITIES.map((priority, rank) => `WHEN '${priority}' THEN ${rank}`);
+
 /** The order of a day's tasks: priority, then manual order. The last key is equal across days. */
-export const TASK_ORDER = `
-  CASE Task.priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
+export const TASK_ORDER = `CASE Task.priority ${PRIORITY_RANKS.join(' ')} END,
   Task.sortIndex, ifnull(Task.seriesId, Task.id)`;
 
 export type SummaryRow = ActivityRow &

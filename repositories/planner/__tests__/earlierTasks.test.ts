@@ -57,6 +57,15 @@ describe('single tasks', () => {
     expect([plan.earlierTasks.length, plan.hasMoreEarlierTasks]).toEqual([10, expected]);
   });
 
+  it('fills the page by priority when one day has more tasks than fit', async () => {
+    for (let index = 0; index < 12; index += 1) {
+      await addTask('None', FRIDAY);
+    }
+    await createTask(services, { title: 'High', dueDate: FRIDAY, priority: 'high' });
+
+    expect((await loadEarlierRows(services))[0]).toBe('High 2027-01-15');
+  });
+
   it('counts the tasks beyond the first page', async () => {
     await addDailyBacklog(25);
 
