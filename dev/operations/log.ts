@@ -20,11 +20,34 @@ function deleteTodayRead({ database, clock }: TestServices) {
   );
 }
 
+/** Adds a read on every day since the first one, which gives the longest possible streak. */
+function fillReadGaps({ database, clock }: TestServices) {
+  return database.write(['mantra'], (transaction) =>
+    transaction.run(
+      `WITH RECURSIVE Day (date) AS (
+         SELECT min(date) FROM MantraRead
+         UNION ALL SELECT date(date, '+1 day') FROM Day WHERE date < ?
+       )
+       INSERT OR IGNORE INTO MantraRead (date, readAt) SELECT date, unixepoch(date) * 1000 FROM Day`,
+      [getToday(clock)],
+    ),
+  );
+}
+
 const MANTRA_OPERATIONS: Operation[] = [
   {
     name: 'loadMantraStatus',
     kind: 'read',
     prepare: (services) => () => loadMantraStatus(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadUnbrokenStreak',
+    kind: 'read',
+    isBounded: false,
+    async prepare(services) {
+      await fillReadGaps(services);
+      return () => loadMantraStatus(services, getToday(services.clock));
+    },
   },
   {
     name: 'loadLongestStreak',

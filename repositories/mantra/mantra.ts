@@ -11,6 +11,8 @@ import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
 
+const STREAK_BLOCK_DAYS = 365;
+
 export interface MantraStatus {
   /** Null until the user writes a mantra. */
   text: string | null;
@@ -35,8 +37,21 @@ export async function selectMantraReadDates(
   return rows.map((row) => row.date);
 }
 
-/** Walks the primary key backwards from the read on `endDate`, and stops at the first gap. */
-async function selectStreakLength(reader: Reader, endDate: LocalDate): Promise<number> {
+async function selectReadCount(reader: Reader, { startDate, endDate }: DateRange): Promise<number> {
+  const row = await reader.getFirst<{ readCount: number }>(
+    'SELECT count(*) AS readCount FROM MantraRead WHERE date BETWEEN ? AND ?',
+    [startDate, endDate],
+  );
+  return row?.readCount ?? 0;
+}
+
+/** Returns the first date of the streak that contains the read on `readDate`. */
+async function selectStreakStartDate(reader: Reader, readDate: LocalDate): Promise<LocalDate> {
+  // Counting reads is far cheaper than testing each one, so a block without a gap is skipped whole.
+  const block = { startDate: addDays(readDate, 1 - STREAK_BLOCK_DAYS), endDate: readDate };
+  if ((await selectReadCount(reader, block)) === STREAK_BLOCK_DAYS) {
+    return selectStreakStartDate(reader, block.startDate);
+  }
   const firstRead = await reader.getFirst<{ date: LocalDate }>(
     `SELECT date FROM MantraRead
      WHERE date <= ? AND NOT EXISTS (
@@ -44,9 +59,13 @@ async function selectStreakLength(reader: Reader, endDate: LocalDate): Promise<n
        WHERE previousRead.date = date(MantraRead.date, '-1 day')
      )
      ORDER BY date DESC LIMIT 1`,
-    [endDate],
+    [readDate],
   );
-  return firstRead ? countDaysBetween(firstRead.date, endDate) + 1 : 0;
+  return firstRead?.date ?? readDate;
+}
+
+async function selectStreakLength(reader: Reader, lastReadDate: LocalDate): Promise<number> {
+  return countDaysBetween(await selectStreakStartDate(reader, lastReadDate), lastReadDate) + 1;
 }
 
 export function loadMantraStatus(

@@ -6,6 +6,7 @@ import {
   timelineArbitrary,
 } from '@/dev/testing/calendarOracle';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { addDays } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
 import {
@@ -132,6 +133,15 @@ describe('streaks', () => {
     const services = await createServicesWithReads(THREE_DAYS);
 
     expect((await loadMantraStatus(services, '2027-01-12')).currentStreak).toBe(2);
+  });
+
+  it.each([364, 365, 366, 729, 730])('count %i consecutive days after a gap', async (dayCount) => {
+    const daysAgo = [...Array(dayCount).keys(), dayCount + 1];
+    const services = await createServicesWithReads(
+      daysAgo.map((offset) => `${addDays('2027-01-11', -offset)}T09:00Z`),
+    );
+
+    expect((await loadMantraStatus(services, '2027-01-11')).currentStreak).toBe(dayCount);
   });
 
   it('equal a naive count across year ends and daylight saving changes', async () => {
