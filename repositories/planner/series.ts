@@ -113,6 +113,9 @@ export function updateSeries(
     const effectiveDate = change?.effectiveDate ?? selectedDate;
     await createEarlierOccurrences(write, effectiveDate);
     await applyTemplate(write, values, getEarlierDate(selectedDate, effectiveDate));
+    if (change?.replacesTask) {
+      await transaction.run('DELETE FROM Task WHERE id = ?', [openTaskId]);
+    }
     if (change) {
       await applySchedule(write, change);
     }

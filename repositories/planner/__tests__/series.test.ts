@@ -201,6 +201,26 @@ describe('editing', () => {
     expect(await loadDueDays('2027-01-21')).toEqual([11, 15, 18, 21]);
   });
 
+  it.each([
+    [DAILY, [12, 13, 14, 15, 16]],
+    [EVERY_THREE_DAYS, [12, 15]],
+  ])('leaves no gap when "All future" starts %j earlier', async (repeat, expected) => {
+    await addSeries(repeat, '2027-01-15');
+
+    await editAllFuture('2027-01-15', { dueDate: '2027-01-12', repeat });
+
+    expect(await loadDueDays('2027-01-16')).toEqual(expected);
+  });
+
+  it('does not create an occurrence again that "All future" moved off its weekday', async () => {
+    const repeat = { rule: 'weekly', weekdays: [4] };
+    await addSeries(repeat);
+
+    await editAllFuture('2027-01-14', { dueDate: '2027-01-13', repeat });
+
+    expect(await loadDueDays('2027-01-21')).toEqual([13, 21]);
+  });
+
   it('keeps the edited occurrence as a single task when the rule becomes None', async () => {
     await addSeries(DAILY);
 

@@ -12,6 +12,8 @@ export interface ScheduleChange {
   schedule: Schedule;
   /** Open occurrences from this date follow `schedule`; earlier ones keep their dates. */
   effectiveDate: LocalDate;
+  /** True if `schedule` creates the occurrence of the new date, so the edited row must be removed. */
+  replacesTask: boolean;
 }
 
 const PREVIEW_DATE_COUNT = 3;
@@ -38,17 +40,24 @@ export function getScheduleChange(
   if (dueDate === subject.dueDate) {
     const startDate = getLaterDate(schedule.startDate, today);
     return isRuleChanged
-      ? { schedule: { ...schedule, repeat, startDate }, effectiveDate: today }
+      ? { schedule: { ...schedule, repeat, startDate }, effectiveDate: today, replacesTask: false }
       : null;
   }
-  // An open occurrence moves to dueDate itself, so the series resumes after that date.
-  const firstFreeDate = subject.task?.isCompleted === false ? addDays(dueDate, 1) : dueDate;
   const restartedSchedule = { ...schedule, repeat, startDate: dueDate };
+  const isOpenTask = subject.task?.isCompleted === false;
+  // A row that moved earlier would keep its occurrenceDate, and leave a gap in the cycle there.
+  const replacesTask =
+    isOpenTask &&
+    dueDate < subject.dueDate &&
+    findMatchingDate(restartedSchedule, today) === dueDate;
+  // Any other open occurrence moves to dueDate itself, so the series resumes after that date.
+  const firstFreeDate = isOpenTask && !replacesTask ? addDays(dueDate, 1) : dueDate;
   const startDate = findMatchingDate(restartedSchedule, getLaterDate(firstFreeDate, today));
   const firstChangedDate = getLaterDate(getEarlierDate(subject.dueDate, dueDate), today);
   return {
     schedule: { ...restartedSchedule, startDate },
     effectiveDate: isRuleChanged ? today : firstChangedDate,
+    replacesTask,
   };
 }
 
