@@ -5,6 +5,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import type { Formatter } from '@/shared/domain/formatter';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { describeActivity, describeRepeat, PRIORITY_LABELS } from '@/shared/domain/planner/labels';
 import type { Units } from '@/shared/domain/settings';
 import type { NamedRecord } from '@/shared/domain/taskTitle/matchActivity';
@@ -14,6 +15,7 @@ import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 interface TitleSuggestionsProps {
   title: string;
+  dueDate: LocalDate;
   lifeAreas: readonly NamedRecord[];
   categories: readonly NamedRecord[];
   units: Units;
@@ -43,10 +45,10 @@ function listChips(
 
 /** Shows what a typed title says about its task. The form changes only when the user taps it. */
 export function TitleSuggestions(props: TitleSuggestionsProps) {
-  const { title, lifeAreas, categories, hasActivity, onApply } = props;
+  const { title, dueDate, lifeAreas, categories, hasActivity, onApply } = props;
   const styles = useStyles();
   const { today, formatter } = useLocalContext();
-  const suggestion = parseTaskTitle(title, { today, lifeAreas, categories, hasActivity });
+  const suggestion = parseTaskTitle(title, { today, dueDate, lifeAreas, categories, hasActivity });
   if (!suggestion) {
     return null;
   }

@@ -19,9 +19,11 @@ export interface TitleSuggestion {
 
 interface TitleContext {
   today: LocalDate;
+  /** The form's date, which gives "weekly" its weekday. Defaults to `today`. */
+  dueDate?: LocalDate;
   lifeAreas: readonly NamedRecord[];
   categories: readonly NamedRecord[];
-  /** An activity's name stays in the title, so it is suggested only while the task has none. */
+  /** An activity's name stays in the title, so a task that has one is offered only a distance. */
   hasActivity: boolean;
 }
 
@@ -69,13 +71,14 @@ export function parseTaskTitle(typedTitle: string, context: TitleContext): Title
   const lifeAreaId = consumeMatch(matchLifeArea(title, context.lifeAreas));
   const typedRepeat = consumeMatch(matchRepeat(title));
   const dueDate = consumeMatch(matchDueDate(title, context.today));
-  const activity = context.hasActivity
-    ? undefined
-    : consumeMatch(matchActivity(title, context.categories));
+  const activityMatch = matchActivity(title, context.categories);
+  const isActivityApplied = context.hasActivity && activityMatch?.remainingTitle === title;
+  const activity = isActivityApplied ? undefined : consumeMatch(activityMatch);
 
+  const startDate = dueDate ?? context.dueDate ?? context.today;
   const repeat: Repeat | undefined =
     typedRepeat?.rule === 'weekly'
-      ? { rule: 'weekly', weekdays: typedRepeat.weekdays ?? [getWeekday(dueDate ?? context.today)] }
+      ? { rule: 'weekly', weekdays: typedRepeat.weekdays ?? [getWeekday(startDate)] }
       : typedRepeat;
   const fields = { dueDate, repeat, priority, lifeAreaId, activity };
   return title !== '' && Object.values(fields).some(Boolean) ? { title, ...fields } : null;

@@ -92,6 +92,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
         renderSuggestions={(title) => (
           <TitleSuggestions
             title={title}
+            dueDate={dueDate.value}
             lifeAreas={lifeAreas}
             categories={categories}
             units={units}

@@ -97,6 +97,19 @@ describe('parseTaskTitle', () => {
     expect(parseTaskTitle('Run', { ...CONTEXT, hasActivity: true })).toBeNull();
   });
 
+  it('suggests a distance for a task that has an activity', () => {
+    expect(parseTaskTitle('Run 5 km', { ...CONTEXT, hasActivity: true })).toEqual({
+      title: 'Run',
+      activity: createRun(5000),
+    });
+  });
+
+  it('repeats "weekly" on the weekday of the date in the form', () => {
+    expect(parseTaskTitle('Bake weekly', { ...CONTEXT, dueDate: '2027-01-23' }).repeat).toEqual(
+      createWeekly(6),
+    );
+  });
+
   it('never suggests an empty title', () => {
     const wordArbitrary = fc.oneof(
       fc.constantFrom('every', 'Mon', 'tomorrow', '!high', '#health', 'run', '5 km', 'on', ','),
