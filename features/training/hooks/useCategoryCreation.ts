@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
 import { useServices } from '@/features/core';
 import type { ExerciseCategory } from '@/shared/domain/training/exerciseCategory';
+import { useCreatedRecord } from '@/shared/hooks/useCreatedRecord';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 /**
@@ -14,19 +13,10 @@ export function useCategoryCreation(
 ): () => void {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
-  const [pendingId, setPendingId] = useState<string | null>(null);
-  const createdId = categories.find(({ id }) => id === pendingId)?.id;
-  const handleCreated = useEffectEvent(onCreated);
-
-  useEffect(() => {
-    if (createdId !== undefined) {
-      handleCreated(createdId);
-    }
-  }, [createdId]);
-
+  const watchCategory = useCreatedRecord(categories, onCreated);
   return () => {
     const categoryId = generateId();
-    setPendingId(categoryId);
+    watchCategory(categoryId);
     navigation.navigate('ExerciseCategoryEditor', { categoryId });
   };
 }

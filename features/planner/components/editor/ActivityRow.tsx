@@ -1,9 +1,9 @@
+import { useCategoryCreation } from '@/features/training';
 import { Tile } from '@/shared/components/Tile';
 import { PALETTE } from '@/shared/constants/colors';
 import type { TaskActivity } from '@/shared/domain/planner/task';
-import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import type { ExerciseCategory } from '@/shared/domain/training/exerciseCategory';
 
-import { useCreatedRecord } from '../../hooks/useCreatedRecord';
 import { PickerRow } from './PickerRow';
 
 /** An option's value is null, `run`, `meditation` or a category id. */
@@ -21,21 +21,19 @@ function toActivity(optionValue: string): TaskActivity {
 }
 
 interface ActivityRowProps {
-  categories: readonly { id: string; name: string; color: string }[];
+  categories: readonly ExerciseCategory[];
   value: TaskActivity | null;
   onChange: (activity: TaskActivity | null) => void;
 }
 
 export function ActivityRow({ categories, value, onChange }: ActivityRowProps) {
-  const navigation = useStackNavigation();
-
   function selectOption(optionValue: string | null) {
     if (optionValue !== toOptionValue(value)) {
       onChange(optionValue === null ? null : toActivity(optionValue));
     }
   }
 
-  const reserveId = useCreatedRecord(categories, selectOption);
+  const createCategory = useCategoryCreation(categories, selectOption);
   return (
     <PickerRow
       title="Activity"
@@ -69,10 +67,7 @@ export function ActivityRow({ categories, value, onChange }: ActivityRowProps) {
           leading: <Tile name={name} color={color} />,
         })),
       ]}
-      createAction={{
-        label: 'New training category',
-        onPress: () => navigation.navigate('ExerciseCategoryEditor', { categoryId: reserveId() }),
-      }}
+      createAction={{ label: 'New training category', onPress: createCategory }}
     />
   );
 }

@@ -1,9 +1,10 @@
+import { useServices } from '@/features/core';
 import { Tile } from '@/shared/components/Tile';
 import { PALETTE } from '@/shared/constants/colors';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
+import { useCreatedRecord } from '@/shared/hooks/useCreatedRecord';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-import { useCreatedRecord } from '../../hooks/useCreatedRecord';
 import { PickerRow } from './PickerRow';
 
 interface LifeAreaRowProps {
@@ -14,7 +15,15 @@ interface LifeAreaRowProps {
 
 export function LifeAreaRow({ lifeAreas, value, onChange }: LifeAreaRowProps) {
   const navigation = useStackNavigation();
-  const reserveId = useCreatedRecord(lifeAreas, onChange);
+  const { generateId } = useServices();
+  const watchLifeArea = useCreatedRecord(lifeAreas, onChange);
+
+  function createLifeArea() {
+    const lifeAreaId = generateId();
+    watchLifeArea(lifeAreaId);
+    navigation.navigate('LifeAreaEditor', { lifeAreaId });
+  }
+
   return (
     <PickerRow
       title="Life area"
@@ -30,10 +39,7 @@ export function LifeAreaRow({ lifeAreas, value, onChange }: LifeAreaRowProps) {
           leading: <Tile name={name} color={color} />,
         })),
       ]}
-      createAction={{
-        label: 'New life area',
-        onPress: () => navigation.navigate('LifeAreaEditor', { lifeAreaId: reserveId() }),
-      }}
+      createAction={{ label: 'New life area', onPress: createLifeArea }}
     />
   );
 }
