@@ -15,6 +15,8 @@ import { PulseOnIncrease } from './PulseOnIncrease';
 
 /** The scaled text length above which the button moves below the mantra. */
 const MAX_INLINE_LENGTH = 56;
+/** A long mantra collapses once it is read, which brings the day's tasks into view. */
+const READ_LINE_COUNT = 2;
 
 interface PromptProps {
   label: string;
@@ -70,7 +72,7 @@ export function MantraCard() {
         }
         style={styles.mantra}
       >
-        <Text>{text}</Text>
+        <Text numberOfLines={isReadToday && isStacked ? READ_LINE_COUNT : undefined}>{text}</Text>
         <PulseOnIncrease value={currentStreak} style={styles.streak}>
           <Text
             variant="caption"

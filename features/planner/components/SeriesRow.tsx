@@ -13,7 +13,7 @@ import { SummaryButton } from './SummaryButton';
 export function SeriesRow({ series }: { series: SeriesListItem }) {
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
-  const nextDateText = `Next ${formatDateInSentence(series.nextDate, formatter)}`;
+  const nextDateText = `Next: ${formatDateInSentence(series.nextDate, formatter)}`;
   return (
     <View style={styles.row}>
       <View style={styles.icon}>

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import { ColorChip } from '@/shared/components/ColorChip';
@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
+import { TEXT_STYLES } from '@/shared/constants/typography';
 import { describeActivity, describeRepeat, PRIORITY_LABELS } from '@/shared/domain/planner/labels';
 import type { TaskSummary } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -26,6 +27,9 @@ export function SummaryButton({ summary, isCompleted, detail, ...props }: Summar
   const { colors } = useTheme();
   const { units } = useSettings();
   const { formatter } = useLocalContext();
+  // Markers stay on the first line of details that wrap.
+  const markerHeight = TEXT_STYLES.caption.lineHeight * useWindowDimensions().fontScale;
+  const markerStyle = [styles.marker, { height: markerHeight }];
   const { title, priority, repeat, lifeArea, hasNotes } = summary;
   const details = [
     priority !== 'none' && PRIORITY_LABELS[priority],
@@ -53,14 +57,22 @@ export function SummaryButton({ summary, isCompleted, detail, ...props }: Summar
         {(details.length > 0 || hasNotes) && (
           <View style={styles.details}>
             {priority !== 'none' && (
-              <View style={[styles.dot, { backgroundColor: colors[PRIORITY_COLORS[priority]] }]} />
+              <View style={markerStyle}>
+                <View
+                  style={[styles.dot, { backgroundColor: colors[PRIORITY_COLORS[priority]] }]}
+                />
+              </View>
             )}
             {details.length > 0 && (
               <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.detail}>
                 {details.join(' · ')}
               </Text>
             )}
-            {hasNotes && <Icon name="align-left" size={13} color="textSecondary" />}
+            {hasNotes && (
+              <View style={markerStyle}>
+                <Icon name="align-left" size={13} color="textSecondary" />
+              </View>
+            )}
           </View>
         )}
       </View>
@@ -84,7 +96,8 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   completedTitle: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 1 },
+  details: { flexDirection: 'row', gap: 6, marginTop: 1 },
+  marker: { justifyContent: 'center' },
   dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
   detail: { flexShrink: 1 },
   chip: { maxWidth: '34%' },

@@ -17,6 +17,7 @@ export function useSelectedDate({ navigation, route }: TabScreenProps<'Today'>) 
     }
     return navigation.addListener('tabPress', () => {
       if (navigation.isFocused()) {
+        Keyboard.dismiss();
         navigation.setParams({ date: undefined });
       }
     });

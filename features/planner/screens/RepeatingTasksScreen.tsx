@@ -7,6 +7,7 @@ import { Divider } from '@/shared/components/Divider';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -20,44 +21,48 @@ export function RepeatingTasksScreen({ navigation }: ScreenProps<'RepeatingTasks
   const { today } = useLocalContext();
   const query = useLiveQuery(['tasks', 'lifeAreas', 'training'], loadSeriesList, today);
   const addSeries = () => navigation.navigate('TaskEditor', { repeat: { rule: 'daily' } });
+  const seriesList = query.data;
+  const hasSeries = seriesList !== undefined && seriesList.length > 0;
   return (
     <StackScreen
       title="Repeating tasks"
       actions={
-        query.data?.length ? (
+        hasSeries && (
           <IconButton
             icon="plus"
             variant="primary"
             accessibilityLabel={ADD_LABEL}
             onPress={addSeries}
           />
-        ) : null
+        )
       }
     >
-      {query.data ? (
+      {!seriesList && <QueryFallback query={query} />}
+      {seriesList?.length === 0 && (
+        <ScrollContent style={styles.empty}>
+          <EmptyState
+            icon="repeat"
+            title="Nothing repeats yet"
+            message="Set a task to repeat, and it comes back on the days you choose."
+            action={{ label: ADD_LABEL, icon: 'plus', onPress: addSeries }}
+          />
+        </ScrollContent>
+      )}
+      {hasSeries && (
         <FlashList
-          data={query.data}
+          data={seriesList}
           keyExtractor={(series) => series.id}
           renderItem={({ item }) => <SeriesRow series={item} />}
           ItemSeparatorComponent={Divider}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
-          ListEmptyComponent={
-            <EmptyState
-              icon="repeat"
-              title="Nothing repeats yet"
-              message="Set a task to repeat, and it comes back on the days you choose."
-              action={{ label: ADD_LABEL, icon: 'plus', onPress: addSeries }}
-            />
-          }
         />
-      ) : (
-        <QueryFallback query={query} />
       )}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  empty: { justifyContent: 'center' },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -19,7 +19,7 @@ interface SortableRowProps {
   task: TaskListItem;
   index: number;
   taskCount: number;
-  onMove: (taskId: string, toIndex: number) => void;
+  onMove: (taskId: string, toIndex: number) => Promise<void>;
 }
 
 function SortableRow({ task, index, taskCount, onMove }: SortableRowProps) {
@@ -40,7 +40,7 @@ function SortableRow({ task, index, taskCount, onMove }: SortableRowProps) {
           onAccessibilityAction: ({ nativeEvent }) => {
             const action = actions.find(({ name }) => name === nativeEvent.actionName);
             if (action) {
-              onMove(task.id, action.toIndex);
+              void onMove(task.id, action.toIndex);
             }
           },
         }}
@@ -63,12 +63,12 @@ export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
   const [failureCount, setFailureCount] = useState(0);
   const taskCount = tasks.length;
 
-  function moveTask(taskId: string, toIndex: number) {
-    void runWrite(() => reorderTask(services, taskId, toIndex)).then((isSaved) => {
-      if (!isSaved) {
-        setFailureCount((count) => count + 1);
-      }
-    });
+  async function moveTask(taskId: string, toIndex: number) {
+    if (await runWrite(() => reorderTask(services, taskId, toIndex))) {
+      AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${taskCount}`);
+    } else {
+      setFailureCount((count) => count + 1);
+    }
   }
 
   const renderItem: SortableGridRenderItem<TaskListItem> = ({ item, index }) => (
@@ -93,7 +93,7 @@ export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
         onDragStart={() => services.adapters.haptics.playFeedback('light')}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (fromIndex !== toIndex) {
-            moveTask(key, toIndex);
+            void moveTask(key, toIndex);
           }
         }}
       />
