@@ -15,7 +15,7 @@ import { useTheme } from '@/shared/hooks/useTheme';
 
 const PRIORITY_COLORS = { high: 'danger', medium: 'warning', low: 'info' } as const;
 
-export type SummaryButtonProps = Omit<ComponentProps<typeof Touchable>, 'accessibilityLabel'> & {
+type SummaryButtonProps = Omit<ComponentProps<typeof Touchable>, 'accessibilityLabel'> & {
   summary: TaskSummary;
   isCompleted?: boolean;
   /** Text that follows the priority, such as a date. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { runWrite, useServices } from '@/features/core';
 import { setTaskCompleted } from '@/repositories/planner/tasks';
+import type { ReorderProps } from '@/shared/components/reorderProps';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -10,7 +11,7 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { Checkbox } from './Checkbox';
 import { RowAction } from './RowAction';
 import { StartActivityButton } from './StartActivityButton';
-import { SummaryButton, type SummaryButtonProps } from './SummaryButton';
+import { SummaryButton } from './SummaryButton';
 
 interface TaskRowProps {
   task: TaskListItem;
@@ -18,8 +19,8 @@ interface TaskRowProps {
   showsDate?: boolean;
   /** Adds a "Move to today" button while the task is open. */
   onMoveToToday?: (task: TaskListItem) => void;
-  /** Extra behaviour of the row's main button, such as accessibility actions. */
-  buttonProps?: Omit<SummaryButtonProps, 'summary'>;
+  /** Makes the row's main button the handle of a drag. */
+  reorderProps?: ReorderProps;
 }
 
 /** A task that can be checked off, started and opened in the editor. */
@@ -27,7 +28,7 @@ export const TaskRow = memo(function TaskRow({
   task,
   showsDate,
   onMoveToToday,
-  buttonProps,
+  reorderProps,
 }: TaskRowProps) {
   const services = useServices();
   const navigation = useStackNavigation();
@@ -45,7 +46,7 @@ export const TaskRow = memo(function TaskRow({
     <View style={styles.row}>
       <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={setCompleted} />
       <SummaryButton
-        {...buttonProps}
+        {...reorderProps}
         summary={task}
         isCompleted={isCompleted}
         detail={showsDate ? formatter.formatRelativeDate(dueDate, 'short') : undefined}

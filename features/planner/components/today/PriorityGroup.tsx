@@ -7,13 +7,12 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { runWrite, useServices } from '@/features/core';
 import { reorderTask } from '@/repositories/planner/taskOrder';
 import { Divider } from '@/shared/components/Divider';
+import { DRAG_DELAY_MS, getReorderProps } from '@/shared/components/reorderProps';
 import { SCREEN_GUTTER } from '@/shared/constants/layout';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { TaskRow } from '../TaskRow';
-
-const DRAG_DELAY_MS = 300;
 
 interface SortableRowProps {
   task: TaskListItem;
@@ -24,27 +23,14 @@ interface SortableRowProps {
 
 function SortableRow({ task, index, taskCount, onMove }: SortableRowProps) {
   const styles = useStyles();
-  const actions = [
-    { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
-    { name: 'moveDown', label: 'Move down', toIndex: index + 1 },
-  ].filter(({ toIndex }) => toIndex >= 0 && toIndex < taskCount);
+  const reorderProps = getReorderProps(
+    index,
+    taskCount,
+    (toIndex) => void onMove(task.id, toIndex),
+  );
   return (
     <View style={styles.row}>
-      <TaskRow
-        task={task}
-        buttonProps={{
-          // A long press handler stops the release of a drag from counting as a tap.
-          onLongPress: taskCount > 1 ? () => undefined : undefined,
-          delayLongPress: DRAG_DELAY_MS,
-          accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
-          onAccessibilityAction: ({ nativeEvent }) => {
-            const action = actions.find(({ name }) => name === nativeEvent.actionName);
-            if (action) {
-              void onMove(task.id, action.toIndex);
-            }
-          },
-        }}
-      />
+      <TaskRow task={task} reorderProps={reorderProps} />
       <Divider />
     </View>
   );
