@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DurationRow } from '@/shared/components/DurationRow';
+import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import type { MeditationSessionItem } from '@/shared/domain/meditation/meditationSession';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -15,11 +16,11 @@ interface MeditationSessionRowProps {
 /** Opens the session's editor. */
 export function MeditationSessionRow({ session, title, leading }: MeditationSessionRowProps) {
   const navigation = useStackNavigation();
-  const { formatter } = useLocalContext();
+  const { today, formatter } = useLocalContext();
   const { id, date, startedAt, utcOffsetMinutes, minutes, note } = session;
   return (
     <DurationRow
-      title={title ?? formatter.formatRelativeDate(date, 'long')}
+      title={title ?? formatRecordDate(date, today, formatter)}
       leading={leading}
       startTime={{ instant: startedAt, utcOffsetMinutes }}
       details={[note]}

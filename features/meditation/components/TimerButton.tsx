@@ -46,8 +46,11 @@ export function TimerButton({ isRunning }: { isRunning: boolean }) {
     const result = await stopMeditationTimer(services);
     if (result.status === 'saved') {
       services.adapters.haptics.playFeedback('success');
-      showToast(`Session saved: ${formatter.formatCount(result.minutes, 'minute')}`);
-      showLinkedTaskToast(services, [result.linkedTask]);
+      if (result.linkedTask) {
+        showLinkedTaskToast(services, [result.linkedTask]);
+      } else {
+        showToast(`Session saved: ${formatter.formatCount(result.minutes, 'minute')}`);
+      }
     } else if (result.status === 'tooShort') {
       await offerDiscard();
     } else if (result.status === 'tooLong') {

@@ -9,6 +9,7 @@ import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -17,10 +18,10 @@ import { ExerciseEntryRow } from './ExerciseEntryRow';
 import { TrainingTotalsCard } from './TrainingTotalsCard';
 
 function DateHeader({ date }: { date: LocalDate }) {
-  const { formatter } = useLocalContext();
+  const { today, formatter } = useLocalContext();
   return (
     <View style={styles.dateHeader}>
-      <SectionHeader title={formatter.formatRelativeDate(date, 'long')} />
+      <SectionHeader title={formatRecordDate(date, today, formatter)} />
     </View>
   );
 }
