@@ -32,7 +32,11 @@ function parseDurationText({ hours, minutes, seconds }: DurationText): number {
 export function createTreadmillRunSchema(units: Units, today: LocalDate) {
   return v.pipe(
     v.object({
-      date: v.pipe(localDateSchema, v.maxValue(today, 'Choose today or an earlier day.')),
+      date: v.pipe(
+        localDateSchema,
+        v.minValue('1971-01-01', 'Choose a date after 1970.'),
+        v.maxValue(today, 'Choose today or an earlier day.'),
+      ),
       distance: createNumberFieldSchema(
         v.pipe(
           v.number('Enter the distance as a number, such as 5 or 7.5.'),
