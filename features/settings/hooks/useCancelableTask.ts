@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useServices } from '@/features/core';
 import { getUserMessage, logError } from '@/shared/domain/errors';
 import type { ProgressOptions } from '@/shared/types/progress';
 
@@ -23,6 +24,11 @@ export function useCancelableTask(): CancelableTask {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // A locked phone suspends the app, and years of runs outlast the screen timeout.
+  const isRunning = percent !== null;
+  const { keepAwake } = useServices().adapters;
+  useEffect(() => (isRunning ? keepAwake.acquireLock() : undefined), [isRunning, keepAwake]);
 
   return {
     percent,
