@@ -1,27 +1,14 @@
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { loadHasActiveRun } from '@/repositories/backup/activeRun';
-import { eraseRecords } from '@/repositories/backup/eraseRecords';
+import { eraseRecords, purgeDeletedContent } from '@/repositories/backup/eraseRecords';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { loadSettings, updateSettings } from '@/repositories/settings';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
-import type { TestServices } from '@/dev/testing/createTestServices';
-import type { InputFile } from '@/shared/types/files';
 
 import type { Operation } from './operation';
 
 const WHOLE_DATABASE = { budgetMs: 60_000, isBounded: false };
-
-const backupsByDatabase = new WeakMap<object, InputFile>();
-
-/** Exports each database once, before any of these operations has erased it. */
-async function getBackup(services: TestServices): Promise<InputFile> {
-  const { connection } = services.adapters;
-  await services.recorder.abortRun();
-  const file = backupsByDatabase.get(connection) ?? createBackupFile(await exportBlob(services));
-  backupsByDatabase.set(connection, file);
-  return file;
-}
 
 export const BACKUP_OPERATIONS: Operation[] = [
   { name: 'loadSettings', kind: 'read', prepare: (services) => () => loadSettings(services) },
@@ -59,7 +46,8 @@ export const BACKUP_OPERATIONS: Operation[] = [
     kind: 'write',
     ...WHOLE_DATABASE,
     async prepare(services) {
-      const file = await getBackup(services);
+      await services.recorder.abortRun();
+      const file = createBackupFile(await exportBlob(services));
       return () => readBackup(file).then(() => restoreBackup(services, file));
     },
   },
@@ -67,9 +55,16 @@ export const BACKUP_OPERATIONS: Operation[] = [
     name: 'eraseRecords',
     kind: 'write',
     ...WHOLE_DATABASE,
+    prepare: (services) => () => eraseRecords(services),
+  },
+  {
+    // The second step of an erase. It changes no row.
+    name: 'purgeDeletedContent',
+    kind: 'read',
+    ...WHOLE_DATABASE,
     async prepare(services) {
-      await restoreBackup(services, await getBackup(services));
-      return () => eraseRecords(services);
+      await eraseRecords(services);
+      return () => purgeDeletedContent(services);
     },
   },
 ];

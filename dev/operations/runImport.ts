@@ -1,39 +1,45 @@
 import { createSampleTrack } from '@/dev/samples/sampleTrack';
 import type { TestServices } from '@/dev/testing/createTestServices';
-import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
+import { insertCompletedRun, type CompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { deleteRun } from '@/repositories/runs/runWrites';
+import { shareRunGpx } from '@/services/runExport/shareRunGpx';
+import type { RunSource } from '@/shared/domain/runs/run';
 
 import type { Operation } from './operation';
 
 /** 5 km with a point each second, before any generated run. */
 const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), segmentMeters: [5000], intervalSeconds: 1 };
 
-async function deleteEarlierSample(services: TestServices) {
-  const run = await services.database.read((reader) =>
-    reader.getFirst<{ id: string }>('SELECT id FROM Run WHERE startedAt = ?', [SAMPLE.startedAt]),
+/** Returns the sample run, after deleting the copy that an earlier measurement stored. */
+async function prepareSampleRun(services: TestServices, source: RunSource): Promise<CompletedRun> {
+  const { startedAt } = SAMPLE;
+  const storedRun = await services.database.read((reader) =>
+    reader.getFirst<{ id: string }>('SELECT id FROM Run WHERE startedAt = ?', [startedAt]),
   );
-  if (run) {
-    await deleteRun(services, run.id);
+  if (storedRun) {
+    await deleteRun(services, storedRun.id);
   }
+  const track = createSampleTrack(SAMPLE);
+  const endedAt = track.segments.at(-1)?.endedAt ?? startedAt;
+  return { ...track, source, startedAt, endedAt, utcOffsetMinutes: 0 };
 }
 
-/** Measures the write alone. `npm run bench:parsers` measures the parsing that precedes it. */
-function defineStoreOperation(name: string, source: 'file' | 'watch'): Operation {
+async function storeRun(services: TestServices, run: CompletedRun): Promise<string> {
+  const result = await insertCompletedRun(services, run);
+  if (result.status !== 'inserted') {
+    throw new Error(`Expected status inserted, received ${result.status}`);
+  }
+  return result.run.id;
+}
+
+/** Measures the write alone. `npm run bench:pure` measures the parsing that precedes it. */
+function defineStoreOperation(name: string, source: RunSource): Operation {
   return {
     name,
     kind: 'write',
     async prepare(services) {
-      await deleteEarlierSample(services);
-      const track = createSampleTrack(SAMPLE);
-      const { startedAt } = SAMPLE;
-      const endedAt = track.segments.at(-1)?.endedAt ?? startedAt;
-      const run = { ...track, source, startedAt, endedAt, utcOffsetMinutes: 0 };
-      return async () => {
-        const { status } = await insertCompletedRun(services, run);
-        if (status !== 'inserted') {
-          throw new Error(`Expected status inserted, received ${status}`);
-        }
-      };
+      const run = await prepareSampleRun(services, source);
+      return () => storeRun(services, run);
     },
   };
 }
@@ -41,4 +47,12 @@ function defineStoreOperation(name: string, source: 'file' | 'watch'): Operation
 export const RUN_IMPORT_OPERATIONS: Operation[] = [
   defineStoreOperation('storeImportedRun', 'file'),
   defineStoreOperation('storeWatchRun', 'watch'),
+  {
+    name: 'shareRunGpx',
+    kind: 'read',
+    async prepare(services) {
+      const runId = await storeRun(services, await prepareSampleRun(services, 'file'));
+      return () => shareRunGpx(services, runId);
+    },
+  },
 ];
