@@ -57,7 +57,11 @@ export function DaySections({ day }: { day: DayRecords }) {
           />
         )}
       />
-      <RowSection title="Runs" items={runs} renderItem={(run) => <RunRow run={run} />} />
+      <RowSection
+        title="Runs"
+        items={runs}
+        renderItem={(run) => <RunRow run={run} isTimeShown />}
+      />
       <RowSection
         title="Training"
         summary={formatTotalMinutes(exerciseEntries)}

@@ -6,7 +6,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import type { RunListItem, RunSource } from '@/shared/domain/runs/run';
-import { SOURCE_NAMES } from '@/shared/domain/runs/runText';
+import { formatRunStartTime, SOURCE_NAMES } from '@/shared/domain/runs/runText';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -22,20 +22,31 @@ const SOURCE_ICONS: Record<RunSource, IconName> = {
   manual: 'edit-3',
 };
 
+interface RunRowProps {
+  run: RunListItem;
+  /** Shows the start time instead of the date, for a list of one day's runs. */
+  isTimeShown?: boolean;
+}
+
 /** Opens the detail of a saved run, and the summary of one that is not saved yet. */
-export function RunRow({ run }: { run: RunListItem }) {
+export function RunRow({ run, isTimeShown = false }: RunRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useStackNavigation();
-  const { formatter } = useLocalContext();
+  const { formatter, today } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
   const isSaved = run.state === 'saved';
   const title = `${distance} ${units}`;
-  const dateText = formatter.formatRelativeDate(run.date, 'short');
+  // After travelling west, a run's date can be later than today, and must not read "Tomorrow".
+  const dateText =
+    run.date > today
+      ? formatter.formatDate(run.date, 'short')
+      : formatter.formatRelativeDate(run.date, 'short');
+  const startText = isTimeShown ? (formatRunStartTime(run, formatter) ?? 'Indoors') : dateText;
   const status = isSaved ? SOURCE_NAMES[run.source] : 'Review';
   return (
     <Touchable
-      accessibilityLabel={`${title}, ${dateText}, ${duration}, ${pace} /${units}, ${status}`}
+      accessibilityLabel={`${title}, ${startText}, ${duration}, ${pace} /${units}, ${status}`}
       onPress={() => navigation.navigate(isSaved ? 'RunDetail' : 'RunSummary', { runId: run.id })}
       style={styles.row}
     >
@@ -51,7 +62,7 @@ export function RunRow({ run }: { run: RunListItem }) {
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {dateText} · {duration} · {pace}&nbsp;/{units}
+          {startText} · {duration} · {pace}&nbsp;/{units}
         </Text>
       </View>
       {isSaved ? (

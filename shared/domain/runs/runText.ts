@@ -41,10 +41,14 @@ export function getRunTitle(run: Run): string {
   return run.source === 'manual' ? 'Treadmill run' : TITLES[getRunTimeOfDay(run)];
 }
 
-/** Returns the start where the run was recorded. A run that was typed in has only a date. */
+/** Returns null for a run that was typed in, which has only a date. */
+export function formatRunStartTime(run: Run, formatter: Formatter): string | null {
+  return run.source === 'manual' ? null : formatter.formatTime(getStartMinute(run));
+}
+
+/** Returns the start where the run was recorded. */
 export function formatRunStart(run: Run, formatter: Formatter): string {
   const dateText = formatter.formatDate(run.date, 'long');
-  return run.source === 'manual'
-    ? dateText
-    : `${dateText}, ${formatter.formatTime(getStartMinute(run))}`;
+  const timeText = formatRunStartTime(run, formatter);
+  return timeText === null ? dateText : `${dateText}, ${timeText}`;
 }
