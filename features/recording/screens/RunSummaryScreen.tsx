@@ -93,15 +93,17 @@ function FinishedRunSummary({ runId }: { runId: string }) {
       }
     >
       <ScrollContent>
-        <RunOverview detail={detail} />
-        {detail.route && (
-          <Button
-            label="Forgot to stop? Trim the end"
-            icon="scissors"
-            variant="plain"
-            onPress={() => navigation.navigate('RunTrim', { runId })}
-          />
-        )}
+        <RunOverview
+          detail={detail}
+          routeAction={
+            <Button
+              label="Forgot to stop? Trim the end"
+              icon="scissors"
+              variant="plain"
+              onPress={() => navigation.navigate('RunTrim', { runId })}
+            />
+          }
+        />
       </ScrollContent>
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
@@ -17,8 +18,14 @@ import { SplitBars } from './SplitBars';
 
 const MAP_HEIGHT = 220;
 
+interface RunOverviewProps {
+  detail: RunDetail;
+  /** Shown directly below the route, if the run has one. */
+  routeAction?: ReactNode;
+}
+
 /** A run's figures, route and splits. Until the run is saved, it also celebrates new bests. */
-export function RunOverview({ detail }: { detail: RunDetail }) {
+export function RunOverview({ detail, routeAction }: RunOverviewProps) {
   const { units } = useSettings();
   const { formatter } = useLocalContext();
   const { run, route, splits, efforts, isTrimmed } = detail;
@@ -34,7 +41,12 @@ export function RunOverview({ detail }: { detail: RunDetail }) {
         <RunFigures run={run} />
       </View>
       {newBests.length > 0 && <NewBestsCard bests={newBests} />}
-      {route && <RouteMap route={route} run={run} height={MAP_HEIGHT} />}
+      {route && (
+        <View>
+          <RouteMap route={route} run={run} height={MAP_HEIGHT} />
+          {routeAction}
+        </View>
+      )}
       {route && !getUnsaveableReason(run) && <SplitBars splits={splits[units]} units={units} />}
       {efforts.length > 0 && <EffortList efforts={efforts} />}
       {!route && isSaved && (

@@ -10,22 +10,20 @@ import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
 import { getTrimmedMeters } from '@/shared/domain/runs/trim';
-import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { RouteMap } from '../components/RouteMap';
 import { RunFallback } from '../components/RunFallback';
 import { RunFigures } from '../components/RunFigures';
 import { TrimSlider } from '../components/TrimSlider';
+import { TrimSteps } from '../components/TrimSteps';
 
 const TITLE = 'Trim the end';
-const STEP_SECONDS = [-10, -1, 1, 10];
 const MAP_HEIGHT_FRACTION = 0.28;
 
 function TrimEditor({ preview }: { preview: TrimPreview }) {
   const { run, route, samples, speeds, minSeconds, maxSeconds } = preview;
   const services = useServices();
-  const { formatter } = useLocalContext();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const form = useForm({ defaultValues: { seconds: run.movingSeconds } });
   const editor = useEditor(form);
@@ -53,6 +51,7 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
     });
   }
 
+  const stepProps = { seconds, minSeconds, maxSeconds, onChange: setSeconds };
   return (
     <FormScreen title={TITLE} onSave={() => editor.save(saveTrim)}>
       <RunFigures run={trimmedRun} />
@@ -64,19 +63,8 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
           maxSeconds={maxSeconds}
           onChange={setSeconds}
         />
-        <View style={styles.steps}>
-          {STEP_SECONDS.map((step) => (
-            <Button
-              key={step}
-              label={`${step < 0 ? '−' : '+'}${Math.abs(step)} s`}
-              accessibilityLabel={`End ${formatter.formatCount(Math.abs(step), 'second')} ${step < 0 ? 'earlier' : 'later'}`}
-              variant="neutral"
-              isDisabled={seconds === (step < 0 ? minSeconds : maxSeconds)}
-              onPress={() => setSeconds(seconds + step)}
-              style={styles.step}
-            />
-          ))}
-        </View>
+        <TrimSteps unit="minute" {...stepProps} />
+        <TrimSteps unit="second" {...stepProps} />
         <Text variant="detail" color="textSecondary" isCentered>
           {isTrimmed
             ? `The last ${formatDuration(maxSeconds - seconds)} is left out. You can bring it back at any time.`
@@ -106,6 +94,4 @@ export function RunTrimScreen({ route }: ScreenProps<'RunTrim'>) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md },
-  steps: { flexDirection: 'row', gap: SPACING.sm },
-  step: { flex: 1, paddingHorizontal: SPACING.xs },
 });
