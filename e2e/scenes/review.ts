@@ -30,5 +30,11 @@ export const REVIEW_SCENES = {
 
     await app.getButton(/^Add task to Friends/).scrollIntoViewIfNeeded();
     await capture('filledEnd');
+
+    await app.tapButton('Back');
+    await app.setTime('2027-02-18T09:00:00Z');
+    await app.tapButton('Weekly review');
+    await app.getButton('Add task to Learning').scrollIntoViewIfNeeded();
+    await capture('inactiveAreas');
   },
 };

@@ -50,8 +50,8 @@ export function reorderLifeAreas(
 ): Promise<void> {
   return database.write(['lifeAreas'], async (transaction) => {
     await transaction.run(
-      `UPDATE LifeArea SET sortIndex = position.key
-       FROM json_each(?) AS position WHERE LifeArea.id = position.value`,
+      `UPDATE LifeArea SET sortIndex = element.key
+       FROM json_each(?) AS element WHERE LifeArea.id = element.value`,
       [JSON.stringify(lifeAreaIds)],
     );
   });

@@ -15,7 +15,7 @@ import { deleteNoteWithUndo } from '../deleteNoteWithUndo';
 import { NoteRow } from './NoteRow';
 
 /** A swipe that ends beyond this many points deletes the note; a shorter one springs back. */
-const DELETE_THRESHOLD = 120;
+const DELETE_THRESHOLD_POINTS = 120;
 
 interface SwipeableNoteRowProps {
   note: NoteListItem;
@@ -44,7 +44,7 @@ export function SwipeableNoteRow({ note, terms, hasDivider }: SwipeableNoteRowPr
   return (
     <Swipeable
       ref={swipeable}
-      rightThreshold={DELETE_THRESHOLD}
+      rightThreshold={DELETE_THRESHOLD_POINTS}
       animationOptions={SPRING}
       childrenContainerStyle={styles.row}
       onSwipeableWillOpen={() => services.adapters.haptics.playFeedback('light')}

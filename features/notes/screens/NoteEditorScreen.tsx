@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   useAutosave,
@@ -31,6 +32,7 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
   const runExclusiveWrite = useExclusiveWrite();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const autosave = useAutosave();
   const [isEdited, setIsEdited] = useState(false);
   useFlushBeforeExit(autosave, isEdited);
@@ -55,7 +57,9 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
     // Saving first lets Undo restore the last keystrokes, and leaves no pending save.
     if (await autosave.flush()) {
       await deleteNoteWithUndo(services, initialDraft.id);
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 
@@ -63,13 +67,23 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
     <StackScreen
       title={SCREEN_TITLE}
       actions={
-        (isEdited || !isNew) && (
-          <IconButton
-            icon="trash-2"
-            accessibilityLabel="Delete note"
-            onPress={() => void runExclusiveWrite(deleteAndClose)}
-          />
-        )
+        <>
+          {/* iOS has no key that dismisses the keyboard of a multiline input. */}
+          {isKeyboardVisible && (
+            <IconButton
+              icon="check"
+              accessibilityLabel="Hide keyboard"
+              onPress={() => Keyboard.dismiss()}
+            />
+          )}
+          {(isEdited || !isNew) && (
+            <IconButton
+              icon="trash-2"
+              accessibilityLabel="Delete note"
+              onPress={() => void runExclusiveWrite(deleteAndClose)}
+            />
+          )}
+        </>
       }
     >
       <AutosaveContent autosave={autosave}>
