@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -20,6 +21,7 @@ interface RoadmapProps {
 
 export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
   const services = useServices();
+  const isFocused = useIsFocused();
   // The grid keeps a dropped order by itself. After a failed write, a new key restores the stored one.
   const [failureCount, setFailureCount] = useState(0);
 
@@ -59,6 +61,8 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
       onDragStart={() => services.adapters.haptics.playFeedback('light')}
       onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}
       scrollableRef={scrollViewRef}
+      // Auto-scroll runs a callback on every frame, even without a drag.
+      autoScrollEnabled={isFocused}
       dragActivationDelay={DRAG_DELAY_MS}
       overDrag="vertical"
       activeItemScale={1.04}

@@ -33,10 +33,10 @@ export function RoadmapRow({ area, reorderProps }: RoadmapRowProps) {
       <Tile name={area.name} color={area.color} size={TARGET_SIZE} />
       <View style={styles.content}>
         <View style={styles.firstLine}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {area.name}
           </Text>
-          <Text variant="caption" color="textSecondary" isTabular style={styles.progressText}>
+          <Text variant="caption" color="textSecondary" isTabular>
             {progressText}
           </Text>
         </View>
@@ -63,8 +63,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   content: { flex: 1 },
-  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  name: { flex: 1 },
-  progressText: { maxWidth: '50%', textAlign: 'right' },
+  // The progress text wraps below a long name, or when the text size is large.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   bar: { marginTop: SPACING.sm },
 }));

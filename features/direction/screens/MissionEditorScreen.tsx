@@ -27,13 +27,12 @@ function MissionEditor({ initialText }: { initialText: string }) {
   const { formatNumber, formatCount } = useLocalContext().formatter;
   const autosave = useAutosave();
   const [characterCount, setCharacterCount] = useState(() => countCharacters(initialText));
-  const [isEdited, setIsEdited] = useState(false);
 
   // Text over the limit stays in the field, unsaved, so that the user chooses what to remove.
   const isTooLong = characterCount > MAX_MISSION_LENGTH;
   const lengthMessage = `Remove ${formatCount(characterCount - MAX_MISSION_LENGTH, 'character')} to save your changes.`;
 
-  useFlushBeforeExit(autosave, isEdited && !isTooLong);
+  useFlushBeforeExit(autosave, !isTooLong);
   usePreventRemove(isTooLong, ({ data }) => {
     void confirmDestructiveAction({
       title: 'Your mission is too long',
@@ -46,7 +45,6 @@ function MissionEditor({ initialText }: { initialText: string }) {
   function updateText(text: string) {
     const nextCount = countCharacters(text.trim());
     setCharacterCount(nextCount);
-    setIsEdited(true);
     if (nextCount <= MAX_MISSION_LENGTH) {
       autosave.scheduleSave(() => saveMission(services, text));
     }

@@ -35,7 +35,7 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const autosave = useAutosave();
   const [isEdited, setIsEdited] = useState(false);
-  useFlushBeforeExit(autosave, isEdited);
+  useFlushBeforeExit(autosave);
   // The inputs are uncontrolled, so a keystroke renders nothing however long the note is.
   const draft = useRef(initialDraft);
   const bodyInput = useRef<TextInputHandle>(null);
