@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { logError } from '@/shared/domain/errors';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 
 import { runWrite } from '../runWrite';
@@ -23,6 +24,17 @@ interface Autosave {
   cancel: () => void;
 }
 
+/** While the user types, the screen shows the failed `status`, and a toast would cover the text. */
+function saveWithoutToast(save: Save): Promise<boolean> {
+  return save().then(
+    () => true,
+    (error: unknown) => {
+      logError(error);
+      return false;
+    },
+  );
+}
+
 /** Debounces saves, and flushes when the screen blurs or unmounts or the app backgrounds. */
 export function useAutosave(): Autosave {
   const navigation = useNavigation();
@@ -35,12 +47,12 @@ export function useAutosave(): Autosave {
     setHasPendingSave(save !== null);
   }
 
-  async function flush() {
+  async function runPendingSave(run: (save: Save) => Promise<boolean>) {
     const save = pendingSave.current;
     if (!save) {
       return true;
     }
-    const isSaved = await runWrite(save);
+    const isSaved = await run(save);
     if (isSaved && pendingSave.current === save) {
       setPendingSave(null);
     }
@@ -48,7 +60,8 @@ export function useAutosave(): Autosave {
     return isSaved;
   }
 
-  const flushLater = useDebouncedCallback((run: typeof flush) => run(), DEBOUNCE_MS, {
+  const flush = () => runPendingSave(runWrite);
+  const callDebounced = useDebouncedCallback((callback: () => unknown) => callback(), DEBOUNCE_MS, {
     maxWait: MAX_WAIT_MS,
   });
   const handleExit = useEffectEvent(() => void flush());
@@ -67,7 +80,7 @@ export function useAutosave(): Autosave {
     flush,
     scheduleSave(save) {
       setPendingSave(save);
-      void flushLater(flush);
+      callDebounced(() => runPendingSave(saveWithoutToast));
     },
     cancel() {
       setPendingSave(null);
