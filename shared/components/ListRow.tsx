@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
@@ -8,11 +8,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Above this font scale, a value beside the title would break words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
+
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
-  /** The current value, shown at the right. */
+  /** The current value, shown at the right, or below the title with large text. */
   value?: string;
   /** Usually a `Tile`. */
   leading?: ReactNode;
@@ -36,6 +39,12 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const hasChevron = trailing === undefined && onPress !== undefined;
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <Text color="textSecondary" numberOfLines={2} style={isValueInline && styles.inlineValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -48,12 +57,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {!isValueInline && valueText}
       </View>
-      {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {isValueInline && valueText}
       {hasChevron ? <Icon name="chevron-right" size={18} color="textSecondary" /> : trailing}
     </>
   );
@@ -80,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  inlineValue: { maxWidth: '40%', textAlign: 'right' },
 });

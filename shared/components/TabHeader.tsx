@@ -26,10 +26,22 @@ export function TabHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       <View style={styles.titles}>
-        <Text variant="overline" color={overlineColor} numberOfLines={1}>
+        <Text
+          variant="overline"
+          color={overlineColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {overline}
         </Text>
-        <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        {/* A larger weekday would overlap the sun of the Today header. */}
+        <Text
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+        >
           {title}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export const SUN = { x: 246, radius: 20, haloRadius: 34 };
 
 export const SUN_Y: Record<TimeOfDay, number> = {
   morning: 131,
-  day: 110,
+  day: 118,
   evening: 138,
   night: 118,
 };
