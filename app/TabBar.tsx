@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
 import { ActiveRunBar } from '@/features/recording';
+import { BottomBar } from '@/shared/components/BottomBar';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -20,37 +21,40 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
-    <View>
-      <ActiveRunBar />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name, params }, index) => {
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accentText' : 'textSecondary';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={isSelected}
-              accessibilityLabel={name}
-              style={styles.tab}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-                if (!isSelected) {
-                  navigation.navigate(name, params);
-                }
-              }}
-            >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={TAB_ICONS[name as keyof TabRoutes]} color={color} />
-              </View>
-              <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </View>
+    <>
+      <BottomBar>
+        <ActiveRunBar />
+        <View role="tablist" style={styles.bar}>
+          {state.routes.map(({ key, name, params }, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accentText' : 'textSecondary';
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={isSelected}
+                accessibilityLabel={name}
+                style={styles.tab}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                  if (!isSelected) {
+                    navigation.navigate(name, params);
+                  }
+                }}
+              >
+                <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                  <Icon name={TAB_ICONS[name as keyof TabRoutes]} color={color} />
+                </View>
+                <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </BottomBar>
+      <View style={[styles.inset, { height: insets.bottom }]} />
+    </>
   );
 }
 
@@ -61,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  inset: { backgroundColor: colors.surface },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   indicator: {
     width: 56,

@@ -1,10 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { loadDemoData } from '@/dev/demo/loadDemoData';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { runNorth } from '@/dev/testing/recorderDriver';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
+import { showToast } from '@/shared/components/overlays/toastStore';
 
 import { AppProviders } from '../AppProviders';
 import { RootNavigator } from '../RootNavigator';
@@ -195,5 +197,30 @@ describe('parts that render on demand', () => {
 
     expect(JSON.stringify(chart.toJSON()).length).toBeGreaterThan(emptyChart.length);
     expect(console.error).not.toHaveBeenCalled();
+  });
+});
+
+describe('a toast', () => {
+  beforeEach(async () => {
+    await renderRoute('Tabs', { screen: 'Notes' });
+    await screen.findByRole('tab', { name: 'Notes' });
+    await act(() => showToast('Saved'));
+  });
+
+  it('stays above a tall bottom bar', async () => {
+    const bottomBar = screen.getByRole('tab', { name: 'Notes' }).parent.parent;
+
+    await fireEvent(bottomBar, 'layout', { nativeEvent: { layout: { height: 120 } } });
+
+    const hosts = screen.container.queryAll(
+      ({ props }) => StyleSheet.flatten(props.style)?.bottom === 128,
+    );
+    expect(within(hosts[0]).getByText('Saved')).toBeOnTheScreen();
+  });
+
+  it('closes on a tap', async () => {
+    await fireEvent.press(screen.getByText('Saved'));
+
+    expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
   });
 });

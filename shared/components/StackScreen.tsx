@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 
+import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -34,13 +35,20 @@ export function StackScreen({ title, isModal, actions, footer, children }: Stack
             onPress={() => navigation.isFocused() && navigation.goBack()}
           />
         </View>
-        <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={[styles.side, styles.actions]}>{actions}</View>
       </View>
       <View style={styles.screen}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <BottomBar style={styles.footer}>{footer}</BottomBar> : null}
     </View>
   );
 }

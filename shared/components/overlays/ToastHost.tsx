@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +14,8 @@ import { hideToast, useToastStore, type Toast } from './toastStore';
 
 const TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 8000;
-/** Clears the tab bar, or the footer button of a stack screen. */
-const BOTTOM_OFFSET = 84;
+/** The position of a toast on a screen without a `BottomBar`, or with a short one. */
+const MIN_BAR_HEIGHT = 76;
 
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
@@ -31,9 +31,9 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
       <View role="status" style={styles.toast}>
-        <Text color="onToast" style={styles.message}>
-          {message}
-        </Text>
+        <Pressable accessible={false} style={styles.message} onPress={() => hideToast(key)}>
+          <Text color="onToast">{message}</Text>
+        </Pressable>
         {action && (
           <Touchable
             accessibilityLabel={action.label}
@@ -55,8 +55,9 @@ function ToastView({ toast }: { toast: Toast }) {
 
 export function ToastHost() {
   const styles = useStyles();
-  const toasts = useToastStore((state) => state.toasts);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const { toasts, bottomBars } = useToastStore();
+  const barHeight = Math.max(MIN_BAR_HEIGHT, ...bottomBars.map((bar) => bar.height));
+  const bottom = useSafeAreaInsets().bottom + barHeight + SPACING.sm;
   return (
     <KeyboardStickyView offset={{ opened: bottom - SPACING.md }} style={[styles.host, { bottom }]}>
       {toasts.map((toast) => (

@@ -11,7 +11,22 @@ export interface Toast {
   count: number;
 }
 
-export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+interface ToastState {
+  toasts: Toast[];
+  bottomBars: { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toasts: [], bottomBars: [] }));
+
+/** Keeps toasts above a bar of `height`, and returns the function that releases it. */
+export function registerBottomBar(height: number): () => void {
+  const bar = { height };
+  useToastStore.setState(({ bottomBars }) => ({ bottomBars: [...bottomBars, bar] }));
+  return () =>
+    useToastStore.setState(({ bottomBars }) => ({
+      bottomBars: bottomBars.filter((other) => other !== bar),
+    }));
+}
 
 function addToast(toast: Toast): void {
   useToastStore.setState(({ toasts }) => ({
