@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   empty: { justifyContent: 'center' },
   mantra: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.md },
   text: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
-  streaks: { flexDirection: 'row' },
+  streaks: { flexDirection: 'row', gap: SPACING.md },
   streak: { flex: 1 },
 });

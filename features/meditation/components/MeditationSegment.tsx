@@ -74,7 +74,7 @@ export function MeditationSegment() {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
   header: { gap: SPACING.xl, paddingTop: SPACING.md },
-  totals: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs },
+  totals: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
   total: { flexGrow: 1, flexShrink: 1 },
   empty: { gap: SPACING.xs, paddingTop: SPACING.md },
 });
