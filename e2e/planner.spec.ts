@@ -250,6 +250,16 @@ test('an unfinished task waits in Earlier until it is moved to today', async ({ 
   await expect(app.getText('Tasks · 0 of 1 done')).toBeVisible();
 });
 
+test('a checkbox is cleared again when its write fails', async ({ app }) => {
+  await addTask(app, 'Shop');
+  await app.injectFault();
+
+  await getTaskCheckbox(app, 'Shop').tap();
+
+  await expect(app.getText(WRITE_FAILURE)).toBeVisible();
+  await expect(getTaskCheckbox(app, 'Shop')).not.toBeChecked();
+});
+
 test('checking the last task shows that the day is done', async ({ app }) => {
   await addTask(app, 'Shop');
 

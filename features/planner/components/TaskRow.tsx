@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { runWrite, useServices } from '@/features/core';
@@ -34,17 +34,26 @@ export const TaskRow = memo(function TaskRow({
   const navigation = useStackNavigation();
   const { today, formatter } = useLocalContext();
   const { id, title, dueDate, isCompleted, activity } = task;
+  // The checkbox shows a tap at once. A reloaded or recycled row has another `task`, which ends that.
+  const [pendingTap, setPendingTap] = useState<{ task: TaskListItem; isChecked: boolean }>();
 
-  function setCompleted(isChecked: boolean) {
+  async function setCompleted(isChecked: boolean) {
     if (isChecked) {
       services.adapters.haptics.playFeedback('light');
     }
-    void runWrite(() => setTaskCompleted(services, id, isChecked));
+    setPendingTap({ task, isChecked });
+    if (!(await runWrite(() => setTaskCompleted(services, id, isChecked)))) {
+      setPendingTap(undefined);
+    }
   }
 
   return (
     <View style={styles.row}>
-      <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={setCompleted} />
+      <Checkbox
+        accessibilityLabel={title}
+        isChecked={pendingTap?.task === task ? pendingTap.isChecked : isCompleted}
+        onChange={(isChecked) => void setCompleted(isChecked)}
+      />
       <SummaryButton
         {...reorderProps}
         summary={task}

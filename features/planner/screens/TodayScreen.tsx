@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -34,6 +34,8 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
     earlierLimit,
   );
   const plan = query.data;
+  // Earlier is usually below the fold, so the day's tasks paint first.
+  const earlierTasks = useDeferredValue(plan?.earlierTasks);
 
   return (
     <View style={styles.screen}>
@@ -66,11 +68,13 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
               isCompact={plan.earlierTasks.length > 0}
               scrollRef={scrollRef}
             />
-            <EarlierSection
-              tasks={plan.earlierTasks}
-              hasMore={plan.hasMoreEarlierTasks}
-              onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
-            />
+            {earlierTasks && (
+              <EarlierSection
+                tasks={earlierTasks}
+                hasMore={plan.hasMoreEarlierTasks}
+                onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
+              />
+            )}
             {plan.hasAnyTask && (
               <Button
                 label="Repeating tasks"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -45,6 +46,7 @@ interface PriorityGroupProps {
 export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
   const styles = useStyles();
   const services = useServices();
+  const isFocused = useIsFocused();
   // The grid keeps a dropped order by itself, so a failed write remounts it with the stored one.
   const [failureCount, setFailureCount] = useState(0);
   const taskCount = tasks.length;
@@ -69,6 +71,8 @@ export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
         renderItem={renderItem}
         sortEnabled={taskCount > 1}
         scrollableRef={scrollRef}
+        // Auto-scroll runs a callback on every frame, even without a drag.
+        autoScrollEnabled={isFocused && taskCount > 1}
         dragActivationDelay={DRAG_DELAY_MS}
         activeItemScale={1.02}
         inactiveItemOpacity={0.6}
