@@ -9,6 +9,9 @@ const DEV_MENU_BUTTON = '[data-testid="dev-menu-button"]';
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab', 'textbox'];
 const CONTROLS = ['button', 'input', 'textarea', ...CONTROL_ROLES.map((role) => `[role=${role}]`)];
 
+// Inactive tabs lie behind the active one, and axe skips the contrast of text that overlaps others.
+const HIDE_INACTIVE_TABS = '[aria-hidden="true"]:has([role="heading"]) { visibility: hidden; }';
+
 const AXE_OPTIONS = {
   // A phone scrolls by touch and screen reader gesture; the rule is about desktop keyboards.
   light: { rules: { 'scrollable-region-focusable': { enabled: false } } },
@@ -20,6 +23,7 @@ async function findViolations(page, scheme) {
   // Evaluating axe is slow, so it happens once for each page load.
   if (!(await page.evaluate(() => 'axe' in globalThis))) {
     await page.evaluate(axe.source);
+    await page.addStyleTag({ content: HIDE_INACTIVE_TABS });
   }
   return page.evaluate(
     async ([exclude, options]) => {
