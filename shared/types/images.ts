@@ -1,7 +1,7 @@
 import type { ComponentRef } from 'react';
 import type { View } from 'react-native';
 
-export type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
+type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
 
 export interface PhotoPicker {
   /** Rejects when the chosen photo cannot be read. */

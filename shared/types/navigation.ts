@@ -7,16 +7,9 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { LocalDate } from '@/shared/domain/localDate';
+import type { Repeat } from '@/shared/domain/planner/repeat';
 
-import type { DirectionRoutes } from './routes/direction';
-import type { LogRoutes } from './routes/log';
-import type { PlannerRoutes } from './routes/planner';
-import type { RecordingRoutes } from './routes/recording';
-import type { RunImportRoutes } from './routes/runImport';
-import type { RunRoutes } from './routes/runs';
-import type { SettingsRoutes } from './routes/settings';
-
-export type LogSegment = 'training' | 'meditation' | 'mantra';
+type LogSegment = 'training' | 'meditation' | 'mantra';
 
 export type TabRoutes = {
   Today: { date?: LocalDate } | undefined;
@@ -26,13 +19,53 @@ export type TabRoutes = {
   Notes: undefined;
 };
 
-type FeatureRoutes = PlannerRoutes &
-  DirectionRoutes &
-  RecordingRoutes &
-  RunRoutes &
-  RunImportRoutes &
-  LogRoutes &
-  SettingsRoutes;
+export interface NewTaskParams {
+  dueDate?: LocalDate;
+  lifeAreaId?: string;
+  repeat?: Repeat;
+}
+
+/** The screens above the tabs, with their params. */
+interface FeatureRoutes {
+  TaskEditor: { taskId: string } | { seriesId: string } | NewTaskParams;
+  History: undefined;
+  RepeatingTasks: undefined;
+
+  RunSetup: { targetMeters?: number };
+  LiveRun: undefined;
+  /** A finished run of any source that is not saved yet. */
+  RunSummary: { runId: string };
+
+  RunDetail: { runId: string };
+  RunTrim: { runId: string };
+  ShareComposer: { runId: string };
+  TreadmillRunEditor: undefined;
+
+  RunImport: undefined;
+
+  ExerciseEntryEditor: { entryId: string } | { categoryId?: string; date?: LocalDate };
+  ExerciseCategories: undefined;
+  /** Creates the category with this id if none exists, so the caller can select it afterwards. */
+  ExerciseCategoryEditor: { categoryId: string };
+  MeditationSessionEditor: { sessionId?: string };
+  /** Asks for the real duration of a timer that was left running. */
+  MeditationTimerEditor: undefined;
+  MantraEditor: undefined;
+
+  MissionEditor: undefined;
+  LifeArea: { lifeAreaId: string };
+  /** Creates the area with this id if none exists, so the caller can select it afterwards. */
+  LifeAreaEditor: { lifeAreaId: string };
+  /** Creates the note with this id at the first keystroke if none exists. */
+  NoteEditor: { noteId: string; initialTitle?: string };
+  Day: { date: LocalDate };
+  WeeklyReview: undefined;
+
+  Settings: undefined;
+  Export: undefined;
+  Restore: undefined;
+  Erase: undefined;
+}
 
 export type StackRoutes = { [Name in keyof FeatureRoutes]: FeatureRoutes[Name] } & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

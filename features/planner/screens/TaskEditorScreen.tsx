@@ -4,8 +4,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import type { ScreenProps } from '@/shared/types/navigation';
-import type { NewTaskParams } from '@/shared/types/routes/planner';
+import type { NewTaskParams, ScreenProps } from '@/shared/types/navigation';
 
 import { TaskForm } from '../components/editor/TaskForm';
 

@@ -1,6 +1,0 @@
-export interface SettingsRoutes {
-  Settings: undefined;
-  Export: undefined;
-  Restore: undefined;
-  Erase: undefined;
-}
