@@ -1,7 +1,7 @@
 import { writeNote } from '@/dev/testing/directionRecords';
 import type { RepositoryContext } from '@/repositories/database';
 import { loadHasNotes, searchNotes } from '@/repositories/notes/noteLists';
-import { deleteNote, loadNoteDraft, saveNote, storeNote } from '@/repositories/notes/notes';
+import { deleteNote, loadNoteDraft, saveNote, restoreNote } from '@/repositories/notes/notes';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
 
 import type { Operation } from './operation';
@@ -74,7 +74,7 @@ export const NOTE_OPERATIONS: Operation[] = [
       if (!note) {
         throw new Error('deleteNote returned null for a stored note');
       }
-      return () => storeNote(services, note);
+      return () => restoreNote(services, note);
     },
   },
 ];

@@ -1,6 +1,6 @@
 import { runWrite } from '@/features/core';
 import type { RepositoryContext } from '@/repositories/database';
-import { deleteNote, storeNote } from '@/repositories/notes/notes';
+import { deleteNote, restoreNote } from '@/repositories/notes/notes';
 import { showUndoToast } from '@/shared/components/overlays/toastStore';
 
 /** Deletes the note and offers Undo. Rejects if the delete fails. */
@@ -18,7 +18,7 @@ export async function deleteNoteWithUndo(
       getMessage: (count) => (count === 1 ? 'Note deleted' : `${count} notes deleted`),
       // The toast holds the only copy of the note, so a failed Undo is offered again.
       onUndo: () =>
-        void runWrite(() => storeNote(context, note)).then((isStored) => isStored || offerUndo()),
+        void runWrite(() => restoreNote(context, note)).then((isStored) => isStored || offerUndo()),
     });
   offerUndo();
 }

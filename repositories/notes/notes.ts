@@ -71,11 +71,17 @@ export async function saveNote(
   });
 }
 
-/** Deletes the note, and returns it for `storeNote`. Returns null if there is none. */
+/** Deletes the note, and returns it for `restoreNote`. Returns null if there is none. */
 export function deleteNote({ database }: RepositoryContext, noteId: string): Promise<Note | null> {
   return database.write(['notes'], async (transaction) => {
     const note = await selectNote(transaction, noteId);
     await transaction.run('DELETE FROM Note WHERE id = ?', [noteId]);
     return note;
   });
+}
+
+/** Reverts `deleteNote`. A reflection's fixed id can be in use again; both notes are then kept. */
+export async function restoreNote(context: RepositoryContext, note: Note): Promise<void> {
+  const newerNote = await context.database.read((reader) => selectNote(reader, note.id));
+  await storeNote(context, newerNote ? { ...note, id: context.generateId() } : note);
 }

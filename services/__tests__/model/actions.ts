@@ -4,7 +4,7 @@ import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { markMantraRead } from '@/repositories/mantra/mantra';
 import { startMeditationTimer, stopMeditationTimer } from '@/repositories/meditation/timer';
-import { deleteNote, storeNote, saveNote } from '@/repositories/notes/notes';
+import { deleteNote, restoreNote, saveNote } from '@/repositories/notes/notes';
 import { moveTasksToToday } from '@/repositories/planner/earlierTasks';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { loadDayPlan, loadHistory } from '@/repositories/planner/plans';
@@ -202,7 +202,7 @@ export const ACTIONS = {
     const id = pickOrNull(random, model.notes.keys());
     const note = id && (await deleteNote(services, id));
     if (note && random.getFraction() < 0.5) {
-      await storeNote(services, note);
+      await restoreNote(services, note);
     } else {
       model.notes.delete(id);
     }
