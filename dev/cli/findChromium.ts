@@ -16,9 +16,9 @@ export const CHROMIUM_ARGS = [
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH }: Partial<Record<string, string>> = process.env;
+  const environment: Partial<Record<string, string>> = process.env;
   const executablePath =
-    CHROMIUM_PATH ??
+    environment.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);

@@ -11,7 +11,7 @@ import type { LiveQuery } from './useLiveQuery';
 import { useReloadOnChange } from './useReloadOnChange';
 import { useServices } from './useServices';
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 40;
 
 /**
  * Like `useLiveQuery`, for a list with keyset pagination. `loadMore` appends the next page, and a
