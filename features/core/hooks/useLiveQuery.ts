@@ -32,7 +32,7 @@ export function useLiveQuery<Args extends unknown[], Data>(
   const [hasError, setHasError] = useState(false);
   const latestRequestId = useRef(0);
 
-  function reload() {
+  function reloadData() {
     latestRequestId.current += 1;
     const requestId = latestRequestId.current;
     function applyResult(result: Data | undefined, isError: boolean) {
@@ -50,6 +50,6 @@ export function useLiveQuery<Args extends unknown[], Data>(
     );
   }
 
-  useReloadOnChange(groups, JSON.stringify(args), reload);
-  return { data, hasError, retry: reload };
+  useReloadOnChange(groups, JSON.stringify(args), reloadData);
+  return { data, hasError, retry: reloadData };
 }

@@ -45,7 +45,7 @@ export function usePagedQuery<Args extends unknown[], Item>(
     );
   }
 
-  function reload() {
+  function reloadData() {
     void enqueue(() => {
       const itemCount = loaded.current.queryKey === queryKey ? loaded.current.items.length : 0;
       const pageCount = Math.max(1, Math.ceil(itemCount / PAGE_SIZE));
@@ -61,6 +61,6 @@ export function usePagedQuery<Args extends unknown[], Item>(
     });
   }
 
-  useReloadOnChange(groups, queryKey, reload);
-  return { data, hasError, retry: reload, loadMore };
+  useReloadOnChange(groups, queryKey, reloadData);
+  return { data, hasError, retry: reloadData, loadMore };
 }

@@ -21,7 +21,7 @@ import { formatDateInSentence } from '../../formatDateInSentence';
 
 const COUNTER_THRESHOLD = MAX_FOCUS_LENGTH - 20;
 
-/** The day's focus, edited in place. Typing that spans midnight stays with the date it began on. */
+/** The day's focus, edited inline. Typing that spans midnight stays with the date it began on. */
 export function FocusField({ date, focus }: { date: LocalDate; focus: string | null }) {
   const services = useServices();
   const { today, formatter } = useLocalContext();
