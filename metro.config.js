@@ -15,4 +15,7 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
+// moment is an optional dependency of react-native-calendars that only its AgendaList uses.
+config.resolver.blockList.push(/node_modules[\\/]moment[\\/]/);
+
 module.exports = config;
