@@ -1,7 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useLiveQuery } from '@/features/core';
-import { loadMantraStatus } from '@/repositories/mantra/mantra';
 import { Card } from '@/shared/components/Card';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
@@ -10,6 +8,7 @@ import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
+import type { useMantraStatus } from '../hooks/useMantraStatus';
 import { MarkReadButton } from './MarkReadButton';
 import { PulseOnIncrease } from './PulseOnIncrease';
 
@@ -37,12 +36,12 @@ function Prompt({ label, icon, onPress }: PromptProps) {
   );
 }
 
-/** The mantra on Today. It always refers to the current date. */
-export function MantraCard() {
+/** The mantra on Today. `query` is the result of `useMantraStatus`. */
+export function MantraCard({ query }: { query: ReturnType<typeof useMantraStatus> }) {
   const navigation = useStackNavigation();
-  const { today, formatter } = useLocalContext();
+  const { formatter } = useLocalContext();
   const { fontScale } = useWindowDimensions();
-  const { data: status, hasError, retry } = useLiveQuery(['mantra'], loadMantraStatus, today);
+  const { data: status, hasError, retry } = query;
   if (hasError) {
     return <Prompt label="Your mantra didn’t load. Try again" icon="refresh-cw" onPress={retry} />;
   }

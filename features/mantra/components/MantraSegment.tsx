@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery } from '@/features/core';
-import { loadLongestStreak, loadMantraStatus } from '@/repositories/mantra/mantra';
+import { loadLongestStreak } from '@/repositories/mantra/mantra';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Figure } from '@/shared/components/Figure';
 import { QueryFallback } from '@/shared/components/QueryFallback';
@@ -12,6 +12,7 @@ import { combineQueries } from '@/shared/domain/combineQueries';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
+import { useMantraStatus } from '../hooks/useMantraStatus';
 import { MarkReadButton } from './MarkReadButton';
 import { PulseOnIncrease } from './PulseOnIncrease';
 import { ReadCalendar } from './ReadCalendar';
@@ -36,8 +37,7 @@ function StreakFigure({ label, dayCount }: { label: string; dayCount: number }) 
 
 export function MantraSegment() {
   const navigation = useStackNavigation();
-  const { today } = useLocalContext();
-  const statusQuery = useLiveQuery(['mantra'], loadMantraStatus, today);
+  const statusQuery = useMantraStatus();
   const longestQuery = useLiveQuery(['mantra'], loadLongestStreak);
   const status = statusQuery.data;
   if (!status || longestQuery.data === undefined) {

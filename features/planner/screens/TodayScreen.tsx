@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useLiveQuery } from '@/features/core';
-import { MantraCard } from '@/features/mantra';
+import { MantraCard, useMantraStatus } from '@/features/mantra';
 import { EARLIER_PAGE_SIZE, loadDayPlan } from '@/repositories/planner/plans';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -33,7 +33,9 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
     today,
     earlierLimit,
   );
-  const plan = query.data;
+  const mantraQuery = useMantraStatus();
+  // The mantra card is above the tasks, and would shift them if it appeared later.
+  const plan = mantraQuery.data || mantraQuery.hasError ? query.data : undefined;
   // Earlier is usually below the fold, so the day's tasks paint first.
   const earlierTasks = useDeferredValue(plan?.earlierTasks);
 
@@ -50,7 +52,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
         {plan ? (
           <View style={styles.content}>
             <FocusField date={plan.date} focus={plan.focus} />
-            {plan.date === today && <MantraCard />}
+            {plan.date === today && <MantraCard query={mantraQuery} />}
             {plan.hasMissingOccurrences && (
               <Banner
                 tone="warning"
