@@ -2,6 +2,7 @@ import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from './database';
+import { getCategoryIdSql } from './handles';
 import { createOccurrences } from './occurrences';
 import { TASK_ORDER } from './planner/taskListItems';
 
@@ -37,7 +38,8 @@ export async function completeLinkedTask(
   const task = await transaction.getFirst<LinkedTask>(
     `SELECT id, title FROM Task
      WHERE dueDate = ? AND completedAt IS NULL AND deletedAt IS NULL
-       AND activityKind = ? AND +activityCategoryId IS ? AND ifnull(activityMeters, 0) <= ?
+       AND activityKind = ? AND ${getCategoryIdSql('activityCategoryHandle')} IS ?
+       AND ifnull(activityMeters, 0) <= ?
      ORDER BY activityMeters DESC NULLS LAST, ${TASK_ORDER}
      LIMIT 1`,
     [

@@ -3,6 +3,7 @@ import type { SqlConnection } from '@/shared/types/sqlConnection';
 
 import { runTransaction } from './database';
 import { DIRECTION_SCHEMA } from './schema/direction';
+import { HANDLES_SCHEMA } from './schema/handles';
 import { LOG_SCHEMA } from './schema/log';
 import { NOTES_SCHEMA } from './schema/notes';
 import { PLANNER_SCHEMA } from './schema/planner';
@@ -11,9 +12,15 @@ import { SETTINGS_SCHEMA } from './schema/settings';
 
 /** `MIGRATIONS[n]` upgrades `user_version` n to n + 1. A released entry never changes. */
 const MIGRATIONS = [
-  [DIRECTION_SCHEMA, LOG_SCHEMA, PLANNER_SCHEMA, RUNS_SCHEMA, NOTES_SCHEMA, SETTINGS_SCHEMA].join(
-    '\n',
-  ),
+  [
+    DIRECTION_SCHEMA,
+    LOG_SCHEMA,
+    HANDLES_SCHEMA,
+    PLANNER_SCHEMA,
+    RUNS_SCHEMA,
+    NOTES_SCHEMA,
+    SETTINGS_SCHEMA,
+  ].join('\n'),
 ];
 
 // A restore grows the WAL to the size of the data. Without a size limit it would never shrink.

@@ -81,14 +81,13 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     },
   },
   {
-    // Rewrites every task that the area ever had, here a tenth of all tasks.
+    // The area has a tenth of all tasks.
     name: 'deleteLifeArea',
     kind: 'write',
-    isBounded: false,
     async prepare(services) {
       const lifeAreaId = await addLifeArea(services, services.generateId());
       await services.database.write(['tasks'], (transaction) =>
-        transaction.run('UPDATE Task SET lifeAreaId = ? WHERE rowid % 10 = 0', [lifeAreaId]),
+        transaction.run('UPDATE Task SET lifeAreaHandle = ? WHERE rowid % 10 = 0', [lifeAreaId]),
       );
       return () => deleteLifeArea(services, lifeAreaId);
     },

@@ -138,7 +138,6 @@ export const TRAINING_OPERATIONS: Operation[] = [
     // Moves every entry of the category.
     name: 'deleteExerciseCategory',
     kind: 'write',
-    isBounded: false,
     async prepare(services) {
       const { categoryId } = await loadSampleEntry(services);
       const targetCategory = createCategory(services);

@@ -1,13 +1,5 @@
-import { ENTITY_NAMES } from '@/shared/domain/backup/backupFormat';
-
-import { TABLE_GROUPS, type RepositoryContext, type Transaction } from '../database';
-
-export async function deleteAllRows(transaction: Transaction): Promise<void> {
-  // In reverse, each table is emptied before the tables that it references.
-  for (const entityName of [...ENTITY_NAMES].reverse()) {
-    await transaction.run(`DELETE FROM ${entityName}`);
-  }
-}
+import { TABLE_GROUPS, type RepositoryContext } from '../database';
+import { deleteAllRows } from './tables';
 
 export function eraseRecords({ database }: RepositoryContext): Promise<void> {
   return database.write(TABLE_GROUPS, deleteAllRows);

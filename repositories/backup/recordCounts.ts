@@ -14,8 +14,10 @@ export async function countAllRecords(reader: Reader): Promise<number> {
 
 export function loadRecordCounts({ database }: RepositoryContext): Promise<RecordCounts> {
   const columns = COUNTED_ENTITY_NAMES.map((name) => {
-    const condition = name === 'Task' ? 'WHERE deletedAt IS NULL' : '';
-    return `(SELECT count(*) FROM ${name} ${condition}) AS ${name}`;
+    // Without a condition SQLite counts a table page by page, so deleted tasks are subtracted.
+    const deletedCount =
+      name === 'Task' ? '(SELECT count(*) FROM Task WHERE deletedAt NOTNULL)' : 0;
+    return `(SELECT count(*) FROM ${name}) - ${deletedCount} AS ${name}`;
   });
   return database.read(
     async (reader) => (await reader.getFirst(`SELECT ${columns.join()}`)) as RecordCounts,

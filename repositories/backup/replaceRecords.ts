@@ -5,8 +5,8 @@ import type { SqlValue } from '@/shared/types/sqlConnection';
 import { TABLE_GROUPS, type Reader, type RepositoryContext, type Transaction } from '../database';
 import { storeSettings } from '../settings';
 import { assertNoActiveRun } from './activeRun';
-import { deleteAllRows } from './eraseRecords';
 import { TABLE_MAPPINGS, type Row } from './tableMappings';
+import { deleteAllRows, getEntityName } from './tables';
 
 // Keeps the widest table's statement well below SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 500;
@@ -82,7 +82,7 @@ export function replaceRecords(
     const reference = await selectBrokenReference(transaction);
     if (reference) {
       throw createDamagedBackupError(
-        `one ${reference.child} refers to a missing ${reference.parent}`,
+        `one ${getEntityName(reference.child)} refers to a missing ${getEntityName(reference.parent)}`,
       );
     }
     // The file's own `lastExportAt` names the export before it.

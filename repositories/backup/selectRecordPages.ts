@@ -13,11 +13,11 @@ async function selectRunIdsByKey(reader: Reader): Promise<Map<number, string>> {
 }
 
 function selectRowsAfter(reader: Reader, entityName: EntityName, previousRow: Row | undefined) {
-  const { keyColumns } = TABLE_MAPPINGS[entityName];
+  const { keyColumns, exportColumns = '*' } = TABLE_MAPPINGS[entityName];
   const keyValues = previousRow ? keyColumns.map((column) => previousRow[column] ?? null) : [];
   const placeholders = keyValues.map(() => '?').join();
   const condition = previousRow ? `WHERE (${keyColumns.join()}) > (${placeholders})` : '';
-  const columns = keyColumns.includes('rowid') ? 'rowid, *' : '*';
+  const columns = keyColumns.includes('rowid') ? `rowid, ${exportColumns}` : exportColumns;
   return reader.getAll<Row>(
     `SELECT ${columns} FROM ${entityName} ${condition} ORDER BY ${keyColumns.join()} LIMIT ?`,
     [...keyValues, entityName === 'RunPoint' ? POINT_PAGE_SIZE : DEFAULT_PAGE_SIZE],

@@ -7,6 +7,8 @@ import { toNoteSearchText } from '@/shared/domain/notes/searchText';
 import { toNameKey } from '@/shared/domain/text';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
+import { getCategoryIdSql } from '../handles';
+import { REPEAT_COLUMNS, RESOLVED_TEMPLATE_COLUMNS } from '../planner/columns';
 import { toSettings, toSettingsRow, type SettingsRow } from '../settings';
 
 export type Row = Record<string, SqlValue>;
@@ -17,6 +19,8 @@ type RunIdsByKey = ReadonlyMap<SqlValue | undefined, string>;
 interface TableMapping<Name extends EntityName> {
   /** Orders and pages an export. With `rowid`, a restore keeps the order of insertion. */
   keyColumns: readonly string[];
+  /** What an export selects. Default: every column. */
+  exportColumns?: string;
   /** Returns the fields that differ from the column of the same name, or have none. */
   toFields?: (row: Row, runIdsByKey: RunIdsByKey) => Record<string, unknown>;
   /** Returns every stored column. */
@@ -31,6 +35,12 @@ const NAMED_TABLE_MAPPING = {
   keyColumns: ['rowid'],
   toRow: (record: Row & { name: string }) => ({ ...record, nameKey: toNameKey(record.name) }),
 };
+
+/** Stores the references of a task or a series template as handles. */
+function toTemplateRow(template: Row & BackupRecord<'RepeatSeries'>['template']): Row {
+  const { lifeAreaId, activityCategoryId, ...row } = template;
+  return { ...row, lifeAreaHandle: lifeAreaId, activityCategoryHandle: activityCategoryId };
+}
 
 /** The file refers to a run by its id. The integer key is local to one database. */
 function mapRunChild(keyColumn: string) {
@@ -55,20 +65,31 @@ export const TABLE_MAPPINGS: { [Name in EntityName]: TableMapping<Name> } = {
   Mission: mapDirectly('id'),
   LifeArea: NAMED_TABLE_MAPPING,
   ExerciseCategory: NAMED_TABLE_MAPPING,
-  ExerciseEntry: mapDirectly('rowid'),
+  ExerciseEntry: {
+    keyColumns: ['rowid'],
+    exportColumns: `*, ${getCategoryIdSql('categoryHandle')} AS categoryId`,
+    toRow: ({ categoryId, ...entry }) => ({ ...entry, categoryHandle: categoryId }),
+  },
   RepeatSeries: {
     keyColumns: ['rowid'],
+    exportColumns: `id, ${RESOLVED_TEMPLATE_COLUMNS}, ${REPEAT_COLUMNS}, startDate, endDate,
+      generatedUntil, sortIndex`,
     toFields: (row) => ({
       template: Object.fromEntries(TEMPLATE_FIELDS.map((field) => [field, row[field]])),
       weekdays: JSON.parse(String(row.weekdays)) as number[],
     }),
     toRow: ({ template, ...series }) => ({
       ...series,
-      ...template,
+      ...toTemplateRow(template),
       weekdays: JSON.stringify(series.weekdays),
     }),
   },
-  Task: mapDirectly('rowid'),
+  Task: {
+    keyColumns: ['rowid'],
+    exportColumns: `id, ${RESOLVED_TEMPLATE_COLUMNS}, dueDate, seriesId, occurrenceDate,
+      completedAt, createdAt, deletedAt, sortIndex`,
+    toRow: toTemplateRow,
+  },
   DayFocus: mapDirectly('date'),
   MeditationSession: mapDirectly('rowid'),
   MeditationTimer: { keyColumns: ['id'], toRow: (timer) => ({ ...timer, id: 1 }) },

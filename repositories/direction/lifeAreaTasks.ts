@@ -1,4 +1,5 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
+import { getLifeAreaHandleSql } from '@/repositories/handles';
 import { selectSeriesListItems } from '@/repositories/planner/seriesList';
 import { selectTaskListItems } from '@/repositories/planner/taskListItems';
 import type { LifeAreaProgress, LifeAreaSeries } from '@/shared/domain/direction/lifeArea';
@@ -16,8 +17,9 @@ export interface LifeAreaOverview {
   doneTaskCount: number;
 }
 
-const IS_SINGLE_TASK_IN_AREA =
-  'Task.lifeAreaId = ?1 AND Task.seriesId IS NULL AND Task.deletedAt IS NULL';
+// In these statements ?1 is the id of the life area.
+const IS_IN_AREA = `Task.lifeAreaHandle = ${getLifeAreaHandleSql('?1')}`;
+const IS_SINGLE_TASK_IN_AREA = `${IS_IN_AREA} AND Task.seriesId IS NULL AND Task.deletedAt IS NULL`;
 
 /** Summarizes the area's stored occurrences by series: its next open one, or else its last done one. */
 function selectStoredSeries(reader: Reader, lifeAreaId: string, today: LocalDate) {
@@ -26,13 +28,13 @@ function selectStoredSeries(reader: Reader, lifeAreaId: string, today: LocalDate
        SELECT seriesId, count(completedAt) AS doneCount,
          min(dueDate) FILTER (WHERE completedAt IS NULL AND dueDate >= ?2) AS nextDate,
          max(dueDate) FILTER (WHERE completedAt IS NOT NULL) AS lastDoneDate
-       FROM Task WHERE lifeAreaId = ?1 AND seriesId IS NOT NULL AND deletedAt IS NULL
+       FROM Task WHERE ${IS_IN_AREA} AND seriesId IS NOT NULL AND deletedAt IS NULL
        GROUP BY seriesId
      )
      SELECT Summary.seriesId AS id, Task.title, nextDate, doneCount, min(Task.id) AS taskId
      FROM Summary CROSS JOIN Task
        ON Task.seriesId = Summary.seriesId AND Task.dueDate = ifnull(nextDate, lastDoneDate)
-     WHERE +Task.lifeAreaId = ?1 AND Task.deletedAt IS NULL
+     WHERE +${IS_IN_AREA} AND Task.deletedAt IS NULL
      GROUP BY Summary.seriesId ORDER BY nextDate NULLS LAST, lastDoneDate DESC`,
     [lifeAreaId, today],
   );

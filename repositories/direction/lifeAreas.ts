@@ -57,7 +57,7 @@ export function reorderLifeAreas(
   });
 }
 
-/** Deletes the area. Foreign keys clear it from its tasks and series templates, which stay. */
+/** Deletes the area. Its tasks and series stay, and their handle resolves to null. */
 export function deleteLifeArea({ database }: RepositoryContext, lifeAreaId: string): Promise<void> {
   return database.write(['lifeAreas', 'tasks'], async (transaction) => {
     await transaction.run('DELETE FROM LifeArea WHERE id = ?', [lifeAreaId]);

@@ -3,11 +3,22 @@ import type { Repeat, Schedule } from '@/shared/domain/planner/repeat';
 import type { TaskActivity, TaskTemplate } from '@/shared/domain/planner/task';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
+import { getCategoryIdSql, getLifeAreaIdSql } from '../handles';
+
 // Converts between the columns of Task and RepeatSeries and the domain types.
 
+/** The stored columns, for writing and copying. */
 export const TEMPLATE_COLUMNS =
-  'title, notes, priority, lifeAreaId, activityKind, activityMeters, activityCategoryId';
+  'title, notes, priority, lifeAreaHandle, activityKind, activityMeters, activityCategoryHandle';
 export const TEMPLATE_PLACEHOLDERS = '?, ?, ?, ?, ?, ?, ?';
+
+const ACTIVITY_CATEGORY_ID = getCategoryIdSql('activityCategoryHandle');
+
+/** Selects a `TemplateRow`. A training activity whose category is gone reads as no activity. */
+export const RESOLVED_TEMPLATE_COLUMNS = `title, notes, priority,
+  ${getLifeAreaIdSql('lifeAreaHandle')} AS lifeAreaId,
+  iif(${ACTIVITY_CATEGORY_ID} IS NULL, nullif(activityKind, 'training'), activityKind) AS activityKind,
+  activityMeters, ${ACTIVITY_CATEGORY_ID} AS activityCategoryId`;
 
 export const REPEAT_COLUMNS = 'rule, weekdays, intervalDays';
 

@@ -6,7 +6,7 @@ import { getToday } from '@/shared/domain/timeZone';
 import type { Reader, RepositoryContext } from '../database';
 import {
   REPEAT_COLUMNS,
-  TEMPLATE_COLUMNS,
+  RESOLVED_TEMPLATE_COLUMNS,
   toSchedule,
   toTemplate,
   type TemplateRow,
@@ -24,7 +24,7 @@ interface TaskRow extends TemplateRow {
 /** Returns null for a series that has ended, whose remaining occurrences act as single tasks. */
 function selectActiveSeries(reader: Reader, seriesId: string, today: LocalDate) {
   return reader.getFirst<TemplateRow & NextDateRow & { id: string }>(
-    `SELECT id, ${TEMPLATE_COLUMNS}, ${REPEAT_COLUMNS}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries
+    `SELECT id, ${RESOLVED_TEMPLATE_COLUMNS}, ${REPEAT_COLUMNS}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries
      WHERE id = ?2 AND (endDate IS NULL OR endDate >= ?1)`,
     [today, seriesId],
   );
@@ -52,7 +52,7 @@ async function selectTaskSubject(
   today: LocalDate,
 ): Promise<EditorSubject | null> {
   const row = await reader.getFirst<TaskRow>(
-    `SELECT ${TEMPLATE_COLUMNS}, dueDate, seriesId, completedAt FROM Task
+    `SELECT ${RESOLVED_TEMPLATE_COLUMNS}, dueDate, seriesId, completedAt FROM Task
      WHERE id = ? AND deletedAt IS NULL`,
     [taskId],
   );

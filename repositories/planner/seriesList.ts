@@ -34,7 +34,7 @@ export async function selectSeriesListItems(
   const { columns, joins } = getSummarySql('RepeatSeries');
   const rows = await reader.getAll<SummaryRow & NextDateRow>(
     `SELECT ${columns}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries ${joins}
-     WHERE (endDate IS NULL OR endDate >= ?1) AND (?2 IS NULL OR lifeAreaId = ?2)
+     WHERE (endDate IS NULL OR endDate >= ?1) AND (?2 IS NULL OR LifeArea.id = ?2)
      ORDER BY RepeatSeries.sortIndex`,
     [today, lifeAreaId],
   );

@@ -1,18 +1,21 @@
 import type { Reader } from '@/repositories/database';
 import { selectLifeAreas } from '@/repositories/direction/lifeAreas';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
+import { getLifeAreaHandleSql } from '@/repositories/handles';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { toInstant } from '@/shared/domain/timeZone';
 
 const INACTIVITY_DAY_COUNT = 14;
 
-const SELECT_AREA_TASKS = 'SELECT 1 FROM Task WHERE lifeAreaId = LifeArea.id AND deletedAt IS NULL';
+const IS_IN_AREA = `Task.lifeAreaHandle = ${getLifeAreaHandleSql('LifeArea.id')}`;
+
+const SELECT_AREA_TASKS = `SELECT 1 FROM Task WHERE ${IS_IN_AREA} AND deletedAt IS NULL`;
 
 // The life area index orders completedAt within a series, so each series takes one index search.
 const SELECT_AREA_TASKS_BY_SERIES = `
   SELECT 1 FROM (SELECT NULL AS id UNION ALL SELECT id FROM RepeatSeries) AS Series
-  CROSS JOIN Task ON Task.lifeAreaId = LifeArea.id AND Task.seriesId IS Series.id
+  CROSS JOIN Task ON ${IS_IN_AREA} AND Task.seriesId IS Series.id
   WHERE Task.deletedAt IS NULL`;
 
 /**

@@ -8,7 +8,7 @@ CREATE TABLE ExerciseCategory (
 
 CREATE TABLE ExerciseEntry (
   id TEXT PRIMARY KEY,
-  categoryId TEXT NOT NULL REFERENCES ExerciseCategory (id),
+  categoryHandle TEXT NOT NULL REFERENCES CategoryHandle (handle),
   at INTEGER NOT NULL,
   ${defineLocalDateColumns('at')},
   minutes INTEGER NOT NULL CHECK (minutes BETWEEN 1 AND 600),
@@ -17,7 +17,7 @@ CREATE TABLE ExerciseEntry (
 ) STRICT;
 
 CREATE INDEX ExerciseEntryByDate ON ExerciseEntry (date, at, id);
-CREATE INDEX ExerciseEntryByCategory ON ExerciseEntry (categoryId);
+CREATE INDEX ExerciseEntryByCategory ON ExerciseEntry (categoryHandle);
 
 CREATE TABLE MeditationSession (
   id TEXT PRIMARY KEY,

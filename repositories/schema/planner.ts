@@ -4,11 +4,11 @@ import { defineDateColumn } from './columns';
 const TEMPLATE_COLUMNS = `title TEXT NOT NULL CHECK (title <> ''),
   notes TEXT,
   priority TEXT NOT NULL CHECK (priority IN ('high', 'medium', 'low', 'none')),
-  lifeAreaId TEXT REFERENCES LifeArea (id) ON DELETE SET NULL,
+  lifeAreaHandle TEXT REFERENCES LifeAreaHandle (handle),
   activityKind TEXT CHECK (activityKind IN ('run', 'meditation', 'training')),
   activityMeters INTEGER CHECK (activityMeters IS NULL OR (activityMeters > 0 AND activityKind IS 'run')),
-  activityCategoryId TEXT REFERENCES ExerciseCategory (id)
-    CHECK ((activityCategoryId IS NOT NULL) = (activityKind IS 'training')),
+  activityCategoryHandle TEXT REFERENCES CategoryHandle (handle)
+    CHECK ((activityCategoryHandle IS NOT NULL) = (activityKind IS 'training')),
   sortIndex INTEGER NOT NULL`;
 
 export const PLANNER_SCHEMA = `
@@ -45,10 +45,11 @@ CREATE INDEX TaskByDueDate ON Task (dueDate);
 CREATE INDEX TaskBySeries ON Task (seriesId, dueDate) WHERE seriesId IS NOT NULL;
 CREATE INDEX SingleTaskByCompletion ON Task (completedAt, dueDate)
   WHERE seriesId IS NULL AND deletedAt IS NULL;
-CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, seriesId, deletedAt, completedAt, dueDate)
-  WHERE lifeAreaId IS NOT NULL;
-CREATE INDEX TaskByActivityCategory ON Task (activityCategoryId)
-  WHERE activityCategoryId IS NOT NULL;
+CREATE INDEX TaskByLifeArea ON Task (lifeAreaHandle, seriesId, deletedAt, completedAt, dueDate)
+  WHERE lifeAreaHandle IS NOT NULL;
+CREATE INDEX TaskByActivityCategory ON Task (activityCategoryHandle)
+  WHERE activityCategoryHandle IS NOT NULL;
+CREATE INDEX DeletedTask ON Task (deletedAt) WHERE deletedAt IS NOT NULL;
 
 CREATE TABLE DayFocus (
   ${defineDateColumn('date')} PRIMARY KEY,

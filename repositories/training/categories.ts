@@ -7,13 +7,12 @@ import {
 } from '@/shared/domain/training/exerciseCategory';
 
 import type { Reader, RepositoryContext } from '../database';
+import { getCategoryHandlesSql } from '../handles';
 
 export interface CategoryUsage extends ExerciseCategory {
   entryCount: number;
   hasLinkedTasks: boolean;
 }
-
-const LINKED_TABLES = ['Task', 'RepeatSeries'];
 
 function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
   return reader.getAll('SELECT id, name, color FROM ExerciseCategory ORDER BY nameKey');
@@ -27,13 +26,14 @@ export function loadExerciseCategories({
 
 /** Returns every category with what deleting it would affect. */
 export async function loadCategoryUsage({ database }: RepositoryContext): Promise<CategoryUsage[]> {
+  const handles = getCategoryHandlesSql('ExerciseCategory.id');
   const rows = await database.read((reader) =>
     reader.getAll<ExerciseCategory & { entryCount: number; hasLinkedTasks: number }>(
       `SELECT id, name, color,
-         (SELECT count(*) FROM ExerciseEntry WHERE categoryId = ExerciseCategory.id) AS entryCount,
-         EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryId = ExerciseCategory.id)
+         (SELECT count(*) FROM ExerciseEntry WHERE categoryHandle IN ${handles}) AS entryCount,
+         EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryHandle IN ${handles})
            OR EXISTS (
-             SELECT 1 FROM Task WHERE activityCategoryId = ExerciseCategory.id AND deletedAt IS NULL
+             SELECT 1 FROM Task WHERE activityCategoryHandle IN ${handles} AND deletedAt IS NULL
            ) AS hasLinkedTasks
        FROM ExerciseCategory ORDER BY nameKey`,
     ),
@@ -70,23 +70,17 @@ export function deleteExerciseCategory(
 ): Promise<void> {
   return database.write(['training', 'tasks'], async (transaction) => {
     if (targetCategoryId !== null) {
-      await transaction.run('UPDATE ExerciseEntry SET categoryId = ? WHERE categoryId = ?', [
+      await transaction.run('UPDATE CategoryHandle SET categoryId = ? WHERE categoryId = ?', [
         targetCategoryId,
         categoryId,
       ]);
     }
     const remainingEntry = await transaction.getFirst(
-      'SELECT 1 FROM ExerciseEntry WHERE categoryId = ? LIMIT 1',
+      `SELECT 1 FROM ExerciseEntry WHERE categoryHandle IN ${getCategoryHandlesSql('?')} LIMIT 1`,
       [categoryId],
     );
     if (remainingEntry) {
       throw new UserError('Move this category’s entries to another category first.');
-    }
-    for (const table of LINKED_TABLES) {
-      await transaction.run(
-        `UPDATE ${table} SET activityKind = ?, activityCategoryId = ? WHERE activityCategoryId = ?`,
-        [targetCategoryId === null ? null : 'training', targetCategoryId, categoryId],
-      );
     }
     await transaction.run('DELETE FROM ExerciseCategory WHERE id = ?', [categoryId]);
   });

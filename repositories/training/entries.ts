@@ -12,13 +12,17 @@ import {
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
+import { getCategoryIdSql } from '../handles';
 import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
 
-// CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order.
+/** CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order. */
+export const ENTRIES_WITH_CATEGORY = `ExerciseEntry CROSS JOIN ExerciseCategory
+  ON ExerciseCategory.id = ${getCategoryIdSql('categoryHandle')}`;
+
 const SELECT_ITEMS = `
-  SELECT ExerciseEntry.id, categoryId, at, utcOffsetMinutes, date, minutes, count, note,
-    name AS categoryName, color AS categoryColor
-  FROM ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId`;
+  SELECT ExerciseEntry.id, ExerciseCategory.id AS categoryId, at, utcOffsetMinutes, date, minutes,
+    count, note, name AS categoryName, color AS categoryColor
+  FROM ${ENTRIES_WITH_CATEGORY}`;
 
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', at: 0, id: '' };
 
@@ -61,7 +65,8 @@ export function loadEntryEditorData(
   return database.read(async (reader) => {
     const row = await reader.getFirst<{ categoryId: string | null }>(
       `SELECT ifnull(
-         (SELECT categoryId FROM ExerciseEntry WHERE rowid = (SELECT max(rowid) FROM ExerciseEntry)),
+         (SELECT ${getCategoryIdSql('categoryHandle')} FROM ExerciseEntry
+          WHERE rowid = (SELECT max(rowid) FROM ExerciseEntry)),
          (SELECT id FROM ExerciseCategory ORDER BY nameKey LIMIT 1)
        ) AS categoryId`,
     );
@@ -78,9 +83,9 @@ async function upsertEntry(transaction: Transaction, entry: ExerciseEntry): Prom
     throw new UserError('This entry’s category has been deleted.');
   }
   await transaction.run(
-    `INSERT INTO ExerciseEntry (id, categoryId, at, utcOffsetMinutes, minutes, count, note)
+    `INSERT INTO ExerciseEntry (id, categoryHandle, at, utcOffsetMinutes, minutes, count, note)
      VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET categoryId = excluded.categoryId, at = excluded.at,
+     ON CONFLICT (id) DO UPDATE SET categoryHandle = excluded.categoryHandle, at = excluded.at,
        utcOffsetMinutes = excluded.utcOffsetMinutes, minutes = excluded.minutes,
        count = excluded.count, note = excluded.note`,
     [id, categoryId, at, utcOffsetMinutes, minutes, count, note],

@@ -6,6 +6,7 @@ import {
 } from '@/shared/domain/training/trainingTotals';
 
 import type { Reader, RepositoryContext } from '../database';
+import { ENTRIES_WITH_CATEGORY } from './entries';
 
 /** Returns the totals of the `period` that contains `date`. */
 export async function selectTrainingTotals(
@@ -16,11 +17,11 @@ export async function selectTrainingTotals(
   const { startDate, endDate } = getPeriodRange(date, period);
   const bucketStartDate = period === 'year' ? `date(date, 'start of month')` : 'date';
   const bucketTotals = await reader.getAll<BucketTotal>(
-    `SELECT ${bucketStartDate} AS bucketStartDate, categoryId AS id, name, color,
+    `SELECT ${bucketStartDate} AS bucketStartDate, ExerciseCategory.id, name, color,
        sum(minutes) AS minutes, ifnull(sum(count), 0) AS count
-     FROM ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId
+     FROM ${ENTRIES_WITH_CATEGORY}
      WHERE date BETWEEN ? AND ?
-     GROUP BY bucketStartDate, categoryId`,
+     GROUP BY bucketStartDate, ExerciseCategory.id`,
     [startDate, endDate],
   );
   return summarizeTraining(bucketTotals, date, period);

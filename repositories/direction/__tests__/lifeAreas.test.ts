@@ -1,10 +1,14 @@
+import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
+import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { ensureOccurrences } from '@/repositories/occurrences';
+import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
 
 import { deleteLifeArea, loadLifeAreas, reorderLifeAreas, saveLifeArea } from '../lifeAreas';
+import { loadLifeAreaTasks } from '../lifeAreaTasks';
 import { loadRoadmap } from '../roadmap';
 
 const MONDAY = '2027-01-11';
@@ -84,6 +88,59 @@ describe('deleteLifeArea', () => {
     await ensureOccurrences(services, '2027-02-01');
 
     expect(await loadDayTasks('2027-02-01')).toMatchObject([{ title: 'Stretch', lifeArea: null }]);
+  });
+
+  it('leaves no area in the editor of a task or its series', async () => {
+    const taskId = await addTask({ repeat: { rule: 'daily' } });
+
+    await deleteLifeArea(services, healthId);
+
+    const taskSubject = await loadEditorSubject(services, { taskId });
+    const seriesSubject = await loadEditorSubject(services, { seriesId: taskSubject.series.id });
+    expect([taskSubject, seriesSubject].map(({ template }) => template.lifeAreaId)).toEqual([
+      null,
+      null,
+    ]);
+  });
+
+  it('leaves no trace of the area in an export', async () => {
+    await addTask({ repeat: { rule: 'daily' } });
+
+    await deleteLifeArea(services, healthId);
+
+    expect(await (await exportBlob(services)).text()).not.toContain(healthId);
+  });
+
+  it('lists no task under the deleted id', async () => {
+    await addTask({});
+
+    await deleteLifeArea(services, healthId);
+
+    expect(await loadLifeAreaTasks(services, { after: null, limit: 10 }, healthId)).toEqual([]);
+  });
+
+  it('keeps neither the name nor the description in any table', async () => {
+    await saveLifeArea(services, healthId, {
+      name: 'Health',
+      color: '#2C6C54',
+      description: 'Healthy knees',
+    });
+    await addTask({});
+
+    await deleteLifeArea(services, healthId);
+
+    expect(JSON.stringify(await selectAllRows(services.adapters.connection))).not.toMatch(
+      /health/i,
+    );
+  });
+
+  it('frees the name for a new area, which has none of the tasks', async () => {
+    await addTask({});
+    await deleteLifeArea(services, healthId);
+
+    await addLifeArea(services, 'Health');
+
+    expect(await loadRoadmap(services, MONDAY)).toMatchObject([{ name: 'Health', totalCount: 0 }]);
   });
 });
 

@@ -1,6 +1,9 @@
+import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { addCategory, addEntry } from '@/dev/testing/trainingFixtures';
 
+import { loadEditorSubject } from '../../planner/editorSubject';
+import { loadDayPlan } from '../../planner/plans';
 import { createTask } from '../../planner/tasks';
 import {
   deleteExerciseCategory,
@@ -8,6 +11,8 @@ import {
   loadExerciseCategories,
   saveExerciseCategory,
 } from '../categories';
+import { loadEntryEditorData, loadExerciseEntries } from '../entries';
+import { loadTrainingTotals } from '../totals';
 
 async function addLinkedTaskAndSeries(services, categoryId) {
   const task = { title: 'Gym', dueDate: '2027-01-11', activity: { kind: 'training', categoryId } };
@@ -15,13 +20,18 @@ async function addLinkedTaskAndSeries(services, categoryId) {
   await createTask(services, { ...task, repeat: { rule: 'daily' } });
 }
 
-function loadLinks(services) {
-  return services.database.read((reader) =>
-    reader.getAll(
-      `SELECT 'series' AS source, activityKind, activityCategoryId FROM RepeatSeries
-       UNION SELECT 'task', activityKind, activityCategoryId FROM Task`,
-    ),
-  );
+/** Returns the activity of each series and task, as an export states it. */
+async function loadLinks(services) {
+  const backup = JSON.parse(await (await exportBlob(services)).text());
+  const toLink = (source, { activityKind, activityCategoryId }) => ({
+    source,
+    activityKind,
+    activityCategoryId,
+  });
+  return [
+    ...backup.RepeatSeries.map(({ template }) => toLink('series', template)),
+    ...backup.Task.map((task) => toLink('task', task)),
+  ];
 }
 
 describe('saveExerciseCategory', () => {
@@ -117,4 +127,63 @@ describe('deleteExerciseCategory', () => {
       { source: 'task', activityKind: null, activityCategoryId: null },
     ]);
   });
+});
+
+describe('after two categories are deleted in turn into a third', () => {
+  let services;
+  let targetId;
+  beforeEach(async () => {
+    services = await createTestServices();
+    const firstId = await addCategory(services, 'Yoga');
+    const secondId = await addCategory(services, 'Stretching');
+    targetId = await addCategory(services, 'Mobility');
+    await addEntry(services, targetId);
+    await addEntry(services, secondId);
+    await addEntry(services, firstId);
+    await addLinkedTaskAndSeries(services, firstId);
+    await deleteExerciseCategory(services, firstId, secondId);
+    await deleteExerciseCategory(services, secondId, targetId);
+  });
+
+  it('lists every entry in the third', async () => {
+    const entries = await loadExerciseEntries(services, { after: null, limit: 10 });
+
+    expect(entries.map(({ categoryId }) => categoryId)).toEqual([targetId, targetId, targetId]);
+  });
+
+  it('totals the entries as one category', async () => {
+    const { categories } = await loadTrainingTotals(services, '2027-01-11', 'week');
+
+    expect(categories).toMatchObject([{ id: targetId, name: 'Mobility' }]);
+  });
+
+  it('offers the third for a new entry', async () => {
+    expect((await loadEntryEditorData(services, null)).defaultCategoryId).toBe(targetId);
+  });
+
+  it('shows the third in the linked tasks', async () => {
+    const { tasks } = await loadDayPlan(services, '2027-01-11');
+
+    const link = { categoryName: 'Mobility', activity: { kind: 'training', categoryId: targetId } };
+    expect(tasks).toMatchObject([link, link]);
+  });
+
+  it('completes a linked task with an entry in the third', async () => {
+    await addEntry(services, targetId);
+
+    const { tasks } = await loadDayPlan(services, '2027-01-11');
+    expect(tasks.map(({ isCompleted }) => isCompleted)).toEqual([true, false]);
+  });
+});
+
+it('shows no activity in a task whose category was deleted without a target', async () => {
+  const services = await createTestServices();
+  const id = await addCategory(services, 'Yoga');
+  await addLinkedTaskAndSeries(services, id);
+
+  await deleteExerciseCategory(services, id, null);
+
+  const [task] = (await loadDayPlan(services, '2027-01-11')).tasks;
+  const { template } = await loadEditorSubject(services, { taskId: task.id });
+  expect([task.activity, template.activity]).toEqual([null, null]);
 });

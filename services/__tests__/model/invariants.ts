@@ -4,6 +4,8 @@ const VIOLATION_QUERIES = {
   constraints: "SELECT * FROM pragma_quick_check WHERE quick_check <> 'ok'",
   duplicateOccurrences: `SELECT seriesId FROM Task WHERE seriesId IS NOT NULL
     GROUP BY seriesId, occurrenceDate HAVING count(*) > 1`,
+  entriesWithoutCategory: `SELECT id FROM ExerciseEntry
+    JOIN CategoryHandle ON handle = categoryHandle WHERE categoryId IS NULL`,
   movingTime: `SELECT id FROM Run WHERE state = 'saved' AND abs(movingSeconds -
     (SELECT sum(endedAt - startedAt) / 1000.0 FROM RunSegment WHERE runKey = key)) > 1`,
   shortSavedRuns: `SELECT id FROM Run

@@ -1,6 +1,7 @@
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { getEntityName } from '@/repositories/backup/tables';
 import { createTask } from '@/repositories/planner/tasks';
 
 import { exportBackup } from '../exportBackup';
@@ -36,7 +37,7 @@ it('writes a non-empty list for every table in the database', async () => {
   const backup = await exportObject(services);
 
   const tableNames = await listTableNames(services);
-  expect(tableNames.filter((name) => !backup[name]?.length)).toEqual([]);
+  expect(tableNames.filter((name) => !backup[getEntityName(name)]?.length)).toEqual([]);
 });
 
 it('writes a series with a nested template and an array of weekdays', async () => {

@@ -82,6 +82,16 @@ describe.each([
     'one RepeatSeries has values that contradict each other',
   ],
   [
+    'a task of an unknown life area',
+    editFixture((backup) => (backup.Task[0].lifeAreaId = UNKNOWN_ID)),
+    'one Task refers to a missing LifeArea.',
+  ],
+  [
+    'an entry of an unknown category',
+    editFixture((backup) => (backup.ExerciseEntry[0].categoryId = UNKNOWN_ID)),
+    'one ExerciseEntry refers to a missing ExerciseCategory.',
+  ],
+  [
     'a point of an unknown run',
     editFixture((backup) => (backup.RunPoint[0].runId = UNKNOWN_ID)),
     'one RunPoint refers to a missing Run',

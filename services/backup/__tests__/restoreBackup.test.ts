@@ -82,7 +82,8 @@ it('inserts every stored column of every table', async () => {
 
   await restoreContent(services, blob);
 
-  for (const name of await listTableNames(services)) {
+  // Triggers fill the handle tables.
+  for (const name of (await listTableNames(services)).filter((name) => !name.endsWith('Handle'))) {
     const columns = await selectRows(services, `SELECT name FROM pragma_table_info('${name}')`);
     expect([name, insertedColumns[name]]).toEqual([name, columns.map((row) => row.name).sort()]);
   }

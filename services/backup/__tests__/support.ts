@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { addSampleRecords } from '@/dev/testing/addSampleRecords';
 import { createBackupFile } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { selectAllRows } from '@/dev/testing/selectAllRows';
 
 import { restoreBackup } from '../restoreBackup';
 
@@ -38,24 +39,40 @@ export async function listTableNames(services) {
   return tables.map((table) => table.name);
 }
 
+async function selectMap(services, sql) {
+  return new Map((await selectRows(services, sql)).map(Object.values));
+}
+
 /**
- * Returns every row of every table in storage order, without the two values that a restore sets:
- * a run's integer key, which is replaced by its id, and `lastExportAt`.
+ * Returns every row of every table in storage order, without what a restore sets anew: a run's
+ * integer key and a handle are replaced by the id that they stand for, and `lastExportAt` and the
+ * handles of deleted records are left out.
  */
 export async function dumpTables(services) {
-  const runs = await selectRows(services, 'SELECT key, id FROM Run');
-  const runIdsByKey = new Map(runs.map(({ key, id }) => [key, id]));
+  const categoryIds = await selectMap(services, 'SELECT handle, categoryId FROM CategoryHandle');
+  const idsByColumn = {
+    runKey: await selectMap(services, 'SELECT key, id FROM Run'),
+    lifeAreaHandle: await selectMap(services, 'SELECT handle, lifeAreaId FROM LifeAreaHandle'),
+    categoryHandle: categoryIds,
+    activityCategoryHandle: categoryIds,
+  };
+  const resolveColumn = ([column, value]) => [
+    column,
+    idsByColumn[column]?.has(value) ? idsByColumn[column].get(value) : value,
+  ];
   const tables = {};
   for (const name of await listTableNames(services)) {
     const rows = await selectRows(services, `SELECT * FROM ${name}`);
-    tables[name] = rows.map(({ key, runKey, lastExportAt, ...row }) =>
-      runKey === undefined ? row : { ...row, runId: runIdsByKey.get(runKey) },
-    );
+    tables[name] = rows
+      .filter(({ handle, lifeAreaId, categoryId }) => handle === (lifeAreaId ?? categoryId))
+      .map(({ key, lastExportAt, ...row }) =>
+        Object.fromEntries(Object.entries(row).map(resolveColumn)),
+      );
   }
   return tables;
 }
 
 export async function listNonEmptyTables(services) {
-  const tables = await dumpTables(services);
+  const tables = await selectAllRows(services.adapters.connection);
   return Object.keys(tables).filter((name) => tables[name].length > 0);
 }
