@@ -5,6 +5,7 @@ import {
   countEarlierTasks,
   moveTasksToToday,
   restoreTaskPositions,
+  type TaskPosition,
 } from '@/repositories/planner/earlierTasks';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { saveFocus } from '@/repositories/planner/focus';
@@ -22,6 +23,9 @@ import type { Operation } from './operation';
 
 const TITLE = 'Measured task';
 const DAILY = { rule: 'daily' } as const;
+
+/** What the last measurement moved, so that the next one starts from the generated backlog. */
+const movedPositions = new WeakMap<TestServices, TaskPosition[]>();
 
 function getInput({ clock }: TestServices, changes: Partial<TaskInput> = {}): TaskInput {
   return { title: TITLE, dueDate: getToday(clock), ...changes };
@@ -80,7 +84,6 @@ export const PLANNER_OPERATIONS: Operation[] = [
   {
     name: 'countEarlierTasks',
     kind: 'read',
-    isBounded: false,
     prepare: (services) => () => countEarlierTasks(services),
   },
   {
@@ -157,17 +160,17 @@ export const PLANNER_OPERATIONS: Operation[] = [
   {
     name: 'moveAllTasksToToday',
     kind: 'write',
-    isBounded: false,
     async prepare(services) {
-      // Moving the generated tasks as well would change the day that `loadToday` measures.
-      await removeMeasuredTasks(services);
-      const { clock } = services;
-      const pastServices = { ...services, clock: { ...clock, getTime: () => 0 } };
-      const dueDate = addDays(getToday(pastServices.clock), -1);
-      for (let index = 0; index < 100; index += 1) {
-        await createTask(services, { title: TITLE, dueDate });
-      }
-      return () => moveTasksToToday(pastServices, null);
+      await restoreTaskPositions(services, movedPositions.get(services) ?? []);
+      return async () => movedPositions.set(services, await moveTasksToToday(services, null));
+    },
+  },
+  {
+    name: 'undoMoveAllTasks',
+    kind: 'write',
+    async prepare(services) {
+      const positions = await moveTasksToToday(services, null);
+      return () => restoreTaskPositions(services, positions);
     },
   },
   {

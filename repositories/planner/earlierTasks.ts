@@ -7,19 +7,28 @@ import { selectTaskListItems, TASK_ORDER } from './taskListItems';
 import { selectNextSortIndex } from './taskOrder';
 
 /** A task's position before a move, for undo. */
-interface TaskPosition {
+export interface TaskPosition {
   id: string;
   dueDate: LocalDate;
   sortIndex: number;
 }
 
-// In these statements ?1 is today.
+/** The most tasks that one move takes. Years of open tasks would make today's list unusable. */
+export const MAX_MOVED_TASK_COUNT = 100;
+
+// In these statements ?1 is today and ?2 is a row limit.
 
 // Without the hint SQLite takes "seriesId IS NULL" as selective, and reads every single task.
 const SINGLE_TASKS = `FROM Task INDEXED BY SingleTaskByCompletion
   WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1`;
 
-const OPEN_SINGLE_TASKS = `${SINGLE_TASKS} AND completedAt IS NULL`;
+const EARLIER_ORDER = `ORDER BY Task.dueDate DESC, ${TASK_ORDER}`;
+
+// SQLite compiles a statement a second time if its LIMIT is a bare parameter. The + prevents that.
+const NEWEST_FIRST_TO_LIMIT = `${EARLIER_ORDER} LIMIT +?2`;
+
+const OPEN_SINGLE_ROWIDS = `SELECT * FROM (
+  SELECT rowid ${SINGLE_TASKS} AND completedAt IS NULL ${NEWEST_FIRST_TO_LIMIT})`;
 
 /**
  * The latest past occurrence of each running series that does not occur today. An occurrence that
@@ -40,11 +49,11 @@ const AFTER_END_DATE_ROWIDS = `SELECT Task.rowid FROM RepeatSeries CROSS JOIN Ta
   WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
     AND completedAt IS NULL AND deletedAt IS NULL`;
 
-const OPEN_TASK_ROWIDS = `SELECT rowid ${OPEN_SINGLE_TASKS}
-  UNION ALL ${AFTER_END_DATE_ROWIDS}
-  UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL`;
-
-const EARLIER_ORDER = `ORDER BY Task.dueDate DESC, ${TASK_ORDER}`;
+const NEWEST_OPEN_TASKS = `FROM Task WHERE rowid IN (
+    ${OPEN_SINGLE_ROWIDS}
+    UNION ALL ${AFTER_END_DATE_ROWIDS}
+    UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL)
+  ${NEWEST_FIRST_TO_LIMIT}`;
 
 /**
  * Returns the newest `limit` tasks from before `today` that are open, or were completed since
@@ -56,24 +65,24 @@ export function selectEarlierTasks(
   dayStartTime: number,
   limit: number,
 ): Promise<TaskListItem[]> {
-  // SQLite compiles a statement a second time if its LIMIT is a bare parameter. The + prevents that.
   return selectTaskListItems(
     reader,
     `WHERE Task.rowid IN (
-       SELECT * FROM (SELECT rowid ${OPEN_SINGLE_TASKS} ${EARLIER_ORDER} LIMIT +?3)
-       UNION ALL SELECT rowid ${SINGLE_TASKS} AND completedAt >= ?2
+       ${OPEN_SINGLE_ROWIDS}
+       UNION ALL SELECT rowid ${SINGLE_TASKS} AND completedAt >= ?3
        UNION ALL ${AFTER_END_DATE_ROWIDS}
-       UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?2) >= ?2)
-     ${EARLIER_ORDER} LIMIT +?3`,
-    [today, dayStartTime, limit],
+       UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?3) >= ?3)
+     ${NEWEST_FIRST_TO_LIMIT}`,
+    [today, limit, dayStartTime],
   );
 }
 
+/** Counts the open tasks of the Earlier section, and stops at one more than a move takes. */
 export async function countEarlierTasks({ database, clock }: RepositoryContext): Promise<number> {
   const row = await database.read((reader) =>
     reader.getFirst<{ taskCount: number }>(
-      `SELECT count(*) AS taskCount FROM (${OPEN_TASK_ROWIDS})`,
-      [getToday(clock)],
+      `SELECT count(*) AS taskCount FROM (SELECT 1 ${NEWEST_OPEN_TASKS})`,
+      [getToday(clock), MAX_MOVED_TASK_COUNT + 1],
     ),
   );
   return row?.taskCount ?? 0;
@@ -83,8 +92,8 @@ const UPDATE_POSITIONS = `UPDATE Task SET dueDate = value ->> 'dueDate', sortInd
   FROM json_each(?) WHERE Task.id = value ->> 'id'`;
 
 /**
- * Moves one task, or with a null `taskId` every open task of the Earlier section, to the end of
- * today's list. Returns their previous positions.
+ * Moves one task, or with a null `taskId` the open tasks of the Earlier section up to the newest
+ * `MAX_MOVED_TASK_COUNT`, to the end of today's list. Returns their previous positions.
  */
 export function moveTasksToToday(
   { database, clock }: RepositoryContext,
@@ -93,9 +102,8 @@ export function moveTasksToToday(
   return database.write(['tasks'], async (transaction) => {
     const today = getToday(clock);
     const positions = await transaction.getAll<TaskPosition>(
-      `SELECT id, dueDate, sortIndex FROM Task WHERE ${taskId ? 'id = ?1' : `rowid IN (${OPEN_TASK_ROWIDS})`}
-       ${EARLIER_ORDER}`,
-      [taskId ?? today],
+      `SELECT id, dueDate, sortIndex ${taskId ? 'FROM Task WHERE id = ?' : NEWEST_OPEN_TASKS}`,
+      taskId ? [taskId] : [today, MAX_MOVED_TASK_COUNT],
     );
     const firstSortIndex = await selectNextSortIndex(transaction, today);
     const newPositions = positions.map(({ id }, index) => ({

@@ -73,6 +73,38 @@ describe('single tasks', () => {
   });
 });
 
+describe('with more open tasks than one move takes', () => {
+  beforeEach(() => addDailyBacklog(103));
+
+  it('counts up to 101', async () => {
+    expect(await countEarlierTasks(services)).toBe(101);
+  });
+
+  it('moves the newest 100', async () => {
+    await moveTasksToToday(services, null);
+
+    expect(await loadEarlierRows(services)).toEqual([
+      'Old 2026-10-07',
+      'Old 2026-10-06',
+      'Old 2026-10-05',
+    ]);
+  });
+
+  it('includes a missed occurrence in the 100', async () => {
+    await createTask(services, {
+      title: 'Stand-up',
+      dueDate: FRIDAY,
+      repeat: { rule: 'weekdays' },
+    });
+    await loadDayPlan(services, SATURDAY);
+
+    await moveTasksToToday(services, null);
+
+    const titles = await loadTitles(services, SATURDAY);
+    expect([titles.length, titles.includes('Stand-up')]).toEqual([100, true]);
+  });
+});
+
 describe('a weekdays series on Saturday', () => {
   let seriesId;
   let fridayId;

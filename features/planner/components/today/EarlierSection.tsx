@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { runWrite, useExclusiveWrite, useServices } from '@/features/core';
 import {
   countEarlierTasks,
+  MAX_MOVED_TASK_COUNT,
   moveTasksToToday,
   restoreTaskPositions,
 } from '@/repositories/planner/earlierTasks';
@@ -39,6 +40,13 @@ export function EarlierSection({ tasks, hasMore, onShowMore }: EarlierSectionPro
 
   async function confirmMoveAll() {
     const taskCount = await countEarlierTasks(services);
+    if (taskCount > MAX_MOVED_TASK_COUNT) {
+      return showDialog({
+        title: `Move the latest ${MAX_MOVED_TASK_COUNT} tasks to today?`,
+        message: 'The older ones stay in Earlier. You can move them next.',
+        choices: [{ value: true, label: `Move ${MAX_MOVED_TASK_COUNT}`, variant: 'primary' }],
+      });
+    }
     return showDialog({
       title: `Move ${formatter.formatCount(taskCount, 'task')} to today?`,
       message: 'This includes the older tasks that aren’t shown.',
