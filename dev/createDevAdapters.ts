@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { deviceAppearance } from '@/services/platform/deviceAppearance';
 import { createDeviceClock } from '@/services/platform/deviceClock';
 import { createDeviceCues } from '@/services/platform/deviceCues';
+import { openDeviceConnection } from '@/services/platform/deviceDatabase';
 import { deviceFilePicker } from '@/services/platform/deviceFilePicker';
 import { createDeviceFileSharing } from '@/services/platform/deviceFileSharing';
 import { deviceHaptics } from '@/services/platform/deviceHaptics';
@@ -16,6 +16,7 @@ import { deviceViewCapture } from '@/services/platform/deviceViewCapture';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createAdjustableClock } from './standIns/adjustableClock';
+import { openBrowserConnection } from './standIns/browserConnection';
 import { browserFilePicker, downloadFile } from './standIns/browserFiles';
 import { browserPhotoPicker, browserViewCapture } from './standIns/browserImages';
 import { BrowserTimePicker } from './standIns/BrowserTimePicker';
@@ -68,9 +69,10 @@ export function createDevAdapters() {
   const location = createMemoryLocation('undetermined');
   persistStore('daystride.location', location.state);
 
+  const openConnection = Platform.OS === 'web' ? openBrowserConnection : openDeviceConnection;
   const adapters = {
     ...(Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
-    openConnection: async () => faults.wrapConnection(await openDatabaseAsync('daystride-dev.db')),
+    openConnection: async () => faults.wrapConnection(await openConnection('daystride-dev.db')),
     clock,
     location,
     watchInbox: createMemoryWatchInbox(),

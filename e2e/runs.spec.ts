@@ -1,3 +1,5 @@
+import { SELECT_POINT_COUNT } from '../repositories/runs/runPoints';
+
 import {
   getFigure,
   getPlayedCues,
@@ -165,7 +167,7 @@ test.describe('Live Run', () => {
     await app.tapButton('Try again');
 
     await expect(app.getText('Your run isn’t being saved')).toBeHidden();
-    expect(await app.selectRows('SELECT count(*) AS count FROM RunPoint')).toEqual([{ count: 61 }]);
+    expect(await app.selectRows(SELECT_POINT_COUNT)).toEqual([{ pointCount: 61 }]);
   });
 });
 

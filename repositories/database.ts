@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSerialQueue } from '@/shared/domain/serialQueue';
 import type { Clock } from '@/shared/types/clock';
-import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
 /** Tables that change together. A live query re-reads when one of its groups changes. */
 export const TABLE_GROUPS = [
@@ -42,7 +42,9 @@ export interface Database {
     groups: readonly TableGroup[],
     mutation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
-  /** Runs statements that SQLite rejects inside a transaction, such as `VACUUM`. */
+  /** Replaces every table by those that `initialize` creates, and increments every revision. */
+  replaceContent(initialize: (database: SqlExecutor) => Promise<void>): Promise<void>;
+  /** Runs statements that SQLite rejects inside a transaction, such as a checkpoint. */
   runMaintenance(sql: string): Promise<void>;
   revisions: StoreApi<Partial<Record<TableGroup, number>>>;
 }
@@ -56,7 +58,7 @@ export interface RepositoryContext {
 
 /** Commits `body`, or rolls it back and rethrows its error. */
 export async function runTransaction<Result>(
-  connection: SqlConnection,
+  connection: SqlExecutor,
   body: () => Promise<Result>,
 ): Promise<Result> {
   try {
@@ -92,6 +94,11 @@ export function createDatabase(connection: SqlConnection): Database {
     revisions,
     read: (query) => enqueue(() => query(reader)),
     runMaintenance: (sql) => enqueue(() => connection.execAsync(sql)),
+    replaceContent: (initialize) =>
+      enqueue(async () => {
+        await connection.replaceContentAsync(initialize);
+        incrementRevisions(TABLE_GROUPS);
+      }),
     write: (groups, mutation) =>
       enqueue(async () => {
         let changeCount = 0;

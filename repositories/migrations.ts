@@ -1,5 +1,5 @@
 import { UserError } from '@/shared/domain/errors';
-import type { SqlConnection } from '@/shared/types/sqlConnection';
+import type { SqlExecutor } from '@/shared/types/sqlConnection';
 
 import { runTransaction } from './database';
 import { DIRECTION_SCHEMA } from './schema/direction';
@@ -29,7 +29,7 @@ const CONNECTION_PRAGMAS =
 
 /** Configures `connection` and applies each pending migration in its own transaction. */
 export async function migrateDatabase(
-  connection: SqlConnection,
+  connection: SqlExecutor,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<void> {
   await connection.execAsync(CONNECTION_PRAGMAS);

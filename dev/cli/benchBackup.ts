@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { exportBackup } from '@/services/backup/exportBackup';
+import { SELECT_POINT_COUNT } from '@/repositories/runs/runPoints';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { MS_PER_DAY } from '@/shared/domain/localDate';
@@ -73,7 +74,7 @@ async function measureRoundTrip(pointCount: number, handle: FileHandle) {
     await restoreBackup(services, file, options);
   });
   const row = await services.database.read((reader) =>
-    reader.getFirst<{ pointCount: number }>('SELECT count(*) AS pointCount FROM RunPoint'),
+    reader.getFirst<{ pointCount: number }>(SELECT_POINT_COUNT),
   );
   services.adapters.connection.close();
   return {

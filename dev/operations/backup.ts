@@ -54,14 +54,14 @@ export const BACKUP_OPERATIONS: Operation[] = [
   {
     name: 'eraseRecords',
     kind: 'write',
-    ...WHOLE_DATABASE,
+    needsFreshDatabase: true,
     prepare: (services) => () => eraseRecords(services),
   },
   {
     // The second step of an erase. It changes no row.
     name: 'purgeDeletedContent',
     kind: 'read',
-    ...WHOLE_DATABASE,
+    needsFreshDatabase: true,
     async prepare(services) {
       await eraseRecords(services);
       return () => purgeDeletedContent(services);

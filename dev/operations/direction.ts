@@ -89,6 +89,8 @@ export const DIRECTION_OPERATIONS: Operation[] = [
       await services.database.write(['tasks'], (transaction) =>
         transaction.run('UPDATE Task SET lifeAreaHandle = ? WHERE rowid % 10 = 0', [lifeAreaId]),
       );
+      // Otherwise the measured write would reset the log that this setup has filled.
+      await services.database.runMaintenance('PRAGMA wal_checkpoint(TRUNCATE)');
       return () => deleteLifeArea(services, lifeAreaId);
     },
   },

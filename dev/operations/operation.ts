@@ -11,6 +11,8 @@ export interface Operation {
   budgetMs?: number;
   /** False if the cost may grow with the data. Defaults to true. */
   isBounded?: boolean;
+  /** True if the operation destroys the generated data, so each measurement needs a new copy. */
+  needsFreshDatabase?: boolean;
   /**
    * Selects or creates what the operation needs, and returns the function to measure. Runs before
    * every measurement, on a database that holds generated data and the effects of earlier runs.

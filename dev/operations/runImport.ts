@@ -6,12 +6,17 @@ import { shareRunGpx } from '@/services/runExport/shareRunGpx';
 import type { RunSource } from '@/shared/domain/runs/run';
 
 import type { Operation } from './operation';
+import { RUN_SIZES, type RunSize } from './runSizes';
 
-/** 5 km with a point each second, before any generated run. */
-const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), segmentMeters: [5000], intervalSeconds: 1 };
+/** A point each second, before any generated run. */
+const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), intervalSeconds: 1 };
 
 /** Returns the sample run, after deleting the copy that an earlier measurement stored. */
-async function prepareSampleRun(services: TestServices, source: RunSource): Promise<CompletedRun> {
+async function prepareSampleRun(
+  services: TestServices,
+  source: RunSource,
+  { distanceMeters }: RunSize,
+): Promise<CompletedRun> {
   const { startedAt } = SAMPLE;
   const storedRun = await services.database.read((reader) =>
     reader.getFirst<{ id: string }>('SELECT id FROM Run WHERE startedAt = ?', [startedAt]),
@@ -19,7 +24,7 @@ async function prepareSampleRun(services: TestServices, source: RunSource): Prom
   if (storedRun) {
     await deleteRun(services, storedRun.id);
   }
-  const track = createSampleTrack(SAMPLE);
+  const track = createSampleTrack({ ...SAMPLE, segmentMeters: [distanceMeters] });
   const endedAt = track.segments.at(-1)?.endedAt ?? startedAt;
   return { ...track, source, startedAt, endedAt, utcOffsetMinutes: 0 };
 }
@@ -33,26 +38,26 @@ async function storeRun(services: TestServices, run: CompletedRun): Promise<stri
 }
 
 /** Measures the write alone. `npm run bench:pure` measures the parsing that precedes it. */
-function defineStoreOperation(name: string, source: RunSource): Operation {
+function defineStoreOperation(name: string, source: RunSource, size: RunSize): Operation {
   return {
-    name,
+    name: name + size.nameSuffix,
     kind: 'write',
     async prepare(services) {
-      const run = await prepareSampleRun(services, source);
+      const run = await prepareSampleRun(services, source, size);
       return () => storeRun(services, run);
     },
   };
 }
 
-export const RUN_IMPORT_OPERATIONS: Operation[] = [
-  defineStoreOperation('storeImportedRun', 'file'),
-  defineStoreOperation('storeWatchRun', 'watch'),
+export const RUN_IMPORT_OPERATIONS: Operation[] = RUN_SIZES.flatMap((size) => [
+  defineStoreOperation('storeImportedRun', 'file', size),
+  defineStoreOperation('storeWatchRun', 'watch', size),
   {
-    name: 'shareRunGpx',
+    name: `shareRunGpx${size.nameSuffix}`,
     kind: 'read',
     async prepare(services) {
-      const runId = await storeRun(services, await prepareSampleRun(services, 'file'));
+      const runId = await storeRun(services, await prepareSampleRun(services, 'file', size));
       return () => shareRunGpx(services, runId);
     },
   },
-];
+]);

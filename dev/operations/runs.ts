@@ -12,8 +12,10 @@ import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Operation } from './operation';
+import { RUN_SIZES, type RunSize } from './runSizes';
 
 const PAGE_SIZE = 40;
+const PACE_SECONDS_PER_KM = 320;
 const MARATHON_BUDGET_MS = 50;
 
 async function selectLongestRunId({ database }: TestServices): Promise<string> {
@@ -26,17 +28,70 @@ async function selectLongestRunId({ database }: TestServices): Promise<string> {
   return run.id;
 }
 
-/** Returns a 5 km run with one point per second. */
-function createTypicalRun(services: TestServices) {
+/** Returns a run with one point per second. */
+function createRun(services: TestServices, distanceMeters: number) {
   const startedAt = services.clock.getTime() - MS_PER_DAY;
-  const points = createSyntheticRoute({ distanceMeters: 5200, paceSecondsPerKm: 320, startedAt });
+  const points = createSyntheticRoute({
+    distanceMeters,
+    paceSecondsPerKm: PACE_SECONDS_PER_KM,
+    startedAt,
+  });
   return { ...createCompletedRun(points, { source: 'watch' }), id: services.generateId() };
 }
 
-async function insertTypicalRun(services: TestServices): Promise<string> {
-  const run = createTypicalRun(services);
+async function insertRun(services: TestServices, distanceMeters: number): Promise<string> {
+  const run = createRun(services, distanceMeters);
   await insertCompletedRun(services, run);
   return run.id;
+}
+
+function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operation[] {
+  const trimSeconds = Math.floor((distanceMeters / 1000) * PACE_SECONDS_PER_KM) - 10;
+  return [
+    {
+      name: `loadTrimPreview${nameSuffix}`,
+      kind: 'read',
+      async prepare(services) {
+        const runId = await insertRun(services, distanceMeters);
+        return () => loadTrimPreview(services, runId);
+      },
+    },
+    {
+      name: `trimRun${nameSuffix}`,
+      kind: 'write',
+      async prepare(services) {
+        const runId = await insertRun(services, distanceMeters);
+        return () => trimRun(services, runId, trimSeconds);
+      },
+    },
+    {
+      name: `saveRun${nameSuffix}`,
+      kind: 'write',
+      async prepare(services) {
+        const runId = await insertRun(services, distanceMeters);
+        await services.database.write(['runs'], (transaction) =>
+          transaction.run(`UPDATE Run SET state = 'finished' WHERE id = ?`, [runId]),
+        );
+        return () => saveRun(services, runId);
+      },
+    },
+    {
+      name: `deleteRun${nameSuffix}`,
+      kind: 'write',
+      async prepare(services) {
+        const runId = await insertRun(services, distanceMeters);
+        return () => deleteRun(services, runId);
+      },
+    },
+    {
+      name: `insertCompletedRun${nameSuffix}`,
+      kind: 'write',
+      prepare(services) {
+        const run = createRun(services, distanceMeters);
+        return () => insertCompletedRun(services, run);
+      },
+    },
+  ];
 }
 
 export const RUN_OPERATIONS: Operation[] = [
@@ -68,49 +123,7 @@ export const RUN_OPERATIONS: Operation[] = [
       return () => loadRunDetail(services, runId);
     },
   },
-  {
-    name: 'loadTrimPreview',
-    kind: 'read',
-    async prepare(services) {
-      const runId = await insertTypicalRun(services);
-      return () => loadTrimPreview(services, runId);
-    },
-  },
-  {
-    name: 'trimRun',
-    kind: 'write',
-    async prepare(services) {
-      const runId = await insertTypicalRun(services);
-      return () => trimRun(services, runId, 1500);
-    },
-  },
-  {
-    name: 'saveRun',
-    kind: 'write',
-    async prepare(services) {
-      const runId = await insertTypicalRun(services);
-      await services.database.write(['runs'], (transaction) =>
-        transaction.run(`UPDATE Run SET state = 'finished' WHERE id = ?`, [runId]),
-      );
-      return () => saveRun(services, runId);
-    },
-  },
-  {
-    name: 'deleteRun',
-    kind: 'write',
-    async prepare(services) {
-      const runId = await insertTypicalRun(services);
-      return () => deleteRun(services, runId);
-    },
-  },
-  {
-    name: 'insertCompletedRun',
-    kind: 'write',
-    prepare(services) {
-      const run = createTypicalRun(services);
-      return () => insertCompletedRun(services, run);
-    },
-  },
+  ...RUN_SIZES.flatMap(defineSizedOperations),
   {
     name: 'addTreadmillRun',
     kind: 'write',

@@ -1,4 +1,4 @@
-import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
 export const DISK_FULL_MESSAGE = 'database or disk is full';
 
@@ -21,13 +21,25 @@ export function createFaultInjector(): FaultInjector {
     return isFailing ? Promise.reject(new Error(DISK_FULL_MESSAGE)) : run();
   }
 
-  return {
-    wrapConnection: (connection) => ({
+  function wrapExecutor(connection: SqlExecutor): SqlExecutor {
+    return {
       execAsync: (sql) => guardStatement(sql, [], () => connection.execAsync(sql)),
       runAsync: (sql, params) =>
         guardStatement(sql, params, () => connection.runAsync(sql, params)),
       getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
         guardStatement(sql, params, () => connection.getAllAsync<Row>(sql, params)),
+    };
+  }
+
+  return {
+    wrapConnection: (connection) => ({
+      ...wrapExecutor(connection),
+      replaceContentAsync: (initialize) =>
+        connection.replaceContentAsync(async (database) => {
+          await initialize(wrapExecutor(database));
+          // The replacement that follows is a commit of `connection`.
+          await guardStatement('COMMIT', [], () => Promise.resolve());
+        }),
     }),
     failWhen(predicate) {
       shouldFail = predicate;

@@ -1,6 +1,6 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 
-import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
 export interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to do this, which resets pragmas. */
@@ -13,11 +13,7 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }
 
-/** Opens real SQLite in memory, for Jest, benchmarks and command-line tools. */
-export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
-  // sql.js writes into the array that it is given, so it receives a copy.
-  const database = new (await initSqlJs()).Database(fileBytes?.slice());
-
+function createExecutor(database: Database): SqlExecutor {
   function selectRows<Row>(sql: string, params: SqlValue[]): Row[] {
     const statement = database.prepare(sql, params);
     try {
@@ -48,6 +44,32 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
         return { changes, lastInsertRowId: row?.rowId ?? 0 };
       }),
     getAllAsync: (sql, params) => runAsPromise(() => selectRows(sql, params)),
+  };
+}
+
+/** Opens real SQLite in memory, for Jest, benchmarks and command-line tools. */
+export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
+  const sqlJs = await initSqlJs();
+  // sql.js writes into the array that it is given, so it receives a copy.
+  let database = new sqlJs.Database(fileBytes?.slice());
+  let executor = createExecutor(database);
+
+  return {
+    execAsync: (sql) => executor.execAsync(sql),
+    runAsync: (sql, params) => executor.runAsync(sql, params),
+    getAllAsync: (sql, params) => executor.getAllAsync(sql, params),
+    // sql.js lacks SQLite's backup API, so the new database takes the place of the old one.
+    async replaceContentAsync(initialize) {
+      const newDatabase = new sqlJs.Database();
+      const newExecutor = createExecutor(newDatabase);
+      await initialize(newExecutor).catch((error: unknown) => {
+        newDatabase.close();
+        throw error;
+      });
+      database.close();
+      database = newDatabase;
+      executor = newExecutor;
+    },
     exportBytes: () => database.export(),
     close: () => database.close(),
   };

@@ -1,6 +1,7 @@
 import { PNG } from 'pngjs';
 
 import { createSyntheticRoute } from '../../dev/routes/createSyntheticRoute';
+import { encodePoints } from '../../repositories/runs/pointBytes';
 
 /** The row of the sample run, and of its twin in the demo data. */
 export const FIVE_KILOMETRE_ROW = /^5\.21 km/;
@@ -26,8 +27,8 @@ export async function openSampleRun(app) {
     `INSERT INTO Run (key, id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
      VALUES (1, 'sample', 'phone', 'open', ${startedAt}, ${endedAt}, 0, 'saved', 1594, 5210)`,
     `INSERT INTO RunSegment (runKey, segment, startedAt, endedAt) VALUES (1, 0, ${startedAt}, ${endedAt})`,
-    `INSERT INTO RunPoint (runKey, segment, t, lat, lon)
-     VALUES ${points.map(({ t, lat, lon }) => `(1, 0, ${t}, ${lat}, ${lon})`).join()}`,
+    `INSERT INTO RunPointBlock (runKey, segment, windowStart, pointBytes)
+     VALUES (1, 0, ${startedAt}, X'${Buffer.from(encodePoints(points)).toString('hex')}')`,
   );
   await app.openTab('Run');
   await app.tapButton(FIVE_KILOMETRE_ROW);

@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getEntityName } from '../../repositories/backup/tables';
+import { SELECT_POINT_COUNT } from '../../repositories/runs/runPoints';
+
 import { expect } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
@@ -52,15 +55,16 @@ export async function confirmErase(app: AppDriver) {
   await expect(app.getText('All data erased')).toBeVisible();
 }
 
-/** Returns the row count of each table that has a row. */
+/** Returns the record count of each entity that has a record. */
 export async function countRows(app: AppDriver) {
   const counts = {};
   for (const { name } of await app.selectRows(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE '%Handle'",
   )) {
-    const [{ count }] = await app.selectRows(`SELECT count(*) AS count FROM ${name}`);
+    const sql = name === 'RunPointBlock' ? SELECT_POINT_COUNT : `SELECT count(*) FROM ${name}`;
+    const [count] = Object.values((await app.selectRows(sql))[0]);
     if (count > 0) {
-      counts[name] = count;
+      counts[getEntityName(name)] = count;
     }
   }
   return counts;

@@ -1,11 +1,12 @@
-import { TABLE_GROUPS, type RepositoryContext } from '../database';
-import { deleteAllRows } from './tables';
+import type { RepositoryContext } from '../database';
+import { migrateDatabase } from '../migrations';
 
+/** Replaces the database by a new one, which takes the same time whatever it held. */
 export function eraseRecords({ database }: RepositoryContext): Promise<void> {
-  return database.write(TABLE_GROUPS, deleteAllRows);
+  return database.replaceContent(migrateDatabase);
 }
 
-/** Removes the content of deleted rows, which remains in free pages and the write-ahead log. */
+/** Until a checkpoint, the erased pages remain in the database file and the write-ahead log. */
 export function purgeDeletedContent({ database }: RepositoryContext): Promise<void> {
-  return database.runMaintenance('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+  return database.runMaintenance('PRAGMA wal_checkpoint(TRUNCATE)');
 }

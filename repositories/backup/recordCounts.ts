@@ -5,9 +5,12 @@ import {
 } from '@/shared/domain/backup/backupFormat';
 
 import type { Reader, RepositoryContext } from '../database';
+import { SELECT_POINT_COUNT } from '../runs/runPoints';
 
 export async function countAllRecords(reader: Reader): Promise<number> {
-  const terms = ENTITY_NAMES.map((name) => `(SELECT count(*) FROM ${name})`);
+  const terms = ENTITY_NAMES.map((name) =>
+    name === 'RunPoint' ? `(${SELECT_POINT_COUNT})` : `(SELECT count(*) FROM ${name})`,
+  );
   const row = await reader.getFirst<{ count: number }>(`SELECT ${terms.join(' + ')} AS count`);
   return row?.count ?? 0;
 }

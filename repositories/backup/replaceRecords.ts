@@ -1,18 +1,26 @@
 import { createDamagedBackupError } from '@/shared/domain/backup/backupErrors';
-import type { BackupSummary, EntityName, RecordBatch } from '@/shared/domain/backup/backupFormat';
+import type {
+  BackupRecord,
+  BackupSummary,
+  EntityName,
+  RecordBatch,
+} from '@/shared/domain/backup/backupFormat';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import { TABLE_GROUPS, type Reader, type RepositoryContext, type Transaction } from '../database';
+import { DuplicatePointError, insertRunPoints } from '../runs/runPoints';
 import { storeSettings } from '../settings';
 import { assertNoActiveRun } from './activeRun';
-import { TABLE_MAPPINGS, type Row } from './tableMappings';
+import { TABLE_MAPPINGS, type Row, type RowEntityName } from './tableMappings';
 import { deleteAllRows, getEntityName } from './tables';
 
 // Keeps the widest table's statement well below SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 500;
 
+type RunKeyAllocator = (runId: string) => number;
+
 /** Numbers runs in order of first mention, so that points can precede their run in the file. */
-function createRunKeyAllocator(): (runId: string) => number {
+function createRunKeyAllocator(): RunKeyAllocator {
   const keysById = new Map<string, number>();
   return (runId) => {
     let key = keysById.get(runId);
@@ -24,7 +32,11 @@ function createRunKeyAllocator(): (runId: string) => number {
   };
 }
 
-async function insertRows(transaction: Transaction, entityName: EntityName, rows: Row[]) {
+function describeDuplicate(entityName: EntityName): string {
+  return `it has the same ${entityName} twice`;
+}
+
+async function insertRows(transaction: Transaction, entityName: RowEntityName, rows: Row[]) {
   const columns = Object.keys(rows[0] ?? {});
   const values: SqlValue[] = [];
   for (const row of rows) {
@@ -40,22 +52,51 @@ async function insertRows(transaction: Transaction, entityName: EntityName, rows
   if (changes < rows.length) {
     // OR REPLACE resolves a uniqueness conflict but not a failed CHECK, which tells them apart.
     const cause = await transaction.run(`INSERT OR REPLACE ${target}`, values).then(
-      () => `it has the same ${entityName} twice`,
+      () => describeDuplicate(entityName),
       () => `one ${entityName} has values that contradict each other`,
     );
     throw createDamagedBackupError(cause);
   }
 }
 
-async function insertBatch<Name extends EntityName>(
+async function insertRowBatch<Name extends RowEntityName>(
   transaction: Transaction,
   { entityName, records }: RecordBatch<Name>,
-  getRunKey: (runId: string) => number,
+  getRunKey: RunKeyAllocator,
 ): Promise<void> {
   const rows = records.map((record) => TABLE_MAPPINGS[entityName].toRow(record, getRunKey));
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
     await insertRows(transaction, entityName, rows.slice(index, index + ROWS_PER_STATEMENT));
   }
+}
+
+async function insertPointBatch(
+  transaction: Transaction,
+  { records }: RecordBatch<'RunPoint'>,
+  getRunKey: RunKeyAllocator,
+): Promise<void> {
+  const pointsByRunId = new Map<string, BackupRecord<'RunPoint'>[]>();
+  for (const point of records) {
+    const points = pointsByRunId.get(point.runId) ?? [];
+    points.push(point);
+    pointsByRunId.set(point.runId, points);
+  }
+  for (const [runId, points] of pointsByRunId) {
+    await insertRunPoints(transaction, getRunKey(runId), points).catch((error: unknown) => {
+      const isDuplicate = error instanceof DuplicatePointError;
+      throw isDuplicate ? createDamagedBackupError(describeDuplicate('RunPoint')) : error;
+    });
+  }
+}
+
+function insertBatch(
+  transaction: Transaction,
+  batch: RecordBatch,
+  getRunKey: RunKeyAllocator,
+): Promise<void> {
+  return batch.entityName === 'RunPoint'
+    ? insertPointBatch(transaction, batch as RecordBatch<'RunPoint'>, getRunKey)
+    : insertRowBatch(transaction, batch as RecordBatch<RowEntityName>, getRunKey);
 }
 
 function selectBrokenReference(reader: Reader) {

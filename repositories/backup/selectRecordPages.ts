@@ -1,36 +1,82 @@
-import { RECORD_SCHEMAS, type EntityName } from '@/shared/domain/backup/backupFormat';
+import {
+  RECORD_SCHEMAS,
+  type BackupRecord,
+  type EntityName,
+} from '@/shared/domain/backup/backupFormat';
 
 import type { Reader } from '../database';
-import { TABLE_MAPPINGS, type Row } from './tableMappings';
+import { decodePoints } from '../runs/pointBytes';
+import { BLOCK_COLUMNS, type BlockRow } from '../runs/runPoints';
+import { TABLE_MAPPINGS, type Row, type RowEntityName } from './tableMappings';
 
-const POINT_PAGE_SIZE = 2000;
+type PageHandler<Item> = (items: Item[]) => Promise<void>;
+
+interface PagedQuery {
+  tableName: string;
+  columns: string;
+  keyColumns: readonly string[];
+  pageSize: number;
+}
+
 // Small, because a row can hold a long text.
-const DEFAULT_PAGE_SIZE = 200;
+const ROW_PAGE_SIZE = 200;
+
+const BLOCK_QUERY: PagedQuery = {
+  tableName: 'RunPointBlock',
+  columns: BLOCK_COLUMNS,
+  keyColumns: ['runKey', 'segment', 'windowStart'],
+  pageSize: 10,
+};
 
 async function selectRunIdsByKey(reader: Reader): Promise<Map<number, string>> {
   const runs = await reader.getAll<{ key: number; id: string }>('SELECT key, id FROM Run');
   return new Map(runs.map(({ key, id }) => [key, id]));
 }
 
-function selectRowsAfter(reader: Reader, entityName: EntityName, previousRow: Row | undefined) {
-  const { keyColumns, exportColumns = '*' } = TABLE_MAPPINGS[entityName];
-  const keyValues = previousRow ? keyColumns.map((column) => previousRow[column] ?? null) : [];
-  const placeholders = keyValues.map(() => '?').join();
-  const condition = previousRow ? `WHERE (${keyColumns.join()}) > (${placeholders})` : '';
-  const columns = keyColumns.includes('rowid') ? `rowid, ${exportColumns}` : exportColumns;
-  return reader.getAll<Row>(
-    `SELECT ${columns} FROM ${entityName} ${condition} ORDER BY ${keyColumns.join()} LIMIT ?`,
-    [...keyValues, entityName === 'RunPoint' ? POINT_PAGE_SIZE : DEFAULT_PAGE_SIZE],
+async function selectRowPages<PageRow extends Row>(
+  reader: Reader,
+  { tableName, columns, keyColumns, pageSize }: PagedQuery,
+  handlePage: PageHandler<PageRow>,
+): Promise<void> {
+  function selectRowsAfter(previousRow: Row | undefined) {
+    const keyValues = previousRow ? keyColumns.map((column) => previousRow[column] ?? null) : [];
+    const placeholders = keyValues.map(() => '?').join();
+    const condition = previousRow ? `WHERE (${keyColumns.join()}) > (${placeholders})` : '';
+    return reader.getAll<PageRow>(
+      `SELECT ${columns} FROM ${tableName} ${condition} ORDER BY ${keyColumns.join()} LIMIT ?`,
+      [...keyValues, pageSize],
+    );
+  }
+
+  let rows = await selectRowsAfter(undefined);
+  while (rows.length > 0) {
+    await handlePage(rows);
+    rows = await selectRowsAfter(rows.at(-1));
+  }
+}
+
+async function selectPointPages(reader: Reader, handlePage: PageHandler<object>) {
+  const runIdsByKey = await selectRunIdsByKey(reader);
+
+  function toRecords(block: BlockRow): Partial<BackupRecord<'RunPoint'>>[] {
+    const runId = runIdsByKey.get(block.runKey);
+    // This runs millions of times, and a literal is faster than a spread.
+    return decodePoints(block.pointBytes, block.segment).map(
+      ({ t, lat, lon, accuracyM, segment }) => ({ runId, t, lat, lon, accuracyM, segment }),
+    );
+  }
+
+  await selectRowPages<BlockRow>(reader, BLOCK_QUERY, (rows) =>
+    handlePage(rows.flatMap(toRecords)),
   );
 }
 
-/** Passes every record of one entity to `handlePage`, in non-empty pages ordered by key. */
-export async function selectRecordPages(
+async function selectMappedPages(
   reader: Reader,
-  entityName: EntityName,
-  handlePage: (records: object[]) => Promise<void>,
-): Promise<void> {
-  const { toFields } = TABLE_MAPPINGS[entityName];
+  entityName: RowEntityName,
+  handlePage: PageHandler<object>,
+) {
+  const { keyColumns, exportColumns = '*', toFields } = TABLE_MAPPINGS[entityName];
   const fieldNames = Object.keys(RECORD_SCHEMAS[entityName].entries);
   const runIdsByKey = await selectRunIdsByKey(reader);
 
@@ -43,9 +89,18 @@ export async function selectRecordPages(
     return record;
   }
 
-  let rows = await selectRowsAfter(reader, entityName, undefined);
-  while (rows.length > 0) {
-    await handlePage(rows.map(toRecord));
-    rows = await selectRowsAfter(reader, entityName, rows.at(-1));
-  }
+  const columns = keyColumns.includes('rowid') ? `rowid, ${exportColumns}` : exportColumns;
+  const query = { tableName: entityName, columns, keyColumns, pageSize: ROW_PAGE_SIZE };
+  await selectRowPages(reader, query, (rows) => handlePage(rows.map(toRecord)));
+}
+
+/** Passes every record of one entity to `handlePage`, in non-empty pages ordered by key. */
+export function selectRecordPages(
+  reader: Reader,
+  entityName: EntityName,
+  handlePage: PageHandler<object>,
+): Promise<void> {
+  return entityName === 'RunPoint'
+    ? selectPointPages(reader, handlePage)
+    : selectMappedPages(reader, entityName, handlePage);
 }

@@ -13,6 +13,9 @@ import { toSettings, toSettingsRow, type SettingsRow } from '../settings';
 
 export type Row = Record<string, SqlValue>;
 
+/** The entities with one row for each record. Run points are stored in blocks. */
+export type RowEntityName = Exclude<EntityName, 'RunPoint'>;
+
 type RunIdsByKey = ReadonlyMap<SqlValue | undefined, string>;
 
 /** How a table's rows correspond to the records of the entity with the same name. */
@@ -56,7 +59,7 @@ function mapRunChild(keyColumn: string) {
   };
 }
 
-export const TABLE_MAPPINGS: { [Name in EntityName]: TableMapping<Name> } = {
+export const TABLE_MAPPINGS: { [Name in RowEntityName]: TableMapping<Name> } = {
   Settings: {
     keyColumns: ['id'],
     toFields: (row) => toSettings(row as SettingsRow),
@@ -106,16 +109,4 @@ export const TABLE_MAPPINGS: { [Name in EntityName]: TableMapping<Name> } = {
   },
   RunEffort: mapRunChild('distanceMeters'),
   RunSegment: mapRunChild('segment'),
-  RunPoint: {
-    ...mapRunChild('t'),
-    // This runs millions of times, and a literal is faster than rest and spread.
-    toRow: ({ runId, t, lat, lon, accuracyM, segment }, getRunKey) => ({
-      runKey: getRunKey(runId),
-      t,
-      lat,
-      lon,
-      accuracyM,
-      segment,
-    }),
-  },
 };

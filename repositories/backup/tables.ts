@@ -6,6 +6,7 @@ import type { Transaction } from '../database';
 const ENTITY_NAMES_BY_TABLE: Partial<Record<string, EntityName>> = {
   LifeAreaHandle: 'LifeArea',
   CategoryHandle: 'ExerciseCategory',
+  RunPointBlock: 'RunPoint',
 };
 
 export function getEntityName(tableName: string): string {

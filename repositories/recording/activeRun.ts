@@ -4,7 +4,7 @@ import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
 import { finalizeRun } from '../runs/finalizeRun';
-import { insertRunPoints, selectFullTrack } from '../runs/runRows';
+import { deleteSegmentPoints, insertRunPoints, selectRunPoints } from '../runs/runPoints';
 
 export interface ActiveRunRow extends Pick<
   Run,
@@ -42,11 +42,7 @@ async function applyChange(transaction: Transaction, runKey: number, change: Run
     case 'addPoints':
       return insertRunPoints(transaction, runKey, change.points);
     case 'clearSegment':
-      return transaction.run('DELETE FROM RunPoint WHERE runKey = ? AND t >= ? AND segment = ?', [
-        runKey,
-        change.segment.startedAt,
-        change.segment.segment,
-      ]);
+      return deleteSegmentPoints(transaction, runKey, change.segment.segment);
     case 'putSegment':
       return putSegment(transaction, runKey, change.segment);
     case 'reachTarget':
@@ -116,6 +112,6 @@ export function loadActiveRun({ database }: RepositoryContext): Promise<StoredAc
       'SELECT segment, startedAt, endedAt FROM RunSegment WHERE runKey = ? ORDER BY segment',
       [row.key],
     );
-    return { row, segments, points: (await selectFullTrack(reader, row.key)).points };
+    return { row, segments, points: await selectRunPoints(reader, row.key) };
   });
 }

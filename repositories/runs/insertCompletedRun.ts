@@ -7,7 +7,8 @@ import type { Reader, RepositoryContext, Transaction } from '../database';
 import type { LinkedTask } from '../linkedTasks';
 
 import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
-import { insertRunPoints, selectExistingRun, selectRun } from './runRows';
+import { insertRunPoints } from './runPoints';
+import { selectExistingRun, selectRun } from './runRows';
 import { completeRunTask } from './runWrites';
 
 /** `points` may be unfiltered. Each one belongs to one of `segments`. */
@@ -29,12 +30,12 @@ export type InsertRunResult =
 /** Bounds the search for an overlapping run to the longest activity that a file may hold. */
 const OVERLAP_LOOKBACK_MS = 7 * MS_PER_DAY;
 
-/** A point is keyed by its time, so times must also increase from one segment to the next. */
+/** A trim cuts a run at an instant, so times must also increase from one segment to the next. */
 function dropOverlappingPoints(points: readonly RunPoint[]): RunPoint[] {
-  let latestTime = -Infinity;
+  let latestPoint: RunPoint | undefined;
   return points.filter((point) => {
-    const isLater = point.t > latestTime;
-    latestTime = isLater ? point.t : latestTime;
+    const isLater = !latestPoint || point.t > latestPoint.t;
+    latestPoint = isLater ? point : latestPoint;
     return isLater;
   });
 }

@@ -1,15 +1,14 @@
 import { UserError } from '@/shared/domain/errors';
-import type { RunListItem, RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+import type { RunListItem, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 import { trimTrack } from '@/shared/domain/runs/trim';
-import type { SqlValue } from '@/shared/types/sqlConnection';
 
-import type { Reader, RepositoryContext, Transaction } from '../database';
+import type { Reader, RepositoryContext } from '../database';
+
+import { selectRunPoints } from './runPoints';
 
 /** The columns of a `RunListItem`. */
 export const RUN_LIST_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
   utcOffsetMinutes, date, movingSeconds, distanceMeters, state, thumbnailPath`;
-
-const POINTS_PER_STATEMENT = 250;
 
 export interface StoredRun extends RunListItem {
   key: number;
@@ -44,10 +43,7 @@ export function selectSegments(reader: Reader, runKey: number): Promise<RunSegme
 export async function selectFullTrack(reader: Reader, runKey: number): Promise<RunTrack> {
   return {
     segments: await selectSegments(reader, runKey),
-    points: await reader.getAll<RunPoint>(
-      'SELECT t, lat, lon, accuracyM, segment FROM RunPoint WHERE runKey = ? ORDER BY t',
-      [runKey],
-    ),
+    points: await selectRunPoints(reader, runKey),
   };
 }
 
@@ -60,24 +56,4 @@ export function loadRunTrack(
     const run = await selectExistingRun(reader, runId);
     return { run, ...trimTrack(await selectFullTrack(reader, run.key), run.trimEndAt) };
   });
-}
-
-export async function insertRunPoints(
-  transaction: Transaction,
-  runKey: number,
-  points: readonly RunPoint[],
-): Promise<void> {
-  // Bound values take half the time of json_each, which prints and parses every coordinate.
-  for (let index = 0; index < points.length; index += POINTS_PER_STATEMENT) {
-    const batch = points.slice(index, index + POINTS_PER_STATEMENT);
-    const params: SqlValue[] = [runKey];
-    for (const { t, lat, lon, accuracyM, segment } of batch) {
-      params.push(t, lat, lon, accuracyM, segment);
-    }
-    await transaction.run(
-      `INSERT INTO RunPoint (runKey, t, lat, lon, accuracyM, segment)
-       SELECT ?, * FROM (VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()})`,
-      params,
-    );
-  }
 }

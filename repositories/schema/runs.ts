@@ -2,7 +2,7 @@ import { defineLocalDateColumns } from './columns';
 
 export const RUNS_SCHEMA = `
 CREATE TABLE Run (
-  -- Child tables reference this integer instead of id, which keeps a RunPoint row under 50 bytes.
+  -- Child tables reference this integer instead of id, which keeps their rows and indexes small.
   key INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   source TEXT NOT NULL CHECK (source IN ('phone', 'watch', 'file', 'manual')),
@@ -37,15 +37,16 @@ CREATE TABLE RunSegment (
   PRIMARY KEY (runKey, segment)
 ) STRICT, WITHOUT ROWID;
 
-CREATE TABLE RunPoint (
+-- The points of one segment in one time window. A row for each point would take several frames to
+-- pass a marathon to or from JavaScript.
+CREATE TABLE RunPointBlock (
   runKey INTEGER NOT NULL REFERENCES Run (key) ON DELETE CASCADE,
-  t INTEGER NOT NULL,
-  lat REAL NOT NULL CHECK (lat BETWEEN -90 AND 90),
-  lon REAL NOT NULL CHECK (lon BETWEEN -180 AND 180),
-  accuracyM REAL CHECK (accuracyM BETWEEN 0 AND 30),
   segment INTEGER NOT NULL,
-  PRIMARY KEY (runKey, t)
-) STRICT, WITHOUT ROWID;
+  windowStart INTEGER NOT NULL,
+  -- Written by encodePoints.
+  pointBytes BLOB NOT NULL CHECK (length(pointBytes) > 0 AND length(pointBytes) % 32 = 0),
+  PRIMARY KEY (runKey, segment, windowStart)
+) STRICT;
 
 -- The fastest stretch of each personal best distance within a run. Derived from the points.
 CREATE TABLE RunEffort (

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Adapters } from '@/shared/types/adapters';
 
 import { deviceAppearance } from './deviceAppearance';
 import { createDeviceClock } from './deviceClock';
 import { createDeviceCues } from './deviceCues';
+import { openDeviceConnection } from './deviceDatabase';
 import { deviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
@@ -19,7 +19,7 @@ import { deviceWatchInbox } from './deviceWatchInbox';
 
 export function createDeviceAdapters(): Adapters {
   return {
-    openConnection: () => openDatabaseAsync('daystride.db'),
+    openConnection: () => openDeviceConnection('daystride.db'),
     clock: createDeviceClock(),
     generateId: randomUUID,
     getLocale: getDeviceLocale,

@@ -12,6 +12,10 @@ export async function shareRunGpx(services: Services, runId: string): Promise<vo
   await services.adapters.fileSharing.shareFile({
     name: `daystride-run-${run.date}.gpx`,
     mimeType: 'application/gpx+xml',
-    writeContent: (append) => append(formatGpx(track, run.utcOffsetMinutes)),
+    async writeContent(append) {
+      for (const chunk of formatGpx(track, run.utcOffsetMinutes)) {
+        await append(chunk);
+      }
+    },
   });
 }

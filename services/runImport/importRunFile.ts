@@ -32,7 +32,7 @@ async function importActivity(
   context: RepositoryContext,
   activity: Activity,
 ): Promise<ImportResult> {
-  const conversion = convertActivity(activity, context.clock.getTime());
+  const conversion = await convertActivity(activity, context.clock.getTime());
   if ('refusal' in conversion) {
     return { status: 'refused', reason: conversion.refusal };
   }

@@ -3,7 +3,12 @@ interface Sliceable<Slice> {
   slice(start: number, end: number): Slice;
 }
 
-/** Passes `items` to `processSlice` in order, and lets React render and handle touches in between. */
+/** Lets React render and handle touches. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Passes `items` to `processSlice` in order, and yields to the event loop in between. */
 export async function processSlices<Slice>(
   items: Sliceable<Slice>,
   sliceLength: number,
@@ -11,7 +16,7 @@ export async function processSlices<Slice>(
 ): Promise<void> {
   for (let offset = 0; offset < items.length; offset += sliceLength) {
     if (offset > 0) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
     processSlice(items.slice(offset, offset + sliceLength));
   }

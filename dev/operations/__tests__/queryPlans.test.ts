@@ -5,7 +5,7 @@ import { recordStatements } from '@/dev/testing/recordStatements';
 import { OPERATIONS } from '..';
 
 const GROWING_TABLES =
-  'Task|DayFocus|Run|RunSegment|RunPoint|RunEffort|DeletedRun|ExerciseEntry|MeditationSession|MantraRead|Note';
+  'Task|DayFocus|Run|RunSegment|RunPointBlock|RunEffort|DeletedRun|LifeAreaHandle|CategoryHandle|ExerciseEntry|MeditationSession|MantraRead|Note';
 
 let databaseBytes;
 beforeAll(async () => {
@@ -45,7 +45,7 @@ it.each(OPERATIONS.filter(({ isBounded = true }) => isBounded))(
 
     const statements = await recordStatements(services, await prepare(services));
 
-    const queries = statements.filter(({ sql }) => !/^(BEGIN|COMMIT|PRAGMA)/.test(sql));
+    const queries = statements.filter(({ sql }) => !/^\s*(BEGIN|COMMIT|CREATE|PRAGMA)/.test(sql));
     const scans = await Promise.all(
       queries.map((query) => findTableScans(services.adapters.connection, query)),
     );

@@ -1,4 +1,5 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
 import { createTask } from '@/repositories/planner/tasks';
 
 import { loadRunDetail } from '../runDetail';
@@ -67,8 +68,6 @@ describe('deleteRun', () => {
 
     await deleteRun(services, (await addSavedRun(services)).id);
 
-    expect(
-      await services.database.read((reader) => reader.getAll('SELECT t FROM RunPoint')),
-    ).toEqual([]);
+    expect(await loadStoredPoints(services)).toEqual([]);
   });
 });

@@ -1,3 +1,5 @@
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
+
 /** Queries that return a row for each violation of a rule. */
 const VIOLATION_QUERIES = {
   foreignKeys: 'PRAGMA foreign_key_check',
@@ -10,8 +12,6 @@ const VIOLATION_QUERIES = {
     (SELECT sum(endedAt - startedAt) / 1000.0 FROM RunSegment WHERE runKey = key)) > 1`,
   shortSavedRuns: `SELECT id FROM Run
     WHERE state = 'saved' AND (distanceMeters < 99.99 OR movingSeconds < 60)`,
-  pointsOutsideSegments: `SELECT t FROM RunPoint LEFT JOIN RunSegment USING (runKey, segment)
-    WHERE startedAt IS NULL OR t < startedAt OR t > endedAt`,
 };
 
 /** Asserts that the database breaks no rule, and holds exactly what `model` tracked. */
@@ -23,6 +23,17 @@ export async function expectInvariants({ services, model }) {
   for (const [rule, sql] of Object.entries(VIOLATION_QUERIES)) {
     expect({ rule, violations: await selectRows(sql) }).toEqual({ rule, violations: [] });
   }
+
+  const segments = await selectRows('SELECT * FROM RunSegment');
+  const isInSegment = ({ runKey, segment, t }) =>
+    segments.some(
+      (row) =>
+        row.runKey === runKey &&
+        row.segment === segment &&
+        t >= row.startedAt &&
+        t <= (row.endedAt ?? t),
+    );
+  expect((await loadStoredPoints(services)).filter((point) => !isInSegment(point))).toEqual([]);
 
   const visibleTasks = 'FROM Task WHERE deletedAt IS NULL';
   const visibleTaskIds = await selectSet(`SELECT id ${visibleTasks}`);

@@ -1,5 +1,7 @@
 import { createWatchPayload } from '@/dev/samples/watchPayloads';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { TABLE_GROUPS } from '@/repositories/database';
+import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 
 import { eraseAllData } from '../eraseAllData';
 import { exportBackup } from '../exportBackup';
@@ -37,6 +39,23 @@ it('leaves no free pages', async () => {
   await eraseAllData(services);
 
   expect(await selectRows(services, 'PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+});
+
+it('makes every open screen read again', async () => {
+  const services = await createTestServices();
+
+  await eraseAllData(services);
+
+  expect(Object.keys(services.database.revisions.getState())).toEqual(TABLE_GROUPS);
+});
+
+it('leaves a database that stores new records across a restart', async () => {
+  const services = await createSampleServices();
+  await eraseAllData(services);
+
+  await saveMission(services, 'Begin again.');
+
+  expect(await loadMissionText(await services.restartApp())).toBe('Begin again.');
 });
 
 it('deletes cached exports', async () => {
@@ -92,11 +111,11 @@ it('keeps every record when the commit fails', async () => {
   expect(await dumpTables(services)).toEqual(expectedTables);
 });
 
-it('reports a failed VACUUM, and still deletes cached files', async () => {
+it('reports a failed checkpoint, and still deletes cached files', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const services = await createSampleServices();
   await exportBackup(services);
-  services.adapters.faults.failWhen((sql) => sql.includes('VACUUM'));
+  services.adapters.faults.failWhen((sql) => sql.includes('wal_checkpoint'));
 
   await expect(eraseAllData(services)).rejects.toThrow('Erase again to finish');
 

@@ -1,3 +1,4 @@
+import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 
@@ -64,6 +65,6 @@ it.each([
     editFixture((backup) => (backup[entityName][0][fieldName] = value)),
   );
 
-  const rows = await selectRows(services, `SELECT ${fieldName} FROM ${entityName}`);
-  expect(rows).toContainEqual({ [fieldName]: value });
+  const backup = JSON.parse(await (await exportBlob(services)).text());
+  expect(backup[entityName][0][fieldName]).toBe(value);
 });

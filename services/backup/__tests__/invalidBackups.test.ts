@@ -92,6 +92,11 @@ describe.each([
     'one ExerciseEntry refers to a missing ExerciseCategory.',
   ],
   [
+    'a repeated point',
+    editFixture((backup) => backup.RunPoint.push(backup.RunPoint[0])),
+    'the same RunPoint twice',
+  ],
+  [
     'a point of an unknown run',
     editFixture((backup) => (backup.RunPoint[0].runId = UNKNOWN_ID)),
     'one RunPoint refers to a missing Run',

@@ -1,6 +1,7 @@
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { saveNote } from '@/repositories/notes/notes';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
@@ -11,7 +12,9 @@ import { restoreBackup } from '../restoreBackup';
 import {
   createSampleServices,
   dumpTables,
+  editFixture,
   listTableNames,
+  readFixture,
   restoreContent,
   selectRows,
 } from './support';
@@ -75,8 +78,8 @@ it('inserts every stored column of every table', async () => {
   const blob = await exportBlob(services);
   const insertedColumns = {};
   services.adapters.faults.failWhen((sql) => {
-    const [, tableName, columns] = /^INSERT OR IGNORE INTO (\w+) \((.*?)\)/.exec(sql) ?? [];
-    insertedColumns[tableName] = columns?.split(',').sort();
+    const [, tableName, columns] = /^INSERT (?:OR IGNORE )?INTO (\w+) \((.*?)\)/.exec(sql) ?? [];
+    insertedColumns[tableName] = columns?.split(/, ?/).sort();
     return false;
   });
 
@@ -132,6 +135,19 @@ it('restores a note and a run that each span several reads', async () => {
   expect(await dumpTables(target)).toEqual(await dumpTables(source));
 });
 
+it('restores the same points from a file whose points are in reverse order', async () => {
+  const expectedServices = await createTestServices();
+  await restoreContent(expectedServices, readFixture('backup-v1.json'));
+  const services = await createTestServices();
+
+  await restoreContent(
+    services,
+    editFixture((backup) => backup.RunPoint.reverse()),
+  );
+
+  expect(await loadStoredPoints(services)).toEqual(await loadStoredPoints(expectedServices));
+});
+
 it('sets the date of the last export to that of the backup', async () => {
   const blob = await exportBlob(await createTestServices({ time: '2027-01-04T08:00Z' }));
   const services = await createTestServices();
@@ -178,7 +194,7 @@ it('changes nothing when canceled', async () => {
 it('reports a full disk as a storage error, not as a damaged file', async () => {
   const services = await createSampleServices();
   const blob = await exportBlob(services);
-  services.adapters.faults.failWhen((sql) => sql.startsWith('INSERT OR IGNORE INTO RunPoint'));
+  services.adapters.faults.failWhen((sql) => sql.startsWith('INSERT INTO RunPointBlock'));
 
   await expect(restoreContent(services, blob)).rejects.toThrow('database or disk is full');
 });

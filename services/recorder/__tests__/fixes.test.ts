@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { deliverEachFix } from '@/dev/routes/recordRoute';
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
 import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
 
 const START_TIME = Date.parse('2027-01-11T09:00:00Z');
@@ -140,9 +141,7 @@ describe('unreliable delivery', () => {
       { ...FIXES[1], accuracyM: 30 },
     ]);
 
-    expect(await selectRows(services, 'SELECT accuracyM FROM RunPoint')).toEqual([
-      { accuracyM: 30 },
-    ]);
+    expect(await loadStoredPoints(services)).toMatchObject([{ accuracyM: 30 }]);
   });
 });
 

@@ -2,6 +2,7 @@ import { createRandom } from '@/dev/demo/random';
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
 import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
 import { createServicesLoader } from '@/services/createServicesLoader';
 
@@ -150,7 +151,7 @@ it('loses no committed point and counts none twice in 200 kills', async () => {
     toMeters: 18_000,
     seconds: 6000,
   });
-  const selectPoints = () => selectRows(services, 'SELECT t, segment FROM RunPoint ORDER BY t');
+  const selectPoints = () => loadStoredPoints(services);
   const committedTimes = new Set();
   let nextIndex = 0;
 

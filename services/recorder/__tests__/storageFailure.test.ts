@@ -1,3 +1,4 @@
+import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
 import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
 
 let services;
@@ -33,7 +34,7 @@ it('ends with every fix stored once storage works again', async () => {
 
   await runNorth(services, { fromMeters: 600, toMeters: 630, seconds: 10 });
 
-  expect(await selectRows(services, 'SELECT t FROM RunPoint')).toHaveLength(191);
+  expect(await loadStoredPoints(services)).toHaveLength(191);
   expect(services.recorder.activeRun.getState().hasStorageFailure).toBe(false);
 });
 
@@ -42,7 +43,7 @@ it('is retried at once by retryStorage', async () => {
 
   await services.recorder.retryStorage();
 
-  expect(await selectRows(services, 'SELECT t FROM RunPoint')).toHaveLength(181);
+  expect(await loadStoredPoints(services)).toHaveLength(181);
 });
 
 it('keeps a pause that happens during it', async () => {

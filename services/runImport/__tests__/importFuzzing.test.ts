@@ -36,7 +36,7 @@ function repairFitFrame(bytes) {
 
 it.each([
   ['GPX bytes', createByteMutations(Buffer.from(createGpx([TRACK])))],
-  ['GPX numbers', createNumberMutations(formatGpx(TRACK, 60))],
+  ['GPX numbers', createNumberMutations([...formatGpx(TRACK, 60)].join(''))],
   ['TCX bytes', createByteMutations(Buffer.from(TCX))],
   ['TCX numbers', createNumberMutations(TCX)],
   ['FIT bytes', createByteMutations(FIT)],

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@/shared/domain/localDate';
+import { yieldToEventLoop } from '@/shared/domain/processSlices';
 import { MAX_SPEED_METERS_PER_SECOND } from '@/shared/domain/runs/gpsFilter';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { Position, RunTrack } from '@/shared/domain/runs/run';
@@ -49,14 +50,21 @@ function convertDeviceTotals(startedAt: number, durationMs: number, meters: numb
     : createConversion([{ startedAt, endedAt: startedAt + durationMs, fixes: [] }], meters);
 }
 
-/** Returns the segments and filtered points of `activity`, or the reason that it is refused. */
-export function convertActivity(activity: Activity, currentTime: number): Conversion {
+/**
+ * Returns the segments and filtered points of `activity`, or the reason that it is refused.
+ * Without a JIT, each pass over a marathon's fixes takes most of a frame, so it yields before each.
+ */
+export async function convertActivity(
+  activity: Activity,
+  currentTime: number,
+): Promise<Conversion> {
   const { otherSport, untimedPointCount, timerSeconds, deviceDistanceMeters } = activity;
   if (otherSport !== null) {
     return { refusal: getOtherSportRefusal(otherSport) };
   }
   const timedSegments = listTimedSegments(activity);
   const fixCount = timedSegments.reduce((count, { fixes }) => count + fixes.length, 0);
+  await yieldToEventLoop();
   const segments = filterSegments(timedSegments.map(dropPlaceholderFixes));
   const startedAt = segments[0]?.startedAt;
   const hasConstantTime = fixCount > 1 && sumDurationMs(segments) === 0;
@@ -68,6 +76,7 @@ export function convertActivity(activity: Activity, currentTime: number): Conver
   }
 
   const timerMs = timerSeconds === null ? null : Math.round(timerSeconds * MS_PER_SECOND);
+  await yieldToEventLoop();
   const routeMeters = sumDistanceMeters(segments);
   if (deviceDistanceMeters !== null && (activity.isIndoor || routeMeters < MIN_SAVEABLE_METERS)) {
     return convertDeviceTotals(startedAt, timerMs ?? sumDurationMs(segments), deviceDistanceMeters);
@@ -76,5 +85,6 @@ export function convertActivity(activity: Activity, currentTime: number): Conver
     return { refusal: REFUSALS.noDistance };
   }
   const isTimerPlausible = timerMs !== null && routeMeters <= timerMs * MAX_METERS_PER_MS;
+  await yieldToEventLoop();
   return createConversion(alignWithTimer(segments, isTimerPlausible ? timerMs : null));
 }

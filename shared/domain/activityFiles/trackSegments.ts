@@ -1,6 +1,6 @@
 import { getRejectionReason } from '@/shared/domain/runs/gpsFilter';
+import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { LocationFix, RunTrack } from '@/shared/domain/runs/run';
-import { createTimeline } from '@/shared/domain/runs/timeline';
 
 import type { Interval, TrackSegment } from './activity';
 
@@ -39,7 +39,15 @@ export function sumDurationMs(segments: readonly Interval[]): number {
 }
 
 export function sumDistanceMeters(segments: readonly TrackSegment[]): number {
-  return createTimeline(toRunTrack(segments)).distanceMeters;
+  let meters = 0;
+  for (const { fixes } of segments) {
+    let previousFix: LocationFix | undefined;
+    for (const fix of fixes) {
+      meters += previousFix ? getDistanceMeters(previousFix, fix) : 0;
+      previousFix = fix;
+    }
+  }
+  return meters;
 }
 
 /** Numbers `trackSegments` from 0, and returns them in the form that is stored. */

@@ -1,8 +1,10 @@
 import type { NoteContent } from './note';
 
 // Combining diacritics, then the Arabic madda, hamza and dagger alif, then the emoji variation
-// selector. Other combining marks, such as Indic vowel signs, are letters and stay.
-const ACCENT_PATTERN = /(?=\p{Mn})\p{Diacritic}|[\u0653-\u0655]|\u0670|\uFE0F/gu;
+// selector. Other combining marks, such as Indic vowel signs, are letters and stay. The first
+// lookahead only saves time: it rejects Latin letters before the slow property tests.
+const ACCENT_PATTERN =
+  /(?=[^\0-\u02FF])(?:(?=\p{Mn})\p{Diacritic}|[\u0653-\u0655]|\u0670|\uFE0F)/gu;
 
 /** Characters that Unicode does not decompose, and the plain ones that people type for them. */
 const REPLACEMENTS: Record<string, string> = {

@@ -1,5 +1,10 @@
-import { getNextSplit, NO_SPLIT, type CompletedSplit } from '@/shared/domain/runs/splits';
-import type { Progress } from '@/shared/domain/runs/timeline';
+import {
+  getNextSplit,
+  getNextSplitMeters,
+  NO_SPLIT,
+  type CompletedSplit,
+} from '@/shared/domain/runs/splits';
+import { DISTANCE_TOLERANCE_METERS, type Progress } from '@/shared/domain/runs/timeline';
 import type { Units } from '@/shared/domain/settings';
 
 /** The running totals of a recording. Both units are tracked, since the setting can change. */
@@ -29,6 +34,15 @@ function getLastSplit(
 ): CompletedSplit {
   const nextSplit = getNextSplit(split, from, to, units);
   return nextSplit ? getLastSplit(nextSplit, from, to, units) : split;
+}
+
+/** Returns a distance below which a step completes no split in either unit. */
+export function getSplitThresholdMeters({ lastSplits }: TrackProgress): number {
+  const splitMeters = Math.min(
+    getNextSplitMeters(lastSplits.km, 'km'),
+    getNextSplitMeters(lastSplits.mi, 'mi'),
+  );
+  return splitMeters - 2 * DISTANCE_TOLERANCE_METERS;
 }
 
 export function advanceProgress(

@@ -3,7 +3,12 @@ import { getRejectionReason } from '@/shared/domain/runs/gpsFilter';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { LocationFix, RunPoint } from '@/shared/domain/runs/run';
 
-import { advanceProgress, INITIAL_PROGRESS, type TrackProgress } from './progress';
+import {
+  advanceProgress,
+  getSplitThresholdMeters,
+  INITIAL_PROGRESS,
+  type TrackProgress,
+} from './progress';
 
 const MAX_REPAIRABLE_SPAN_MS = 30_000;
 const REPAIR_FIX_COUNT = 3;
@@ -79,19 +84,28 @@ export function startNextSegment(track: Track, time: number): Track {
 
 function appendPoints(track: Track, points: readonly RunPoint[]): Track {
   let { progress, lastPoint } = track;
+  let { distanceMeters } = progress;
+  // A recovery passes every point of a run, so only the steps that may end a split allocate.
+  let thresholdMeters = getSplitThresholdMeters(progress);
   for (const point of points) {
-    if (lastPoint) {
-      progress = advanceProgress(progress, {
-        meters: getDistanceMeters(lastPoint, point),
-        startSeconds: getMovingMs(track, lastPoint.t) / MS_PER_SECOND,
-        endSeconds: getMovingMs(track, point.t) / MS_PER_SECOND,
-      });
+    const meters = lastPoint ? getDistanceMeters(lastPoint, point) : 0;
+    if (lastPoint && distanceMeters + meters >= thresholdMeters) {
+      progress = advanceProgress(
+        { ...progress, distanceMeters },
+        {
+          meters,
+          startSeconds: getMovingMs(track, lastPoint.t) / MS_PER_SECOND,
+          endSeconds: getMovingMs(track, point.t) / MS_PER_SECOND,
+        },
+      );
+      thresholdMeters = getSplitThresholdMeters(progress);
     }
+    distanceMeters += meters;
     lastPoint = point;
   }
   return {
     ...track,
-    progress,
+    progress: { ...progress, distanceMeters },
     firstPoint: track.firstPoint ?? points[0],
     lastPoint,
     lastPointTime: lastPoint?.t ?? track.lastPointTime,

@@ -8,6 +8,10 @@ export const MAX_SPEED_METERS_PER_SECOND = 12;
 // Keeps a speed of exactly 12 m/s despite floating-point error in the haversine distance.
 const DISTANCE_EPSILON_METERS = 1e-6;
 
+// Each use of an import is a module lookup, which is slow in a function that runs for every point.
+const getStepMeters = getDistanceMeters;
+const MAX_METERS_PER_MS = MAX_SPEED_METERS_PER_SECOND / MS_PER_SECOND;
+
 export type RejectionReason = 'accuracy' | 'timestamp' | 'speed';
 
 /** Returns why `fix` is discarded after the segment's `lastKeptFix`, or null if it is kept. */
@@ -24,8 +28,8 @@ export function getRejectionReason(
   if (fix.t <= lastKeptFix.t) {
     return 'timestamp';
   }
-  const maxMeters = (MAX_SPEED_METERS_PER_SECOND * (fix.t - lastKeptFix.t)) / MS_PER_SECOND;
-  return getDistanceMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
+  const maxMeters = MAX_METERS_PER_MS * (fix.t - lastKeptFix.t);
+  return getStepMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
 }
 
 /** Filters a complete recording whose `points` are grouped by segment. */

@@ -27,30 +27,33 @@ const DEFAULT_TOLERANCE = 1 / 500;
  * latitude and has no discontinuity at the antimeridian.
  */
 function projectSamples(samples: readonly TimelineSample[], origin: Position) {
-  const originSine = Math.sin(origin.lat * RADIANS_PER_DEGREE);
-  const originCosine = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  const bounds = { minX: 0, maxX: 0, minY: 0, maxY: 0 };
+  const { cos, sin } = Math;
+  // Each use of an import is a module lookup, which is slow in a loop over every point.
+  const radiansPerDegree = RADIANS_PER_DEGREE;
+  const originSine = sin(origin.lat * radiansPerDegree);
+  const originCosine = cos(origin.lat * radiansPerDegree);
+  let [minX, maxX, minY, maxY] = [0, 0, 0, 0];
   const lines: RouteVertex[][] = [];
   let line: RouteVertex[] = [];
   let lineSegment = -1;
-  for (const { lat, lon, meters, segment } of samples) {
-    const latitude = lat * RADIANS_PER_DEGREE;
-    const longitude = (lon - origin.lon) * RADIANS_PER_DEGREE;
-    const cosine = Math.cos(latitude);
-    const x = cosine * Math.sin(longitude);
-    const y = originSine * cosine * Math.cos(longitude) - originCosine * Math.sin(latitude);
-    bounds.minX = x < bounds.minX ? x : bounds.minX;
-    bounds.maxX = x > bounds.maxX ? x : bounds.maxX;
-    bounds.minY = y < bounds.minY ? y : bounds.minY;
-    bounds.maxY = y > bounds.maxY ? y : bounds.maxY;
-    if (segment !== lineSegment) {
+  for (const { point, meters } of samples) {
+    const latitude = point.lat * radiansPerDegree;
+    const longitude = (point.lon - origin.lon) * radiansPerDegree;
+    const cosine = cos(latitude);
+    const x = cosine * sin(longitude);
+    const y = originSine * cosine * cos(longitude) - originCosine * sin(latitude);
+    minX = x < minX ? x : minX;
+    maxX = x > maxX ? x : maxX;
+    minY = y < minY ? y : minY;
+    maxY = y > maxY ? y : maxY;
+    if (point.segment !== lineSegment) {
       line = [];
       lines.push(line);
-      lineSegment = segment;
+      lineSegment = point.segment;
     }
     line.push({ x, y, meters });
   }
-  return { lines, ...bounds };
+  return { lines, minX, maxX, minY, maxY };
 }
 
 /** Returns null when `samples` cover no distance. */
@@ -58,7 +61,7 @@ export function createRouteShape(
   samples: readonly TimelineSample[],
   tolerance = DEFAULT_TOLERANCE,
 ): RouteShape | null {
-  const origin = samples[0];
+  const origin = samples[0]?.point;
   if (!origin || samples.at(-1)?.meters === 0) {
     return null;
   }

@@ -19,6 +19,11 @@ export interface CompletedSplit {
 
 export const NO_SPLIT: CompletedSplit = { count: 0, startSeconds: 0, endSeconds: 0 };
 
+/** Returns the distance at which the split after `lastSplit` ends. */
+export function getNextSplitMeters(lastSplit: CompletedSplit, units: Units): number {
+  return (lastSplit.count + 1) * METERS_PER_UNIT[units];
+}
+
 /** Returns the split after `lastSplit` if the step from `from` to `to` completes it, or null. */
 export function getNextSplit(
   lastSplit: CompletedSplit,
@@ -26,13 +31,12 @@ export function getNextSplit(
   to: Progress,
   units: Units,
 ): CompletedSplit | null {
-  const count = lastSplit.count + 1;
-  const endMeters = count * METERS_PER_UNIT[units];
+  const endMeters = getNextSplitMeters(lastSplit, units);
   if (!coversDistance(to.meters, endMeters)) {
     return null;
   }
   const endSeconds = interpolateSeconds(from, to, endMeters);
-  return { count, startSeconds: lastSplit.endSeconds, endSeconds };
+  return { count: lastSplit.count + 1, startSeconds: lastSplit.endSeconds, endSeconds };
 }
 
 /** Returns the splits per kilometre or mile. Their `seconds` sum to the moving time. */

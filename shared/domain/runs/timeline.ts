@@ -1,7 +1,7 @@
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 
 import { getDistanceMeters } from './haversine';
-import type { Position, RunSegment, RunTotals, RunTrack } from './run';
+import type { RunPoint, RunSegment, RunTotals, RunTrack } from './run';
 
 /** Cumulative distance and moving time since the start of a run. */
 export interface Progress {
@@ -9,8 +9,8 @@ export interface Progress {
   seconds: number;
 }
 
-export interface TimelineSample extends Progress, Position {
-  segment: number;
+export interface TimelineSample extends Progress {
+  point: RunPoint;
 }
 
 /** A run with its pauses removed. `meters` and `seconds` never decrease along `samples`. */
@@ -37,20 +37,24 @@ export function sumMovingSeconds(segments: readonly RunSegment[]): number {
 }
 
 export function createTimeline({ segments, points }: RunTrack): Timeline {
+  // Each use of an import is a module lookup, which is slow in a loop over every point.
+  const getStepMeters = getDistanceMeters;
+  const msPerSecond = MS_PER_SECOND;
   const samples: TimelineSample[] = [];
   let meters = 0;
   let previousSegmentsMs = 0;
   let pointIndex = 0;
   for (const { segment, startedAt, endedAt } of segments) {
     const durationMs = endedAt - startedAt;
-    let previousPoint: Position | undefined;
+    let previousPoint: RunPoint | undefined;
     for (let point = points[pointIndex]; point?.segment === segment; point = points[++pointIndex]) {
-      meters += previousPoint ? getDistanceMeters(previousPoint, point) : 0;
+      meters += previousPoint ? getStepMeters(previousPoint, point) : 0;
       previousPoint = point;
       // The GPS clock and the device clock can disagree, so a point can fall outside its segment.
-      const segmentMs = Math.min(Math.max(point.t - startedAt, 0), durationMs);
-      const seconds = (previousSegmentsMs + segmentMs) / MS_PER_SECOND;
-      samples.push({ meters, seconds, lat: point.lat, lon: point.lon, segment });
+      const t = point.t < startedAt ? startedAt : point.t;
+      const segmentMs = t > endedAt ? durationMs : t - startedAt;
+      const seconds = (previousSegmentsMs + segmentMs) / msPerSecond;
+      samples.push({ meters, seconds, point });
     }
     previousSegmentsMs += durationMs;
   }
