@@ -41,6 +41,7 @@ const MANTRA_OPERATIONS: Operation[] = [
     prepare: (services) => () => loadMantraStatus(services, getToday(services.clock)),
   },
   {
+    // An all-time figure: the current streak began with the first read.
     name: 'loadUnbrokenStreak',
     kind: 'read',
     isBounded: false,

@@ -1,12 +1,13 @@
 import { createSampleTrack } from '@/dev/samples/sampleTrack';
 import type { TestServices } from '@/dev/testing/createTestServices';
 import { insertCompletedRun, type CompletedRun } from '@/repositories/runs/insertCompletedRun';
+import { loadRunTrack } from '@/repositories/runs/runRows';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { shareRunGpx } from '@/services/runExport/shareRunGpx';
 import type { RunSource } from '@/shared/domain/runs/run';
 
 import type { Operation } from './operation';
-import { RUN_SIZES, type RunSize } from './runSizes';
+import { RUN_SIZES, TYPICAL_RUN, type RunSize } from './runSizes';
 
 /** A point each second, before any generated run. */
 const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), intervalSeconds: 1 };
@@ -49,15 +50,30 @@ function defineStoreOperation(name: string, source: RunSource, size: RunSize): O
   };
 }
 
-export const RUN_IMPORT_OPERATIONS: Operation[] = RUN_SIZES.flatMap((size) => [
-  defineStoreOperation('storeImportedRun', 'file', size),
-  defineStoreOperation('storeWatchRun', 'watch', size),
-  {
-    name: `shareRunGpx${size.nameSuffix}`,
+/** Measures the read alone. `npm run bench:pure` measures the GPX formatting that follows it. */
+function defineLoadTrackOperation(size: RunSize): Operation {
+  return {
+    name: `loadRunTrack${size.nameSuffix}`,
     kind: 'read',
     async prepare(services) {
       const runId = await storeRun(services, await prepareSampleRun(services, 'file', size));
+      return () => loadRunTrack(services, runId);
+    },
+  };
+}
+
+export const RUN_IMPORT_OPERATIONS: Operation[] = [
+  ...RUN_SIZES.flatMap((size) => [
+    defineStoreOperation('storeImportedRun', 'file', size),
+    defineStoreOperation('storeWatchRun', 'watch', size),
+    defineLoadTrackOperation(size),
+  ]),
+  {
+    name: 'shareRunGpx',
+    kind: 'read',
+    async prepare(services) {
+      const runId = await storeRun(services, await prepareSampleRun(services, 'file', TYPICAL_RUN));
       return () => shareRunGpx(services, runId);
     },
   },
-]);
+];

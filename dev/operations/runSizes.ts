@@ -3,8 +3,10 @@ export interface RunSize {
   distanceMeters: number;
 }
 
+export const TYPICAL_RUN: RunSize = { nameSuffix: '', distanceMeters: 5200 };
+
 /** An operation whose cost depends on the length of a run is measured with each of these. */
 export const RUN_SIZES: RunSize[] = [
-  { nameSuffix: '', distanceMeters: 5200 },
+  TYPICAL_RUN,
   { nameSuffix: 'Marathon', distanceMeters: 42_300 },
 ];

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { filterPoints } from '@/shared/domain/runs/gpsFilter';
-import type { RunListItem, RunPoint, RunSource, RunTrack } from '@/shared/domain/runs/run';
+import type { RunListItem, RunSource, RunTrack } from '@/shared/domain/runs/run';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
@@ -29,16 +29,6 @@ export type InsertRunResult =
 
 /** Bounds the search for an overlapping run to the longest activity that a file may hold. */
 const OVERLAP_LOOKBACK_MS = 7 * MS_PER_DAY;
-
-/** A trim cuts a run at an instant, so times must also increase from one segment to the next. */
-function dropOverlappingPoints(points: readonly RunPoint[]): RunPoint[] {
-  let latestPoint: RunPoint | undefined;
-  return points.filter((point) => {
-    const isLater = !latestPoint || point.t > latestPoint.t;
-    latestPoint = isLater ? point : latestPoint;
-    return isLater;
-  });
-}
 
 /** Returns true if a recorded run shares over half of the shorter of its duration and `input`'s. */
 async function hasOverlappingRun(reader: Reader, { startedAt, endedAt }: CompletedRun) {
@@ -87,7 +77,7 @@ export function insertCompletedRun(
     if (conflict) {
       return { status: conflict };
     }
-    const points = dropOverlappingPoints(filterPoints(input.points));
+    const points = filterPoints(input.points);
     const track = { segments: input.segments, points };
     const timeline = createRunTimeline(track, input.distanceMeters ?? 0);
     const isSaveable = getUnsaveableReason(timeline) === null;

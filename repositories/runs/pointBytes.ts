@@ -6,11 +6,13 @@ import type { RunPoint } from '@/shared/domain/runs/run';
 const VALUES_PER_POINT = 4;
 export const BYTES_PER_POINT = VALUES_PER_POINT * Float64Array.BYTES_PER_ELEMENT;
 
+// Each use of an import is a module lookup, which is slow in a function that runs for every point.
+const MAX_ACCURACY = MAX_ACCURACY_METERS;
+
 /** SQLite cannot check the values inside a BLOB. */
 function isStorable({ t, lat, lon, accuracyM }: RunPoint): boolean {
   const isPositionValid = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-  const isAccuracyValid =
-    accuracyM === null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY_METERS);
+  const isAccuracyValid = accuracyM === null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY);
   return Number.isSafeInteger(t) && isPositionValid && isAccuracyValid;
 }
 
@@ -29,10 +31,14 @@ export function encodePoints(points: readonly RunPoint[]): Uint8Array {
   return new Uint8Array(values.buffer);
 }
 
-export function decodePoints(pointBytes: Uint8Array, segment: number): RunPoint[] {
+/** Appends the decoded points to `points`, and returns it. */
+export function decodePoints(
+  pointBytes: Uint8Array,
+  segment: number,
+  points: RunPoint[] = [],
+): RunPoint[] {
   // A copy starts at byte 0 of its buffer, so its floats are aligned.
   const values = new Float64Array(new Uint8Array(pointBytes).buffer);
-  const points: RunPoint[] = [];
   for (let offset = 0; offset < values.length; offset += VALUES_PER_POINT) {
     const accuracyM = values[offset + 3] ?? NaN;
     points.push({

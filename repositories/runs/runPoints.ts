@@ -35,7 +35,7 @@ export async function selectRunPoints(reader: Reader, runKey: number): Promise<R
   );
   const points: RunPoint[] = [];
   for (const { pointBytes, segment } of rows) {
-    decodePoints(pointBytes, segment).forEach((point) => points.push(point));
+    decodePoints(pointBytes, segment, points);
   }
   return points;
 }
@@ -57,7 +57,14 @@ function groupIntoBlocks(points: readonly RunPoint[]): Block[] {
 }
 
 function findUnorderedPoint(points: readonly RunPoint[]): RunPoint | undefined {
-  return points.find((point, index) => index > 0 && point.t <= (points[index - 1]?.t ?? NaN));
+  let previousTime = -Infinity;
+  for (const point of points) {
+    if (point.t <= previousTime) {
+      return point;
+    }
+    previousTime = point.t;
+  }
+  return undefined;
 }
 
 /** Returns the bytes of `block` together with its stored points, ordered by time. */
@@ -65,8 +72,9 @@ function mergeBlock(block: Block, storedRows: readonly BlockRow[]): Uint8Array {
   const storedRow = storedRows.find(
     ({ segment, windowStart }) => segment === block.segment && windowStart === block.windowStart,
   );
-  const storedPoints = storedRow ? decodePoints(storedRow.pointBytes, block.segment) : [];
-  const points = storedPoints.concat(block.points);
+  const points = storedRow
+    ? decodePoints(storedRow.pointBytes, block.segment).concat(block.points)
+    : block.points;
   // Only a backup that another program rearranged is out of order.
   if (findUnorderedPoint(points)) {
     const duplicate = findUnorderedPoint(points.sort((first, second) => first.t - second.t));

@@ -37,7 +37,11 @@ export function createModel() {
     singleTaskIds: new Set(),
     deletedTaskIds: new Set(),
     lifeAreaIds: new Set(),
+    /** The area of each single task, by task id. Null if it has none. */
+    taskAreaIds: new Map(),
     categoryIds: new Set(),
+    /** By entry id. */
+    entryCategoryIds: new Map(),
     /** Minutes by id. */
     entries: new Map(),
     /** Bodies by id. */
@@ -53,6 +57,10 @@ export function createModel() {
 const pickOrNull = (random, items) => random.pickItem([...items, null]);
 const pickDate = ({ services, random }, minOffset, maxOffset) =>
   addDays(getToday(services.clock), random.getInteger(minOffset, maxOffset));
+
+function replaceValue(map, oldValue, newValue) {
+  map.forEach((value, key) => map.set(key, value === oldValue ? newValue : value));
+}
 
 async function pickTask(state) {
   const { tasks } = await loadDayPlan(state.services, pickDate(state, -2, 2));
@@ -91,7 +99,9 @@ export const ACTIONS = {
     const { services, model, random } = state;
     const lifeAreaId = pickOrNull(random, model.lifeAreaIds);
     const input = { title: 'Single', dueDate: pickDate(state, -1, 3), lifeAreaId };
-    model.singleTaskIds.add((await createTask(services, input)).id);
+    const { id } = await createTask(services, input);
+    model.singleTaskIds.add(id);
+    model.taskAreaIds.set(id, lifeAreaId);
   },
   async addSeries(state) {
     const { services, model, random } = state;
@@ -116,6 +126,7 @@ export const ACTIONS = {
       await deleteTask(state.services, task.id);
       state.model.completedTasks.delete(task.id);
       state.model.singleTaskIds.delete(task.id);
+      state.model.taskAreaIds.delete(task.id);
       state.model.deletedTaskIds.add(task.id);
     }
   },
@@ -141,6 +152,7 @@ export const ACTIONS = {
     if (deletedId) {
       await deleteLifeArea(services, deletedId);
       model.lifeAreaIds.delete(deletedId);
+      replaceValue(model.taskAreaIds, deletedId, null);
     }
     const id = services.generateId();
     await saveLifeArea(services, id, { name: id, color: COLOR, description: '' });
@@ -154,6 +166,7 @@ export const ACTIONS = {
     if (deletedId) {
       await deleteExerciseCategory(services, deletedId, id);
       model.categoryIds.delete(deletedId);
+      replaceValue(model.entryCategoryIds, deletedId, id);
     }
   },
   async addEntry({ services, model, random }) {
@@ -170,6 +183,7 @@ export const ACTIONS = {
         dateTime,
       });
       model.entries.set(id, minutes);
+      model.entryCategoryIds.set(id, categoryId);
     }
   },
   async deleteEntry({ services, model, random }) {
@@ -177,6 +191,7 @@ export const ACTIONS = {
     if (id) {
       await deleteExerciseEntry(services, id);
       model.entries.delete(id);
+      model.entryCategoryIds.delete(id);
     }
   },
   async meditateAcrossRestart(state) {

@@ -1,4 +1,5 @@
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
+import { getCategoryIdSql, getLifeAreaIdSql } from '@/repositories/handles';
 
 /** Queries that return a row for each violation of a rule. */
 const VIOLATION_QUERIES = {
@@ -6,8 +7,6 @@ const VIOLATION_QUERIES = {
   constraints: "SELECT * FROM pragma_quick_check WHERE quick_check <> 'ok'",
   duplicateOccurrences: `SELECT seriesId FROM Task WHERE seriesId IS NOT NULL
     GROUP BY seriesId, occurrenceDate HAVING count(*) > 1`,
-  entriesWithoutCategory: `SELECT id FROM ExerciseEntry
-    JOIN CategoryHandle ON handle = categoryHandle WHERE categoryId IS NULL`,
   movingTime: `SELECT id FROM Run WHERE state = 'saved' AND abs(movingSeconds -
     (SELECT sum(endedAt - startedAt) / 1000.0 FROM RunSegment WHERE runKey = key)) > 1`,
   shortSavedRuns: `SELECT id FROM Run
@@ -43,6 +42,12 @@ export async function expectInvariants({ services, model }) {
     singleTaskIds: await selectSet(`SELECT id ${visibleTasks} AND seriesId IS NULL`),
     deletedTaskIds: new Set([...model.deletedTaskIds].filter((id) => !visibleTaskIds.has(id))),
     lifeAreaIds: await selectSet('SELECT id FROM LifeArea'),
+    taskAreaIds: await selectMap(
+      `SELECT id, ${getLifeAreaIdSql('lifeAreaHandle')} ${visibleTasks} AND seriesId IS NULL`,
+    ),
+    entryCategoryIds: await selectMap(
+      `SELECT id, ${getCategoryIdSql('categoryHandle')} FROM ExerciseEntry`,
+    ),
     categoryIds: await selectSet('SELECT id FROM ExerciseCategory'),
     entries: await selectMap('SELECT id, minutes FROM ExerciseEntry'),
     notes: await selectMap('SELECT id, body FROM Note'),

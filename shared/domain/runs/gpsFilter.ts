@@ -32,15 +32,22 @@ export function getRejectionReason(
   return getStepMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
 }
 
-/** Filters a complete recording whose `points` are grouped by segment. */
+/**
+ * Filters a complete recording whose `points` are grouped by segment. A trim cuts a run at an
+ * instant, so the times of the result also increase from one segment to the next.
+ */
 export function filterPoints(points: readonly RunPoint[]): RunPoint[] {
   const keptPoints: RunPoint[] = [];
-  let lastKeptPoint: RunPoint | undefined;
+  let lastValidPoint: RunPoint | undefined;
+  let latestTime = -Infinity;
   for (const point of points) {
-    const reference = lastKeptPoint?.segment === point.segment ? lastKeptPoint : undefined;
+    const reference = lastValidPoint?.segment === point.segment ? lastValidPoint : undefined;
     if (getRejectionReason(point, reference) === null) {
-      keptPoints.push(point);
-      lastKeptPoint = point;
+      lastValidPoint = point;
+      if (point.t > latestTime) {
+        keptPoints.push(point);
+        latestTime = point.t;
+      }
     }
   }
   return keptPoints;

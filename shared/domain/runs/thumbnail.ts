@@ -9,10 +9,12 @@ const MAX_SAMPLE_COUNT = 1000;
 
 /** Returns SVG path data in a square of `THUMBNAIL_SIZE`, or null if there is no route. */
 export function createThumbnailPath(samples: readonly TimelineSample[]): string | null {
-  const stride = Math.ceil(samples.length / MAX_SAMPLE_COUNT);
-  const keptSamples = samples.filter(
-    (_, index) => index % stride === 0 || index === samples.length - 1,
-  );
+  const stride = Math.max(1, Math.ceil(samples.length / MAX_SAMPLE_COUNT));
+  const lastIndex = samples.length - 1;
+  const keptSamples = Array.from(
+    { length: Math.ceil(lastIndex / stride) + 1 },
+    (_, step) => samples[Math.min(step * stride, lastIndex)],
+  ).filter((sample) => sample !== undefined);
   const shape = createRouteShape(keptSamples, THUMBNAIL_TOLERANCE);
   return shape && toPathData(fitRoute(shape, THUMBNAIL_BOX));
 }
