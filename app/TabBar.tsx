@@ -18,6 +18,38 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Notes: 'edit-3',
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+}
+
+function TabButton({ route, isSelected, navigation }: TabButtonProps) {
+  const styles = useStyles();
+  const { key, name, params } = route;
+  const color = isSelected ? 'accentText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityLabel={name}
+      style={styles.tab}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+        if (!isSelected) {
+          navigation.navigate(name, params);
+        }
+      }}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={TAB_ICONS[name as keyof TabRoutes]} color={color} />
+      </View>
+      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
@@ -25,32 +57,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <BottomBar>
         <ActiveRunBar />
         <View role="tablist" style={styles.bar}>
-          {state.routes.map(({ key, name, params }, index) => {
-            const isSelected = index === state.index;
-            const color = isSelected ? 'accentText' : 'textSecondary';
-            return (
-              <Touchable
-                key={key}
-                role="tab"
-                aria-selected={isSelected}
-                accessibilityLabel={name}
-                style={styles.tab}
-                onPress={() => {
-                  navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-                  if (!isSelected) {
-                    navigation.navigate(name, params);
-                  }
-                }}
-              >
-                <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                  <Icon name={TAB_ICONS[name as keyof TabRoutes]} color={color} />
-                </View>
-                <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                  {name}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              route={route}
+              isSelected={index === state.index}
+              navigation={navigation}
+            />
+          ))}
         </View>
       </BottomBar>
       <View style={[styles.inset, { height: insets.bottom }]} />

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/shared/constants/colors';
 import {
@@ -34,13 +34,24 @@ export function Text({
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
-        TEXT_STYLES[variant],
+        variantStyles[variant],
         { color: colors[color] },
-        weight && { fontFamily: FONTS[weight] },
-        isCentered && { textAlign: 'center' },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        weight && styles[weight],
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: FONTS.regular },
+  medium: { fontFamily: FONTS.medium },
+  semibold: { fontFamily: FONTS.semibold },
+  bold: { fontFamily: FONTS.bold },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { SPRING } from '@/shared/constants/motion';
 
@@ -18,12 +18,14 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 /** The base of every control: requires a label, and scales down while pressed. */
 export function Touchable({ style, onPressIn, onPressOut, ...props }: TouchableProps) {
   const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // Attaching an animated style is a large part of a mount, and most controls are never pressed.
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
   return (
     <AnimatedPressable
       role="button"
       {...props}
       onPressIn={(event) => {
+        setHasBeenPressed(true);
         scale.set(withSpring(PRESSED_SCALE, SPRING));
         onPressIn?.(event);
       }}
@@ -31,7 +33,11 @@ export function Touchable({ style, onPressIn, onPressOut, ...props }: TouchableP
         scale.set(withSpring(1, SPRING));
         onPressOut?.(event);
       }}
-      style={[style, props.disabled === true && { opacity: DISABLED_OPACITY }, scaleStyle]}
+      style={[
+        style,
+        props.disabled === true && { opacity: DISABLED_OPACITY },
+        hasBeenPressed && { transform: [{ scale }] },
+      ]}
     />
   );
 }

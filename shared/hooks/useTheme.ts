@@ -10,15 +10,16 @@ export function useTheme(): { scheme: ColorScheme; colors: Colors } {
   return { scheme, colors: COLORS[scheme] };
 }
 
-/** Builds a style sheet for each colour scheme, and returns a hook that selects the current one. */
+/** Returns a hook for the current colour scheme's style sheet, which is built at its first use. */
 export function createThemedStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(defineStyles: (colors: Colors) => Styles) {
-  const stylesByScheme = {
-    light: StyleSheet.create(defineStyles(COLORS.light)),
-    dark: StyleSheet.create(defineStyles(COLORS.dark)),
-  };
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+  function getStyles(scheme: ColorScheme): Styles {
+    stylesByScheme[scheme] ??= StyleSheet.create(defineStyles(COLORS[scheme]));
+    return stylesByScheme[scheme];
+  }
   return function useStyles() {
-    return stylesByScheme[use(ColorSchemeContext)];
+    return getStyles(use(ColorSchemeContext));
   };
 }

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,7 +53,7 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
+function MountedSheet({ title, isVisible, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -118,6 +118,15 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet. It mounts nothing until it first opens, which keeps its screen quick to open. */
+export function Sheet(props: SheetProps) {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened && <MountedSheet {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
