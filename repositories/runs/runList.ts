@@ -11,9 +11,14 @@ import type { Reader, RepositoryContext } from '../database';
 
 import { RUN_LIST_COLUMNS } from './runRows';
 
+interface DayDistance {
+  date: LocalDate;
+  distanceMeters: number;
+}
+
 export interface RunTabSummary {
   /** Monday to Sunday of the current week. */
-  weekDays: { date: LocalDate; distanceMeters: number }[];
+  weekDays: DayDistance[];
   weekMeters: number;
   monthMeters: number;
   /** Finished runs that are neither saved nor discarded, newest first. */
@@ -59,11 +64,14 @@ export function loadRunTabSummary(
   today: LocalDate,
 ): Promise<RunTabSummary> {
   return database.read(async (reader) => {
-    const weekDays = await Promise.all(
-      listDates(getPeriodRange(today, 'week')).map(async (date) => ({
-        date,
-        distanceMeters: await selectRunMeters(reader, { startDate: date, endDate: date }),
-      })),
+    const week = getPeriodRange(today, 'week');
+    const runDays = await reader.getAll<DayDistance>(
+      `SELECT date, total(distanceMeters) AS distanceMeters FROM Run
+       WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
+      [week.startDate, week.endDate],
+    );
+    const weekDays = listDates(week).map(
+      (date) => runDays.find((day) => day.date === date) ?? { date, distanceMeters: 0 },
     );
     const activeRun = await reader.getFirst(
       `SELECT 1 FROM Run WHERE state IN ('recording', 'paused')`,

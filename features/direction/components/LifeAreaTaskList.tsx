@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskRow } from '@/features/planner';
 import type { LifeAreaOverview } from '@/repositories/direction/lifeAreaTasks';
 import { Divider } from '@/shared/components/Divider';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -49,7 +49,7 @@ export function LifeAreaTaskList({ overview, tasks, onEndReached }: LifeAreaTask
   }
 
   return (
-    <FlashList
+    <RecyclerList
       data={tasks}
       keyExtractor={(task) => task.id}
       renderItem={({ item, index }) => (
@@ -60,8 +60,6 @@ export function LifeAreaTaskList({ overview, tasks, onEndReached }: LifeAreaTask
         </>
       )}
       onEndReached={onEndReached}
-      // Holding a checked row in position would scroll the list down to the Done section.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <>

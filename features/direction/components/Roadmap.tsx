@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -10,8 +10,12 @@ import { reorderLifeAreas } from '@/repositories/direction/lifeAreas';
 import { Divider } from '@/shared/components/Divider';
 import { DRAG_DELAY_MS, getReorderProps } from '@/shared/components/reorderProps';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
+import { useIsFirstRender } from '@/shared/hooks/useIsFirstRender';
 
 import { RoadmapRow } from './RoadmapRow';
+
+/** About as many rows as fit below the mission. */
+const FIRST_RENDER_ROW_COUNT = 5;
 
 interface RoadmapProps {
   areas: LifeAreaProgress[];
@@ -21,7 +25,9 @@ interface RoadmapProps {
 
 export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
   const services = useServices();
-  const isFocused = useIsFocused();
+  // Deferred, so that a tab switch does not wait for the grid to render.
+  const isFocused = useDeferredValue(useIsFocused());
+  const isFirstRender = useIsFirstRender();
   // The grid keeps a dropped order by itself. After a failed write, a new key restores the stored one.
   const [failureCount, setFailureCount] = useState(0);
 
@@ -42,7 +48,7 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
   return (
     <Sortable.Grid
       key={failureCount}
-      data={areas}
+      data={isFirstRender ? areas.slice(0, FIRST_RENDER_ROW_COUNT) : areas}
       keyExtractor={(area) => area.id}
       renderItem={({ item, index }) => (
         <View>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery, usePagedQuery } from '@/features/core';
@@ -7,6 +6,7 @@ import { loadMeditationTimer } from '@/repositories/meditation/timer';
 import { Divider } from '@/shared/components/Divider';
 import { Figure } from '@/shared/components/Figure';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -45,7 +45,7 @@ export function MeditationSegment() {
     return <QueryFallback query={combineQueries([timerQuery, totalsQuery, sessionQuery])} />;
   }
   return (
-    <FlashList
+    <RecyclerList
       data={sessionQuery.data}
       keyExtractor={(session) => session.id}
       renderItem={({ item }) => <MeditationSessionRow session={item} />}
@@ -65,7 +65,6 @@ export function MeditationSegment() {
       }
       onEndReached={sessionQuery.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

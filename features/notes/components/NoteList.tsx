@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -7,6 +7,7 @@ import { usePagedQuery } from '@/features/core';
 import { searchNotes } from '@/repositories/notes/noteLists';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
@@ -27,7 +28,7 @@ function SearchResults({ query }: { query: string }) {
     return <QueryFallback query={notes} />;
   }
   return (
-    <FlashList
+    <RecyclerList
       ref={list}
       data={notes.data}
       keyExtractor={(note) => note.id}
@@ -35,8 +36,6 @@ function SearchResults({ query }: { query: string }) {
         <SwipeableNoteRow note={item} terms={terms} hasDivider={index > 0} />
       )}
       onEndReached={notes.loadMore}
-      // Holding the visible rows in position would hide a note that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}

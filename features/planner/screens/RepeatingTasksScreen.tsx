@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '@/features/core';
@@ -7,6 +6,7 @@ import { Divider } from '@/shared/components/Divider';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -49,12 +49,11 @@ export function RepeatingTasksScreen({ navigation }: ScreenProps<'RepeatingTasks
         </ScrollContent>
       )}
       {hasSeries && (
-        <FlashList
+        <RecyclerList
           data={seriesList}
           keyExtractor={(series) => series.id}
           renderItem={({ item }) => <SeriesRow series={item} />}
           ItemSeparatorComponent={Divider}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
       )}

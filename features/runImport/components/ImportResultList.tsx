@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { RunRow } from '@/features/runs';
 import { Divider } from '@/shared/components/Divider';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { PALETTE } from '@/shared/constants/colors';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -54,11 +54,9 @@ export function ImportResultList({ progress }: { progress: ImportProgress }) {
     isFirstOfSection: result.status !== results[index - 1]?.status,
   }));
   return (
-    <FlashList
+    <RecyclerList
       data={rows}
       getItemType={({ result }) => result.status}
-      // Rows are inserted above the visible ones while the import runs.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<ImportSummary progress={progress} />}
       renderItem={({ item: { result, isFirstOfSection } }) => (

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +9,10 @@ import { loadRunPage, loadRunTabSummary } from '@/repositories/runs/runList';
 import { Divider } from '@/shared/components/Divider';
 import { ActionMenu } from '@/shared/components/overlays/ActionMenu';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { combineQueries } from '@/shared/domain/combineQueries';
 import type { RunListItem } from '@/shared/domain/runs/run';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { TabScreenProps } from '@/shared/types/navigation';
@@ -25,12 +27,6 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
   const bests = useLiveQuery(['runs'], loadPersonalBests);
   const listRef = useRef<FlashListRef<RunListItem>>(null);
   useScrollToTop(listRef);
-
-  const queries = [runs, summary, bests];
-  const fallbackQuery = {
-    hasError: queries.some((query) => query.hasError),
-    retry: () => queries.forEach((query) => query.retry()),
-  };
 
   return (
     <View style={styles.screen}>
@@ -54,7 +50,7 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
         />
       </TabHeader>
       {runs.data && summary.data && bests.data ? (
-        <FlashList
+        <RecyclerList
           ref={listRef}
           data={runs.data}
           keyExtractor={(run) => run.id}
@@ -68,12 +64,10 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
             />
           }
           onEndReached={runs.loadMore}
-          // By default FlashList scrolls to keep the first row still, which would hide a new run.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
       ) : (
-        <QueryFallback query={fallbackQuery} />
+        <QueryFallback query={combineQueries([runs, summary, bests])} />
       )}
     </View>
   );

@@ -1,21 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePagedQuery } from '@/features/core';
+import { useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadExerciseEntries } from '@/repositories/training/entries';
+import { loadTrainingTotals } from '@/repositories/training/totals';
 import { Divider } from '@/shared/components/Divider';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryFallback } from '@/shared/components/QueryFallback';
+import { RecyclerList } from '@/shared/components/RecyclerList';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { combineQueries } from '@/shared/domain/combineQueries';
 import { formatRecordDate } from '@/shared/domain/formatRecordDate';
-import type { LocalDate } from '@/shared/domain/localDate';
+import { addPeriods, type LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { ExerciseEntryRow } from './ExerciseEntryRow';
-import { TrainingTotalsCard } from './TrainingTotalsCard';
+import { TrainingTotalsCard, type PeriodSelection } from './TrainingTotalsCard';
 
 function DateHeader({ date }: { date: LocalDate }) {
   const { today, formatter } = useLocalContext();
@@ -28,10 +31,16 @@ function DateHeader({ date }: { date: LocalDate }) {
 
 export function TrainingSegment() {
   const navigation = useStackNavigation();
-  const query = usePagedQuery(['training'], loadExerciseEntries);
-  const entries = query.data;
-  if (!entries) {
-    return <QueryFallback query={query} />;
+  const { today } = useLocalContext();
+  const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', offset: 0 });
+  const periodDate = addPeriods(today, selection.offset, selection.period);
+  const totalsQuery = useLiveQuery(['training'], loadTrainingTotals, periodDate, selection.period);
+  const entryQuery = usePagedQuery(['training'], loadExerciseEntries);
+  const totals = totalsQuery.data;
+  const entries = entryQuery.data;
+  // The totals are above the entries, and would shift them if they appeared later.
+  if (!totals || !entries) {
+    return <QueryFallback query={combineQueries([totalsQuery, entryQuery])} />;
   }
   if (entries.length === 0) {
     return (
@@ -51,7 +60,7 @@ export function TrainingSegment() {
     );
   }
   return (
-    <FlashList
+    <RecyclerList
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item, index }) => (
@@ -60,10 +69,11 @@ export function TrainingSegment() {
           <ExerciseEntryRow entry={item} />
         </>
       )}
-      ListHeaderComponent={TrainingTotalsCard}
-      onEndReached={query.loadMore}
+      ListHeaderComponent={
+        <TrainingTotalsCard totals={totals} selection={selection} onSelect={setSelection} />
+      }
+      onEndReached={entryQuery.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

@@ -1,21 +1,23 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveQuery } from '@/features/core';
-import { loadTrainingTotals } from '@/repositories/training/totals';
 import { Card } from '@/shared/components/Card';
 import { Figure } from '@/shared/components/Figure';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';
-import { QueryFallback } from '@/shared/components/QueryFallback';
 import { SPACING } from '@/shared/constants/layout';
 import type { Formatter } from '@/shared/domain/formatter';
-import { addPeriods, type Period } from '@/shared/domain/localDate';
+import type { Period } from '@/shared/domain/localDate';
 import type { TrainingTotals } from '@/shared/domain/training/trainingTotals';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { PeriodSelector } from './PeriodSelector';
 import { TrainingChart } from './TrainingChart';
 import { TrainingLegend } from './TrainingLegend';
+
+export interface PeriodSelection {
+  period: Period;
+  /** The number of periods after the current one, so that the card follows the date. At most 0. */
+  offset: number;
+}
 
 function formatPeriodTitle({ period, range }: TrainingTotals, formatter: Formatter): string {
   switch (period) {
@@ -28,35 +30,30 @@ function formatPeriodTitle({ period, range }: TrainingTotals, formatter: Formatt
   }
 }
 
-export function TrainingTotalsCard() {
-  const { today, formatter } = useLocalContext();
-  const [period, setPeriod] = useState<Period>('week');
-  // Relative to today, so that the card follows the date into a new week.
-  const [periodOffset, setPeriodOffset] = useState(0);
-  const date = addPeriods(today, periodOffset, period);
-  const query = useLiveQuery(['training'], loadTrainingTotals, date, period);
-  const totals = query.data;
-  if (!totals) {
-    return <QueryFallback query={query} />;
-  }
+interface TrainingTotalsCardProps {
+  totals: TrainingTotals;
+  selection: PeriodSelection;
+  onSelect: (selection: PeriodSelection) => void;
+}
+
+export function TrainingTotalsCard({ totals, selection, onSelect }: TrainingTotalsCardProps) {
+  const { formatter } = useLocalContext();
+  const { period, offset } = selection;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Figure variant="display" value={formatter.formatNumber(totals.minutes)} unit="min" />
         <PeriodSelector
           value={period}
-          onChange={(value) => {
-            setPeriod(value);
-            setPeriodOffset(0);
-          }}
+          onChange={(value) => onSelect({ period: value, offset: 0 })}
         />
       </View>
       <View style={styles.stepper}>
         <PeriodStepper
           period={period}
           title={formatPeriodTitle(totals, formatter)}
-          hasNext={periodOffset < 0}
-          onStep={(periodCount) => setPeriodOffset(periodOffset + periodCount)}
+          hasNext={offset < 0}
+          onStep={(periodCount) => onSelect({ period, offset: offset + periodCount })}
         />
       </View>
       <TrainingChart totals={totals} />

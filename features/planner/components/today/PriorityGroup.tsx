@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
@@ -46,7 +46,8 @@ interface PriorityGroupProps {
 export function PriorityGroup({ tasks, scrollRef }: PriorityGroupProps) {
   const styles = useStyles();
   const services = useServices();
-  const isFocused = useIsFocused();
+  // Deferred, so that a tab switch does not wait for the grid to render.
+  const isFocused = useDeferredValue(useIsFocused());
   // The grid keeps a dropped order by itself, so a failed write remounts it with the stored one.
   const [failureCount, setFailureCount] = useState(0);
   const taskCount = tasks.length;

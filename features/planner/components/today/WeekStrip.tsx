@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import { SPRING } from '@/shared/constants/motion';
+import { PAN_ACTIVATION_DISTANCE, SPRING } from '@/shared/constants/motion';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -23,7 +23,6 @@ import { describeDay } from '../../describeProgress';
 import { ProgressRing } from './ProgressRing';
 
 const CIRCLE_SIZE = 38;
-const PAN_ACTIVATION_DISTANCE = 12;
 const SWIPE_DISTANCE = 48;
 
 interface WeekDayProps {
