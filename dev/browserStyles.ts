@@ -5,6 +5,9 @@ const STYLES = `
 /* native-stack hides a covered screen with display: none, and a FlashList without a size renders every row. */
 [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 
+/* A phone detaches a hidden tab. A browser would restyle and paint it below the visible one. */
+[style*="z-index: -1"] > [aria-hidden="true"] { content-visibility: hidden; pointer-events: auto; }
+
 /* A phone's safe areas. react-native-safe-area-context measures the padding of this element. */
 [style*="safe-area-inset-top"] { padding-top: ${MIN_STATUS_BAR_HEIGHT}px !important; }
 @media (min-height: 700px) {

@@ -12,8 +12,10 @@ function installPaintTimer() {
     new Promise((resolve) => {
       function checkFrame() {
         if (document.querySelector(`${selector}:not([aria-hidden="true"] *)`)) {
-          // A task that is queued in an animation frame runs after that frame's layout and paint.
-          setTimeout(() => resolve(performance.now()));
+          // This runs after the frame's layout and paint, and before tasks that are already queued.
+          globalThis.scheduler.postTask(() => resolve(performance.now()), {
+            priority: 'user-blocking',
+          });
         } else {
           requestAnimationFrame(checkFrame);
         }
@@ -34,39 +36,41 @@ export async function measureLaunchMs(page: Page, resultSelector: string): Promi
   return page.evaluate((selector) => globalThis.waitForPaint(selector), resultSelector);
 }
 
-/** Measures from the `eventType` event that `sendInput` causes to the paint of `resultSelector`. */
+/** Measures from the `eventType` event that `sendInput` causes to the paint of each selector. */
 async function measureInputMs(
   page: Page,
   eventType: string,
   sendInput: () => Promise<void>,
-  resultSelector: string,
-): Promise<number> {
+  resultSelectors: string[],
+): Promise<number[]> {
   await page.evaluate(
-    ([type, selector]) => {
-      globalThis.responseMs = new Promise((resolve) => {
-        const handleEvent = async ({ timeStamp }) =>
-          resolve((await globalThis.waitForPaint(selector)) - timeStamp);
+    ({ type, selectors }) => {
+      globalThis.durationsMs = new Promise((resolve) => {
+        async function handleEvent({ timeStamp }) {
+          const paintTimes = await Promise.all(selectors.map(globalThis.waitForPaint));
+          resolve(paintTimes.map((paintTime: number) => paintTime - timeStamp));
+        }
         addEventListener(type, handleEvent, { capture: true, once: true });
       });
     },
-    [eventType, resultSelector],
+    { type: eventType, selectors: resultSelectors },
   );
   await sendInput();
-  return page.evaluate(() => globalThis.responseMs);
+  return page.evaluate(() => globalThis.durationsMs);
 }
 
-export async function measureTapMs(target: Locator, resultSelector: string) {
+export async function measureTapMs(target: Locator, ...resultSelectors: string[]) {
   const page = target.page();
   await target.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await target.boundingBox();
   await page.waitForTimeout(SETTLE_MS);
   // Unlike `target.tap`, this runs no checks in the page during the measurement.
   const sendTap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  return measureInputMs(page, 'pointerup', sendTap, resultSelector);
+  return measureInputMs(page, 'pointerup', sendTap, resultSelectors);
 }
 
 export function measureKeystrokeMs(page: Page, key: string) {
-  return measureInputMs(page, 'keydown', () => page.keyboard.press(key), ':focus');
+  return measureInputMs(page, 'keydown', () => page.keyboard.press(key), [':focus']);
 }
 
 /** Scrolls the list at the centre of the screen, and returns the duration of each frame. */
