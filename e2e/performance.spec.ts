@@ -9,7 +9,7 @@ import { getFigure, startRun } from './support/recording';
 import { expect, test } from './support/test';
 
 const LAZY_MODULE_PATTERN =
-  /features\/\w+\/screens\/|gifted-charts|react-native-calendars|flash-list|chrono-node|saxen|fflate|fit-file-parser/;
+  /features\/\w+\/screens\/|gifted-charts|react-native-calendars|flash-list|chrono-node|saxen|fflate|fitMessages/;
 
 test('launch evaluates no screen but Today, and no chart or parser', async ({ app }) => {
   const paths = await listLaunchModules(app);
