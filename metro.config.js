@@ -15,7 +15,8 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
-// moment is an optional dependency of react-native-calendars that only its AgendaList uses.
-config.resolver.blockList.push(/node_modules[\\/]moment[\\/]/);
+// Optional dependencies, each required inside a `try`. In react-native-calendars only AgendaList
+// uses moment, and react-native-sortables prefers expo-haptics to react-native-haptic-feedback.
+config.resolver.blockList.push(/node_modules[\\/](moment|react-native-haptic-feedback)[\\/]/);
 
 module.exports = config;
