@@ -1,6 +1,6 @@
 // The binary layer of FIT: https://developer.garmin.com/fit/protocol/
 import { UserError } from '@/shared/domain/errors';
-import { processSlices } from '@/shared/domain/processSlices';
+import { processSlices, yieldToEventLoop } from '@/shared/domain/processSlices';
 
 import { REFUSALS } from './refusals';
 
@@ -27,6 +27,8 @@ export interface FitMessage {
   timestamp: number;
 }
 
+type MessageHandler = (message: FitMessage) => void;
+
 interface Decoder {
   bytes: Uint8Array;
   view: DataView;
@@ -34,10 +36,10 @@ interface Decoder {
   /** By local message type. */
   definitions: Definition[];
   lastTimestamp: number;
-  messages: FitMessage[];
 }
 
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 16 * 1024;
+const MAX_CHAINED_FILE_COUNT = 1000;
 const CRC_SIZE = 2;
 const TIMESTAMP_FIELD: FitField = { number: 253, type: 'uint32' };
 
@@ -127,47 +129,41 @@ function decodeDefinition(decoder: Decoder, header: number): void {
   decoder.definitions[header & LOCAL_TYPE_MASK] = definition;
 }
 
-function takeMessage(decoder: Decoder, definition: Definition): FitMessage {
-  const message = { definition, view: decoder.view, contentOffset: decoder.offset, timestamp: NaN };
-  decoder.offset += definition.contentSize;
-  decoder.messages.push(message);
-  return message;
-}
-
-function getDefinition({ definitions }: Decoder, localType: number): Definition {
-  const definition = definitions[localType];
+function takeMessage(decoder: Decoder, localType: number): FitMessage {
+  const definition = decoder.definitions[localType];
   if (!definition) {
     throw new UserError(REFUSALS.damaged);
   }
-  return definition;
+  const message = { definition, view: decoder.view, contentOffset: decoder.offset, timestamp: NaN };
+  decoder.offset += definition.contentSize;
+  return message;
 }
 
-function decodeMessage(decoder: Decoder, header: number): void {
-  const message = takeMessage(decoder, getDefinition(decoder, header & LOCAL_TYPE_MASK));
-  if (message.definition.fields.has(TIMESTAMP_FIELD.number)) {
-    decoder.lastTimestamp = readFitField(message, TIMESTAMP_FIELD);
-    message.timestamp = decoder.lastTimestamp;
+function decodeMessage(decoder: Decoder, header: number): FitMessage {
+  const message = takeMessage(decoder, header & LOCAL_TYPE_MASK);
+  message.timestamp = readFitField(message, TIMESTAMP_FIELD);
+  if (!Number.isNaN(message.timestamp)) {
+    decoder.lastTimestamp = message.timestamp;
   }
+  return message;
 }
 
 /** `header` holds the local type in bits 5 and 6, and the five low bits of the timestamp. */
-function decodeCompressedMessage(decoder: Decoder, header: number): void {
-  const definition = getDefinition(decoder, (header >> 5) & 0x03);
-  // The content omits a timestamp field that leads the definition.
-  const timestampField = definition.fields.get(TIMESTAMP_FIELD.number);
-  decoder.offset -= timestampField?.offset === 0 ? timestampField.size : 0;
+function decodeCompressedMessage(decoder: Decoder, header: number): FitMessage {
+  const message = takeMessage(decoder, (header >> 5) & 0x03);
   decoder.lastTimestamp += (header - decoder.lastTimestamp) & 0x1f;
-  takeMessage(decoder, definition).timestamp = decoder.lastTimestamp;
+  message.timestamp = decoder.lastTimestamp;
+  return message;
 }
 
-function decodeRecord(decoder: Decoder): void {
+function decodeRecord(decoder: Decoder, handleMessage: MessageHandler): void {
   const header = takeByte(decoder);
   if (header & COMPRESSED_TIMESTAMP_FLAG) {
-    decodeCompressedMessage(decoder, header);
+    handleMessage(decodeCompressedMessage(decoder, header));
   } else if (header & DEFINITION_FLAG) {
     decodeDefinition(decoder, header);
   } else {
-    decodeMessage(decoder, header);
+    handleMessage(decodeMessage(decoder, header));
   }
 }
 
@@ -176,7 +172,11 @@ function createView(bytes: Uint8Array): DataView {
 }
 
 /** `bytes` is one file without its trailing CRC. */
-async function decodeFile(bytes: Uint8Array, expectedCrc: number): Promise<FitMessage[]> {
+async function decodeFile(
+  bytes: Uint8Array,
+  expectedCrc: number,
+  handleMessage: MessageHandler,
+): Promise<void> {
   const view = createView(bytes);
   const decoder: Decoder = {
     bytes,
@@ -184,7 +184,6 @@ async function decodeFile(bytes: Uint8Array, expectedCrc: number): Promise<FitMe
     offset: view.getUint8(0),
     definitions: [],
     lastTimestamp: NaN,
-    messages: [],
   };
   let crc = 0;
   let chunkEnd = 0;
@@ -192,13 +191,12 @@ async function decodeFile(bytes: Uint8Array, expectedCrc: number): Promise<FitMe
     crc = chunk.reduce(updateCrc, crc);
     chunkEnd += chunk.length;
     while (decoder.offset < chunkEnd) {
-      decodeRecord(decoder);
+      decodeRecord(decoder, handleMessage);
     }
   });
   if (crc !== expectedCrc) {
     throw new UserError(REFUSALS.damaged);
   }
-  return decoder.messages;
 }
 
 function hasFileHeader(bytes: Uint8Array): boolean {
@@ -210,22 +208,27 @@ function hasFileHeader(bytes: Uint8Array): boolean {
   );
 }
 
-/** Returns the messages of each chained file in `bytes`, and ignores other data after the last. */
-export async function decodeFitFiles(bytes: Uint8Array): Promise<FitMessage[][]> {
-  const files: FitMessage[][] = [];
+/**
+ * Calls `startFile` for each chained file in `bytes`, and passes that file's messages to the handler
+ * that it returns. Ignores other data after the last file.
+ */
+export async function decodeFitMessages(
+  bytes: Uint8Array,
+  startFile: () => MessageHandler,
+): Promise<void> {
+  if (!hasFileHeader(bytes)) {
+    throw new UserError(REFUSALS.damaged);
+  }
   let remainingBytes = bytes;
-  while (hasFileHeader(remainingBytes)) {
+  for (let fileCount = 1; hasFileHeader(remainingBytes); fileCount++) {
     const view = createView(remainingBytes);
     const crcOffset = view.getUint8(0) + view.getUint32(4, true);
-    if (crcOffset + CRC_SIZE > remainingBytes.length) {
+    if (crcOffset + CRC_SIZE > remainingBytes.length || fileCount > MAX_CHAINED_FILE_COUNT) {
       throw new UserError(REFUSALS.damaged);
     }
     const expectedCrc = view.getUint16(crcOffset, true);
-    files.push(await decodeFile(remainingBytes.subarray(0, crcOffset), expectedCrc));
+    await yieldToEventLoop();
+    await decodeFile(remainingBytes.subarray(0, crcOffset), expectedCrc, startFile());
     remainingBytes = remainingBytes.subarray(crcOffset + CRC_SIZE);
   }
-  if (files.length === 0) {
-    throw new UserError(REFUSALS.damaged);
-  }
-  return files;
 }

@@ -6,7 +6,7 @@ import type { Interval, TrackSegment } from './activity';
 
 /**
  * Applies the GPS filter to each segment. In the result, segments do not overlap and the times of
- * all fixes increase, as storage requires.
+ * all fixes increase, so `filterPoints` keeps every one.
  */
 export function filterSegments(segments: readonly TrackSegment[]): TrackSegment[] {
   let previousEnd = -Infinity;

@@ -1,6 +1,8 @@
-import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
+import { FitBaseType } from 'fit-file-parser/encoder';
 
-import { decodeFitFiles, readFitField } from '../fitMessages';
+import { createFitDefinition, createFitFile } from '@/dev/samples/fitBytes';
+
+import { decodeFitMessages, readFitField } from '../fitMessages';
 import { REFUSALS } from '../refusals';
 
 const RECORD_MESSAGE = 20;
@@ -8,38 +10,34 @@ const TIMESTAMP_FIELD = [253, 4, FitBaseType.Uint32];
 const LATITUDE_FIELD = [0, 4, FitBaseType.Sint32];
 const LATITUDE = { number: 0, type: 'sint32' } as const;
 
-function createDefinition(fields: number[][], header = 0x40) {
-  return [header, 0, 0, RECORD_MESSAGE, 0, fields.length, ...fields.flat()];
-}
-
-function createFile(...records: number[][]) {
-  const data = records.flat();
-  const dataSize = new Uint8Array(Uint32Array.of(data.length).buffer);
-  const bytes = [12, 0x10, 0, 0, ...dataSize, ...Buffer.from('.FIT'), ...data];
-  const crc = FitEncoder.calculateCRC(Uint8Array.from(bytes));
-  return [...bytes, crc & 0xff, crc >> 8];
+function createDefinition(fields: number[][], header?: number) {
+  return createFitDefinition(RECORD_MESSAGE, fields, header);
 }
 
 function createLatitudeFile(latitude: number) {
-  return createFile(createDefinition([LATITUDE_FIELD]), [0, latitude, 0, 0, 0]);
+  return createFitFile(createDefinition([LATITUDE_FIELD]), [0, latitude, 0, 0, 0]);
+}
+
+async function listMessages(bytes: number[]) {
+  const messages = [];
+  await decodeFitMessages(Uint8Array.from(bytes), () => (message) => messages.push(message));
+  return messages;
 }
 
 async function listLatitudes(bytes: number[]) {
-  const files = await decodeFitFiles(Uint8Array.from(bytes));
-  return files.flat().map((message) => readFitField(message, LATITUDE));
+  return (await listMessages(bytes)).map((message) => readFitField(message, LATITUDE));
 }
 
 async function listTimestamps(bytes: number[]) {
-  const files = await decodeFitFiles(Uint8Array.from(bytes));
-  return files.flat().map(({ timestamp }) => timestamp);
+  return (await listMessages(bytes)).map(({ timestamp }) => timestamp);
 }
 
 describe('fields', () => {
   it('reads a big-endian definition and its message', async () => {
     const definition = [0x40, 0, 1, 0, RECORD_MESSAGE, 1, ...LATITUDE_FIELD];
-    const bytes = createFile(definition, [0, 0xff, 0xff, 0xff, 0xfe]);
+    const bytes = createFitFile(definition, [0, 0xff, 0xff, 0xff, 0xfe]);
 
-    const [[message]] = await decodeFitFiles(Uint8Array.from(bytes));
+    const [message] = await listMessages(bytes);
 
     expect(message.definition.messageNumber).toBe(RECORD_MESSAGE);
     expect(readFitField(message, LATITUDE)).toBe(-2);
@@ -47,13 +45,13 @@ describe('fields', () => {
 
   it('skips developer fields', async () => {
     const definition = [...createDefinition([LATITUDE_FIELD], 0x60), ...[1, 0, 2, 0]];
-    const bytes = createFile(definition, [0, 1, 0, 0, 0, 9, 9], [0, 2, 0, 0, 0, 9, 9]);
+    const bytes = createFitFile(definition, [0, 1, 0, 0, 0, 9, 9], [0, 2, 0, 0, 0, 9, 9]);
 
     expect(await listLatitudes(bytes)).toEqual([1, 2]);
   });
 
   it('reads a base type without its endianness flag', async () => {
-    const bytes = createFile(createDefinition([[0, 4, 0x05]]), [0, 7, 0, 0, 0]);
+    const bytes = createFitFile(createDefinition([[0, 4, 0x05]]), [0, 7, 0, 0, 0]);
 
     expect(await listLatitudes(bytes)).toEqual([7]);
   });
@@ -64,7 +62,7 @@ describe('fields', () => {
     ['has another type', [0, 4, FitBaseType.Float32], [1, 0, 0, 0]],
     ['is cut short by the end of the file', LATITUDE_FIELD, [1, 0]],
   ])('returns NaN for a field that %s', async (_, field, content) => {
-    const bytes = createFile(createDefinition([field]), [0, ...content]);
+    const bytes = createFitFile(createDefinition([field]), [0, ...content]);
 
     expect(await listLatitudes(bytes)).toEqual([NaN]);
   });
@@ -72,15 +70,16 @@ describe('fields', () => {
   it('returns NaN for a field that is smaller than its type', async () => {
     const definition = createDefinition([[0, 1, FitBaseType.Sint32], TIMESTAMP_FIELD]);
 
-    expect(await listLatitudes(createFile(definition, [0, 1, 0, 0, 0, 0]))).toEqual([NaN]);
+    expect(await listLatitudes(createFitFile(definition, [0, 1, 0, 0, 0, 0]))).toEqual([NaN]);
   });
 });
 
 describe('compressed timestamps', () => {
   it('rolls over when the five low bits decrease', async () => {
-    const bytes = createFile(
+    const bytes = createFitFile(
       createDefinition([TIMESTAMP_FIELD]),
       [0, 62, 0, 0, 0],
+      createDefinition([]),
       [0x80 | 31],
       [0x80 | 2],
     );
@@ -88,18 +87,30 @@ describe('compressed timestamps', () => {
     expect(await listTimestamps(bytes)).toEqual([62, 63, 66]);
   });
 
-  it('reads the fields after a timestamp field that the content omits', async () => {
-    const bytes = createFile(
+  it('reads every defined field, also a timestamp field', async () => {
+    const bytes = createFitFile(
       createDefinition([TIMESTAMP_FIELD, LATITUDE_FIELD]),
       [0, 64, 0, 0, 0, 1, 0, 0, 0],
-      [0x80 | 1, 2, 0, 0, 0],
+      [0x80 | 1, 65, 0, 0, 0, 2, 0, 0, 0],
     );
 
     expect(await listLatitudes(bytes)).toEqual([1, 2]);
   });
 
+  it('continues from the last valid timestamp', async () => {
+    const bytes = createFitFile(
+      createDefinition([TIMESTAMP_FIELD]),
+      [0, 64, 0, 0, 0],
+      [0, 0xff, 0xff, 0xff, 0xff],
+      createDefinition([]),
+      [0x80 | 1],
+    );
+
+    expect(await listTimestamps(bytes)).toEqual([64, NaN, 65]);
+  });
+
   it('gives NaN without an earlier timestamp', async () => {
-    expect(await listTimestamps(createFile(createDefinition([]), [0x80 | 1]))).toEqual([NaN]);
+    expect(await listTimestamps(createFitFile(createDefinition([]), [0x80 | 1]))).toEqual([NaN]);
   });
 });
 
@@ -117,7 +128,7 @@ describe('files', () => {
   it('reads messages that span the chunks of a large file', async () => {
     const latitudes = Array.from({ length: 20_000 }, (_, index) => index % 256);
     const messages = latitudes.flatMap((latitude) => [0, latitude, 0, 0, 0]);
-    const bytes = createFile(createDefinition([LATITUDE_FIELD]), messages);
+    const bytes = createFitFile(createDefinition([LATITUDE_FIELD]), messages);
 
     expect(await listLatitudes(bytes)).toEqual(latitudes);
   });
@@ -126,8 +137,9 @@ describe('files', () => {
     ['a wrong CRC', createLatitudeFile(1).with(-3, 1)],
     ['a missing CRC', createLatitudeFile(1).slice(0, -1)],
     ['an unknown header size', createLatitudeFile(1).with(0, 13)],
-    ['a message without a definition', createFile([0, 1])],
-    ['a definition from the previous file', [...createLatitudeFile(1), ...createFile([0, 1])]],
+    ['1,001 chained files', Array(1001).fill(createFitFile()).flat()],
+    ['a message without a definition', createFitFile([0, 1])],
+    ['a definition from the previous file', [...createLatitudeFile(1), ...createFitFile([0, 1])]],
   ])('refuses %s', async (_, bytes) => {
     await expect(listLatitudes(bytes)).rejects.toThrow(REFUSALS.damaged);
   });
