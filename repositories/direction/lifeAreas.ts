@@ -20,6 +20,14 @@ export function loadLifeAreas({ database }: RepositoryContext): Promise<LifeArea
   return database.read(selectLifeAreas);
 }
 
+/** A deleted area's id cannot be used again, because its former tasks still hold that handle. */
+async function assertNotDeleted(reader: Reader, lifeAreaId: string): Promise<void> {
+  const sql = 'SELECT 1 FROM LifeAreaHandle WHERE handle = ? AND lifeAreaId IS NULL';
+  if (await reader.getFirst(sql, [lifeAreaId])) {
+    throw new UserError('This life area has been deleted.');
+  }
+}
+
 /** Updates the area with `lifeAreaId`, or creates it at the end of the Roadmap. */
 export async function saveLifeArea(
   { database }: RepositoryContext,
@@ -28,6 +36,7 @@ export async function saveLifeArea(
 ): Promise<void> {
   const { name, color, description } = parseInput(lifeAreaInputSchema, input);
   await database.write(['lifeAreas'], async (transaction) => {
+    await assertNotDeleted(transaction, lifeAreaId);
     const otherAreas = (await selectLifeAreas(transaction)).filter(({ id }) => id !== lifeAreaId);
     const conflictMessage = getNameConflictMessage(name, otherAreas);
     if (conflictMessage) {

@@ -41,12 +41,21 @@ export async function loadCategoryUsage({ database }: RepositoryContext): Promis
   return rows.map((row) => ({ ...row, hasLinkedTasks: row.hasLinkedTasks === 1 }));
 }
 
+/** A deleted category's id cannot be used again, because its former entries still hold that handle. */
+async function assertNotDeleted(reader: Reader, categoryId: string): Promise<void> {
+  const sql = 'SELECT 1 FROM CategoryHandle WHERE handle = ? AND categoryId IS NOT handle';
+  if (await reader.getFirst(sql, [categoryId])) {
+    throw new UserError('This category has been deleted.');
+  }
+}
+
 /** Creates the category, or renames and recolours the one with this id. */
 export function saveExerciseCategory(
   { database }: RepositoryContext,
   category: ExerciseCategory,
 ): Promise<void> {
   return database.write(['training'], async (transaction) => {
+    await assertNotDeleted(transaction, category.id);
     const categories = await selectExerciseCategories(transaction);
     const schema = createUniqueCategorySchema(categories.filter(({ id }) => id !== category.id));
     const { id, name, color } = parseInput(schema, category);

@@ -134,6 +134,21 @@ describe('deleteLifeArea', () => {
     );
   });
 
+  it('refuses a later save of the area', async () => {
+    await deleteLifeArea(services, healthId);
+
+    const input = { name: 'Health', color: '#2C6C54', description: '' };
+    await expect(saveLifeArea(services, healthId, input)).rejects.toThrow('has been deleted');
+  });
+
+  it('gives no area to a later task that names it', async () => {
+    await deleteLifeArea(services, healthId);
+
+    await addTask({});
+
+    expect(await loadDayTasks(MONDAY)).toMatchObject([{ lifeArea: null }]);
+  });
+
   it('frees the name for a new area, which has none of the tasks', async () => {
     await addTask({});
     await deleteLifeArea(services, healthId);

@@ -131,10 +131,11 @@ describe('deleteExerciseCategory', () => {
 
 describe('after two categories are deleted in turn into a third', () => {
   let services;
+  let firstId;
   let targetId;
   beforeEach(async () => {
     services = await createTestServices();
-    const firstId = await addCategory(services, 'Yoga');
+    firstId = await addCategory(services, 'Yoga');
     const secondId = await addCategory(services, 'Stretching');
     targetId = await addCategory(services, 'Mobility');
     await addEntry(services, targetId);
@@ -166,6 +167,22 @@ describe('after two categories are deleted in turn into a third', () => {
 
     const link = { categoryName: 'Mobility', activity: { kind: 'training', categoryId: targetId } };
     expect(tasks).toMatchObject([link, link]);
+  });
+
+  it('exports only the id of the third', async () => {
+    const backup = JSON.parse(await (await exportBlob(services)).text());
+
+    const categoryIds = [
+      ...backup.ExerciseEntry.map(({ categoryId }) => categoryId),
+      ...(await loadLinks(services)).map(({ activityCategoryId }) => activityCategoryId),
+    ];
+    expect(new Set(categoryIds)).toEqual(new Set([targetId]));
+  });
+
+  it('refuses a later save of the first', async () => {
+    const category = { id: firstId, name: 'Yoga', color: '#2C6C54' };
+
+    await expect(saveExerciseCategory(services, category)).rejects.toThrow('has been deleted');
   });
 
   it('completes a linked task with an entry in the third', async () => {
