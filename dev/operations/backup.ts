@@ -52,15 +52,18 @@ export const BACKUP_OPERATIONS: Operation[] = [
     },
   },
   {
+    // sql.js has no backup API, so this builds the empty database but does not copy it.
     name: 'eraseRecords',
     kind: 'write',
     needsFreshDatabase: true,
     prepare: (services) => () => eraseRecords(services),
   },
   {
-    // The second step of an erase. It changes no row.
+    // The second step of an erase. It changes no row. On a phone it truncates the old file, at a
+    // cost that grows with its size; sql.js has discarded that file, so the time here omits it.
     name: 'purgeDeletedContent',
     kind: 'read',
+    isBounded: false,
     needsFreshDatabase: true,
     async prepare(services) {
       await eraseRecords(services);

@@ -7,7 +7,7 @@ import { shareRunGpx } from '@/services/runExport/shareRunGpx';
 import type { RunSource } from '@/shared/domain/runs/run';
 
 import type { Operation } from './operation';
-import { RUN_SIZES, TYPICAL_RUN, type RunSize } from './runSizes';
+import { MARATHON, MARATHON_BUDGET_MS, RUN_SIZES, type RunSize } from './runSizes';
 
 /** A point each second, before any generated run. */
 const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), intervalSeconds: 1 };
@@ -62,18 +62,22 @@ function defineLoadTrackOperation(size: RunSize): Operation {
   };
 }
 
-export const RUN_IMPORT_OPERATIONS: Operation[] = [
-  ...RUN_SIZES.flatMap((size) => [
-    defineStoreOperation('storeImportedRun', 'file', size),
-    defineStoreOperation('storeWatchRun', 'watch', size),
-    defineLoadTrackOperation(size),
-  ]),
-  {
-    name: 'shareRunGpx',
+/** Measures the total. The app yields after each chunk, which `npm run bench:pure` measures. */
+function defineShareOperation(size: RunSize): Operation {
+  return {
+    name: `shareRunGpx${size.nameSuffix}`,
     kind: 'read',
+    budgetMs: size === MARATHON ? MARATHON_BUDGET_MS : undefined,
     async prepare(services) {
-      const runId = await storeRun(services, await prepareSampleRun(services, 'file', TYPICAL_RUN));
+      const runId = await storeRun(services, await prepareSampleRun(services, 'file', size));
       return () => shareRunGpx(services, runId);
     },
-  },
-];
+  };
+}
+
+export const RUN_IMPORT_OPERATIONS: Operation[] = RUN_SIZES.flatMap((size) => [
+  defineStoreOperation('storeImportedRun', 'file', size),
+  defineStoreOperation('storeWatchRun', 'watch', size),
+  defineLoadTrackOperation(size),
+  defineShareOperation(size),
+]);

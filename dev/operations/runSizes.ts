@@ -3,10 +3,10 @@ export interface RunSize {
   distanceMeters: number;
 }
 
-export const TYPICAL_RUN: RunSize = { nameSuffix: '', distanceMeters: 5200 };
+export const MARATHON: RunSize = { nameSuffix: 'Marathon', distanceMeters: 42_300 };
+
+/** The limit for opening a marathon, and for all the chunks of its GPX file together. */
+export const MARATHON_BUDGET_MS = 50;
 
 /** An operation whose cost depends on the length of a run is measured with each of these. */
-export const RUN_SIZES: RunSize[] = [
-  TYPICAL_RUN,
-  { nameSuffix: 'Marathon', distanceMeters: 42_300 },
-];
+export const RUN_SIZES: RunSize[] = [{ nameSuffix: '', distanceMeters: 5200 }, MARATHON];

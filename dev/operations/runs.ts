@@ -12,11 +12,10 @@ import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Operation } from './operation';
-import { RUN_SIZES, type RunSize } from './runSizes';
+import { MARATHON_BUDGET_MS, RUN_SIZES, type RunSize } from './runSizes';
 
 const PAGE_SIZE = 40;
 const PACE_SECONDS_PER_KM = 320;
-const MARATHON_BUDGET_MS = 50;
 
 async function selectLongestRunId({ database }: TestServices): Promise<string> {
   const run = await database.read((reader) =>
