@@ -1,13 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
-
-import { SPRING } from '@/shared/constants/motion';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const PRESSED_SCALE = 0.97;
-const DISABLED_OPACITY = 0.45;
+// A transition costs less to mount than an animated style, and a screen has dozens of controls.
+const PRESS_TRANSITION: CSSTransitionProperties<ViewStyle> = {
+  transitionProperty: 'transform',
+  transitionDuration: 120,
+  transitionTimingFunction: 'ease-out',
+};
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   accessibilityLabel: string;
@@ -17,27 +25,31 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 
 /** The base of every control: requires a label, and scales down while pressed. */
 export function Touchable({ style, onPressIn, onPressOut, ...props }: TouchableProps) {
-  const scale = useSharedValue(1);
-  // Attaching an animated style is a large part of a mount, and most controls are never pressed.
-  const [hasBeenPressed, setHasBeenPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
   return (
     <AnimatedPressable
       role="button"
       {...props}
       onPressIn={(event) => {
-        setHasBeenPressed(true);
-        scale.set(withSpring(PRESSED_SCALE, SPRING));
+        setIsPressed(true);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        scale.set(withSpring(1, SPRING));
+        setIsPressed(false);
         onPressOut?.(event);
       }}
       style={[
         style,
-        props.disabled === true && { opacity: DISABLED_OPACITY },
-        hasBeenPressed && { transform: [{ scale }] },
+        props.disabled === true && styles.disabled,
+        isPressed && styles.pressed,
+        !isMotionReduced && PRESS_TRANSITION,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+  pressed: { transform: [{ scale: 0.97 }] },
+});

@@ -1,16 +1,23 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+import { View, type ViewStyle } from 'react-native';
+import Animated, {
+  cubicBezier,
+  useReducedMotion,
+  type CSSTransitionProperties,
+} from 'react-native-reanimated';
 
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, TARGET_SIZE } from '@/shared/constants/layout';
-import { FADE_DURATION_MS, SPRING } from '@/shared/constants/motion';
+import { FADE_DURATION_MS } from '@/shared/constants/motion';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 const BOX_SIZE = 24;
-const UNCHECKED_SCALE = 0.3;
-/** Low damping lets the fill overshoot once. */
-const CHECK_SPRING = { ...SPRING, damping: 14 };
+const FILL_TRANSITION: CSSTransitionProperties<ViewStyle> = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: [FADE_DURATION_MS, 2 * FADE_DURATION_MS],
+  // The curve lets the fill overshoot once.
+  transitionTimingFunction: ['ease-out', cubicBezier(0.34, 1.7, 0.64, 1)],
+};
 
 interface CheckboxProps {
   accessibilityLabel: string;
@@ -20,10 +27,7 @@ interface CheckboxProps {
 
 export function Checkbox({ accessibilityLabel, isChecked, onChange }: CheckboxProps) {
   const styles = useStyles();
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isChecked ? 1 : 0, { duration: FADE_DURATION_MS }),
-    transform: [{ scale: withSpring(isChecked ? 1 : UNCHECKED_SCALE, CHECK_SPRING) }],
-  }));
+  const isMotionReduced = useReducedMotion();
   return (
     <Touchable
       role="checkbox"
@@ -33,7 +37,14 @@ export function Checkbox({ accessibilityLabel, isChecked, onChange }: CheckboxPr
       style={styles.target}
     >
       <View style={[styles.box, styles.outline]} />
-      <Animated.View style={[styles.box, styles.fill, fillStyle]}>
+      <Animated.View
+        style={[
+          styles.box,
+          styles.fill,
+          !isChecked && styles.hiddenFill,
+          !isMotionReduced && FILL_TRANSITION,
+        ]}
+      >
         <Icon name="check" size={15} color="onAccent" />
       </Animated.View>
     </Touchable>
@@ -53,4 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
   box: { position: 'absolute', width: BOX_SIZE, height: BOX_SIZE, borderRadius: RADII.pill },
   outline: { borderWidth: 1.5, borderColor: colors.switchOff },
   fill: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentFill },
+  hiddenFill: { opacity: 0, transform: [{ scale: 0.3 }] },
 }));
