@@ -45,24 +45,26 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
     }
   }
 
+  function renderRow(area: LifeAreaProgress, index: number) {
+    const moveRow = (toIndex: number) => void moveArea(index, toIndex);
+    return (
+      <View key={area.id}>
+        <RoadmapRow area={area} reorderProps={getReorderProps(index, areas.length, moveRow)} />
+        {index < areas.length - 1 && <Divider />}
+      </View>
+    );
+  }
+
+  // Draggable rows are slow to mount, so plain ones paint first.
+  if (isFirstRender) {
+    return <View>{areas.slice(0, FIRST_RENDER_ROW_COUNT).map(renderRow)}</View>;
+  }
   return (
     <Sortable.Grid
       key={failureCount}
-      data={isFirstRender ? areas.slice(0, FIRST_RENDER_ROW_COUNT) : areas}
+      data={areas}
       keyExtractor={(area) => area.id}
-      renderItem={({ item, index }) => (
-        <View>
-          <RoadmapRow
-            area={item}
-            reorderProps={getReorderProps(
-              index,
-              areas.length,
-              (toIndex) => void moveArea(index, toIndex),
-            )}
-          />
-          {index < areas.length - 1 && <Divider />}
-        </View>
-      )}
+      renderItem={({ item, index }) => renderRow(item, index)}
       sortEnabled={areas.length > 1}
       onDragStart={() => services.adapters.haptics.playFeedback('light')}
       onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}

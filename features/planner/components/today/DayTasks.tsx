@@ -10,16 +10,20 @@ import { Text } from '@/shared/components/Text';
 import { countDaysBetween, type LocalDate } from '@/shared/domain/localDate';
 import { MAX_DAYS_AHEAD } from '@/shared/domain/planner/repeat';
 import { PRIORITIES, type TaskListItem } from '@/shared/domain/planner/task';
+import { useIsFirstRender } from '@/shared/hooks/useIsFirstRender';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { describeProgress } from '../../describeProgress';
 import { PagedTasks } from '../PagedTasks';
+import { TaskList } from '../TaskList';
 import { AllDoneNote } from './AllDoneNote';
 import { PriorityGroup } from './PriorityGroup';
 
 /** On a shorter screen the empty state's illustration would push its button out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 780;
+/** About as many rows as fit below the header. */
+const FIRST_RENDER_ROW_COUNT = 5;
 
 interface DayTasksProps {
   date: LocalDate;
@@ -41,6 +45,7 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
   const navigation = useStackNavigation();
   const { today } = useLocalContext();
   const { height } = useWindowDimensions();
+  const isFirstRender = useIsFirstRender();
   const addTask = () => navigation.navigate('TaskEditor', { dueDate: date });
   const totalCount = tasks.length;
   const doneCount = tasks.filter((task) => task.isCompleted).length;
@@ -84,7 +89,12 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
         />
       </SectionHeader>
       {totalCount === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
-      <PagedTasks tasks={tasks} renderTasks={renderGroups} />
+      {/* Draggable rows are slow to mount, so plain ones paint first. */}
+      {isFirstRender ? (
+        <TaskList tasks={tasks.slice(0, FIRST_RENDER_ROW_COUNT)} />
+      ) : (
+        <PagedTasks tasks={tasks} renderTasks={renderGroups} />
+      )}
       <AllDoneNote isAllDone={hasRatio && doneCount === totalCount} isToday={date === today} />
     </View>
   );
