@@ -5,6 +5,8 @@ const SCROLL_FRAME_COUNT = 120;
 const SCROLL_POINTS_PER_FRAME = 30;
 /** Lets the animations and background work of one sample end before the next. */
 const SETTLE_MS = 1000;
+/** The time for which a finger touches the screen in a quick tap. */
+const TAP_DURATION_MS = 80;
 
 /** Runs in the page. Resolves to the time after the first frame that shows `selector`. */
 function installPaintTimer() {
@@ -64,8 +66,16 @@ export async function measureTapMs(target: Locator, ...resultSelectors: string[]
   await target.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await target.boundingBox();
   await page.waitForTimeout(SETTLE_MS);
+  const session = await page.context().newCDPSession(page);
   // Unlike `target.tap`, this runs no checks in the page during the measurement.
-  const sendTap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  async function sendTap() {
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await Promise.all([
+      session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints }),
+      page.waitForTimeout(TAP_DURATION_MS),
+    ]);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
   return measureInputMs(page, 'pointerup', sendTap, resultSelectors);
 }
 
