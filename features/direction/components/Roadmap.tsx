@@ -7,15 +7,12 @@ import Sortable from 'react-native-sortables';
 
 import { runWrite, useServices } from '@/features/core';
 import { reorderLifeAreas } from '@/repositories/direction/lifeAreas';
+import { DeferredRows } from '@/shared/components/DeferredRows';
 import { Divider } from '@/shared/components/Divider';
 import { DRAG_DELAY_MS, getReorderProps } from '@/shared/components/reorderProps';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
-import { useIsFirstRender } from '@/shared/hooks/useIsFirstRender';
 
 import { RoadmapRow } from './RoadmapRow';
-
-/** About as many rows as fit below the mission. */
-const FIRST_RENDER_ROW_COUNT = 5;
 
 interface RoadmapProps {
   areas: LifeAreaProgress[];
@@ -27,7 +24,6 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
   const services = useServices();
   // Deferred, so that a tab switch does not wait for the grid to render.
   const isFocused = useDeferredValue(useIsFocused());
-  const isFirstRender = useIsFirstRender();
   // The grid keeps a dropped order by itself. After a failed write, a new key restores the stored one.
   const [failureCount, setFailureCount] = useState(0);
 
@@ -55,29 +51,27 @@ export function Roadmap({ areas, scrollViewRef }: RoadmapProps) {
     );
   }
 
-  // Draggable rows are slow to mount, so plain ones paint first.
-  if (isFirstRender) {
-    return <View>{areas.slice(0, FIRST_RENDER_ROW_COUNT).map(renderRow)}</View>;
-  }
   return (
-    <Sortable.Grid
-      key={failureCount}
-      data={areas}
-      keyExtractor={(area) => area.id}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      sortEnabled={areas.length > 1}
-      onDragStart={() => services.adapters.haptics.playFeedback('light')}
-      onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}
-      scrollableRef={scrollViewRef}
-      // Auto-scroll runs a callback on every frame, even without a drag.
-      autoScrollEnabled={isFocused}
-      dragActivationDelay={DRAG_DELAY_MS}
-      overDrag="vertical"
-      activeItemScale={1.04}
-      activeItemShadowOpacity={0}
-      enableActiveItemSnap={false}
-      itemEntering={null}
-      itemExiting={null}
-    />
+    <DeferredRows items={areas} renderInitialRows={(items) => items.map(renderRow)}>
+      <Sortable.Grid
+        key={failureCount}
+        data={areas}
+        keyExtractor={(area) => area.id}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        sortEnabled={areas.length > 1}
+        onDragStart={() => services.adapters.haptics.playFeedback('light')}
+        onDragEnd={({ fromIndex, toIndex }) => void moveArea(fromIndex, toIndex)}
+        scrollableRef={scrollViewRef}
+        // Auto-scroll runs a callback on every frame, even without a drag.
+        autoScrollEnabled={isFocused}
+        dragActivationDelay={DRAG_DELAY_MS}
+        overDrag="vertical"
+        activeItemScale={1.04}
+        activeItemShadowOpacity={0}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+      />
+    </DeferredRows>
   );
 }

@@ -3,6 +3,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 
 import { Button } from '@/shared/components/Button';
+import { DeferredRows } from '@/shared/components/DeferredRows';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -10,7 +11,6 @@ import { Text } from '@/shared/components/Text';
 import { countDaysBetween, type LocalDate } from '@/shared/domain/localDate';
 import { MAX_DAYS_AHEAD } from '@/shared/domain/planner/repeat';
 import { PRIORITIES, type TaskListItem } from '@/shared/domain/planner/task';
-import { useIsFirstRender } from '@/shared/hooks/useIsFirstRender';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
@@ -22,8 +22,6 @@ import { PriorityGroup } from './PriorityGroup';
 
 /** On a shorter screen the empty state's illustration would push its button out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 780;
-/** About as many rows as fit below the header. */
-const FIRST_RENDER_ROW_COUNT = 5;
 
 interface DayTasksProps {
   date: LocalDate;
@@ -45,7 +43,6 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
   const navigation = useStackNavigation();
   const { today } = useLocalContext();
   const { height } = useWindowDimensions();
-  const isFirstRender = useIsFirstRender();
   const addTask = () => navigation.navigate('TaskEditor', { dueDate: date });
   const totalCount = tasks.length;
   const doneCount = tasks.filter((task) => task.isCompleted).length;
@@ -89,12 +86,9 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
         />
       </SectionHeader>
       {totalCount === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
-      {/* Draggable rows are slow to mount, so plain ones paint first. */}
-      {isFirstRender ? (
-        <TaskList tasks={tasks.slice(0, FIRST_RENDER_ROW_COUNT)} />
-      ) : (
+      <DeferredRows items={tasks} renderInitialRows={(items) => <TaskList tasks={items} />}>
         <PagedTasks tasks={tasks} renderTasks={renderGroups} />
-      )}
+      </DeferredRows>
       <AllDoneNote isAllDone={hasRatio && doneCount === totalCount} isToday={date === today} />
     </View>
   );
