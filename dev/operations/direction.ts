@@ -1,4 +1,3 @@
-import { addLifeArea } from '@/dev/testing/directionRecords';
 import type { RepositoryContext } from '@/repositories/database';
 import {
   deleteLifeArea,
@@ -81,17 +80,12 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     },
   },
   {
-    // The area has a tenth of all tasks.
     name: 'deleteLifeArea',
     kind: 'write',
+    needsFreshDatabase: true,
     async prepare(services) {
-      const lifeAreaId = await addLifeArea(services, services.generateId());
-      await services.database.write(['tasks'], (transaction) =>
-        transaction.run('UPDATE Task SET lifeAreaHandle = ? WHERE rowid % 10 = 0', [lifeAreaId]),
-      );
-      // Otherwise the measured write would reset the log that this setup has filled.
-      await services.database.runMaintenance('PRAGMA wal_checkpoint(TRUNCATE)');
-      return () => deleteLifeArea(services, lifeAreaId);
+      const area = await loadFirstArea(services);
+      return () => deleteLifeArea(services, area.id);
     },
   },
 ];
