@@ -24,10 +24,12 @@ export async function storeRunAnalysis(
     ],
   );
   await transaction.run('DELETE FROM RunEffort WHERE runKey = ?', [runKey]);
-  for (const effort of computeEfforts(timeline)) {
+  const efforts = computeEfforts(timeline);
+  if (efforts.length > 0) {
     await transaction.run(
-      'INSERT INTO RunEffort (runKey, distanceMeters, seconds) VALUES (?, ?, ?)',
-      [runKey, effort.distanceMeters, effort.seconds],
+      `INSERT INTO RunEffort (runKey, distanceMeters, seconds)
+       VALUES ${efforts.map(() => '(?, ?, ?)').join()}`,
+      efforts.flatMap(({ distanceMeters, seconds }) => [runKey, distanceMeters, seconds]),
     );
   }
 }

@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 
-import { getDistanceMeters } from './haversine';
+import { isFartherThan } from './haversine';
 import type { LocationFix, RunPoint } from './run';
 
 export const MAX_ACCURACY_METERS = 30;
@@ -9,7 +9,7 @@ export const MAX_SPEED_METERS_PER_SECOND = 12;
 const DISTANCE_EPSILON_METERS = 1e-6;
 
 // Each use of an import is a module lookup, which is slow in a function that runs for every point.
-const getStepMeters = getDistanceMeters;
+const isStepLongerThan = isFartherThan;
 const MAX_METERS_PER_MS = MAX_SPEED_METERS_PER_SECOND / MS_PER_SECOND;
 
 export type RejectionReason = 'accuracy' | 'timestamp' | 'speed';
@@ -29,7 +29,7 @@ export function getRejectionReason(
     return 'timestamp';
   }
   const maxMeters = MAX_METERS_PER_MS * (fix.t - lastKeptFix.t);
-  return getStepMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
+  return isStepLongerThan(lastKeptFix, fix, maxMeters + DISTANCE_EPSILON_METERS) ? 'speed' : null;
 }
 
 /**
