@@ -63,9 +63,9 @@ async function measureInputMs(
 
 export async function measureTapMs(target: Locator, ...resultSelectors: string[]) {
   const page = target.page();
+  await page.waitForTimeout(SETTLE_MS);
   await target.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await target.boundingBox();
-  await page.waitForTimeout(SETTLE_MS);
   const session = await page.context().newCDPSession(page);
   // Unlike `target.tap`, this runs no checks in the page during the measurement.
   async function sendTap() {
