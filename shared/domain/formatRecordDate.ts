@@ -2,8 +2,13 @@ import type { Formatter } from './formatter';
 import type { LocalDate } from './localDate';
 
 /** Names the date of a past record. After westward travel it can follow `today`, yet is not "Tomorrow". */
-export function formatRecordDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
+export function formatRecordDate(
+  date: LocalDate,
+  today: LocalDate,
+  formatter: Formatter,
+  style: 'long' | 'short' = 'long',
+): string {
   return date > today
-    ? formatter.formatDate(date, 'long')
-    : formatter.formatRelativeDate(date, 'long');
+    ? formatter.formatDate(date, style)
+    : formatter.formatRelativeDate(date, style);
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
+import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import type { RunListItem, RunSource } from '@/shared/domain/runs/run';
 import { formatRunStartTime, SOURCE_NAMES } from '@/shared/domain/runs/runText';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
@@ -37,11 +38,7 @@ export function RunRow({ run, isTimeShown = false }: RunRowProps) {
   const { distance, duration, pace, units } = useRunFigures(run);
   const isSaved = run.state === 'saved';
   const title = `${distance} ${units}`;
-  // After travelling west, a run's date can be later than today, and must not read "Tomorrow".
-  const dateText =
-    run.date > today
-      ? formatter.formatDate(run.date, 'short')
-      : formatter.formatRelativeDate(run.date, 'short');
+  const dateText = formatRecordDate(run.date, today, formatter, 'short');
   const startText = isTimeShown ? (formatRunStartTime(run, formatter) ?? 'Indoors') : dateText;
   const status = isSaved ? SOURCE_NAMES[run.source] : 'Review';
   return (
