@@ -13,7 +13,7 @@ import { useServices } from '@/features/core';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { FADE_DURATION_MS, PAN_ACTIVATION_DISTANCE, SPRING } from '@/shared/constants/motion';
+import { FADE_DURATION_MS, PAN_ACTIVATION_POINTS, SPRING } from '@/shared/constants/motion';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 /** A swipe that ends beyond this many points deletes the row; a shorter one springs back. */
@@ -64,8 +64,8 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   const startDelete = () => void deleteItem();
 
   const swipe = usePanGesture({
-    activeOffsetX: -PAN_ACTIVATION_DISTANCE,
-    failOffsetY: [-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE],
+    activeOffsetX: -PAN_ACTIVATION_POINTS,
+    failOffsetY: [-PAN_ACTIVATION_POINTS, PAN_ACTIVATION_POINTS],
     onActivate: () => {
       'worklet';
       scheduleOnRN(setSwipedItemId, itemId);

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import { PAN_ACTIVATION_DISTANCE, SPRING } from '@/shared/constants/motion';
+import { PAN_ACTIVATION_POINTS, SPRING } from '@/shared/constants/motion';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -77,8 +77,8 @@ export function WeekStrip({ date, progress, onSelectDate }: WeekStripProps) {
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const stepWeek = (weekCount: number) => onSelectDate(addDays(date, weekCount * DAYS_PER_WEEK));
   const swipe = usePanGesture({
-    activeOffsetX: [-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE],
-    failOffsetY: [-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE],
+    activeOffsetX: [-PAN_ACTIVATION_POINTS, PAN_ACTIVATION_POINTS],
+    failOffsetY: [-PAN_ACTIVATION_POINTS, PAN_ACTIVATION_POINTS],
     onUpdate: ({ translationX }) => {
       'worklet';
       offsetX.set(translationX);
