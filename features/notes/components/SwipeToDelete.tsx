@@ -76,7 +76,9 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
-      if (canceled || translationX + velocityX * MOMENTUM_SECONDS > -DELETE_THRESHOLD_POINTS) {
+      // translationX excludes the distance that the finger moved before the gesture activated.
+      const swipePoints = PAN_ACTIVATION_POINTS - translationX - velocityX * MOMENTUM_SECONDS;
+      if (canceled || swipePoints < DELETE_THRESHOLD_POINTS) {
         offsetX.set(withSpring(0, SPRING));
         return;
       }
