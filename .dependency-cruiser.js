@@ -28,7 +28,10 @@ module.exports = {
     },
     {
       name: 'data-layers-exclude-react',
-      from: { path: '^(services|repositories|shared/domain)/', pathNot: '^services/platform/' },
+      from: {
+        path: '^(services|repositories|shared/domain|shared/utils)/',
+        pathNot: '^services/platform/',
+      },
       to: { path: 'node_modules/(react|react-native)/' },
     },
   ].map((rule) => ({ ...rule, severity: 'error' })),

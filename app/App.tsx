@@ -9,7 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '@/services/createServices';
-import { getUserMessage, logError } from '@/shared/domain/errors';
+import { getUserMessage, logError } from '@/shared/utils/errors';
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';

@@ -3,11 +3,11 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '@/features/core';
 import { createFormatter } from '@/shared/domain/formatter';
 import { MS_PER_MINUTE } from '@/shared/domain/localDate';
-import { shareStructure } from '@/shared/domain/structuralSharing';
-import { subscribeToTicks } from '@/shared/domain/ticks';
 import { getToday } from '@/shared/domain/timeZone';
 import { LocalContext } from '@/shared/hooks/useLocalContext';
 import type { Adapters } from '@/shared/types/adapters';
+import { shareStructure } from '@/shared/utils/structuralSharing';
+import { subscribeToTicks } from '@/shared/utils/ticks';
 
 function readLocalState({ clock, getLocale }: Adapters) {
   return { today: getToday(clock), timeZone: clock.getTimeZone(), locale: getLocale() };

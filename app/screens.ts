@@ -1,3 +1,5 @@
+import { ACTIVITY_FILE_SCREENS } from '@/features/activityFiles';
+import { BACKUP_SCREENS } from '@/features/backup';
 import { DIRECTION_SCREENS } from '@/features/direction';
 import { MANTRA_SCREENS } from '@/features/mantra';
 import { MEDITATION_SCREENS } from '@/features/meditation';
@@ -5,7 +7,6 @@ import { NOTE_SCREENS } from '@/features/notes';
 import { PLANNER_SCREENS } from '@/features/planner';
 import { RECORDING_SCREENS } from '@/features/recording';
 import { REVIEW_SCREENS } from '@/features/review';
-import { RUN_IMPORT_SCREENS } from '@/features/runImport';
 import { RUN_SCREENS } from '@/features/runs';
 import { SETTINGS_SCREENS } from '@/features/settings';
 import { TRAINING_SCREENS } from '@/features/training';
@@ -16,7 +17,7 @@ export const SCREENS: ScreenRegistry = {
   ...PLANNER_SCREENS,
   ...RECORDING_SCREENS,
   ...RUN_SCREENS,
-  ...RUN_IMPORT_SCREENS,
+  ...ACTIVITY_FILE_SCREENS,
   ...TRAINING_SCREENS,
   ...MEDITATION_SCREENS,
   ...MANTRA_SCREENS,
@@ -24,4 +25,5 @@ export const SCREENS: ScreenRegistry = {
   ...REVIEW_SCREENS,
   ...NOTE_SCREENS,
   ...SETTINGS_SCREENS,
+  ...BACKUP_SCREENS,
 };

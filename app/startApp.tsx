@@ -4,8 +4,8 @@ import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 
 import type { Services } from '@/services/createServices';
 import { createServicesLoader } from '@/services/createServicesLoader';
-import { logError } from '@/shared/domain/errors';
 import type { Adapters } from '@/shared/types/adapters';
+import { logError } from '@/shared/utils/errors';
 
 import { App } from './App';
 

@@ -1,5 +1,7 @@
-import { addLifeArea, writeNote } from './support/direction';
-import { addEntry, openLogSegment, saveForm, stopTimer } from './support/log';
+import { addLifeArea } from './support/direction';
+import { openLogSegment, saveForm } from './support/log';
+import { stopTimer } from './support/meditation';
+import { writeNote } from './support/notes';
 import {
   addTask,
   getTaskButton,
@@ -11,6 +13,7 @@ import {
 import { holdToEnd, setLocationState } from './support/recording';
 import { openDayPage, openWeeklyReview } from './support/review';
 import { expect, test } from './support/test';
+import { addEntry } from './support/training';
 
 test.describe('a task linked to a 1 km run', () => {
   test.beforeEach(async ({ app }) => {

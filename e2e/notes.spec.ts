@@ -1,4 +1,4 @@
-import { swipeNote, writeNote } from './support/direction';
+import { swipeNote, writeNote } from './support/notes';
 import { expect, test } from './support/test';
 
 const SELECT_NOTES = 'SELECT * FROM Note ORDER BY id';

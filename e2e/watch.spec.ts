@@ -1,6 +1,6 @@
 import { createWatchPayload } from '../dev/samples/watchPayloads';
-import { sendWatchFile } from './support/runImport';
 import { expect, test } from './support/test';
+import { sendWatchFile } from './support/watch';
 
 const TOAST = 'New 1.20 km run from your watch';
 

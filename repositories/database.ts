@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/shared/domain/serialQueue';
 import type { Clock } from '@/shared/types/clock';
 import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
+import { createSerialQueue } from '@/shared/utils/serialQueue';
 
 /** Tables that change together. A live query re-reads when one of its groups changes. */
 export const TABLE_GROUPS = [

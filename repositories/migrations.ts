@@ -1,5 +1,5 @@
-import { UserError } from '@/shared/domain/errors';
 import type { SqlExecutor } from '@/shared/types/sqlConnection';
+import { UserError } from '@/shared/utils/errors';
 
 import { runTransaction } from './database';
 import { DIRECTION_SCHEMA } from './schema/direction';

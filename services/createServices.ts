@@ -1,10 +1,10 @@
 import { createDatabase, type RepositoryContext } from '@/repositories/database';
 import { migrateDatabase } from '@/repositories/migrations';
-import { catchUpOccurrences } from '@/repositories/occurrences';
-import { logError } from '@/shared/domain/errors';
+import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { createRecorder, type Recorder } from '@/services/recording/createRecorder';
 import type { Adapters } from '@/shared/types/adapters';
+import { logError } from '@/shared/utils/errors';
 
-import { createRecorder, type Recorder } from './recorder/createRecorder';
 import { startWatchReceiver, type WatchReceiver } from './watch/startWatchReceiver';
 
 export interface Services extends RepositoryContext {

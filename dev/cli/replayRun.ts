@@ -6,7 +6,7 @@ import { recordRoute } from '@/dev/routes/recordRoute';
 import { createInputFile } from '@/dev/standIns/memoryFiles';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { loadRunTrack } from '@/repositories/runs/runRows';
-import { importRunFile } from '@/services/runImport/importRunFile';
+import { importRunFile } from '@/services/activityFiles/importRunFile';
 import { computeEfforts } from '@/shared/domain/runs/efforts';
 import { computeSplits } from '@/shared/domain/runs/splits';
 import { createTimeline } from '@/shared/domain/runs/timeline';

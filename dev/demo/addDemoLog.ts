@@ -5,8 +5,8 @@ import { saveExerciseEntry } from '@/repositories/training/entries';
 import type { Services } from '@/services/createServices';
 import { PALETTE } from '@/shared/constants/colors';
 import { addDays, getWeekday } from '@/shared/domain/localDate';
-import { toNameKey } from '@/shared/domain/text';
 import { getToday, toInstant, type LocalDateTime } from '@/shared/domain/timeZone';
+import { toNameKey } from '@/shared/utils/text';
 
 import { createRandom, type Random } from './random';
 

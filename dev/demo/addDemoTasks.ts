@@ -1,6 +1,6 @@
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
-import { catchUpOccurrences } from '@/repositories/occurrences';
 import { saveFocus } from '@/repositories/planner/focus';
+import { catchUpOccurrences } from '@/repositories/planner/occurrences';
 import { loadSeriesList } from '@/repositories/planner/seriesList';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';

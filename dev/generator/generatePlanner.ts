@@ -1,5 +1,5 @@
 import { saveMission } from '@/repositories/direction/mission';
-import { catchUpOccurrences } from '@/repositories/occurrences';
+import { catchUpOccurrences } from '@/repositories/planner/occurrences';
 import { PRIORITIES } from '@/shared/domain/planner/task';
 
 import {

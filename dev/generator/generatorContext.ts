@@ -1,11 +1,11 @@
 import type { Random } from '@/dev/demo/random';
-import type { Services } from '@/services/createServices';
 import { TABLE_GROUPS } from '@/repositories/database';
+import type { Services } from '@/services/createServices';
 import { PALETTE_COLORS } from '@/shared/constants/colors';
 import type { LocalDate } from '@/shared/domain/localDate';
-import { toNameKey } from '@/shared/domain/text';
 import { getUtcOffsetMinutes, toInstant } from '@/shared/domain/timeZone';
 import type { SqlValue } from '@/shared/types/sqlConnection';
+import { toNameKey } from '@/shared/utils/text';
 
 export interface GeneratorContext {
   services: Services;

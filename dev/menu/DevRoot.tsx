@@ -4,8 +4,8 @@ import { Platform, Pressable, StyleSheet, useColorScheme, View } from 'react-nat
 
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
-import { logError } from '@/shared/domain/errors';
 import { ColorSchemeContext, useTheme } from '@/shared/hooks/useTheme';
+import { logError } from '@/shared/utils/errors';
 
 import { MIN_STATUS_BAR_HEIGHT } from '../browserStyles';
 import type { DevTools } from '../devTools';

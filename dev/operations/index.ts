@@ -1,24 +1,28 @@
+import { ACTIVITY_FILE_OPERATIONS } from './activityFiles';
 import { BACKUP_OPERATIONS } from './backup';
 import { DIRECTION_OPERATIONS } from './direction';
-import { LOG_OPERATIONS } from './log';
+import { MANTRA_OPERATIONS } from './mantra';
+import { MEDITATION_OPERATIONS } from './meditation';
 import { NOTE_OPERATIONS } from './notes';
+import type { Operation } from './operation';
 import { PLANNER_OPERATIONS } from './planner';
 import { RECORDING_OPERATIONS } from './recording';
 import { REVIEW_OPERATIONS } from './review';
-import { RUN_IMPORT_OPERATIONS } from './runImport';
 import { RUN_OPERATIONS } from './runs';
 import { STARTUP_OPERATIONS } from './startup';
-import type { Operation } from './operation';
+import { TRAINING_OPERATIONS } from './training';
 
 export const OPERATIONS: Operation[] = [
   ...BACKUP_OPERATIONS,
   ...DIRECTION_OPERATIONS,
-  ...LOG_OPERATIONS,
+  ...TRAINING_OPERATIONS,
+  ...MEDITATION_OPERATIONS,
+  ...MANTRA_OPERATIONS,
   ...NOTE_OPERATIONS,
   ...PLANNER_OPERATIONS,
   ...RECORDING_OPERATIONS,
   ...REVIEW_OPERATIONS,
-  ...RUN_IMPORT_OPERATIONS,
+  ...ACTIVITY_FILE_OPERATIONS,
   ...RUN_OPERATIONS,
   ...STARTUP_OPERATIONS,
 ];

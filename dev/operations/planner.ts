@@ -1,6 +1,4 @@
 import type { TestServices } from '@/dev/testing/createTestServices';
-import { ensureOccurrences } from '@/repositories/occurrences';
-import { reopenLinkedTasks } from '@/repositories/linkedTasks';
 import {
   countEarlierTasks,
   moveTasksToToday,
@@ -9,6 +7,8 @@ import {
 } from '@/repositories/planner/earlierTasks';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { saveFocus } from '@/repositories/planner/focus';
+import { reopenLinkedTasks } from '@/repositories/planner/linkedTasks';
+import { ensureOccurrences } from '@/repositories/planner/occurrences';
 import { loadDayPlan, loadHistory } from '@/repositories/planner/plans';
 import { deleteSeries, updateSeries } from '@/repositories/planner/series';
 import { loadSeriesList } from '@/repositories/planner/seriesList';

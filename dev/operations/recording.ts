@@ -1,6 +1,6 @@
 import { createSyntheticRoute, getDestination } from '@/dev/routes/createSyntheticRoute';
 import type { TestServices } from '@/dev/testing/createTestServices';
-import { createRecorder } from '@/services/recorder/createRecorder';
+import { createRecorder } from '@/services/recording/createRecorder';
 
 import type { Operation } from './operation';
 import { RUN_SIZES, type RunSize } from './runSizes';

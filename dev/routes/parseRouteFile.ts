@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { UserError } from '@/shared/domain/errors';
 import { instantSchema } from '@/shared/domain/fieldSchemas';
 import type { RunPoint } from '@/shared/domain/runs/run';
 import { unfilteredPointSchema } from '@/shared/domain/runs/runSchemas';
+import { UserError } from '@/shared/utils/errors';
 
 const routeFileSchema = v.pipe(
   v.string(),

@@ -1,4 +1,4 @@
-import type { WatchPayload } from '@/shared/domain/watch/watchPayload';
+import type { WatchPayload } from '@/services/watch/watchPayload';
 
 import { createSampleTrack, type SampleOptions } from './sampleTrack';
 

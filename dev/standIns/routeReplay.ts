@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SAMPLE_ROUTES, type SampleRouteName } from '@/dev/routes/sampleRoutes';
-import { logError } from '@/shared/domain/errors';
 import type { GpsStatus } from '@/shared/domain/recording/gpsStatus';
 import type { LocationFix } from '@/shared/domain/runs/run';
+import { logError } from '@/shared/utils/errors';
 
 import type { AdjustableClock } from './adjustableClock';
 import type { MemoryLocation } from './memoryLocation';

@@ -1,7 +1,7 @@
 import type { RepositoryContext } from '@/repositories/database';
 import { saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { loadNoteDraft, saveNote } from '@/repositories/notes/notes';
-import { ensureOccurrences } from '@/repositories/occurrences';
+import { ensureOccurrences } from '@/repositories/planner/occurrences';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { createTask } from '@/repositories/planner/tasks';
 import { PALETTE } from '@/shared/constants/colors';

@@ -1,6 +1,6 @@
 import { createInputFile } from '@/dev/standIns/memoryFiles';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
-import { importRunFile } from '@/services/runImport/importRunFile';
+import { importRunFile } from '@/services/activityFiles/importRunFile';
 
 import type { TestServices } from './createTestServices';
 

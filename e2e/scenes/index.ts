@@ -1,13 +1,17 @@
+import { ACTIVITY_FILE_SCENES } from './activityFiles';
+import { BACKUP_SCENES } from './backup';
 import { DIRECTION_SCENES } from './direction';
 import { FAILURE_SCENES } from './failure';
-import { LOG_SCENES } from './log';
+import { MANTRA_SCENES } from './mantra';
+import { MEDITATION_SCENES } from './meditation';
 import { NOTE_SCENES } from './notes';
 import { PLANNER_SCENES } from './planner';
 import { RECORDING_SCENES } from './recording';
 import { REVIEW_SCENES } from './review';
-import { RUN_IMPORT_SCENES } from './runImport';
 import { RUN_SCENES } from './runs';
 import { SETTINGS_SCENES } from './settings';
+import { TRAINING_SCENES } from './training';
+import { WATCH_SCENES } from './watch';
 
 /**
  * A scene is `async (app, capture) => {}`. It walks a fresh app through related states and awaits
@@ -17,11 +21,15 @@ export const SCENES = Object.entries({
   ...PLANNER_SCENES,
   ...RECORDING_SCENES,
   ...RUN_SCENES,
-  ...RUN_IMPORT_SCENES,
-  ...LOG_SCENES,
+  ...ACTIVITY_FILE_SCENES,
+  ...WATCH_SCENES,
+  ...TRAINING_SCENES,
+  ...MEDITATION_SCENES,
+  ...MANTRA_SCENES,
   ...DIRECTION_SCENES,
   ...REVIEW_SCENES,
   ...NOTE_SCENES,
   ...SETTINGS_SCENES,
+  ...BACKUP_SCENES,
   ...FAILURE_SCENES,
 });

@@ -1,4 +1,4 @@
-import { swipeNote, writeNote } from '../support/direction';
+import { swipeNote, writeNote } from '../support/notes';
 import { expect } from '../support/test';
 
 const LONG_TITLE = 'Everything I want to remember from the walk along the coast path last summer';

@@ -7,7 +7,7 @@ import {
   openSampleRun,
   runSql,
   selectMenuAction,
-} from '../support/savedRuns';
+} from '../support/runs';
 
 /** A bright sky over a pale field, which is the hardest backdrop for white text. */
 function getBrightPhotoColor(x, y) {

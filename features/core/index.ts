@@ -1,3 +1,4 @@
+export { combineQueries } from './combineQueries';
 export { runWrite } from './runWrite';
 export { showLinkedTaskToast } from './showLinkedTaskToast';
 export { useAutosave, useFlushBeforeExit } from './hooks/useAutosave';

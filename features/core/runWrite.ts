@@ -1,5 +1,5 @@
 import { showToast } from '@/shared/components/overlays/toastStore';
-import { getUserMessage, logError } from '@/shared/domain/errors';
+import { getUserMessage, logError } from '@/shared/utils/errors';
 
 const WRITE_FAILURE_MESSAGE =
   'That wasn’t saved. Check that your phone has free space, then try again.';

@@ -1,5 +1,5 @@
 import type { RepositoryContext } from '@/repositories/database';
-import { reopenLinkedTasks, type LinkedTask } from '@/repositories/linkedTasks';
+import { reopenLinkedTasks, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { showToast } from '@/shared/components/overlays/toastStore';
 
 import { runWrite } from './runWrite';

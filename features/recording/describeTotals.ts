@@ -1,6 +1,6 @@
+import { formatRunFigures } from '@/features/runs';
 import type { Formatter } from '@/shared/domain/formatter';
 import type { RunTotals } from '@/shared/domain/runs/run';
-import { formatRunFigures } from '@/shared/domain/runs/runText';
 import type { Units } from '@/shared/domain/settings';
 
 /** Returns text such as "3.42 km in 17:27". */

@@ -1,1 +1,2 @@
 export { TitleSuggestions } from './components/TitleSuggestions';
+export type { TitleSuggestion } from './parseTaskTitle';

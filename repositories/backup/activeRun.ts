@@ -1,4 +1,4 @@
-import { UserError } from '@/shared/domain/errors';
+import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext } from '../database';
 

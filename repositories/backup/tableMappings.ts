@@ -4,8 +4,8 @@ import {
   type EntityName,
 } from '@/shared/domain/backup/backupFormat';
 import { toNoteSearchText } from '@/shared/domain/notes/searchText';
-import { toNameKey } from '@/shared/domain/text';
 import type { SqlValue } from '@/shared/types/sqlConnection';
+import { toNameKey } from '@/shared/utils/text';
 
 import { getCategoryIdSql } from '../handles';
 import { REPEAT_COLUMNS, RESOLVED_TEMPLATE_COLUMNS } from '../planner/columns';

@@ -5,9 +5,9 @@ import {
   type LifeArea,
   type LifeAreaInput,
 } from '@/shared/domain/direction/lifeArea';
-import { UserError } from '@/shared/domain/errors';
 import { parseInput } from '@/shared/domain/fieldSchemas';
-import { toNameKey } from '@/shared/domain/text';
+import { UserError } from '@/shared/utils/errors';
+import { toNameKey } from '@/shared/utils/text';
 
 export function selectLifeAreas(reader: Reader): Promise<LifeArea[]> {
   return reader.getAll<LifeArea>(

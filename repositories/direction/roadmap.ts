@@ -1,6 +1,6 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
 import { getLifeAreaIdSql } from '@/repositories/handles';
-import { tryEnsureOccurrences } from '@/repositories/occurrences';
+import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 

@@ -6,10 +6,10 @@ import {
   type LocalDate,
 } from '@/shared/domain/localDate';
 import { mantraInputSchema } from '@/shared/domain/mantra/mantra';
-import { findLongestStreak } from '@/shared/domain/mantra/streak';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
+import { findLongestStreak } from './streak';
 
 const STREAK_BLOCK_DAYS = 365;
 

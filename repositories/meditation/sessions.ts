@@ -1,3 +1,4 @@
+import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 import {
@@ -14,7 +15,6 @@ import type { Clock } from '@/shared/types/clock';
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
 
 const SELECT_ITEMS =
   'SELECT id, startedAt, utcOffsetMinutes, date, minutes, note FROM MeditationSession';

@@ -1,3 +1,4 @@
+import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import {
   roundTimerDuration,
   type MeditationSessionInput,
@@ -6,7 +7,6 @@ import {
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import type { LinkedTask } from '../linkedTasks';
 import { insertSession, parseSessionInput } from './sessions';
 
 /** The timer keeps running after `tooShort` and `tooLong`. */

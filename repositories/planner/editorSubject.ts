@@ -1,7 +1,7 @@
-import { UserError } from '@/shared/domain/errors';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { EditorSubject } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
+import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext } from '../database';
 import {

@@ -4,9 +4,9 @@ import type { DayProgress, TaskListItem } from '@/shared/domain/planner/task';
 import { getToday, toInstant } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
-import { tryEnsureOccurrences } from '../occurrences';
 import { selectEarlierTasks } from './earlierTasks';
 import { selectFocus } from './focus';
+import { tryEnsureOccurrences } from './occurrences';
 import { selectDayProgress, selectDayTasks } from './taskListItems';
 
 export const EARLIER_PAGE_SIZE = 10;

@@ -7,7 +7,6 @@ import { taskInputSchema, type TaskInput, type TaskTemplate } from '@/shared/dom
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
-import { clampToHorizon, createOccurrences } from '../occurrences';
 import {
   REPEAT_COLUMNS,
   TEMPLATE_COLUMNS,
@@ -16,6 +15,7 @@ import {
   toTemplateParams,
 } from './columns';
 import { requireValue, selectEditorSubject, type SubjectKey } from './editorSubject';
+import { clampToHorizon, createOccurrences } from './occurrences';
 import { updateTaskRow } from './taskRows';
 
 const IS_OPEN = 'completedAt IS NULL AND deletedAt IS NULL';

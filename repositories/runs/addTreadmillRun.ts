@@ -1,3 +1,4 @@
+import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 import {
@@ -8,8 +9,6 @@ import type { Units } from '@/shared/domain/settings';
 import { getUtcOffsetMinutes, toInstant, toLocalDateTime } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext } from '../database';
-import type { LinkedTask } from '../linkedTasks';
-
 import { insertCompletedRun } from './insertCompletedRun';
 
 /** Saves a run without a route, and returns the task that it completed. */

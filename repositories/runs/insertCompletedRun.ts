@@ -1,11 +1,10 @@
+import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { filterPoints } from '@/shared/domain/runs/gpsFilter';
 import type { RunListItem, RunSource, RunTrack } from '@/shared/domain/runs/run';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import type { LinkedTask } from '../linkedTasks';
-
 import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
 import { insertRunPoints } from './runPoints';
 import { selectExistingRun, selectRun } from './runRows';

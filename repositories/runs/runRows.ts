@@ -1,9 +1,8 @@
-import { UserError } from '@/shared/domain/errors';
 import type { RunListItem, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 import { trimTrack } from '@/shared/domain/runs/trim';
+import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext } from '../database';
-
 import { selectRunPoints } from './runPoints';
 
 /** The columns of a `RunListItem`. */

@@ -1,4 +1,3 @@
-import { UserError } from '@/shared/domain/errors';
 import { createRouteShape, type RouteShape } from '@/shared/domain/runs/routeShape';
 import type { Run } from '@/shared/domain/runs/run';
 import {
@@ -14,9 +13,9 @@ import {
   type Progress,
 } from '@/shared/domain/runs/timeline';
 import { computeSpeeds, getTrimEndAt } from '@/shared/domain/runs/trim';
+import { UserError } from '@/shared/utils/errors';
 
 import type { RepositoryContext } from '../database';
-
 import { finalizeRun } from './finalizeRun';
 import { selectExistingRun, selectFullTrack, selectRun, selectSegments } from './runRows';
 

@@ -1,10 +1,9 @@
-import { UserError } from '@/shared/domain/errors';
+import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import type { Run } from '@/shared/domain/runs/run';
 import { getUnsaveableReason, UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
+import { UserError } from '@/shared/utils/errors';
 
 import type { RepositoryContext, Transaction } from '../database';
-import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
-
 import { selectExistingRun } from './runRows';
 
 export function completeRunTask(

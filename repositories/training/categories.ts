@@ -1,10 +1,10 @@
-import { UserError } from '@/shared/domain/errors';
 import { parseInput } from '@/shared/domain/fieldSchemas';
-import { toNameKey } from '@/shared/domain/text';
 import {
   createUniqueCategorySchema,
   type ExerciseCategory,
 } from '@/shared/domain/training/exerciseCategory';
+import { UserError } from '@/shared/utils/errors';
+import { toNameKey } from '@/shared/utils/text';
 
 import type { Reader, RepositoryContext } from '../database';
 import { getCategoryHandlesSql } from '../handles';

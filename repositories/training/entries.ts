@@ -1,4 +1,4 @@
-import { UserError } from '@/shared/domain/errors';
+import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { resolveRecordTime } from '@/shared/domain/recordTime';
@@ -10,10 +10,10 @@ import {
   type ExerciseEntryItem,
 } from '@/shared/domain/training/exerciseEntry';
 import type { PageRequest } from '@/shared/types/page';
+import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 import { getCategoryIdSql } from '../handles';
-import { completeLinkedTask, type LinkedTask } from '../linkedTasks';
 
 /** CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order. */
 export const ENTRIES_WITH_CATEGORY = `ExerciseEntry CROSS JOIN ExerciseCategory

@@ -1,5 +1,5 @@
 import { eraseRecords, purgeDeletedContent } from '@/repositories/backup/eraseRecords';
-import { logError, UserError } from '@/shared/domain/errors';
+import { logError, UserError } from '@/shared/utils/errors';
 
 import type { Services } from '../createServices';
 

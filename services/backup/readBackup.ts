@@ -4,11 +4,12 @@ import {
   createTruncatedFileError,
 } from '@/shared/domain/backup/backupErrors';
 import type { BackupSummary, RecordBatch } from '@/shared/domain/backup/backupFormat';
-import { BackupValidator } from '@/shared/domain/backup/backupValidator';
-import { JsonSplitError, JsonSplitter, type JsonMember } from '@/shared/domain/backup/jsonSplitter';
-import { UserError } from '@/shared/domain/errors';
 import type { InputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
+import { UserError } from '@/shared/utils/errors';
+
+import { BackupValidator } from './backupValidator';
+import { JsonSplitError, JsonSplitter, type JsonMember } from './jsonSplitter';
 
 const CHUNK_BYTES = 256 * 1024;
 

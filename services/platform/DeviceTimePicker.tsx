@@ -2,12 +2,12 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
-import { logError } from '@/shared/domain/errors';
 import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { TimePickerProps } from '@/shared/types/timePicker';
+import { logError } from '@/shared/utils/errors';
 
 // Not 1970-01-01: on iOS a timestamp of 0 equals the native default and is not applied.
 const REFERENCE_MIDNIGHT = Date.UTC(2001, 0, 1);

@@ -2,8 +2,8 @@ import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
 import { AppState, Platform, Vibration } from 'react-native';
 
-import { logError } from '@/shared/domain/errors';
 import type { CuePlayer } from '@/shared/types/cues';
+import { logError } from '@/shared/utils/errors';
 
 import { deviceHaptics } from './deviceHaptics';
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { logError } from '@/shared/domain/errors';
 import type { FilePicker, InputFile } from '@/shared/types/files';
+import { logError } from '@/shared/utils/errors';
 
 import { getCacheDirectory } from './cacheDirectories';
 

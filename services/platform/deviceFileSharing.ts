@@ -1,8 +1,8 @@
 import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { createSerialQueue } from '@/shared/domain/serialQueue';
 import type { FileSharing, OutputFile } from '@/shared/types/files';
+import { createSerialQueue } from '@/shared/utils/serialQueue';
 
 import { deleteCacheDirectories, getCacheDirectory } from './cacheDirectories';
 

@@ -5,8 +5,8 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 
-import { logError } from '@/shared/domain/errors';
 import type { Haptics } from '@/shared/types/adapters';
+import { logError } from '@/shared/utils/errors';
 
 export const deviceHaptics: Haptics = {
   playFeedback(kind) {

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { logError } from '@/shared/domain/errors';
 import type { KeepAwake } from '@/shared/types/cues';
+import { logError } from '@/shared/utils/errors';
 
 const LOCK_TAG = 'live-run';
 

@@ -20,11 +20,11 @@ import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { COLORS } from '@/shared/constants/colors';
-import { logError } from '@/shared/domain/errors';
 import { SIGNAL_TIMEOUT_MS } from '@/shared/domain/recording/gpsStatus';
 import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
 import type { LocationFix } from '@/shared/domain/runs/run';
 import type { LocationAccess, LocationSource } from '@/shared/types/location';
+import { logError } from '@/shared/utils/errors';
 
 // The system keeps a registration across app updates, so this name must not change.
 const TASK_NAME = 'daystride-run-recording';

@@ -1,11 +1,7 @@
-import { logError } from '@/shared/domain/errors';
-import {
-  MAX_PAYLOAD_BYTES,
-  parseWatchPayload,
-  type ParsedPayload,
-} from '@/shared/domain/watch/watchPayload';
 import type { InboxFile, WatchInbox } from '@/shared/types/watch';
+import { logError } from '@/shared/utils/errors';
 
+import { MAX_PAYLOAD_BYTES, parseWatchPayload, type ParsedPayload } from './watchPayload';
 import type { WatchTransfer } from './watchTransfer';
 
 export type InboxProblem = 'invalid' | 'newerVersion' | 'notSaved';

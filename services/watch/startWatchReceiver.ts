@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RepositoryContext } from '@/repositories/database';
-import { logError } from '@/shared/domain/errors';
-import { createSerialQueue } from '@/shared/domain/serialQueue';
 import type { WatchInbox } from '@/shared/types/watch';
+import { logError } from '@/shared/utils/errors';
+import { createSerialQueue } from '@/shared/utils/serialQueue';
 
 import { drainInbox, type InboxProblem } from './drainInbox';
 import { createWatchTransfer, type ReceivedRun } from './watchTransfer';

@@ -1,9 +1,10 @@
 import type { RepositoryContext } from '@/repositories/database';
-import type { LinkedTask } from '@/repositories/linkedTasks';
+import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import type { Run } from '@/shared/domain/runs/run';
-import { filterWatchPoints } from '@/shared/domain/watch/filterWatchPoints';
-import type { WatchRun } from '@/shared/domain/watch/watchPayload';
+
+import { filterWatchPoints } from './filterWatchPoints';
+import type { WatchRun } from './watchPayload';
 
 /** The phone's end of the watch link. */
 export interface WatchTransfer {

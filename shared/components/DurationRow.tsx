@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { RecordTime } from '@/shared/domain/recordTime';
-import { toSingleLine } from '@/shared/domain/text';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { toSingleLine } from '@/shared/utils/text';
 
 import { ListRow } from './ListRow';
 import { Text } from './Text';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getTint, resolveColor } from '@/shared/constants/colors';
 import { RADII } from '@/shared/constants/layout';
-import { truncateText } from '@/shared/domain/text';
 import { useTheme } from '@/shared/hooks/useTheme';
+import { truncateText } from '@/shared/utils/text';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
-import { UserError } from './errors';
+import { UserError } from '@/shared/utils/errors';
+import { truncateText } from '@/shared/utils/text';
+
 import { isLocalDate } from './localDate';
-import { truncateText } from './text';
 
 const MAX_INSTANT = Date.UTC(9999, 0, 1);
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { UserError } from '@/shared/domain/errors';
+import { UserError } from '@/shared/utils/errors';
 
 import { useEditor } from '../hooks/useEditor';
 import { createDeferred, renderScreenHook } from './renderScreenHook';

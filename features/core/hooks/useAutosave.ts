@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
-import { logError } from '@/shared/domain/errors';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { logError } from '@/shared/utils/errors';
 
 import { runWrite } from '../runWrite';
 

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 
 import type { TableGroup } from '@/repositories/database';
 import type { Services } from '@/services/createServices';
-import { logError } from '@/shared/domain/errors';
-import { shareStructure } from '@/shared/domain/structuralSharing';
+import { logError } from '@/shared/utils/errors';
+import { shareStructure } from '@/shared/utils/structuralSharing';
 
 import { useReloadOnChange } from './useReloadOnChange';
 import { useServices } from './useServices';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { subscribeToTicks } from '@/shared/domain/ticks';
+import { subscribeToTicks } from '@/shared/utils/ticks';
 
 import { useServices } from './useServices';
 

@@ -2,10 +2,10 @@ import { useRef, useState } from 'react';
 
 import type { TableGroup } from '@/repositories/database';
 import type { Services } from '@/services/createServices';
-import { logError } from '@/shared/domain/errors';
-import { createSerialQueue } from '@/shared/domain/serialQueue';
-import { shareStructure } from '@/shared/domain/structuralSharing';
 import type { PageRequest } from '@/shared/types/page';
+import { logError } from '@/shared/utils/errors';
+import { createSerialQueue } from '@/shared/utils/serialQueue';
+import { shareStructure } from '@/shared/utils/structuralSharing';
 
 import type { LiveQuery } from './useLiveQuery';
 import { useReloadOnChange } from './useReloadOnChange';

@@ -15,9 +15,9 @@ import { TextInput } from '@/shared/components/TextInput';
 import { SPACING } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
 import { MAX_MISSION_LENGTH } from '@/shared/domain/direction/mission';
-import { countCharacters } from '@/shared/domain/text';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { countCharacters } from '@/shared/utils/text';
 
 const SCREEN_TITLE = 'Mission';
 

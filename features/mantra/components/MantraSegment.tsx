@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveQuery } from '@/features/core';
+import { combineQueries, useLiveQuery } from '@/features/core';
 import { loadLongestStreak } from '@/repositories/mantra/mantra';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Figure } from '@/shared/components/Figure';
@@ -8,7 +8,6 @@ import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { combineQueries } from '@/shared/domain/combineQueries';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 

@@ -11,7 +11,7 @@ import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
 import { mantraInputSchema, MAX_MANTRA_LENGTH } from '@/shared/domain/mantra/mantra';
-import { countCharacters } from '@/shared/domain/text';
+import { countCharacters } from '@/shared/utils/text';
 
 function MantraForm({ storedText }: { storedText: string | null }) {
   const services = useServices();

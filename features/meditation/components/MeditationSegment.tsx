@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveQuery, usePagedQuery } from '@/features/core';
+import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadMeditationSessions, loadMeditationTotals } from '@/repositories/meditation/sessions';
 import { loadMeditationTimer } from '@/repositories/meditation/timer';
 import { Divider } from '@/shared/components/Divider';
@@ -10,7 +10,6 @@ import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { combineQueries } from '@/shared/domain/combineQueries';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { MeditationSessionRow } from './MeditationSessionRow';

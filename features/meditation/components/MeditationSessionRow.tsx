@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { DurationRow } from '@/shared/components/DurationRow';
-import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import type { MeditationSessionItem } from '@/shared/domain/meditation/meditationSession';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
 interface MeditationSessionRowProps {
   session: MeditationSessionItem;

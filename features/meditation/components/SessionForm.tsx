@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { showLinkedTaskToast, useEditor, useServices } from '@/features/core';
-import type { LinkedTask } from '@/repositories/linkedTasks';
+import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import { Button } from '@/shared/components/Button';
 import { PastDateTimeField } from '@/shared/components/calendar/PastDateTimeField';
 import { FormScreen } from '@/shared/components/FormScreen';

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { SPACING } from '@/shared/constants/layout';
-import { formatEditTime } from '@/shared/domain/notes/formatEditTime';
 import { getNotePreview, type NoteListItem } from '@/shared/domain/notes/notePreview';
 import { toLocalDateTime } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
+import { formatEditTime } from '../formatEditTime';
 import { HighlightedText } from './HighlightedText';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];

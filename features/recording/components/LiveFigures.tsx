@@ -1,17 +1,16 @@
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { useSettings } from '@/features/core';
+import { formatRunFigures } from '@/features/runs';
 import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { TEXT_STYLES } from '@/shared/constants/typography';
 import { isPaused } from '@/shared/domain/recording/activeRun';
-import { formatRunFigures } from '@/shared/domain/runs/runText';
 import { UNIT_NAMES } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { getFittedFigureStyle } from '../getFittedFigureStyle';
 import { useActiveRun, useLiveTotals } from '../hooks/useActiveRun';
-
 import { LiveProgress } from './LiveProgress';
 
 const MAX_DISTANCE_FONT_SIZE = 124;

@@ -9,9 +9,9 @@ import {
   type GpsSignal,
   type GpsStatus,
 } from '@/shared/domain/recording/gpsStatus';
-import { shareStructure } from '@/shared/domain/structuralSharing';
-import { subscribeToTicks } from '@/shared/domain/ticks';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { shareStructure } from '@/shared/utils/structuralSharing';
+import { subscribeToTicks } from '@/shared/utils/ticks';
 
 interface GpsReading {
   status: GpsStatus;

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/features/core';
-import { logError } from '@/shared/domain/errors';
 import type { LocationAccess } from '@/shared/types/location';
+import { logError } from '@/shared/utils/errors';
 
 /** Returns the current access, or undefined until it is known. Follows changes in system settings. */
 export function useLocationAccess(): LocationAccess | undefined {

@@ -5,7 +5,6 @@ import Svg, { Circle, G, Text as SvgText } from 'react-native-svg';
 import { Card } from '@/shared/components/Card';
 import { SPACING } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
-import { listDistanceMarkers, sliceRoute } from '@/shared/domain/runs/routeMarkers';
 import { fitRoute, toPathData, type RouteShape } from '@/shared/domain/runs/routeShape';
 import type { RunTotals } from '@/shared/domain/runs/run';
 import { METERS_PER_UNIT } from '@/shared/domain/runs/units';
@@ -13,6 +12,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import { useRunFigures } from '../hooks/useRunFigures';
+import { listDistanceMarkers, sliceRoute } from '../routeMarkers';
 import { RouteLine } from './RouteLine';
 
 const MARKER_RADIUS = 9;

@@ -6,10 +6,10 @@ import type { RunDetail } from '@/repositories/runs/runDetail';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { formatRunStart, SOURCE_NAMES } from '@/shared/domain/runs/runText';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
+import { formatRunStart, SOURCE_NAMES } from '../runText';
 import { EffortList } from './EffortList';
 import { NewBestsCard } from './NewBestsCard';
 import { RouteMap } from './RouteMap';

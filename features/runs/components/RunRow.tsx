@@ -5,15 +5,15 @@ import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
-import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import type { RunListItem, RunSource } from '@/shared/domain/runs/run';
-import { formatRunStartTime, SOURCE_NAMES } from '@/shared/domain/runs/runText';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
+import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
 import { useRunFigures } from '../hooks/useRunFigures';
+import { formatRunStartTime, SOURCE_NAMES } from '../runText';
 import { RouteLine } from './RouteLine';
 
 const SOURCE_ICONS: Record<RunSource, IconName> = {

@@ -15,10 +15,10 @@ import { RADII } from '@/shared/constants/layout';
 import { SPRING } from '@/shared/constants/motion';
 import type { RouteShape } from '@/shared/domain/runs/routeShape';
 import type { Run } from '@/shared/domain/runs/run';
-import { getRunTimeOfDay } from '@/shared/domain/runs/runText';
 import { ColorSchemeContext } from '@/shared/hooks/useTheme';
 
 import { useRunFigures } from '../hooks/useRunFigures';
+import { getRunTimeOfDay } from '../runText';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/features/core';
-import { logError } from '@/shared/domain/errors';
+import { logError } from '@/shared/utils/errors';
 
 export type SharePhoto =
   { status: 'none' | 'denied' | 'unreadable' } | { status: 'loading' | 'loaded'; uri: string };

@@ -1,18 +1,18 @@
 import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { deleteRun } from '@/repositories/runs/runWrites';
-import { shareRunGpx } from '@/services/runExport/shareRunGpx';
+import { shareRunGpx } from '@/services/activityFiles/shareRunGpx';
 import { Button } from '@/shared/components/Button';
 import { ActionMenu, type MenuAction } from '@/shared/components/overlays/ActionMenu';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
-import { getRunTitle } from '@/shared/domain/runs/runText';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { RunFallback } from '../components/RunFallback';
 import { RunOverview } from '../components/RunOverview';
+import { getRunTitle } from '../runText';
 
 const EXPORT_FAILURE_MESSAGE = 'The GPX file couldn’t be shared. Try again.';
 

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveQuery, usePagedQuery } from '@/features/core';
+import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadPersonalBests } from '@/repositories/runs/personalBests';
 import { loadRunPage, loadRunTabSummary } from '@/repositories/runs/runList';
 import { Divider } from '@/shared/components/Divider';
@@ -12,7 +12,6 @@ import { QueryFallback } from '@/shared/components/QueryFallback';
 import { RecyclerList } from '@/shared/components/RecyclerList';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { combineQueries } from '@/shared/domain/combineQueries';
 import type { RunListItem } from '@/shared/domain/runs/run';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { TabScreenProps } from '@/shared/types/navigation';

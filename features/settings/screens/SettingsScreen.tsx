@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import appConfig from '@/app.json';
+import { ExportRow } from '@/features/backup';
 import { useLiveQuery } from '@/features/core';
 import { ACTIVE_RUN_MESSAGE, loadHasActiveRun } from '@/repositories/backup/activeRun';
 import { Banner } from '@/shared/components/Banner';
@@ -15,7 +16,6 @@ import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import type { ScreenProps } from '@/shared/types/navigation';
 
-import { ExportRow } from '../components/ExportRow';
 import { PreferenceRows } from '../components/PreferenceRows';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

@@ -8,10 +8,11 @@ import type { Formatter } from '@/shared/domain/formatter';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { describeActivity, describeRepeat, PRIORITY_LABELS } from '@/shared/domain/planner/labels';
 import type { Units } from '@/shared/domain/settings';
-import type { NamedRecord } from '@/shared/domain/taskTitle/matchActivity';
-import { parseTaskTitle, type TitleSuggestion } from '@/shared/domain/taskTitle/parseTaskTitle';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
+
+import type { NamedRecord } from '../matchActivity';
+import { parseTaskTitle, type TitleSuggestion } from '../parseTaskTitle';
 
 interface TitleSuggestionsProps {
   title: string;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveQuery, usePagedQuery } from '@/features/core';
+import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadExerciseEntries } from '@/repositories/training/entries';
 import { loadTrainingTotals } from '@/repositories/training/totals';
 import { Divider } from '@/shared/components/Divider';
@@ -11,11 +11,10 @@ import { RecyclerList } from '@/shared/components/RecyclerList';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { combineQueries } from '@/shared/domain/combineQueries';
-import { formatRecordDate } from '@/shared/domain/formatRecordDate';
 import { addPeriods, type LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
 import { ExerciseEntryRow } from './ExerciseEntryRow';
 import { TrainingTotalsCard, type PeriodSelection } from './TrainingTotalsCard';

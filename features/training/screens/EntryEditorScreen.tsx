@@ -1,8 +1,7 @@
-import { useLiveQuery } from '@/features/core';
+import { combineQueries, useLiveQuery } from '@/features/core';
 import { loadExerciseCategories } from '@/repositories/training/categories';
 import { loadEntryEditorData } from '@/repositories/training/entries';
 import { FormFallback } from '@/shared/components/FormFallback';
-import { combineQueries } from '@/shared/domain/combineQueries';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { EntryForm } from '../components/EntryForm';

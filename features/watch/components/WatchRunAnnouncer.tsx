@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { runWrite, showLinkedTaskToast, useServices, useSettings } from '@/features/core';
+import { formatRunFigures } from '@/features/runs';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { Run } from '@/shared/domain/runs/run';
-import { formatRunFigures } from '@/shared/domain/runs/runText';
 import { UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';

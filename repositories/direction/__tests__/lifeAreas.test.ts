@@ -2,8 +2,8 @@ import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
 import { selectAllRows } from '@/dev/testing/selectAllRows';
-import { ensureOccurrences } from '@/repositories/occurrences';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
+import { ensureOccurrences } from '@/repositories/planner/occurrences';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
 

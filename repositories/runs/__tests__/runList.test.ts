@@ -1,10 +1,9 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { formatRunStart } from '@/features/runs/runText';
 import { createFormatter } from '@/shared/domain/formatter';
-import { formatRunStart } from '@/shared/domain/runs/runText';
 
 import { loadPersonalBests } from '../personalBests';
 import { loadRunPage, loadRunTabSummary } from '../runList';
-
 import { addSavedRun, addUnsavedRun, listRuns } from './runFixtures';
 
 const legs = [{ meters: 1000, seconds: 100 }];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { UserError } from '@/shared/domain/errors';
+import { UserError } from '@/shared/utils/errors';
 
 import {
   createSampleServices,

@@ -10,8 +10,8 @@ import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { stopMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
-import { catchUpOccurrences } from '@/repositories/occurrences';
 import { saveFocus } from '@/repositories/planner/focus';
+import { catchUpOccurrences } from '@/repositories/planner/occurrences';
 import { deleteSeries } from '@/repositories/planner/series';
 import { createTask, deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
 import { addTreadmillRun } from '@/repositories/runs/addTreadmillRun';
@@ -20,8 +20,8 @@ import { deleteRun } from '@/repositories/runs/runWrites';
 import { updateSettings } from '@/repositories/settings';
 import { saveExerciseCategory } from '@/repositories/training/categories';
 import { saveExerciseEntry } from '@/repositories/training/entries';
-import { UserError } from '@/shared/domain/errors';
 import { toLocalDateTime } from '@/shared/domain/timeZone';
+import { UserError } from '@/shared/utils/errors';
 
 import { createSampleServices, dumpTables, restoreContent, selectRows } from './support';
 

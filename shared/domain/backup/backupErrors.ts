@@ -1,4 +1,4 @@
-import { UserError } from '../errors';
+import { UserError } from '@/shared/utils/errors';
 
 export function createForeignFileError(): UserError {
   return new UserError('This isn’t a Daystride backup. Choose a file made with Export all data.');

@@ -7,7 +7,7 @@ import {
   idSchema,
 } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
-import { toNameKey } from '@/shared/domain/text';
+import { toNameKey } from '@/shared/utils/text';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 500;

@@ -1,4 +1,4 @@
-import { toSingleLine } from '@/shared/domain/text';
+import { toSingleLine } from '@/shared/utils/text';
 
 import { splitAtMatches } from './searchMatches';
 

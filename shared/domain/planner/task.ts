@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { toSingleLine } from '@/shared/utils/text';
+
 import {
   createIntegerSchema,
   createOptionalTextSchema,
@@ -9,7 +11,6 @@ import {
   localDateSchema,
 } from '../fieldSchemas';
 import type { LocalDate } from '../localDate';
-import { toSingleLine } from '../text';
 import { repeatSchema, type Repeat, type Schedule } from './repeat';
 
 export const MAX_TITLE_LENGTH = 140;

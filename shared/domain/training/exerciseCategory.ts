@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { toNameKey } from '@/shared/utils/text';
+
 import { colorSchema, createRequiredTextSchema, idSchema } from '../fieldSchemas';
-import { toNameKey } from '../text';
 
 const MAX_NAME_LENGTH = 30;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { useEditor, useLiveQuery, useSettings } from '@/features/core';
-import { TitleSuggestions } from '@/features/taskTitle';
+import { TitleSuggestions, type TitleSuggestion } from '@/features/taskTitle';
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 import { loadExerciseCategories } from '@/repositories/training/categories';
 import { Button } from '@/shared/components/Button';
@@ -19,7 +19,6 @@ import {
   type EditorSubject,
   type TaskFormValues,
 } from '@/shared/domain/planner/task';
-import type { TitleSuggestion } from '@/shared/domain/taskTitle/parseTaskTitle';
 
 import { useTaskWrites } from '../../hooks/useTaskWrites';
 import { ActivityRow } from './ActivityRow';

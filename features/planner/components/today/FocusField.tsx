@@ -13,9 +13,9 @@ import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { MAX_FOCUS_LENGTH } from '@/shared/domain/planner/task';
-import { countCharacters, toSingleLine, truncateText } from '@/shared/domain/text';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { countCharacters, toSingleLine, truncateText } from '@/shared/utils/text';
 
 import { formatDateInSentence } from '../../formatDateInSentence';
 

@@ -2,12 +2,11 @@ import fc from 'fast-check';
 
 import { createCompletedRun } from '@/dev/routes/createCompletedRun';
 import { createSyntheticRoute, getDestination } from '@/dev/routes/createSyntheticRoute';
+import { listDistanceMarkers, sliceRoute } from '@/features/runs/routeMarkers';
 
-import { listDistanceMarkers, sliceRoute } from '../routeMarkers';
 import { createRouteShape, fitRoute } from '../routeShape';
 import { createThumbnailPath } from '../thumbnail';
 import { createTimeline } from '../timeline';
-
 import { createLegTimeline } from './timelines';
 
 const BOX = { width: 300, height: 220, padding: 10 };

@@ -1,0 +1,67 @@
+import { fillTime, openLogSegment, saveForm } from '../support/log';
+import { expect } from '../support/test';
+import { createCategoryInline } from '../support/training';
+
+const LONGEST_CATEGORY_NAME = 'Mountaineering and bouldering!';
+const LONG_NOTE =
+  'Warmed up slowly, then worked the overhang on the left wall until my fingers gave out. '.repeat(
+    3,
+  );
+
+export const TRAINING_SCENES = {
+  async logFirstTraining(app, capture) {
+    await openLogSegment(app, 'Training');
+    await capture('empty');
+    await app.tapButton('Categories');
+    await capture('noCategories');
+    await app.tapButton('Back');
+
+    await app.tapButton('Log your first entry');
+    await fillTime(app, '18:00');
+    await app.tapButton('Save');
+    await capture('entryErrors');
+
+    await createCategoryInline(app, LONGEST_CATEGORY_NAME);
+    await fillTime(app, '07:00');
+    await app.getField('Minutes').fill('600');
+    await app.getField('Reps or count').fill('999999');
+    await app.getField('Note').fill(LONG_NOTE);
+    await saveForm(app, 'New entry');
+    await capture('longestText');
+  },
+
+  async logTraining(app, capture) {
+    await app.loadDemoData();
+    await openLogSegment(app, 'Training');
+    await capture('week');
+    await app.selectOption('Month');
+    await capture('month');
+    await app.selectOption('Year');
+    await app.tapButton('Previous year');
+    await capture('year');
+
+    await app
+      .getButton(/^Yoga, /)
+      .first()
+      .tap();
+    await capture('editEntry');
+    await app.tapButton('Close');
+
+    await app.tapButton('Categories');
+    await capture('categories');
+    await app.tapButton('Delete Cycling');
+    await app.getControl('radio', 'Strength').tap();
+    await capture('moveEntries');
+    await app.tapDialogButton('New category');
+    await app.getField('Name').fill('yoga');
+    await app.tapButton('Save');
+    await capture('duplicateCategory');
+  },
+
+  async logLoadFailure(app, capture) {
+    await app.injectFault('FROM ExerciseEntry');
+    await app.openTab('Log');
+    await expect(app.getButton('Try again')).toBeVisible();
+    await capture('error');
+  },
+};

@@ -1,0 +1,1 @@
+export { ACTIVITY_FILE_SCREENS } from './routes';

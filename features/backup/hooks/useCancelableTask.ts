@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useServices } from '@/features/core';
+import type { ProgressOptions } from '@/shared/types/progress';
+import { getUserMessage, logError } from '@/shared/utils/errors';
+
+interface CancelableTask {
+  /** Null unless the task has reported progress and is still running. */
+  percent: number | null;
+  /** Why the last task failed. Cancellation is not a failure. */
+  errorMessage: string | null;
+  /** Ignored while a task is running, as in a double tap. */
+  startTask: (
+    task: (options: Required<ProgressOptions>) => Promise<void>,
+    failureMessage: string,
+  ) => void;
+  cancelTask: () => void;
+}
+
+/** Runs one long task at a time, and cancels it when the screen closes. */
+export function useCancelableTask(): CancelableTask {
+  const controllerRef = useRef<AbortController | null>(null);
+  const [percent, setPercent] = useState<number | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // A locked phone suspends the app, and years of runs outlast the screen timeout.
+  const isRunning = percent !== null;
+  const { keepAwake } = useServices().adapters;
+  useEffect(() => (isRunning ? keepAwake.acquireLock() : undefined), [isRunning, keepAwake]);
+
+  return {
+    percent,
+    errorMessage,
+    cancelTask: () => controllerRef.current?.abort(),
+    startTask(task, failureMessage) {
+      if (controllerRef.current) {
+        return;
+      }
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      setErrorMessage(null);
+      // Whole percents limit a task to 100 renders.
+      task({ signal, onProgress: (fraction) => setPercent(Math.floor(fraction * 100)) })
+        .catch((error: unknown) => {
+          if (error !== signal.reason) {
+            logError(error);
+            setErrorMessage(getUserMessage(error, failureMessage));
+          }
+        })
+        .finally(() => {
+          controllerRef.current = null;
+          setPercent(null);
+        });
+    },
+  };
+}

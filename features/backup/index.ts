@@ -1,0 +1,2 @@
+export { ExportRow } from './components/ExportRow';
+export { BACKUP_SCREENS } from './routes';

@@ -1,1 +1,0 @@
-export { RUN_IMPORT_SCREENS } from './routes';

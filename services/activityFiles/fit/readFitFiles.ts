@@ -1,0 +1,144 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
+import { UserError } from '@/shared/utils/errors';
+
+import { MAX_DURATION_MS, type TrackRecord } from '../activity';
+import { REFUSALS } from '../refusals';
+import { toUtcOffset } from '../xml/xmlValues';
+import { decodeFitMessages, readFitField, type FitMessage } from './fitMessages';
+import {
+  DEGREES_PER_SEMICIRCLE,
+  FIELDS,
+  FIT_EPOCH,
+  MESSAGES,
+  START_EVENT_TYPE,
+  STOP_EVENT_TYPES,
+  TIMER_EVENT,
+} from './fitProfile';
+
+const UTC_OFFSET_STEP_MINUTES = 15;
+
+/** Limits for all chained files together. A message can be one byte, so size alone sets none. */
+const MAX_COUNTS = {
+  sessions: 100,
+  timerEvents: 10_000,
+  records: MAX_DURATION_MS / MS_PER_SECOND,
+};
+
+interface FitSport {
+  sport: number;
+  subSport: number;
+}
+
+export interface FitSession extends FitSport {
+  startedAt: number;
+  timerSeconds: number;
+  distanceMeters: number;
+}
+
+/** What an import reads from one file. A missing field is NaN. */
+export interface FitFile {
+  fileType?: number;
+  sport?: FitSport;
+  utcOffsetMinutes?: number | null;
+  sessions: FitSession[];
+  timerEvents: { t: number; isStart: boolean }[];
+  records: TrackRecord[];
+}
+
+function toInstant(timestamp: number): number {
+  return FIT_EPOCH + timestamp * MS_PER_SECOND;
+}
+
+/** Returns null for a zero offset, which some devices write wherever they are. */
+function readUtcOffset(message: FitMessage): number | null {
+  const localTimestamp = readFitField(message, FIELDS.activityLocalTimestamp);
+  const offsetMs = toInstant(localTimestamp) - toInstant(message.timestamp);
+  const stepCount = Math.round(offsetMs / MS_PER_MINUTE / UTC_OFFSET_STEP_MINUTES);
+  return toUtcOffset(stepCount * UTC_OFFSET_STEP_MINUTES) || null;
+}
+
+function readSport(message: FitMessage): FitSport {
+  return {
+    sport: readFitField(message, FIELDS.sport),
+    subSport: readFitField(message, FIELDS.subSport),
+  };
+}
+
+function readSession(message: FitMessage): FitSession {
+  return {
+    // A session's own timestamp is when it was written, which some devices do at its start.
+    startedAt: toInstant(readFitField(message, FIELDS.sessionStartTime)),
+    sport: readFitField(message, FIELDS.sessionSport),
+    subSport: readFitField(message, FIELDS.sessionSubSport),
+    timerSeconds: readFitField(message, FIELDS.sessionTimerMs) / MS_PER_SECOND,
+    distanceMeters: readFitField(message, FIELDS.sessionDistanceCm) / 100,
+  };
+}
+
+function readRecord(message: FitMessage): TrackRecord {
+  return {
+    t: toInstant(message.timestamp),
+    lat: readFitField(message, FIELDS.recordLatitude) * DEGREES_PER_SEMICIRCLE,
+    lon: readFitField(message, FIELDS.recordLongitude) * DEGREES_PER_SEMICIRCLE,
+    accuracyM: readFitField(message, FIELDS.recordAccuracyM),
+  };
+}
+
+/** Returns null for an event that neither starts nor stops the timer. */
+function readTimerEvent(message: FitMessage) {
+  const eventType = readFitField(message, FIELDS.eventType);
+  const isStart = eventType === START_EVENT_TYPE;
+  const isTimer = readFitField(message, FIELDS.event) === TIMER_EVENT;
+  return isTimer && (isStart || STOP_EVENT_TYPES.includes(eventType))
+    ? { t: toInstant(message.timestamp), isStart }
+    : null;
+}
+
+/** Returns the content of each chained file in `bytes`. */
+export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
+  const files: FitFile[] = [];
+  const counts = { sessions: 0, timerEvents: 0, records: 0 };
+
+  function incrementCount(listName: keyof typeof MAX_COUNTS) {
+    counts[listName] += 1;
+    if (counts[listName] > MAX_COUNTS[listName]) {
+      throw new UserError(REFUSALS.damaged);
+    }
+  }
+
+  function addMessage(file: FitFile, message: FitMessage) {
+    switch (message.definition.messageNumber) {
+      case MESSAGES.record:
+        incrementCount('records');
+        file.records.push(readRecord(message));
+        break;
+      case MESSAGES.event: {
+        const timerEvent = readTimerEvent(message);
+        if (timerEvent) {
+          incrementCount('timerEvents');
+          file.timerEvents.push(timerEvent);
+        }
+        break;
+      }
+      case MESSAGES.session:
+        incrementCount('sessions');
+        file.sessions.push(readSession(message));
+        break;
+      case MESSAGES.fileId:
+        file.fileType ??= readFitField(message, FIELDS.fileType);
+        break;
+      case MESSAGES.sport:
+        file.sport ??= readSport(message);
+        break;
+      case MESSAGES.activity:
+        file.utcOffsetMinutes ??= readUtcOffset(message);
+    }
+  }
+
+  await decodeFitMessages(bytes, () => {
+    const file: FitFile = { sessions: [], timerEvents: [], records: [] };
+    files.push(file);
+    return (message) => addMessage(file, message);
+  });
+  return files;
+}

@@ -1,0 +1,137 @@
+import * as v from 'valibot';
+
+import {
+  createDamagedBackupError,
+  createForeignFileError,
+  createNewerVersionError,
+} from '@/shared/domain/backup/backupErrors';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  COUNTED_ENTITY_NAMES,
+  ENTITY_NAMES,
+  isEntityName,
+  RECORD_SCHEMAS,
+  type BackupRecord,
+  type BackupSummary,
+  type EntityName,
+  type RecordBatch,
+  type RecordCounts,
+} from '@/shared/domain/backup/backupFormat';
+import { instantSchema } from '@/shared/domain/fieldSchemas';
+
+import { isOrdinaryRunPoint } from './isOrdinaryRunPoint';
+import type { JsonMember } from './jsonSplitter';
+
+const HEADER_KEYS = ['format', 'version', 'exportedAt'];
+
+function describeIssue(issue: v.BaseIssue<unknown>): string {
+  const fieldPath = v.getDotPath(issue);
+  if (fieldPath === null) {
+    return 'isn’t a record';
+  }
+  return issue.input === undefined ? `has no “${fieldPath}”` : `has an invalid “${fieldPath}”`;
+}
+
+function isDeletedTask(record: BackupRecord): boolean {
+  return 'deletedAt' in record && record.deletedAt !== null;
+}
+
+/** Checks the members of a backup file in any order, and throws a `UserError` for a bad one. */
+export class BackupValidator {
+  private readonly header = new Map<string, unknown>();
+  private readonly recordCounts = new Map<EntityName, number>();
+  private deletedTaskCount = 0;
+  /**
+   * The first problem in a list. It waits for the header, which may come last, because a foreign
+   * or newer file is the real cause of such a problem.
+   */
+  private problem: string | null = null;
+
+  /** Whether any member so far belongs to a backup. */
+  get isRecognized(): boolean {
+    return this.header.get('format') === BACKUP_FORMAT || this.recordCounts.size > 0;
+  }
+
+  /** Returns the parsed records of `member`, or null if it has none to store. */
+  addMember(member: JsonMember): RecordBatch | null {
+    let batch: RecordBatch | null = null;
+    if (HEADER_KEYS.includes(member.key)) {
+      this.header.set(member.key, member.value);
+    } else if (isEntityName(member.key) && this.problem === null) {
+      batch = this.parseRecords(member.key, member);
+    }
+    if (this.header.has('format') && this.header.has('version')) {
+      this.throwIfInvalid();
+    }
+    return batch;
+  }
+
+  /** Checks that nothing is missing, after the last member. */
+  finish(): BackupSummary {
+    this.throwIfInvalid();
+    const exportedAt = this.header.get('exportedAt');
+    if (!v.is(instantSchema, exportedAt)) {
+      throw createDamagedBackupError('it has no valid “exportedAt”');
+    }
+    const missingName = ENTITY_NAMES.find((name) => !this.recordCounts.has(name));
+    if (missingName) {
+      throw createDamagedBackupError(`its “${missingName}” list is missing`);
+    }
+    const counts = Object.fromEntries(
+      COUNTED_ENTITY_NAMES.map((name) => [name, this.recordCounts.get(name)]),
+    ) as RecordCounts;
+    return { exportedAt, counts: { ...counts, Task: counts.Task - this.deletedTaskCount } };
+  }
+
+  private throwIfInvalid(): void {
+    const version = this.header.get('version');
+    if (this.header.get('format') !== BACKUP_FORMAT) {
+      throw createForeignFileError();
+    }
+    if (typeof version === 'number' && version > BACKUP_VERSION) {
+      throw createNewerVersionError();
+    }
+    if (version !== BACKUP_VERSION) {
+      throw createDamagedBackupError('it has no valid “version”');
+    }
+    if (this.problem !== null) {
+      throw createDamagedBackupError(this.problem);
+    }
+  }
+
+  private parseRecords(entityName: EntityName, member: JsonMember): RecordBatch | null {
+    if (!Array.isArray(member.value)) {
+      this.problem = `“${entityName}” isn’t a list`;
+      return null;
+    }
+    if (this.recordCounts.has(entityName) && !member.isContinuation) {
+      this.problem = `its “${entityName}” list appears twice`;
+      return null;
+    }
+    const precedingCount = this.recordCounts.get(entityName) ?? 0;
+    this.recordCounts.set(entityName, precedingCount + member.value.length);
+    const records: BackupRecord[] = [];
+    let pointRunId: string | null = null;
+    for (const input of member.value as unknown[]) {
+      if (pointRunId !== null && isOrdinaryRunPoint(input, pointRunId)) {
+        records.push(input);
+        continue;
+      }
+      const result = v.safeParse(RECORD_SCHEMAS[entityName], input);
+      if (!result.success) {
+        const recordNumber = precedingCount + records.length + 1;
+        this.problem = `${entityName} ${recordNumber} ${describeIssue(result.issues[0])}`;
+        return null;
+      }
+      records.push(result.output);
+      if (entityName === 'RunPoint') {
+        pointRunId = (result.output as BackupRecord<'RunPoint'>).runId;
+      }
+    }
+    if (entityName === 'Task') {
+      this.deletedTaskCount += records.filter(isDeletedTask).length;
+    }
+    return { entityName, records };
+  }
+}
