@@ -8,7 +8,7 @@ import { ThemedRoot } from './ThemedRoot';
 
 export function SettingsProvider({ children }: { children: ReactNode }) {
   const { systemAppearance } = useServices().adapters;
-  const { data: settings, hasError, retry } = useLiveQuery(['settings'], loadSettings);
+  const { data: settings, hasError, retry } = useLiveQuery(loadSettings);
   const appearance = settings?.appearance ?? 'system';
 
   useEffect(() => systemAppearance.setAppearance(appearance), [systemAppearance, appearance]);

@@ -2,6 +2,7 @@ import { parseInput } from '@/shared/domain/fieldSchemas';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/shared/domain/settings';
 
 import type { Reader, RepositoryContext, Transaction } from './database';
+import { defineQuery } from './defineQuery';
 
 export type SettingsRow = Omit<Settings, 'voiceCues' | 'spokenSplits'> &
   Record<'id' | 'voiceCues' | 'spokenSplits', number>;
@@ -24,9 +25,9 @@ async function selectSettings(reader: Reader): Promise<Settings> {
   return row ? toSettings(row) : DEFAULT_SETTINGS;
 }
 
-export function loadSettings({ database }: RepositoryContext): Promise<Settings> {
-  return database.read(selectSettings);
-}
+export const loadSettings = defineQuery(['settings'], ({ database }): Promise<Settings> =>
+  database.read(selectSettings),
+);
 
 export async function storeSettings(
   transaction: Transaction,

@@ -4,7 +4,7 @@ export { showLinkedTaskToast } from './showLinkedTaskToast';
 export { useAutosave, useFlushBeforeExit } from './hooks/useAutosave';
 export { useEditor } from './hooks/useEditor';
 export { useExclusiveWrite } from './hooks/useExclusiveWrite';
-export { useLiveQuery } from './hooks/useLiveQuery';
+export { useLiveQuery, useQueryOnce } from './hooks/useLiveQuery';
 export { useNow } from './hooks/useNow';
 export { usePagedQuery } from './hooks/usePagedQuery';
 export { ServicesContext, useServices } from './hooks/useServices';

@@ -1,6 +1,7 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { UserError } from '@/shared/utils/errors';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 
 export const ACTIVE_RUN_MESSAGE =
   'Export and restore would hold up the recording, so they’re unavailable until you end your run.';
@@ -10,9 +11,9 @@ async function selectHasActiveRun(reader: Reader): Promise<boolean> {
   return row !== null;
 }
 
-export function loadHasActiveRun({ database }: RepositoryContext): Promise<boolean> {
-  return database.read(selectHasActiveRun);
-}
+export const loadHasActiveRun = defineQuery(['runs'], ({ database }): Promise<boolean> =>
+  database.read(selectHasActiveRun),
+);
 
 /** Export and restore hold the only connection, which the recorder needs for every fix. */
 export async function assertNoActiveRun(reader: Reader): Promise<void> {

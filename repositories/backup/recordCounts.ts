@@ -1,10 +1,12 @@
+import { TABLE_GROUPS } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import {
   COUNTED_ENTITY_NAMES,
   ENTITY_NAMES,
   type RecordCounts,
 } from '@/shared/domain/backup/backupFormat';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 import { SELECT_POINT_COUNT } from '../runs/runPoints';
 
 export async function countAllRecords(reader: Reader): Promise<number> {
@@ -15,7 +17,7 @@ export async function countAllRecords(reader: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
-export function loadRecordCounts({ database }: RepositoryContext): Promise<RecordCounts> {
+export const loadRecordCounts = defineQuery(TABLE_GROUPS, ({ database }): Promise<RecordCounts> => {
   const columns = COUNTED_ENTITY_NAMES.map((name) => {
     // Without a condition SQLite counts a table page by page, so deleted tasks are subtracted.
     const deletedCount =
@@ -25,4 +27,4 @@ export function loadRecordCounts({ database }: RepositoryContext): Promise<Recor
   return database.read(
     async (reader) => (await reader.getFirst(`SELECT ${columns.join()}`)) as RecordCounts,
   );
-}
+});

@@ -1,4 +1,5 @@
-import type { Reader, RepositoryContext } from '@/repositories/database';
+import type { Reader } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import { getLifeAreaHandleSql } from '@/repositories/handles';
 import { selectSeriesListItems } from '@/repositories/planner/seriesList';
 import { selectTaskListItems } from '@/repositories/planner/taskListItems';
@@ -57,29 +58,28 @@ async function selectSeries(
 }
 
 /** Returns null if the area does not exist. */
-export async function loadLifeAreaOverview(
-  context: RepositoryContext,
-  lifeAreaId: string,
-  today: LocalDate,
-): Promise<LifeAreaOverview | null> {
-  const area = (await loadRoadmap(context, today)).find(({ id }) => id === lifeAreaId);
-  if (!area) {
-    return null;
-  }
-  return context.database.read(async (reader) => {
-    const counts = await reader.getFirst<{ openCount: number; doneCount: number }>(
-      `SELECT count(*) - count(completedAt) AS openCount, count(completedAt) AS doneCount
+export const loadLifeAreaOverview = defineQuery(
+  ['lifeAreas', 'tasks'],
+  async (context, lifeAreaId: string, today: LocalDate): Promise<LifeAreaOverview | null> => {
+    const area = (await loadRoadmap(context, today)).find(({ id }) => id === lifeAreaId);
+    if (!area) {
+      return null;
+    }
+    return context.database.read(async (reader) => {
+      const counts = await reader.getFirst<{ openCount: number; doneCount: number }>(
+        `SELECT count(*) - count(completedAt) AS openCount, count(completedAt) AS doneCount
        FROM Task WHERE ${IS_SINGLE_TASK_IN_AREA}`,
-      [lifeAreaId],
-    );
-    return {
-      area,
-      series: await selectSeries(reader, lifeAreaId, today),
-      openTaskCount: counts?.openCount ?? 0,
-      doneTaskCount: counts?.doneCount ?? 0,
-    };
-  });
-}
+        [lifeAreaId],
+      );
+      return {
+        area,
+        series: await selectSeries(reader, lifeAreaId, today),
+        openTaskCount: counts?.openCount ?? 0,
+        doneTaskCount: counts?.doneCount ?? 0,
+      };
+    });
+  },
+);
 
 function selectOpenTasks(reader: Reader, lifeAreaId: string, page: PageRequest<TaskListItem>) {
   return selectTaskListItems(
@@ -105,17 +105,15 @@ function selectDoneTasks(reader: Reader, lifeAreaId: string, page: PageRequest<T
  * Returns a page of the area's tasks that do not repeat: the open ones by due date, followed by
  * the done ones, latest completion first.
  */
-export function loadLifeAreaTasks(
-  { database }: RepositoryContext,
-  page: PageRequest<TaskListItem>,
-  lifeAreaId: string,
-): Promise<TaskListItem[]> {
-  return database.read(async (reader) => {
-    if (page.after?.isCompleted) {
-      return selectDoneTasks(reader, lifeAreaId, page);
-    }
-    const openTasks = await selectOpenTasks(reader, lifeAreaId, page);
-    const donePage = { after: null, limit: page.limit - openTasks.length };
-    return [...openTasks, ...(await selectDoneTasks(reader, lifeAreaId, donePage))];
-  });
-}
+export const loadLifeAreaTasks = defineQuery(
+  ['tasks', 'training'],
+  ({ database }, page: PageRequest<TaskListItem>, lifeAreaId: string): Promise<TaskListItem[]> =>
+    database.read(async (reader) => {
+      if (page.after?.isCompleted) {
+        return selectDoneTasks(reader, lifeAreaId, page);
+      }
+      const openTasks = await selectOpenTasks(reader, lifeAreaId, page);
+      const donePage = { after: null, limit: page.limit - openTasks.length };
+      return [...openTasks, ...(await selectDoneTasks(reader, lifeAreaId, donePage))];
+    }),
+);

@@ -1,4 +1,5 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import {
   getNameConflictMessage,
   lifeAreaInputSchema,
@@ -16,9 +17,9 @@ export function selectLifeAreas(reader: Reader): Promise<LifeArea[]> {
 }
 
 /** Returns every life area in Roadmap order. */
-export function loadLifeAreas({ database }: RepositoryContext): Promise<LifeArea[]> {
-  return database.read(selectLifeAreas);
-}
+export const loadLifeAreas = defineQuery(['lifeAreas'], ({ database }): Promise<LifeArea[]> =>
+  database.read(selectLifeAreas),
+);
 
 /** A deleted area's id cannot be used again, because its former tasks still hold that handle. */
 async function assertNotDeleted(reader: Reader, lifeAreaId: string): Promise<void> {

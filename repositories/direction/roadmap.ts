@@ -1,4 +1,5 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import { getLifeAreaIdSql } from '@/repositories/handles';
 import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
@@ -37,6 +38,12 @@ export async function loadRoadmap(
   return context.database.read((reader) => selectLifeAreaProgress(reader, week));
 }
 
-export async function loadDirection(context: RepositoryContext, today: LocalDate) {
-  return { missionText: await loadMissionText(context), areas: await loadRoadmap(context, today) };
-}
+export const loadDirection = defineQuery(
+  ['mission', 'lifeAreas', 'tasks'],
+  async (context, today: LocalDate) => {
+    return {
+      missionText: await loadMissionText(context),
+      areas: await loadRoadmap(context, today),
+    };
+  },
+);

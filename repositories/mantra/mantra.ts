@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import {
   addDays,
@@ -68,22 +69,21 @@ async function selectStreakLength(reader: Reader, lastReadDate: LocalDate): Prom
   return countDaysBetween(await selectStreakStartDate(reader, lastReadDate), lastReadDate) + 1;
 }
 
-export function loadMantraStatus(
-  { database }: RepositoryContext,
-  today: LocalDate,
-): Promise<MantraStatus> {
-  return database.read(async (reader) => {
-    const recentRange = { startDate: addDays(today, -1), endDate: today };
-    const lastReadDate = (await selectMantraReadDates(reader, recentRange)).at(-1);
-    return {
-      text: await selectMantraText(reader),
-      isReadToday: lastReadDate === today,
-      currentStreak: lastReadDate ? await selectStreakLength(reader, lastReadDate) : 0,
-    };
-  });
-}
+export const loadMantraStatus = defineQuery(
+  ['mantra'],
+  ({ database }, today: LocalDate): Promise<MantraStatus> =>
+    database.read(async (reader) => {
+      const recentRange = { startDate: addDays(today, -1), endDate: today };
+      const lastReadDate = (await selectMantraReadDates(reader, recentRange)).at(-1);
+      return {
+        text: await selectMantraText(reader),
+        isReadToday: lastReadDate === today,
+        currentStreak: lastReadDate ? await selectStreakLength(reader, lastReadDate) : 0,
+      };
+    }),
+);
 
-export async function loadLongestStreak({ database }: RepositoryContext): Promise<number> {
+export const loadLongestStreak = defineQuery(['mantra'], async ({ database }): Promise<number> => {
   // One JSON array reaches JavaScript several times faster than a row for each read.
   const row = await database.read((reader) =>
     reader.getFirst<{ epochDays: string }>(
@@ -92,18 +92,17 @@ export async function loadLongestStreak({ database }: RepositoryContext): Promis
     ),
   );
   return findLongestStreak(JSON.parse(row?.epochDays ?? '[]') as number[]);
-}
+});
 
 export function loadMantraText({ database }: RepositoryContext): Promise<string | null> {
   return database.read(selectMantraText);
 }
 
-export function loadMantraReadDates(
-  { database }: RepositoryContext,
-  range: DateRange,
-): Promise<LocalDate[]> {
-  return database.read((reader) => selectMantraReadDates(reader, range));
-}
+export const loadMantraReadDates = defineQuery(
+  ['mantra'],
+  ({ database }, range: DateRange): Promise<LocalDate[]> =>
+    database.read((reader) => selectMantraReadDates(reader, range)),
+);
 
 export function saveMantra({ database, clock }: RepositoryContext, text: string): Promise<void> {
   return database.write(['mantra'], async (transaction) => {

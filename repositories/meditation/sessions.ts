@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
@@ -22,19 +23,22 @@ const SELECT_ITEMS =
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', startedAt: 0, id: '' };
 
 /** Returns a page of sessions, newest first. */
-export function loadMeditationSessions(
-  { database }: RepositoryContext,
-  { after, limit }: PageRequest<MeditationSessionItem>,
-): Promise<MeditationSessionItem[]> {
-  const { date, startedAt, id } = after ?? FIRST_PAGE_CURSOR;
-  return database.read((reader) =>
-    reader.getAll(
-      `${SELECT_ITEMS} WHERE (date, startedAt, id) < (?, ?, ?)
+export const loadMeditationSessions = defineQuery(
+  ['meditation'],
+  (
+    { database },
+    { after, limit }: PageRequest<MeditationSessionItem>,
+  ): Promise<MeditationSessionItem[]> => {
+    const { date, startedAt, id } = after ?? FIRST_PAGE_CURSOR;
+    return database.read((reader) =>
+      reader.getAll(
+        `${SELECT_ITEMS} WHERE (date, startedAt, id) < (?, ?, ?)
        ORDER BY date DESC, startedAt DESC, id DESC LIMIT ?`,
-      [date, startedAt, id, limit],
-    ),
-  );
-}
+        [date, startedAt, id, limit],
+      ),
+    );
+  },
+);
 
 export function selectDayMeditationSessions(
   reader: Reader,
@@ -68,21 +72,20 @@ interface MeditationTotals {
   allTimeMinutes: number;
 }
 
-export function loadMeditationTotals(
-  { database }: RepositoryContext,
-  today: LocalDate,
-): Promise<MeditationTotals> {
-  return database.read(async (reader) => {
-    const allTime = await reader.getFirst<{ minutes: number | null }>(
-      'SELECT sum(minutes) AS minutes FROM MeditationSession',
-    );
-    return {
-      weekMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'week')),
-      monthMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'month')),
-      allTimeMinutes: allTime?.minutes ?? 0,
-    };
-  });
-}
+export const loadMeditationTotals = defineQuery(
+  ['meditation'],
+  ({ database }, today: LocalDate): Promise<MeditationTotals> =>
+    database.read(async (reader) => {
+      const allTime = await reader.getFirst<{ minutes: number | null }>(
+        'SELECT sum(minutes) AS minutes FROM MeditationSession',
+      );
+      return {
+        weekMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'week')),
+        monthMinutes: await selectMeditationMinutes(reader, getPeriodRange(today, 'month')),
+        allTimeMinutes: allTime?.minutes ?? 0,
+      };
+    }),
+);
 
 /** Validates `input`, which edits `storedRecord` unless that is null, and converts its time. */
 export function parseSessionInput(

@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import type { LinkedTask } from '@/repositories/planner/linkedTasks';
 import {
   roundTimerDuration,
@@ -22,11 +23,10 @@ async function deleteTimer(transaction: Transaction): Promise<void> {
   await transaction.run('DELETE FROM MeditationTimer WHERE id = 1');
 }
 
-export function loadMeditationTimer({
-  database,
-}: RepositoryContext): Promise<MeditationTimer | null> {
-  return database.read(selectTimer);
-}
+export const loadMeditationTimer = defineQuery(
+  ['meditation'],
+  ({ database }): Promise<MeditationTimer | null> => database.read(selectTimer),
+);
 
 /** Has no effect on a timer that is already running. */
 export function startMeditationTimer({ database, clock }: RepositoryContext): Promise<void> {

@@ -1,4 +1,5 @@
-import type { Reader, RepositoryContext } from '@/repositories/database';
+import type { Reader } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 import type { PageRequest } from '@/shared/types/page';
@@ -12,29 +13,36 @@ const MATCH_EXCERPT = `substr(body, max(1, instr(searchText, ?4 ->> 0) - 200), 4
  * Returns a page of the notes that contain every one of `terms`, newest edit first. `terms` comes
  * from `parseSearchTerms`; with none, every note matches.
  */
-export function searchNotes(
-  { database }: RepositoryContext,
-  { after, limit }: PageRequest<NoteListItem>,
-  terms: readonly string[],
-): Promise<NoteListItem[]> {
-  return database.read((reader) =>
-    reader.getAll<NoteListItem>(
-      `SELECT ${ITEM_COLUMNS}, CASE WHEN ?4 <> '[]' THEN ${MATCH_EXCERPT} END AS matchExcerpt
+export const searchNotes = defineQuery(
+  ['notes'],
+  (
+    { database },
+    { after, limit }: PageRequest<NoteListItem>,
+    terms: readonly string[],
+  ): Promise<NoteListItem[]> =>
+    database.read((reader) =>
+      reader.getAll<NoteListItem>(
+        `SELECT ${ITEM_COLUMNS}, CASE WHEN ?4 <> '[]' THEN ${MATCH_EXCERPT} END AS matchExcerpt
        FROM Note
        WHERE (updatedAt, id) < (?1, ?2)
          AND NOT EXISTS (SELECT 1 FROM json_each(?4) WHERE instr(searchText, value) = 0)
        ORDER BY updatedAt DESC, id DESC LIMIT ?3`,
-      [after?.updatedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit, JSON.stringify(terms)],
+        [
+          after?.updatedAt ?? Number.MAX_SAFE_INTEGER,
+          after?.id ?? '',
+          limit,
+          JSON.stringify(terms),
+        ],
+      ),
     ),
-  );
-}
+);
 
-export function loadHasNotes({ database }: RepositoryContext): Promise<boolean> {
-  return database.read(async (reader) => {
+export const loadHasNotes = defineQuery(['notes'], ({ database }): Promise<boolean> =>
+  database.read(async (reader) => {
     const row = await reader.getFirst<{ id: string | null }>('SELECT min(id) AS id FROM Note');
     return Boolean(row?.id);
-  });
-}
+  }),
+);
 
 /** Returns the notes that were started on `date`, oldest first. */
 export function selectDayNotes(reader: Reader, date: LocalDate): Promise<NoteListItem[]> {

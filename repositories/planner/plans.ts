@@ -1,9 +1,10 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
 import { getEarlierDate, getLaterDate } from '@/shared/domain/planner/dateOrder';
 import type { DayProgress, TaskListItem } from '@/shared/domain/planner/task';
 import { getToday, toInstant } from '@/shared/domain/timeZone';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 import { selectEarlierTasks } from './earlierTasks';
 import { selectFocus } from './focus';
 import { tryEnsureOccurrences } from './occurrences';
@@ -65,37 +66,45 @@ async function selectHasAnyTask(reader: Reader): Promise<boolean> {
 }
 
 /** Everything that the Today tab shows for `date`. */
-export async function loadDayPlan(
-  context: RepositoryContext,
-  date: LocalDate,
-  today = getToday(context.clock),
-  earlierLimit = EARLIER_PAGE_SIZE,
-): Promise<DayPlan> {
-  const hasOccurrences = await tryEnsureOccurrences(context, getLaterDate(date, today), today);
-  const dayStartTime = toInstant({ date: today, minuteOfDay: 0 }, context.clock.getTimeZone());
-  return context.database.read(async (reader) => {
-    const summary = await selectDaySummary(reader, date, today);
-    const earlierTasks =
-      date === today ? await selectEarlierTasks(reader, today, dayStartTime, earlierLimit + 1) : [];
-    return {
-      ...summary,
-      earlierTasks: earlierTasks.slice(0, earlierLimit),
-      hasMoreEarlierTasks: earlierTasks.length > earlierLimit,
-      hasAnyTask: summary.tasks.length > 0 || (await selectHasAnyTask(reader)),
-      hasMissingOccurrences: !hasOccurrences,
-    };
-  });
-}
+export const loadDayPlan = defineQuery(
+  ['tasks', 'focus', 'lifeAreas', 'training'],
+  async (
+    context,
+    date: LocalDate,
+    today: LocalDate = getToday(context.clock),
+    earlierLimit: number = EARLIER_PAGE_SIZE,
+  ): Promise<DayPlan> => {
+    const hasOccurrences = await tryEnsureOccurrences(context, getLaterDate(date, today), today);
+    const dayStartTime = toInstant({ date: today, minuteOfDay: 0 }, context.clock.getTimeZone());
+    return context.database.read(async (reader) => {
+      const summary = await selectDaySummary(reader, date, today);
+      const earlierTasks =
+        date === today
+          ? await selectEarlierTasks(reader, today, dayStartTime, earlierLimit + 1)
+          : [];
+      return {
+        ...summary,
+        earlierTasks: earlierTasks.slice(0, earlierLimit),
+        hasMoreEarlierTasks: earlierTasks.length > earlierLimit,
+        hasAnyTask: summary.tasks.length > 0 || (await selectHasAnyTask(reader)),
+        hasMissingOccurrences: !hasOccurrences,
+      };
+    });
+  },
+);
 
 /** The selected day, with the counts of its week and its month. */
-export async function loadHistory(
-  context: RepositoryContext,
-  date: LocalDate,
-  today = getToday(context.clock),
-): Promise<History> {
-  await tryEnsureOccurrences(context, getLaterDate(date, today), today);
-  return context.database.read(async (reader) => ({
-    ...(await selectDaySummary(reader, date, today)),
-    monthProgress: await selectPeriodProgress(reader, date, 'month', today),
-  }));
-}
+export const loadHistory = defineQuery(
+  ['tasks', 'focus', 'lifeAreas', 'training'],
+  async (
+    context,
+    date: LocalDate,
+    today: LocalDate = getToday(context.clock),
+  ): Promise<History> => {
+    await tryEnsureOccurrences(context, getLaterDate(date, today), today);
+    return context.database.read(async (reader) => ({
+      ...(await selectDaySummary(reader, date, today)),
+      monthProgress: await selectPeriodProgress(reader, date, 'month', today),
+    }));
+  },
+);

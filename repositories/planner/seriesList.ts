@@ -1,9 +1,10 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { getLaterDate } from '@/shared/domain/planner/dateOrder';
 import { listNextDates } from '@/shared/domain/planner/repeat';
 import type { SeriesListItem } from '@/shared/domain/planner/task';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 import { toSchedule, type ScheduleRow } from './columns';
 import { getSummarySql, toTaskSummary, type SummaryRow } from './taskListItems';
 
@@ -46,9 +47,8 @@ export async function selectSeriesListItems(
     .sort((first, second) => Date.parse(first.nextDate) - Date.parse(second.nextDate));
 }
 
-export function loadSeriesList(
-  { database }: RepositoryContext,
-  today: LocalDate,
-): Promise<SeriesListItem[]> {
-  return database.read((reader) => selectSeriesListItems(reader, today));
-}
+export const loadSeriesList = defineQuery(
+  ['tasks', 'lifeAreas', 'training'],
+  ({ database }, today: LocalDate): Promise<SeriesListItem[]> =>
+    database.read((reader) => selectSeriesListItems(reader, today)),
+);

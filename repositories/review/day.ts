@@ -1,4 +1,4 @@
-import type { RepositoryContext, TableGroup } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
 import { selectDayMeditationSessions } from '@/repositories/meditation/sessions';
 import { selectDayNotes } from '@/repositories/notes/noteLists';
@@ -9,33 +9,25 @@ import { selectDayRuns } from '@/repositories/runs/runList';
 import { selectDayExerciseEntries } from '@/repositories/training/entries';
 import type { LocalDate } from '@/shared/domain/localDate';
 
-export const DAY_GROUPS: readonly TableGroup[] = [
-  'focus',
-  'tasks',
-  'lifeAreas',
-  'runs',
-  'training',
-  'meditation',
-  'mantra',
-  'notes',
-];
-
 /** Returns every record that belongs to `date`. */
-export async function loadDay(context: RepositoryContext, date: LocalDate) {
-  await tryEnsureOccurrences(context, date);
-  return context.database.read(async (reader) => {
-    const readDates = await selectMantraReadDates(reader, { startDate: date, endDate: date });
-    return {
-      date,
-      focus: await selectFocus(reader, date),
-      tasks: await selectDayTasks(reader, date),
-      runs: await selectDayRuns(reader, date),
-      exerciseEntries: await selectDayExerciseEntries(reader, date),
-      meditationSessions: await selectDayMeditationSessions(reader, date),
-      isMantraRead: readDates.length > 0,
-      notes: await selectDayNotes(reader, date),
-    };
-  });
-}
+export const loadDay = defineQuery(
+  ['focus', 'tasks', 'lifeAreas', 'runs', 'training', 'meditation', 'mantra', 'notes'],
+  async (context, date: LocalDate) => {
+    await tryEnsureOccurrences(context, date);
+    return context.database.read(async (reader) => {
+      const readDates = await selectMantraReadDates(reader, { startDate: date, endDate: date });
+      return {
+        date,
+        focus: await selectFocus(reader, date),
+        tasks: await selectDayTasks(reader, date),
+        runs: await selectDayRuns(reader, date),
+        exerciseEntries: await selectDayExerciseEntries(reader, date),
+        meditationSessions: await selectDayMeditationSessions(reader, date),
+        isMantraRead: readDates.length > 0,
+        notes: await selectDayNotes(reader, date),
+      };
+    });
+  },
+);
 
 export type DayRecords = Awaited<ReturnType<typeof loadDay>>;

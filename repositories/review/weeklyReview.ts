@@ -1,4 +1,5 @@
-import type { Reader, RepositoryContext, TableGroup } from '@/repositories/database';
+import type { Reader } from '@/repositories/database';
+import { defineQuery } from '@/repositories/defineQuery';
 import { selectMissionText } from '@/repositories/direction/mission';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
@@ -17,17 +18,6 @@ import {
 import { getReflectionNoteId } from '@/shared/domain/review/reflection';
 
 import { selectInactiveAreas, selectUnusedAreas } from './inactiveAreas';
-
-export const WEEKLY_REVIEW_GROUPS: readonly TableGroup[] = [
-  'mission',
-  'tasks',
-  'lifeAreas',
-  'runs',
-  'training',
-  'meditation',
-  'mantra',
-  'notes',
-];
 
 /** A figure of the reviewed week, and of the week before it. */
 export interface Comparison {
@@ -57,47 +47,46 @@ async function selectDoneCount(reader: Reader, range: DateRange): Promise<number
 }
 
 /** Returns the review of the week that contains `date`. A task counts in the week that it was due. */
-export function loadWeeklyReview(
-  { database, clock }: RepositoryContext,
-  date: LocalDate,
-  today: LocalDate,
-): Promise<WeeklyReview> {
-  const week = getPeriodRange(date, 'week');
-  const previousWeek = getPeriodRange(addDays(date, -DAYS_PER_WEEK), 'week');
-  const compareWeeks = async (selectFigure: (range: DateRange) => Promise<number>) => ({
-    current: await selectFigure(week),
-    previous: await selectFigure(previousWeek),
-  });
+export const loadWeeklyReview = defineQuery(
+  ['mission', 'tasks', 'lifeAreas', 'runs', 'training', 'meditation', 'mantra', 'notes'],
+  ({ database, clock }, date: LocalDate, today: LocalDate): Promise<WeeklyReview> => {
+    const week = getPeriodRange(date, 'week');
+    const previousWeek = getPeriodRange(addDays(date, -DAYS_PER_WEEK), 'week');
+    const compareWeeks = async (selectFigure: (range: DateRange) => Promise<number>) => ({
+      current: await selectFigure(week),
+      previous: await selectFigure(previousWeek),
+    });
 
-  return database.read(async (reader) => {
-    const previousAreas = await selectLifeAreaProgress(reader, previousWeek);
-    const areas = (await selectLifeAreaProgress(reader, week)).map((area, index) => ({
-      ...area,
-      doneCount: { current: area.doneCount, previous: previousAreas[index]?.doneCount ?? 0 },
-    }));
-    const reflection = await reader.getFirst('SELECT 1 FROM Note WHERE id = ?', [
-      getReflectionNoteId(week),
-    ]);
-    return {
-      week,
-      areas,
-      missionText: await selectMissionText(reader),
-      doneCount: await compareWeeks((range) => selectDoneCount(reader, range)),
-      distanceMeters: await compareWeeks((range) => selectRunMeters(reader, range)),
-      trainingMinutes: await compareWeeks(
-        async (range) => (await selectTrainingTotals(reader, range.startDate, 'week')).minutes,
-      ),
-      meditationMinutes: await compareWeeks((range) => selectMeditationMinutes(reader, range)),
-      mantraDayCount: await compareWeeks(
-        async (range) => (await selectMantraReadDates(reader, range)).length,
-      ),
-      inactiveAreas: await selectInactiveAreas(
-        reader,
-        today < week.endDate ? today : week.endDate,
-        clock.getTimeZone(),
-      ),
-      unusedAreas: await selectUnusedAreas(reader),
-      hasReflection: reflection !== null,
-    };
-  });
-}
+    return database.read(async (reader) => {
+      const previousAreas = await selectLifeAreaProgress(reader, previousWeek);
+      const areas = (await selectLifeAreaProgress(reader, week)).map((area, index) => ({
+        ...area,
+        doneCount: { current: area.doneCount, previous: previousAreas[index]?.doneCount ?? 0 },
+      }));
+      const reflection = await reader.getFirst('SELECT 1 FROM Note WHERE id = ?', [
+        getReflectionNoteId(week),
+      ]);
+      return {
+        week,
+        areas,
+        missionText: await selectMissionText(reader),
+        doneCount: await compareWeeks((range) => selectDoneCount(reader, range)),
+        distanceMeters: await compareWeeks((range) => selectRunMeters(reader, range)),
+        trainingMinutes: await compareWeeks(
+          async (range) => (await selectTrainingTotals(reader, range.startDate, 'week')).minutes,
+        ),
+        meditationMinutes: await compareWeeks((range) => selectMeditationMinutes(reader, range)),
+        mantraDayCount: await compareWeeks(
+          async (range) => (await selectMantraReadDates(reader, range)).length,
+        ),
+        inactiveAreas: await selectInactiveAreas(
+          reader,
+          today < week.endDate ? today : week.endDate,
+          clock.getTimeZone(),
+        ),
+        unusedAreas: await selectUnusedAreas(reader),
+        hasReflection: reflection !== null,
+      };
+    });
+  },
+);

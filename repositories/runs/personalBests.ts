@@ -1,7 +1,8 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { BEST_DISTANCES, type Effort } from '@/shared/domain/runs/efforts';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 
 export interface PersonalBest extends Effort {
   runId: string;
@@ -27,14 +28,14 @@ function selectBest(reader: Reader, distanceMeters: number, excludedRunKey: numb
 }
 
 /** Returns the best of the saved runs for each distance that one covers, shortest first. */
-export function loadPersonalBests({ database }: RepositoryContext): Promise<PersonalBest[]> {
-  return database.read(async (reader) => {
+export const loadPersonalBests = defineQuery(['runs'], ({ database }): Promise<PersonalBest[]> =>
+  database.read(async (reader) => {
     const bests = await Promise.all(
       BEST_DISTANCES.map(({ meters }) => selectBest(reader, meters, null)),
     );
     return bests.filter((best) => best !== null);
-  });
-}
+  }),
+);
 
 /** Returns the efforts of a run, saved or not, each compared with the other saved runs. */
 export async function selectRankedEfforts(reader: Reader, runKey: number): Promise<RankedEffort[]> {

@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import {
   getPeriodRange,
   listDates,
@@ -7,8 +8,7 @@ import {
 import type { RunListItem } from '@/shared/domain/runs/run';
 import type { PageRequest } from '@/shared/types/page';
 
-import type { Reader, RepositoryContext } from '../database';
-
+import type { Reader } from '../database';
 import { RUN_LIST_COLUMNS } from './runRows';
 
 interface DayDistance {
@@ -27,19 +27,18 @@ export interface RunTabSummary {
 }
 
 /** Returns saved runs, newest first. */
-export function loadRunPage(
-  { database }: RepositoryContext,
-  { after, limit }: PageRequest<RunListItem>,
-): Promise<RunListItem[]> {
-  return database.read((reader) =>
-    reader.getAll(
-      `SELECT ${RUN_LIST_COLUMNS} FROM Run
+export const loadRunPage = defineQuery(
+  ['runs'],
+  ({ database }, { after, limit }: PageRequest<RunListItem>): Promise<RunListItem[]> =>
+    database.read((reader) =>
+      reader.getAll(
+        `SELECT ${RUN_LIST_COLUMNS} FROM Run
        WHERE state = 'saved' AND (startedAt, id) < (?, ?)
        ORDER BY startedAt DESC, id DESC LIMIT ?`,
-      [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+        [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+      ),
     ),
-  );
-}
+);
 
 /** Returns the saved runs that started on `date`, oldest first. */
 export function selectDayRuns(reader: Reader, date: LocalDate): Promise<RunListItem[]> {
@@ -59,31 +58,30 @@ export async function selectRunMeters(reader: Reader, range: DateRange): Promise
   return row?.meters ?? 0;
 }
 
-export function loadRunTabSummary(
-  { database }: RepositoryContext,
-  today: LocalDate,
-): Promise<RunTabSummary> {
-  return database.read(async (reader) => {
-    const week = getPeriodRange(today, 'week');
-    const runDays = await reader.getAll<DayDistance>(
-      `SELECT date, total(distanceMeters) AS distanceMeters FROM Run
+export const loadRunTabSummary = defineQuery(
+  ['runs'],
+  ({ database }, today: LocalDate): Promise<RunTabSummary> =>
+    database.read(async (reader) => {
+      const week = getPeriodRange(today, 'week');
+      const runDays = await reader.getAll<DayDistance>(
+        `SELECT date, total(distanceMeters) AS distanceMeters FROM Run
        WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
-      [week.startDate, week.endDate],
-    );
-    const weekDays = listDates(week).map(
-      (date) => runDays.find((day) => day.date === date) ?? { date, distanceMeters: 0 },
-    );
-    const activeRun = await reader.getFirst(
-      `SELECT 1 FROM Run WHERE state IN ('recording', 'paused')`,
-    );
-    return {
-      weekDays,
-      weekMeters: weekDays.reduce((sum, day) => sum + day.distanceMeters, 0),
-      monthMeters: await selectRunMeters(reader, getPeriodRange(today, 'month')),
-      unsavedRuns: await reader.getAll<RunListItem>(
-        `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'finished' ORDER BY startedAt DESC`,
-      ),
-      hasActiveRun: activeRun !== null,
-    };
-  });
-}
+        [week.startDate, week.endDate],
+      );
+      const weekDays = listDates(week).map(
+        (date) => runDays.find((day) => day.date === date) ?? { date, distanceMeters: 0 },
+      );
+      const activeRun = await reader.getFirst(
+        `SELECT 1 FROM Run WHERE state IN ('recording', 'paused')`,
+      );
+      return {
+        weekDays,
+        weekMeters: weekDays.reduce((sum, day) => sum + day.distanceMeters, 0),
+        monthMeters: await selectRunMeters(reader, getPeriodRange(today, 'month')),
+        unsavedRuns: await reader.getAll<RunListItem>(
+          `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'finished' ORDER BY startedAt DESC`,
+        ),
+        hasActiveRun: activeRun !== null,
+      };
+    }),
+);

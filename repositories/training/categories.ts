@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import {
   createUniqueCategorySchema,
@@ -18,28 +19,30 @@ function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
   return reader.getAll('SELECT id, name, color FROM ExerciseCategory ORDER BY nameKey');
 }
 
-export function loadExerciseCategories({
-  database,
-}: RepositoryContext): Promise<ExerciseCategory[]> {
-  return database.read(selectExerciseCategories);
-}
+export const loadExerciseCategories = defineQuery(
+  ['training'],
+  ({ database }): Promise<ExerciseCategory[]> => database.read(selectExerciseCategories),
+);
 
 /** Returns every category with what deleting it would affect. */
-export async function loadCategoryUsage({ database }: RepositoryContext): Promise<CategoryUsage[]> {
-  const handles = getCategoryHandlesSql('ExerciseCategory.id');
-  const rows = await database.read((reader) =>
-    reader.getAll<ExerciseCategory & { entryCount: number; hasLinkedTasks: number }>(
-      `SELECT id, name, color,
+export const loadCategoryUsage = defineQuery(
+  ['training', 'tasks'],
+  async ({ database }): Promise<CategoryUsage[]> => {
+    const handles = getCategoryHandlesSql('ExerciseCategory.id');
+    const rows = await database.read((reader) =>
+      reader.getAll<ExerciseCategory & { entryCount: number; hasLinkedTasks: number }>(
+        `SELECT id, name, color,
          (SELECT count(*) FROM ExerciseEntry WHERE categoryHandle IN ${handles}) AS entryCount,
          EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryHandle IN ${handles})
            OR EXISTS (
              SELECT 1 FROM Task WHERE activityCategoryHandle IN ${handles} AND deletedAt IS NULL
            ) AS hasLinkedTasks
        FROM ExerciseCategory ORDER BY nameKey`,
-    ),
-  );
-  return rows.map((row) => ({ ...row, hasLinkedTasks: row.hasLinkedTasks === 1 }));
-}
+      ),
+    );
+    return rows.map((row) => ({ ...row, hasLinkedTasks: row.hasLinkedTasks === 1 }));
+  },
+);
 
 /** A deleted category's id cannot be used again, because its former entries still hold that handle. */
 async function assertNotDeleted(reader: Reader, categoryId: string): Promise<void> {

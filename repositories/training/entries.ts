@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
@@ -27,19 +28,22 @@ const SELECT_ITEMS = `
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', at: 0, id: '' };
 
 /** Returns a page of entries, newest first. */
-export function loadExerciseEntries(
-  { database }: RepositoryContext,
-  { after, limit }: PageRequest<ExerciseEntryItem>,
-): Promise<ExerciseEntryItem[]> {
-  const { date, at, id } = after ?? FIRST_PAGE_CURSOR;
-  return database.read((reader) =>
-    reader.getAll(
-      `${SELECT_ITEMS} WHERE (date, at, ExerciseEntry.id) < (?, ?, ?)
+export const loadExerciseEntries = defineQuery(
+  ['training'],
+  (
+    { database },
+    { after, limit }: PageRequest<ExerciseEntryItem>,
+  ): Promise<ExerciseEntryItem[]> => {
+    const { date, at, id } = after ?? FIRST_PAGE_CURSOR;
+    return database.read((reader) =>
+      reader.getAll(
+        `${SELECT_ITEMS} WHERE (date, at, ExerciseEntry.id) < (?, ?, ?)
        ORDER BY date DESC, at DESC, ExerciseEntry.id DESC LIMIT ?`,
-      [date, at, id, limit],
-    ),
-  );
-}
+        [date, at, id, limit],
+      ),
+    );
+  },
+);
 
 export function selectDayExerciseEntries(
   reader: Reader,

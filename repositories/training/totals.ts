@@ -1,3 +1,4 @@
+import { defineQuery } from '@/repositories/defineQuery';
 import { getPeriodRange, type LocalDate, type Period } from '@/shared/domain/localDate';
 import {
   summarizeTraining,
@@ -5,7 +6,7 @@ import {
   type TrainingTotals,
 } from '@/shared/domain/training/trainingTotals';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader } from '../database';
 import { ENTRIES_WITH_CATEGORY } from './entries';
 
 /** Returns the totals of the `period` that contains `date`. */
@@ -27,10 +28,8 @@ export async function selectTrainingTotals(
   return summarizeTraining(bucketTotals, date, period);
 }
 
-export function loadTrainingTotals(
-  { database }: RepositoryContext,
-  date: LocalDate,
-  period: Period,
-): Promise<TrainingTotals> {
-  return database.read((reader) => selectTrainingTotals(reader, date, period));
-}
+export const loadTrainingTotals = defineQuery(
+  ['training'],
+  ({ database }, date: LocalDate, period: Period): Promise<TrainingTotals> =>
+    database.read((reader) => selectTrainingTotals(reader, date, period)),
+);

@@ -1,6 +1,5 @@
 import { useLiveQuery } from '@/features/core';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
-import { TABLE_GROUPS } from '@/repositories/database';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { PALETTE } from '@/shared/constants/colors';
 import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
@@ -13,7 +12,7 @@ import { RecordCountTable } from './RecordCountTable';
 /** Compares a backup's record counts with those on the phone. */
 export function BackupPreview({ summary }: { summary: BackupSummary }) {
   const { formatter, timeZone } = useLocalContext();
-  const countsQuery = useLiveQuery(TABLE_GROUPS, loadRecordCounts);
+  const countsQuery = useLiveQuery(loadRecordCounts);
   const { date, minuteOfDay } = toLocalDateTime(summary.exportedAt, timeZone);
   const exportTime = `${formatter.formatDate(date, 'dayMonth')} at ${formatter.formatTime(minuteOfDay)}`;
   return (

@@ -24,7 +24,7 @@ export function EraseScreen() {
   const services = useServices();
   const replaceData = useDataReplacement();
   const runExclusiveWrite = useExclusiveWrite();
-  const hasActiveRun = useLiveQuery(['runs'], loadHasActiveRun).data ?? false;
+  const hasActiveRun = useLiveQuery(loadHasActiveRun).data ?? false;
   const [confirmationText, setConfirmationText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
   const isConfirmed = confirmationText.trim() === CONFIRMATION_WORD;

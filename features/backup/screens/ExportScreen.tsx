@@ -1,6 +1,5 @@
 import { runWrite, useLiveQuery, useServices } from '@/features/core';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
-import { TABLE_GROUPS } from '@/repositories/database';
 import { updateSettings } from '@/repositories/settings';
 import { exportBackup } from '@/services/backup/exportBackup';
 import { Banner } from '@/shared/components/Banner';
@@ -22,7 +21,7 @@ const DATE_FAILURE_MESSAGE = 'The file was made, but the date of this export was
 
 export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const services = useServices();
-  const countsQuery = useLiveQuery(TABLE_GROUPS, loadRecordCounts);
+  const countsQuery = useLiveQuery(loadRecordCounts);
   const { percent, errorMessage, startTask, cancelTask } = useCancelableTask();
 
   function startExport() {

@@ -2,10 +2,11 @@ import { act } from '@testing-library/react-native';
 
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { recordStatements } from '@/dev/testing/recordStatements';
+import { defineQuery } from '@/repositories/defineQuery';
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 import { updateSettings } from '@/repositories/settings';
 
-import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useLiveQuery, useQueryOnce } from '../hooks/useLiveQuery';
 import { createDeferred, renderScreenHook } from './renderScreenHook';
 
 let services;
@@ -14,13 +15,13 @@ let loadMission;
 beforeEach(async () => {
   services = await createTestServices();
   await saveMission(services, 'First');
-  loadMission = jest.fn(loadMissionText);
+  loadMission = defineQuery(['mission'], jest.fn(loadMissionText));
 });
 
 afterEach(() => jest.restoreAllMocks());
 
 function renderMissionQuery() {
-  return renderScreenHook(services, () => useLiveQuery(['mission'], loadMission));
+  return renderScreenHook(services, () => useLiveQuery(loadMission));
 }
 
 describe('useLiveQuery', () => {
@@ -68,11 +69,12 @@ describe('useLiveQuery', () => {
 
   it('discards a result that arrives after the result for newer arguments', async () => {
     const slowResult = createDeferred();
-    const loadEcho = (_services, text) =>
-      text === 'old' ? slowResult.promise : Promise.resolve(text);
+    const loadEcho = defineQuery([], (_services, text) =>
+      text === 'old' ? slowResult.promise : Promise.resolve(text),
+    );
     const { result, rerender } = await renderScreenHook(
       services,
-      (text) => useLiveQuery([], loadEcho, text),
+      (text) => useLiveQuery(loadEcho, text),
       { initialProps: 'old' },
     );
     await rerender('new');
@@ -102,5 +104,15 @@ describe('useLiveQuery', () => {
 
       expect(result.current).toMatchObject({ data: 'First', hasError: false });
     });
+  });
+});
+
+describe('useQueryOnce', () => {
+  it('keeps its first result after a commit', async () => {
+    const { result } = await renderScreenHook(services, () => useQueryOnce(loadMission));
+
+    await act(() => saveMission(services, 'Second'));
+
+    expect(result.current.data).toBe('First');
   });
 });

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { defineQuery } from '@/repositories/defineQuery';
 import { saveMission } from '@/repositories/direction/mission';
 
 import { usePagedQuery } from '../hooks/usePagedQuery';
@@ -16,11 +17,10 @@ async function renderRangeQuery(itemCount) {
       .filter((item) => after === null || item > after)
       .slice(0, limit),
   );
-  const hook = await renderScreenHook(
-    services,
-    (length) => usePagedQuery(['mission'], loadRange, length),
-    { initialProps: itemCount },
-  );
+  const query = defineQuery(['mission'], loadRange);
+  const hook = await renderScreenHook(services, (length) => usePagedQuery(query, length), {
+    initialProps: itemCount,
+  });
   const loadMore = () => act(() => hook.result.current.loadMore());
   return { ...hook, services, loadRange, loadMore };
 }

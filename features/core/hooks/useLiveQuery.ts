@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { TableGroup } from '@/repositories/database';
-import type { Services } from '@/services/createServices';
+import type { Query, QueryFunction } from '@/repositories/defineQuery';
 import { logError } from '@/shared/utils/errors';
 import { shareStructure } from '@/shared/utils/structuralSharing';
 
@@ -16,16 +16,30 @@ export interface LiveQuery<Data> {
 }
 
 /**
- * Runs `query(services, ...args)` and again after each commit to one of `groups`. With no groups
- * it reads once, which suits the initial values of an editor.
+ * Runs `query(services, ...args)`, and again after each commit to one of its table groups.
  *
- * `query` is a module-level function, and `args` and its result are JSON-like. After `args`
- * change, `data` holds the previous result until the next one arrives.
+ * `args` and the result are JSON-like. After `args` change, `data` holds the previous result until
+ * the next one arrives.
  */
 export function useLiveQuery<Args extends unknown[], Data>(
-  groups: readonly TableGroup[],
-  query: (services: Services, ...args: Args) => Promise<Data>,
+  query: Query<Args, Data>,
   ...args: Args
+): LiveQuery<Data> {
+  return useQueryResult(query.tableGroups, query, args);
+}
+
+/** Like `useLiveQuery`, but ignores commits, which suits the initial values of an editor. */
+export function useQueryOnce<Args extends unknown[], Data>(
+  query: QueryFunction<Args, Data>,
+  ...args: Args
+): LiveQuery<Data> {
+  return useQueryResult([], query, args);
+}
+
+function useQueryResult<Args extends unknown[], Data>(
+  tableGroups: readonly TableGroup[],
+  query: QueryFunction<Args, Data>,
+  args: Args,
 ): LiveQuery<Data> {
   const services = useServices();
   const [data, setData] = useState<Data>();
@@ -50,6 +64,6 @@ export function useLiveQuery<Args extends unknown[], Data>(
     );
   }
 
-  useReloadOnChange(groups, JSON.stringify(args), reloadData);
+  useReloadOnChange(tableGroups, JSON.stringify(args), reloadData);
   return { data, hasError, retry: reloadData };
 }

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { TableGroup } from '@/repositories/database';
-import type { Services } from '@/services/createServices';
+import type { Query } from '@/repositories/defineQuery';
 import type { PageRequest } from '@/shared/types/page';
 import { logError } from '@/shared/utils/errors';
 import { createSerialQueue } from '@/shared/utils/serialQueue';
@@ -18,8 +17,7 @@ const PAGE_SIZE = 40;
  * commit re-reads the loaded items so that the scroll position holds.
  */
 export function usePagedQuery<Args extends unknown[], Item>(
-  groups: readonly TableGroup[],
-  query: (services: Services, page: PageRequest<Item>, ...args: Args) => Promise<Item[]>,
+  query: Query<[page: PageRequest<Item>, ...args: Args], Item[]>,
   ...args: Args
 ): LiveQuery<Item[]> & { loadMore: () => void } {
   const services = useServices();
@@ -61,6 +59,6 @@ export function usePagedQuery<Args extends unknown[], Item>(
     });
   }
 
-  useReloadOnChange(groups, queryKey, reloadData);
+  useReloadOnChange(query.tableGroups, queryKey, reloadData);
   return { data, hasError, retry: reloadData, loadMore };
 }

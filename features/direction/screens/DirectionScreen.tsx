@@ -21,7 +21,7 @@ export function DirectionScreen() {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const { today } = useLocalContext();
-  const query = useLiveQuery(['mission', 'lifeAreas', 'tasks'], loadDirection, today);
+  const query = useLiveQuery(loadDirection, today);
   const direction = query.data;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const openNewArea = () => navigation.navigate('LifeAreaEditor', { lifeAreaId: generateId() });

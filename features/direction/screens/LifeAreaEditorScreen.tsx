@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Controller, useForm } from 'react-hook-form';
 
-import { useEditor, useLiveQuery, useServices } from '@/features/core';
+import { useEditor, useQueryOnce, useServices } from '@/features/core';
 import { deleteLifeArea, loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { Button } from '@/shared/components/Button';
 import { ColorPicker } from '@/shared/components/ColorPicker';
@@ -78,7 +78,7 @@ function LifeAreaForm({ lifeAreaId, areas }: { lifeAreaId: string; areas: LifeAr
 }
 
 export function LifeAreaEditorScreen({ route }: ScreenProps<'LifeAreaEditor'>) {
-  const areas = useLiveQuery([], loadLifeAreas);
+  const areas = useQueryOnce(loadLifeAreas);
   return areas.data ? (
     <LifeAreaForm lifeAreaId={route.params.lifeAreaId} areas={areas.data} />
   ) : (

@@ -16,8 +16,8 @@ const SCREEN_TITLE = 'Life area';
 export function LifeAreaScreen({ route, navigation }: ScreenProps<'LifeArea'>) {
   const { lifeAreaId } = route.params;
   const { today } = useLocalContext();
-  const overview = useLiveQuery(['lifeAreas', 'tasks'], loadLifeAreaOverview, lifeAreaId, today);
-  const tasks = usePagedQuery(['tasks', 'training'], loadLifeAreaTasks, lifeAreaId);
+  const overview = useLiveQuery(loadLifeAreaOverview, lifeAreaId, today);
+  const tasks = usePagedQuery(loadLifeAreaTasks, lifeAreaId);
   const reloadAll = () => [overview, tasks].forEach((query) => query.retry());
 
   const isDeleted = overview.data === null;

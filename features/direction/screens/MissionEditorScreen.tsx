@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAutosave, useFlushBeforeExit, useLiveQuery, useServices } from '@/features/core';
+import { useAutosave, useFlushBeforeExit, useQueryOnce, useServices } from '@/features/core';
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 import { AutosaveContent } from '@/shared/components/AutosaveContent';
 import { Button } from '@/shared/components/Button';
@@ -88,7 +88,7 @@ function MissionEditor({ initialText }: { initialText: string }) {
 }
 
 export function MissionEditorScreen() {
-  const mission = useLiveQuery([], loadMissionText);
+  const mission = useQueryOnce(loadMissionText);
   return mission.data === undefined ? (
     <StackScreen title={SCREEN_TITLE}>
       <QueryFallback query={mission} />

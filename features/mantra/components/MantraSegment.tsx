@@ -37,7 +37,7 @@ function StreakFigure({ label, dayCount }: { label: string; dayCount: number }) 
 export function MantraSegment() {
   const navigation = useStackNavigation();
   const statusQuery = useMantraStatus();
-  const longestQuery = useLiveQuery(['mantra'], loadLongestStreak);
+  const longestQuery = useLiveQuery(loadLongestStreak);
   const status = statusQuery.data;
   if (!status || longestQuery.data === undefined) {
     return <QueryFallback query={combineQueries([statusQuery, longestQuery])} />;

@@ -63,7 +63,7 @@ export function ReadCalendar() {
   const { today } = useLocalContext();
   const [selectedMonth, setSelectedMonth] = useState<LocalDate | null>(null);
   const month = selectedMonth ?? today;
-  const query = useLiveQuery(['mantra'], loadMantraReadDates, getPeriodRange(month, 'month'));
+  const query = useLiveQuery(loadMantraReadDates, getPeriodRange(month, 'month'));
   const readDates = query.data;
   if (!readDates) {
     return <QueryFallback query={query} />;

@@ -5,5 +5,5 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 /** Reads the mantra, its streak and whether it was read on the current date. */
 export function useMantraStatus() {
   const { today } = useLocalContext();
-  return useLiveQuery(['mantra'], loadMantraStatus, today);
+  return useLiveQuery(loadMantraStatus, today);
 }

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useEditor, useLiveQuery, useServices } from '@/features/core';
+import { useEditor, useQueryOnce, useServices } from '@/features/core';
 import { loadMantraText, saveMantra } from '@/repositories/mantra/mantra';
 import { FormFallback } from '@/shared/components/FormFallback';
 import { FormScreen } from '@/shared/components/FormScreen';
@@ -55,7 +55,7 @@ function MantraForm({ storedText }: { storedText: string | null }) {
 }
 
 export function MantraEditorScreen() {
-  const query = useLiveQuery([], loadMantraText);
+  const query = useQueryOnce(loadMantraText);
   return query.data === undefined ? (
     <FormFallback query={query} />
   ) : (

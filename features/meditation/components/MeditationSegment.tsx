@@ -35,9 +35,9 @@ function EmptySessionList() {
 
 export function MeditationSegment() {
   const { today } = useLocalContext();
-  const timerQuery = useLiveQuery(['meditation'], loadMeditationTimer);
-  const totalsQuery = useLiveQuery(['meditation'], loadMeditationTotals, today);
-  const sessionQuery = usePagedQuery(['meditation'], loadMeditationSessions);
+  const timerQuery = useLiveQuery(loadMeditationTimer);
+  const totalsQuery = useLiveQuery(loadMeditationTotals, today);
+  const sessionQuery = usePagedQuery(loadMeditationSessions);
   const timer = timerQuery.data;
   const totals = totalsQuery.data;
   if (timer === undefined || !totals || !sessionQuery.data) {

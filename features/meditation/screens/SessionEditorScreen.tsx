@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { runWrite, useLiveQuery, useServices } from '@/features/core';
+import { runWrite, useQueryOnce, useServices } from '@/features/core';
 import {
   deleteMeditationSession,
   loadMeditationSession,
@@ -17,7 +17,7 @@ import { SessionForm } from '../components/SessionForm';
 export function SessionEditorScreen({ route }: ScreenProps<'MeditationSessionEditor'>) {
   const services = useServices();
   const [sessionId] = useState(() => route.params.sessionId ?? services.generateId());
-  const query = useLiveQuery([], loadMeditationSession, sessionId);
+  const query = useQueryOnce(loadMeditationSession, sessionId);
   const session = query.data;
 
   async function deleteSession(storedSession: MeditationSession) {

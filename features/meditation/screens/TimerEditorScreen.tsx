@@ -1,4 +1,4 @@
-import { useLiveQuery, useServices } from '@/features/core';
+import { useQueryOnce, useServices } from '@/features/core';
 import {
   discardMeditationTimer,
   loadMeditationTimer,
@@ -12,7 +12,7 @@ import { SessionForm } from '../components/SessionForm';
 
 export function TimerEditorScreen() {
   const services = useServices();
-  const query = useLiveQuery([], loadMeditationTimer);
+  const query = useQueryOnce(loadMeditationTimer);
 
   async function discardTimer() {
     const isConfirmed = await confirmDestructiveAction({

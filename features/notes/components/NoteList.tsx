@@ -19,7 +19,7 @@ const SEARCH_DEBOUNCE_MS = 120;
 
 function SearchResults({ query }: { query: string }) {
   const terms = parseSearchTerms(query);
-  const notes = usePagedQuery(['notes'], searchNotes, terms);
+  const notes = usePagedQuery(searchNotes, terms);
   const list = useRef<FlashListRef<NoteListItem>>(null);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);

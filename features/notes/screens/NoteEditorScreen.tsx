@@ -6,7 +6,7 @@ import {
   useAutosave,
   useExclusiveWrite,
   useFlushBeforeExit,
-  useLiveQuery,
+  useQueryOnce,
   useServices,
 } from '@/features/core';
 import { loadNoteDraft, saveNote } from '@/repositories/notes/notes';
@@ -118,7 +118,7 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
 }
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
-  const draft = useLiveQuery([], loadNoteDraft, route.params.noteId, route.params.initialTitle);
+  const draft = useQueryOnce(loadNoteDraft, route.params.noteId, route.params.initialTitle);
   return draft.data ? (
     <NoteEditor key={draft.data.id} initialDraft={draft.data} />
   ) : (

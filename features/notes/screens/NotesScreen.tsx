@@ -14,7 +14,7 @@ import { NoteList } from '../components/NoteList';
 export function NotesScreen() {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
-  const hasNotes = useLiveQuery(['notes'], loadHasNotes);
+  const hasNotes = useLiveQuery(loadHasNotes);
   const openNewNote = () => navigation.navigate('NoteEditor', { noteId: generateId() });
   return (
     <View style={styles.screen}>

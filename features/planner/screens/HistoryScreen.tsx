@@ -16,12 +16,7 @@ import { WeekChart } from '../components/history/WeekChart';
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { today } = useLocalContext();
   const [selectedDate, setSelectedDate] = useState(today);
-  const query = useLiveQuery(
-    ['tasks', 'focus', 'lifeAreas', 'training'],
-    loadHistory,
-    selectedDate,
-    today,
-  );
+  const query = useLiveQuery(loadHistory, selectedDate, today);
   const history = query.data;
   return (
     <StackScreen

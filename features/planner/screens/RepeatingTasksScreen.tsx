@@ -19,7 +19,7 @@ const ADD_LABEL = 'Add a repeating task';
 
 export function RepeatingTasksScreen({ navigation }: ScreenProps<'RepeatingTasks'>) {
   const { today } = useLocalContext();
-  const query = useLiveQuery(['tasks', 'lifeAreas', 'training'], loadSeriesList, today);
+  const query = useLiveQuery(loadSeriesList, today);
   const addSeries = () => navigation.navigate('TaskEditor', { repeat: { rule: 'daily' } });
   const seriesList = query.data;
   const hasSeries = seriesList !== undefined && seriesList.length > 0;

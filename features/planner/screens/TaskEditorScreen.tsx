@@ -1,4 +1,4 @@
-import { useLiveQuery } from '@/features/core';
+import { useQueryOnce } from '@/features/core';
 import { loadEditorSubject, type SubjectKey } from '@/repositories/planner/editorSubject';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryFallback } from '@/shared/components/QueryFallback';
@@ -27,7 +27,7 @@ function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
 }
 
 function StoredTaskEditor({ subjectKey }: { subjectKey: SubjectKey }) {
-  const query = useLiveQuery([], loadEditorSubject, subjectKey);
+  const query = useQueryOnce(loadEditorSubject, subjectKey);
   const subject = query.data;
   if (subject) {
     const { template, dueDate, series } = subject;

@@ -26,13 +26,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
   const { selectedDate, selectDate } = useSelectedDate(props);
   const [earlierLimit, setEarlierLimit] = useState(EARLIER_PAGE_SIZE);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const query = useLiveQuery(
-    ['tasks', 'focus', 'lifeAreas', 'training'],
-    loadDayPlan,
-    selectedDate,
-    today,
-    earlierLimit,
-  );
+  const query = useLiveQuery(loadDayPlan, selectedDate, today, earlierLimit);
   const mantraQuery = useMantraStatus();
   // The mantra card is above the tasks, and would shift them if it appeared later.
   const plan = mantraQuery.data || mantraQuery.hasError ? query.data : undefined;

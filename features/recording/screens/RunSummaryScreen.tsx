@@ -48,7 +48,7 @@ function FinishedRunSummary({ runId }: { runId: string }) {
   const services = useServices();
   const navigation = useStackNavigation();
   const { writeAndExit, confirmDiscard } = useSummaryActions();
-  const query = useLiveQuery(['runs'], loadRunDetail, runId);
+  const query = useLiveQuery(loadRunDetail, runId);
   const detail = query.data;
 
   const handleDiscard = () => void confirmDiscard(() => deleteRun(services, runId));

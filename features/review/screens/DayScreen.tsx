@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery } from '@/features/core';
-import { DAY_GROUPS, loadDay } from '@/repositories/review/day';
+import { loadDay } from '@/repositories/review/day';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -17,7 +17,7 @@ import { DaySections } from '../components/DaySections';
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   const { date } = route.params;
   const { formatter } = useLocalContext();
-  const day = useLiveQuery(DAY_GROUPS, loadDay, date);
+  const day = useLiveQuery(loadDay, date);
   return (
     <StackScreen title="Your day">
       <View style={styles.header}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery } from '@/features/core';
-import { loadWeeklyReview, WEEKLY_REVIEW_GROUPS } from '@/repositories/review/weeklyReview';
+import { loadWeeklyReview } from '@/repositories/review/weeklyReview';
 import { Button } from '@/shared/components/Button';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';
 import { QueryFallback } from '@/shared/components/QueryFallback';
@@ -19,7 +19,7 @@ import { WeekSummary } from '../components/WeekSummary';
 export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) {
   const { today, formatter } = useLocalContext();
   const [date, setDate] = useState(today);
-  const review = useLiveQuery(WEEKLY_REVIEW_GROUPS, loadWeeklyReview, date, today);
+  const review = useLiveQuery(loadWeeklyReview, date, today);
   const week = getPeriodRange(date, 'week');
   const hasEnded = week.endDate < today;
   const rangeText = formatter.formatDateRange(week);

@@ -20,7 +20,7 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
   const { runId } = route.params;
   const services = useServices();
   const runExclusiveWrite = useExclusiveWrite();
-  const query = useLiveQuery(['runs'], loadRunDetail, runId);
+  const query = useLiveQuery(loadRunDetail, runId);
   const detail = query.data;
 
   if (!detail) {

@@ -21,9 +21,9 @@ import { RunRow } from '../components/RunRow';
 
 export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
   const { today, formatter } = useLocalContext();
-  const runs = usePagedQuery(['runs'], loadRunPage);
-  const summary = useLiveQuery(['runs'], loadRunTabSummary, today);
-  const bests = useLiveQuery(['runs'], loadPersonalBests);
+  const runs = usePagedQuery(loadRunPage);
+  const summary = useLiveQuery(loadRunTabSummary, today);
+  const bests = useLiveQuery(loadPersonalBests);
   const listRef = useRef<FlashListRef<RunListItem>>(null);
   useScrollToTop(listRef);
 

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { runWrite, useEditor, useLiveQuery, useServices } from '@/features/core';
+import { runWrite, useEditor, useQueryOnce, useServices } from '@/features/core';
 import { loadTrimPreview, trimRun, type TrimPreview } from '@/repositories/runs/runTrim';
 import { Button } from '@/shared/components/Button';
 import { FormScreen } from '@/shared/components/FormScreen';
@@ -84,7 +84,7 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
 }
 
 export function RunTrimScreen({ route }: ScreenProps<'RunTrim'>) {
-  const query = useLiveQuery([], loadTrimPreview, route.params.runId);
+  const query = useQueryOnce(loadTrimPreview, route.params.runId);
   return query.data ? (
     <TrimEditor preview={query.data} />
   ) : (

@@ -142,7 +142,7 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
 }
 
 export function ShareComposerScreen({ route }: ScreenProps<'ShareComposer'>) {
-  const query = useLiveQuery(['runs'], loadRunDetail, route.params.runId);
+  const query = useLiveQuery(loadRunDetail, route.params.runId);
   return query.data ? (
     <ShareComposer detail={query.data} />
   ) : (

@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/shared/types/navigation';
 import { PreferenceRows } from '../components/PreferenceRows';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const hasActiveRun = useLiveQuery(['runs'], loadHasActiveRun).data ?? false;
+  const hasActiveRun = useLiveQuery(loadHasActiveRun).data ?? false;
   return (
     <StackScreen title="Settings">
       <ScrollContent>

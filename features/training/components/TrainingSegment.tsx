@@ -33,8 +33,8 @@ export function TrainingSegment() {
   const { today } = useLocalContext();
   const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', offset: 0 });
   const periodDate = addPeriods(today, selection.offset, selection.period);
-  const totalsQuery = useLiveQuery(['training'], loadTrainingTotals, periodDate, selection.period);
-  const entryQuery = usePagedQuery(['training'], loadExerciseEntries);
+  const totalsQuery = useLiveQuery(loadTrainingTotals, periodDate, selection.period);
+  const entryQuery = usePagedQuery(loadExerciseEntries);
   const totals = totalsQuery.data;
   const entries = entryQuery.data;
   // The totals are above the entries, and would shift them if they appeared later.

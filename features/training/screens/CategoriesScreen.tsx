@@ -21,7 +21,7 @@ import { MoveEntriesDialog } from '../components/MoveEntriesDialog';
 
 export function CategoriesScreen({ navigation }: ScreenProps<'ExerciseCategories'>) {
   const services = useServices();
-  const query = useLiveQuery(['training', 'tasks'], loadCategoryUsage);
+  const query = useLiveQuery(loadCategoryUsage);
   const categories = query.data;
   const [categoryToMove, setCategoryToMove] = useState<CategoryUsage | null>(null);
 

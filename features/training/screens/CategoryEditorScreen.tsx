@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Controller, useForm } from 'react-hook-form';
 
-import { useEditor, useLiveQuery, useServices } from '@/features/core';
+import { useEditor, useQueryOnce, useServices } from '@/features/core';
 import { loadExerciseCategories, saveExerciseCategory } from '@/repositories/training/categories';
 import { ColorPicker } from '@/shared/components/ColorPicker';
 import { FormFallback } from '@/shared/components/FormFallback';
@@ -54,7 +54,7 @@ function CategoryForm({ categoryId, categories }: CategoryFormProps) {
 
 export function CategoryEditorScreen({ route }: ScreenProps<'ExerciseCategoryEditor'>) {
   const { categoryId } = route.params;
-  const query = useLiveQuery([], loadExerciseCategories);
+  const query = useQueryOnce(loadExerciseCategories);
   if (!query.data) {
     return <FormFallback query={query} />;
   }

@@ -1,4 +1,4 @@
-import { combineQueries, useLiveQuery } from '@/features/core';
+import { combineQueries, useLiveQuery, useQueryOnce } from '@/features/core';
 import { loadExerciseCategories } from '@/repositories/training/categories';
 import { loadEntryEditorData } from '@/repositories/training/entries';
 import { FormFallback } from '@/shared/components/FormFallback';
@@ -8,8 +8,8 @@ import { EntryForm } from '../components/EntryForm';
 
 export function EntryEditorScreen({ route: { params } }: ScreenProps<'ExerciseEntryEditor'>) {
   const preset = 'entryId' in params ? {} : params;
-  const query = useLiveQuery([], loadEntryEditorData, 'entryId' in params ? params.entryId : null);
-  const categoryQuery = useLiveQuery(['training'], loadExerciseCategories);
+  const query = useQueryOnce(loadEntryEditorData, 'entryId' in params ? params.entryId : null);
+  const categoryQuery = useLiveQuery(loadExerciseCategories);
   if (!query.data || !categoryQuery.data) {
     return <FormFallback query={combineQueries([query, categoryQuery])} />;
   }

@@ -46,8 +46,8 @@ interface TaskFormProps {
 
 export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const { units } = useSettings();
-  const lifeAreas = useLiveQuery(['lifeAreas'], loadLifeAreas).data ?? [];
-  const categories = useLiveQuery(['training'], loadExerciseCategories).data ?? [];
+  const lifeAreas = useLiveQuery(loadLifeAreas).data ?? [];
+  const categories = useLiveQuery(loadExerciseCategories).data ?? [];
   const form = useForm({ defaultValues: initialValues, resolver: valibotResolver(taskFormSchema) });
   const { control } = form;
   const editor = useEditor(form);
