@@ -12,7 +12,7 @@ import { expect, test } from './support/test';
 
 test.beforeEach(({ app }) => openImportScreen(app));
 
-test('shows what was imported, skipped and refused', async ({ app }) => {
+test('shows what was imported, skipped and rejected', async ({ app }) => {
   await pickFiles(app, {
     'monday.GPX': createGpx(createTracks(18)),
     'monday.fit': createFit(createTracks(18)),

@@ -30,7 +30,7 @@ test.describe('a task linked to a 1 km run', () => {
     await app.tapButton('Start Park loop');
   });
 
-  /** Records from Run Setup at 5:00 per kilometre, and saves the run. */
+  /** Records from Run Setup at 5:00 per kilometer, and saves the run. */
   async function recordRun(app, durationSeconds: number) {
     await app.tapButton('Start');
     await expect(app.getButton('Pause')).toBeVisible();

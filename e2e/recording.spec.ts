@@ -43,7 +43,7 @@ test.describe('Run Setup', () => {
     await expect(app.getText('Tracking may stop when the screen is locked.')).toBeVisible();
   });
 
-  test('refuses a target below 0.5 km with the reason', async ({ app }) => {
+  test('rejects a target below 0.5 km with the reason', async ({ app }) => {
     await setLocationState(app, { access: 'always' });
     await openRunSetup(app);
     await app.selectOption('Distance');

@@ -4,7 +4,7 @@ import {
   countWhitePixels,
   denyPhotos,
   exportImage,
-  FIVE_KILOMETRE_ROW,
+  FIVE_KILOMETER_ROW,
   getPixel,
   openRunTab,
   openSampleRun,
@@ -54,7 +54,7 @@ test.describe('Share Composer', () => {
     expect(getPixel(await exportImage(app), 540, 100)).toEqual(getPixel(plainImage, 540, 100));
   });
 
-  test('keeps Export available when photos are refused', async ({ app }) => {
+  test('keeps Export available when photos are denied', async ({ app }) => {
     await openComposer(app);
     await denyPhotos(app);
 
@@ -122,7 +122,7 @@ test.describe('Run Detail', () => {
     await app.tapDialogButton('Delete');
 
     await expect(app.getButton(/^Best 5 km, .*14 Jan$/)).toBeVisible();
-    await expect(app.getButton(FIVE_KILOMETRE_ROW)).toBeHidden();
+    await expect(app.getButton(FIVE_KILOMETER_ROW)).toBeHidden();
   });
 
   test('exports a GPX file', async ({ app, page }) => {

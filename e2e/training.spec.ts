@@ -61,7 +61,7 @@ test.describe('training', () => {
     await expect(app.getButton(/^Strength, 20 minutes/)).toBeVisible();
   });
 
-  test('a future time is refused beside its field', async ({ app }) => {
+  test('a future time is rejected beside its field', async ({ app }) => {
     await app.tapButton('Add training');
     await fillTime(app, '18:00');
 

@@ -1,6 +1,6 @@
 import { createDatabase, type RepositoryContext } from '@/repositories/database';
 import { migrateDatabase } from '@/repositories/migrations';
-import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { createRecorder, type Recorder } from '@/services/recording/createRecorder';
 import type { Adapters } from '@/shared/types/adapters';
 import { logError } from '@/shared/utils/errors';
@@ -25,7 +25,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const recorder = await createRecorder(context, adapters);
 
   // Neither failure blocks the launch: with a full disk the user must still read and export data.
-  await catchUpOccurrences(context).catch(logError);
+  await generateMissingOccurrences(context).catch(logError);
   // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
   adapters.fileSharing.deleteCachedFiles().catch(logError);
 

@@ -28,7 +28,7 @@ async function selectHealthParams(services) {
   return { lifeAreaId: await selectId(services, `LifeArea WHERE name = 'Health'`) };
 }
 
-async function recordOneKilometre(services) {
+async function recordOneKilometer(services) {
   await services.recorder.startRun({ mode: 'open' });
   await runNorth(services, { toMeters: 1000, seconds: 300 });
 }
@@ -53,10 +53,10 @@ const ROUTE_CASES = {
   History: { text: 'Call Mum' },
   RepeatingTasks: { text: 'Change the water filter' },
   RunSetup: { prepare: () => ({}), text: 'Just run' },
-  LiveRun: { prepare: recordOneKilometre, text: '5:00' },
+  LiveRun: { prepare: recordOneKilometer, text: '5:00' },
   RunSummary: {
     prepare: async (services) => {
-      await recordOneKilometre(services);
+      await recordOneKilometer(services);
       return { runId: (await services.recorder.endRun()).id };
     },
     text: /^1\.00/,

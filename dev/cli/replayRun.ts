@@ -46,7 +46,7 @@ async function replayActivityFile(services: TestServices, path: string) {
   for (const result of results) {
     if (result.status === 'imported') {
       console.log(JSON.stringify(await describeStoredRun(services, result.run.id)));
-    } else if (result.status === 'refused') {
+    } else if (result.status === 'rejected') {
       console.error(result.reason);
     }
   }

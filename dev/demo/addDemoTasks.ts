@@ -1,6 +1,6 @@
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 import { saveFocus } from '@/repositories/planner/focus';
-import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { loadSeriesList } from '@/repositories/planner/seriesList';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
@@ -88,7 +88,7 @@ async function addTasks(services: Services): Promise<void> {
   for (const series of SERIES) {
     await addTask(series, startDate);
   }
-  await catchUpOccurrences(services);
+  await generateMissingOccurrences(services);
   for (const date of listDates({ startDate, endDate: today })) {
     if (date < today) {
       const firstIndex = random.getInteger(0, PAST_TASKS.length - 1);

@@ -1,5 +1,5 @@
 import { saveMission } from '@/repositories/direction/mission';
-import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { PRIORITIES } from '@/shared/domain/planner/task';
 
 import {
@@ -53,7 +53,7 @@ export async function generatePlanner(context: GeneratorContext): Promise<void> 
       startDate: dates[0] ?? null,
     })),
   );
-  await catchUpOccurrences(services);
+  await generateMissingOccurrences(services);
 
   const occurrences = await services.database.read((reader) => reader.getAll('SELECT 1 FROM Task'));
   const singleTaskCount = dates.length * TASKS_PER_DAY - occurrences.length;

@@ -59,7 +59,7 @@ export function createSyntheticRoute(options: SyntheticRouteOptions): RunPoint[]
   // xorshift128+ returns similar first values for small seeds, so the seed is scrambled.
   const random = createRandom(Math.imul(seed, 0x9e3779b1));
   const getBend = createWave(random, [2, 3, random.getInteger(5, 7), random.getInteger(9, 14)]);
-  const getWobble = createWave(random, [23, 41]);
+  const getBearingNoise = createWave(random, [23, 41]);
   const getSpeedChange = createWave(random, [0.7, 2.3, 9]);
   const initialBearing = FULL_TURN * random.getFraction();
   const turnRadians = random.pickItem([-0.97, 0.97]) * FULL_TURN;
@@ -78,7 +78,7 @@ export function createSyntheticRoute(options: SyntheticRouteOptions): RunPoint[]
       initialBearing +
       turnRadians * progress +
       0.4 * getBend(progress) +
-      0.15 * getWobble(progress);
+      0.15 * getBearingNoise(progress);
     position = getDestination(position, weight * metersPerWeight, bearing);
     points.push({
       t: startedAt + Math.round(progress * durationSeconds * MS_PER_SECOND),

@@ -25,7 +25,7 @@ export function createMemoryWatchInbox(): MemoryWatchInbox {
       sizeBytes: text.length,
       readText: () => Promise.resolve(text),
       delete: deleteFile,
-      setAside() {
+      moveFileToInvalidDirectory() {
         invalidFiles.set(name, text);
         return deleteFile();
       },

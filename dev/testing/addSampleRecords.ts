@@ -7,7 +7,7 @@ import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
 import { saveFocus } from '@/repositories/planner/focus';
-import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { deleteRun } from '@/repositories/runs/runWrites';
@@ -77,7 +77,7 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
     dueDate,
     repeat: { rule: 'everyN', intervalDays: 3 },
   });
-  await catchUpOccurrences(context);
+  await generateMissingOccurrences(context);
   await deleteTask(context, await loadFirstOccurrenceId(context, series.id));
 }
 

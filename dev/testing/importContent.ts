@@ -10,7 +10,7 @@ export async function importContent(services: TestServices, content: Blob | Uint
   return Promise.all(
     results.map(async (result) => {
       if (result.status !== 'imported') {
-        return result.status === 'refused' ? result.reason : result.status;
+        return result.status === 'rejected' ? result.reason : result.status;
       }
       const { run } = result;
       return {

@@ -10,7 +10,7 @@ import { expect } from '../support/test';
 const LONG_NAME = `${'Richmond Park and back along the river with the Sunday club '.repeat(3)}.gpx`;
 
 export const ACTIVITY_FILE_SCENES = {
-  async runImport(app, capture) {
+  async visitRunImport(app, capture) {
     await openImportScreen(app);
     await expect(app.getButton('Choose files')).toBeVisible();
     await capture('runImportEmpty');
@@ -31,6 +31,6 @@ export const ACTIVITY_FILE_SCENES = {
     const untimedGpx = createGpx(createTracks(18)).replaceAll('time>', 'name>');
     await pickFiles(app, { [LONG_NAME]: untimedGpx, 'export.zip': 'PK\x03\x04' }, 'Import more');
     await expect(app.getText('No new runs')).toBeVisible();
-    await capture('runImportRefused');
+    await capture('runImportRejected');
   },
 };

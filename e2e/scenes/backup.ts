@@ -10,7 +10,7 @@ import { openSettings } from '../support/settings';
 import { expect } from '../support/test';
 
 export const BACKUP_SCENES = {
-  async settingsExport(app, capture) {
+  async visitExport(app, capture) {
     await app.loadDemoData();
     await openSettings(app, /^Export all data/);
     await capture('ready');
@@ -25,12 +25,12 @@ export const BACKUP_SCENES = {
     await capture('progress');
   },
 
-  async settingsRestore(app, capture) {
+  async visitRestore(app, capture) {
     await openSettings(app, 'Restore from a file');
     await capture('start');
     await chooseFile(app, SAMPLE_BACKUP.slice(0, 2000));
     await expect(app.getText('Nothing was changed')).toBeVisible();
-    await capture('refused');
+    await capture('rejected');
     await pauseRestore(app, 1);
     await chooseFile(app, SAMPLE_BACKUP);
     await expect(app.getText('50%')).toBeVisible();
@@ -40,7 +40,7 @@ export const BACKUP_SCENES = {
     await capture('preview');
   },
 
-  async settingsErase(app, capture) {
+  async visitErase(app, capture) {
     await openSettings(app, 'Erase all data');
     await capture('start');
     await app.tapButton(/^Export a copy first/);

@@ -7,7 +7,7 @@ const LONG_DESCRIPTION =
 const LONG_MISSION = 'Do careful work, and be there for the people I love. '.repeat(38).trim();
 
 export const DIRECTION_SCENES = {
-  async roadmap(app, capture) {
+  async visitRoadmap(app, capture) {
     await app.openTab('Direction');
     await expect(app.getText('No life areas yet')).toBeVisible();
     await capture('empty');
@@ -25,7 +25,7 @@ export const DIRECTION_SCENES = {
     await capture('confirmDelete');
   },
 
-  async lifeAreaForm(app, capture) {
+  async visitLifeAreaForm(app, capture) {
     await app.openTab('Direction');
     await app.tapButton('Add life area');
     await app.tapButton('Save');
@@ -39,7 +39,7 @@ export const DIRECTION_SCENES = {
     await capture('emptyArea');
   },
 
-  async mission(app, capture) {
+  async visitMission(app, capture) {
     await app.openTab('Direction');
     await addLifeArea(app, LONG_NAME, LONG_DESCRIPTION);
     await app.tapButton('Write your mission');

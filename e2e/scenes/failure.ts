@@ -1,7 +1,7 @@
 import { expect } from '../support/test';
 
 export const FAILURE_SCENES = {
-  async appFailure(app, capture) {
+  async visitAppFailure(app, capture) {
     await app.injectFault('FROM Settings');
     // A new revision makes the app read its settings again.
     await app.page.evaluate(async () => {

@@ -7,7 +7,7 @@ const LONGEST_MANTRA =
     .slice(0, 300);
 
 export const MANTRA_SCENES = {
-  async logMantra(app, capture) {
+  async visitMantra(app, capture) {
     await openLogSegment(app, 'Mantra');
     await capture('empty');
     await writeMantra(app, LONGEST_MANTRA);

@@ -2,7 +2,7 @@ import { openLogSegment, saveForm } from '../support/log';
 import { startTimer, stopTimer } from '../support/meditation';
 
 export const MEDITATION_SCENES = {
-  async logMeditation(app, capture) {
+  async visitMeditation(app, capture) {
     await openLogSegment(app, 'Calm');
     await capture('empty');
     await app.tapButton('Add session');

@@ -7,7 +7,7 @@ const LONG_BODY = 'We left before the bakery opened, and had the cliffs to ourse
 );
 
 export const NOTE_SCENES = {
-  async noteList(app, capture) {
+  async visitNoteList(app, capture) {
     await app.openTab('Notes');
     await expect(app.getText('No notes yet')).toBeVisible();
     await capture('empty');
@@ -28,7 +28,7 @@ export const NOTE_SCENES = {
     await capture('deleted');
   },
 
-  async noteEditor(app, capture) {
+  async visitNoteEditor(app, capture) {
     await app.openTab('Notes');
     await app.tapButton('New note');
     await expect(app.getField('Note')).toBeVisible();

@@ -15,7 +15,7 @@ async function showText(app, text: string | RegExp) {
 }
 
 export const PLANNER_SCENES = {
-  async plannerEmpty(app, capture) {
+  async visitEmptyPlanner(app, capture) {
     await expect(app.getButton('Add your first task')).toBeVisible();
     await capture('today');
     await app.tapButton('History');
@@ -26,7 +26,7 @@ export const PLANNER_SCENES = {
     await capture('repeatingTasks');
   },
 
-  async today(app, capture) {
+  async visitToday(app, capture) {
     await app.loadDemoData();
     await expect(getTaskCheckbox(app, 'Call Mum')).toBeVisible();
     await capture('filled');
@@ -41,7 +41,7 @@ export const PLANNER_SCENES = {
     await capture('tomorrow');
   },
 
-  async plannerHistory(app, capture) {
+  async visitPlannerHistory(app, capture) {
     await app.loadDemoData();
     await app.tapButton('History');
     await selectDay(app, '19 January');
@@ -55,7 +55,7 @@ export const PLANNER_SCENES = {
     await capture('seriesEditor');
   },
 
-  async taskEditor(app, capture) {
+  async visitTaskEditor(app, capture) {
     await app.loadDemoData();
     await openNewTask(app, 'Run 5 km every Mon and Thu !high #health');
     await expect(app.getButton(/^Apply/)).toBeVisible();
@@ -83,7 +83,7 @@ export const PLANNER_SCENES = {
     await capture('invalid');
   },
 
-  async taskDialogs(app, capture) {
+  async visitTaskDialogs(app, capture) {
     await addTask(app, 'Stretch', { Repeat: 'Daily' });
     await getTaskButton(app, 'Stretch').tap();
     await app.getField('Title').fill('Stretch for longer');
@@ -96,7 +96,7 @@ export const PLANNER_SCENES = {
     await capture('deleteScope');
   },
 
-  async plannerLongText(app, capture) {
+  async visitPlannerLongText(app, capture) {
     await app.loadDemoData();
     await app.getField('Today’s focus').fill(LONGEST_TITLE);
     await openNewTask(app, LONGEST_TITLE);
@@ -112,7 +112,7 @@ export const PLANNER_SCENES = {
     await capture('today');
   },
 
-  async plannerFailures(app, capture) {
+  async visitPlannerFailures(app, capture) {
     await addTask(app, 'Stretch', { Repeat: 'Daily' });
     await expect(getTaskCheckbox(app, 'Stretch')).toBeVisible();
     await app.injectFault();

@@ -9,7 +9,7 @@ import {
 import { expect } from '../support/test';
 
 export const RECORDING_SCENES = {
-  async runSetup(app, capture) {
+  async visitRunSetup(app, capture) {
     await openRunSetup(app);
     await capture('permissionRequest');
     for (const access of ['denied', 'approximate', 'servicesOff']) {
@@ -32,7 +32,7 @@ export const RECORDING_SCENES = {
     await capture('invalidTargetWeak');
   },
 
-  async liveRun(app, capture) {
+  async visitLiveRun(app, capture) {
     await startRun(app, { routeName: '5 km', target: '5' });
     await app.advanceSeconds(1047);
     await capture('recording');
@@ -58,7 +58,7 @@ export const RECORDING_SCENES = {
     await capture('discardConfirmation');
   },
 
-  async liveRunProblems(app, capture) {
+  async visitLiveRunErrors(app, capture) {
     await startRun(app, { routeName: 'Half marathon' });
     await setLocationState(app, { access: 'whileInUse' });
     await capture('whileInUse');

@@ -3,7 +3,7 @@ import { openDayPage, openWeeklyReview } from '../support/review';
 import { expect } from '../support/test';
 
 export const REVIEW_SCENES = {
-  async dayPage(app, capture) {
+  async visitDayPage(app, capture) {
     await openDayPage(app);
     await expect(app.getText('Nothing here yet')).toBeVisible();
     await capture('empty');
@@ -17,7 +17,7 @@ export const REVIEW_SCENES = {
     await capture('filledEnd');
   },
 
-  async weeklyReview(app, capture) {
+  async visitWeeklyReview(app, capture) {
     await app.openTab('Direction');
     await addLifeArea(app, 'Friends, neighbours and my community too');
     await openWeeklyReview(app);

@@ -2,7 +2,7 @@ import {
   choosePhoto,
   createPhoto,
   denyPhotos,
-  FIVE_KILOMETRE_ROW,
+  FIVE_KILOMETER_ROW,
   openRunTab,
   openSampleRun,
   runSql,
@@ -16,7 +16,7 @@ function getBrightPhotoColor(x, y) {
 }
 
 export const RUN_SCENES = {
-  async runList(app, capture) {
+  async visitRunList(app, capture) {
     await app.openTab('Run');
     await capture('empty');
     await app.loadDemoData();
@@ -28,7 +28,7 @@ export const RUN_SCENES = {
     await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
     await app.openTab('Run');
     await capture('unsaved');
-    await app.tapButton(FIVE_KILOMETRE_ROW);
+    await app.tapButton(FIVE_KILOMETER_ROW);
     await capture('newBests');
     await app.restart();
     await app.injectFault('RunEffort');
@@ -36,9 +36,9 @@ export const RUN_SCENES = {
     await capture('error');
   },
 
-  async runDetail(app, capture) {
+  async visitRunDetail(app, capture) {
     await openRunTab(app);
-    await app.tapButton(FIVE_KILOMETRE_ROW);
+    await app.tapButton(FIVE_KILOMETER_ROW);
     await capture('saved');
     await app.tapButton('Run options');
     await capture('menu');
@@ -53,7 +53,7 @@ export const RUN_SCENES = {
     await capture('fastestStretches');
   },
 
-  async runTrim(app, capture) {
+  async visitRunTrim(app, capture) {
     await openSampleRun(app);
     await selectMenuAction(app, 'Run options', 'Trim the end');
     await capture('whole');
@@ -64,7 +64,7 @@ export const RUN_SCENES = {
     await capture('saved');
   },
 
-  async treadmillRun(app, capture) {
+  async visitTreadmillRun(app, capture) {
     await app.openTab('Run');
     await selectMenuAction(app, 'Add runs', 'Add a treadmill run');
     await app.tapButton('Save');
@@ -81,7 +81,7 @@ export const RUN_SCENES = {
     await capture('deleted');
   },
 
-  async shareComposer(app, capture) {
+  async visitShareComposer(app, capture) {
     await openSampleRun(app);
     await app.tapButton('Share image');
     await capture('plain');

@@ -2,7 +2,7 @@ import { startRun } from '../support/recording';
 import { openSettings } from '../support/settings';
 
 export const SETTINGS_SCENES = {
-  async settings(app, capture) {
+  async visitSettings(app, capture) {
     await openSettings(app);
     await capture('default');
     await app.tapButton(/^Units/);
@@ -12,7 +12,7 @@ export const SETTINGS_SCENES = {
     await capture('appearance');
   },
 
-  async settingsDuringRun(app, capture) {
+  async visitSettingsDuringRun(app, capture) {
     await startRun(app);
     await app.tapButton('Minimise run');
     await app.updateSettings({ voiceCues: false });

@@ -9,7 +9,7 @@ const LONG_NOTE =
   );
 
 export const TRAINING_SCENES = {
-  async logFirstTraining(app, capture) {
+  async visitFirstTraining(app, capture) {
     await openLogSegment(app, 'Training');
     await capture('empty');
     await app.tapButton('Categories');
@@ -30,7 +30,7 @@ export const TRAINING_SCENES = {
     await capture('longestText');
   },
 
-  async logTraining(app, capture) {
+  async visitTraining(app, capture) {
     await app.loadDemoData();
     await openLogSegment(app, 'Training');
     await capture('week');
@@ -58,7 +58,7 @@ export const TRAINING_SCENES = {
     await capture('duplicateCategory');
   },
 
-  async logLoadFailure(app, capture) {
+  async visitTrainingLoadFailure(app, capture) {
     await app.injectFault('FROM ExerciseEntry');
     await app.openTab('Log');
     await expect(app.getButton('Try again')).toBeVisible();

@@ -2,7 +2,7 @@ import { createWatchPayload } from '../../dev/samples/watchPayloads';
 import { sendWatchFile } from '../support/watch';
 
 export const WATCH_SCENES = {
-  async watchRuns(app, capture) {
+  async visitWatchRuns(app, capture) {
     await app.openTab('Run');
     await sendWatchFile(app, {});
     await capture('watchInvalidFile');

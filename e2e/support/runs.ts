@@ -4,7 +4,7 @@ import { createSyntheticRoute } from '../../dev/routes/createSyntheticRoute';
 import { encodePoints } from '../../repositories/runs/pointBytes';
 
 /** The row of the sample run, and of its twin in the demo data. */
-export const FIVE_KILOMETRE_ROW = /^5\.21 km/;
+export const FIVE_KILOMETER_ROW = /^5\.21 km/;
 
 export async function openRunTab(app) {
   await app.loadDemoData();
@@ -31,7 +31,7 @@ export async function openSampleRun(app) {
      VALUES (1, 0, ${startedAt}, X'${Buffer.from(encodePoints(points)).toString('hex')}')`,
   );
   await app.openTab('Run');
-  await app.tapButton(FIVE_KILOMETRE_ROW);
+  await app.tapButton(FIVE_KILOMETER_ROW);
 }
 
 export async function selectMenuAction(app, menuName, actionName) {

@@ -5,7 +5,7 @@ export type ImportStatus = ImportResult['status'];
 export const STATUS_LABELS: Record<ImportStatus, string> = {
   imported: 'Imported',
   skipped: 'Skipped',
-  refused: 'Refused',
+  rejected: 'Refused',
 };
 
 export function filterByStatus<Result extends ImportResult>(

@@ -2,7 +2,7 @@ import type { RouteVertex } from '@/shared/domain/runs/routeShape';
 import { getFraction } from '@/shared/domain/runs/timeline';
 
 export interface DistanceMarker extends RouteVertex {
-  /** The number of kilometres or miles. */
+  /** The number of kilometers or miles. */
   unitCount: number;
 }
 

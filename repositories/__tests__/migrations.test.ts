@@ -32,7 +32,7 @@ describe('migrateDatabase', () => {
     expect(await connection.getAllAsync('SELECT * FROM Item', [])).toEqual([{ name: 'kept' }]);
   });
 
-  it('refuses a database with a newer user_version', async () => {
+  it('rejects a database with a newer user_version', async () => {
     const connection = await openFirstVersion();
 
     await expect(migrateDatabase(connection, [])).rejects.toThrow('newer version of Daystride');

@@ -1,4 +1,4 @@
-import { createDamagedBackupError } from '@/shared/domain/backup/backupErrors';
+import { createCorruptBackupError } from '@/shared/domain/backup/backupErrors';
 import type {
   BackupRecord,
   BackupSummary,
@@ -55,7 +55,7 @@ async function insertRows(transaction: Transaction, entityName: RowEntityName, r
       () => describeDuplicate(entityName),
       () => `one ${entityName} has values that contradict each other`,
     );
-    throw createDamagedBackupError(cause);
+    throw createCorruptBackupError(cause);
   }
 }
 
@@ -84,7 +84,7 @@ async function insertPointBatch(
   for (const [runId, points] of pointsByRunId) {
     await insertRunPoints(transaction, getRunKey(runId), points).catch((error: unknown) => {
       const isDuplicate = error instanceof DuplicatePointError;
-      throw isDuplicate ? createDamagedBackupError(describeDuplicate('RunPoint')) : error;
+      throw isDuplicate ? createCorruptBackupError(describeDuplicate('RunPoint')) : error;
     });
   }
 }
@@ -122,7 +122,7 @@ export function replaceRecords(
     const { exportedAt } = await readBatches((batch) => insertBatch(transaction, batch, getRunKey));
     const reference = await selectBrokenReference(transaction);
     if (reference) {
-      throw createDamagedBackupError(
+      throw createCorruptBackupError(
         `one ${getEntityName(reference.child)} refers to a missing ${getEntityName(reference.parent)}`,
       );
     }

@@ -18,7 +18,7 @@ export interface LinkedTask {
 }
 
 // Distances display with two decimals, so a run that displays as 5.00 km meets a 5 km task.
-const DISTANCE_TOLERANCE_METERS = 5;
+const TASK_TARGET_TOLERANCE_METERS = 5;
 
 /**
  * Completes one open task that is due on the activity's date and linked to it, and returns that
@@ -46,7 +46,7 @@ export async function completeLinkedTask(
       activity.date,
       activity.kind,
       activity.kind === 'training' ? activity.categoryId : null,
-      activity.kind === 'run' ? activity.distanceMeters + DISTANCE_TOLERANCE_METERS : 0,
+      activity.kind === 'run' ? activity.distanceMeters + TASK_TARGET_TOLERANCE_METERS : 0,
     ],
   );
   if (task) {

@@ -99,6 +99,6 @@ export function tryEnsureOccurrences(
 }
 
 /** Creates the occurrences of the days since the last launch. */
-export function catchUpOccurrences(context: RepositoryContext): Promise<void> {
+export function generateMissingOccurrences(context: RepositoryContext): Promise<void> {
   return ensureOccurrences(context, getToday(context.clock));
 }

@@ -34,7 +34,7 @@ export async function addTreadmillRun(
     points: [],
   });
   if (result.status !== 'inserted') {
-    throw new Error(`A valid treadmill run was refused with status ${result.status}`);
+    throw new Error(`A valid treadmill run was rejected with status ${result.status}`);
   }
   return result.linkedTask;
 }

@@ -63,7 +63,7 @@ async function insertTrack(transaction: Transaction, runKey: number, track: RunT
 
 /**
  * Filters, analyses and saves a run that was not recorded by this phone's recorder. A watch run
- * below the saveable limits is stored as finished, so that the user decides; any other is refused.
+ * below the saveable limits is stored as finished, so that the user decides; any other is rejected.
  * A file is also a duplicate if it overlaps a recorded run, as two exports of one activity do.
  */
 export function insertCompletedRun(

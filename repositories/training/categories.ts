@@ -73,7 +73,7 @@ export function saveExerciseCategory(
 
 /**
  * Moves the category's entries and task links to `targetCategoryId`, then deletes it. With a null
- * target it clears the links, and refuses if the category has an entry.
+ * target it clears the links, and rejects if the category has an entry.
  */
 export function deleteExerciseCategory(
   { database }: RepositoryContext,

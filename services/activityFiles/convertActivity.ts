@@ -7,7 +7,7 @@ import { yieldToEventLoop } from '@/shared/utils/processSlices';
 
 import { listTimedSegments, MAX_DURATION_MS, type Activity, type TrackSegment } from './activity';
 import { alignWithTimer } from './alignWithTimer';
-import { getOtherSportRefusal, REFUSALS } from './refusals';
+import { getOtherSportErrorMessage, IMPORT_ERROR_MESSAGES } from './importErrorMessages';
 import { filterSegments, sumDistanceMeters, sumDurationMs, toRunTrack } from './trackSegments';
 
 /** The GPS filter's speed limit, applied to a device's totals. */
@@ -22,13 +22,13 @@ interface ConvertedRun extends RunTrack {
   distanceMeters?: number;
 }
 
-type Conversion = { run: ConvertedRun } | { refusal: string };
+type Conversion = { run: ConvertedRun } | { rejectionReason: string };
 
 /** Some devices write 0°, 0° while they have no fix. A run that is really there keeps it. */
 function dropPlaceholderFixes(segment: TrackSegment): TrackSegment {
   const fixes = segment.fixes.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
-  const isElsewhere = fixes[0] && getDistanceMeters(ORIGIN, fixes[0]) > ORIGIN_RADIUS_METERS;
-  return isElsewhere ? { ...segment, fixes } : segment;
+  const isFarFromOrigin = fixes[0] && getDistanceMeters(ORIGIN, fixes[0]) > ORIGIN_RADIUS_METERS;
+  return isFarFromOrigin ? { ...segment, fixes } : segment;
 }
 
 function createConversion(segments: readonly TrackSegment[], distanceMeters?: number): Conversion {
@@ -36,22 +36,22 @@ function createConversion(segments: readonly TrackSegment[], distanceMeters?: nu
   const startedAt = usedSegments[0]?.startedAt;
   const endedAt = usedSegments.at(-1)?.endedAt;
   if (startedAt === undefined || endedAt === undefined) {
-    return { refusal: REFUSALS.tooShort };
+    return { rejectionReason: IMPORT_ERROR_MESSAGES.tooShort };
   }
   if (endedAt - startedAt > MAX_DURATION_MS) {
-    return { refusal: REFUSALS.tooLong };
+    return { rejectionReason: IMPORT_ERROR_MESSAGES.tooLong };
   }
   return { run: { ...toRunTrack(usedSegments), startedAt, endedAt, distanceMeters } };
 }
 
 function convertDeviceTotals(startedAt: number, durationMs: number, meters: number): Conversion {
   return meters > durationMs * MAX_METERS_PER_MS
-    ? { refusal: REFUSALS.tooFast }
+    ? { rejectionReason: IMPORT_ERROR_MESSAGES.tooFast }
     : createConversion([{ startedAt, endedAt: startedAt + durationMs, fixes: [] }], meters);
 }
 
 /**
- * Returns the segments and filtered points of `activity`, or the reason that it is refused.
+ * Returns the segments and filtered points of `activity`, or the reason that it is rejected.
  * Without a JIT, each pass over a marathon's fixes takes most of a frame, so it yields before each.
  */
 export async function convertActivity(
@@ -60,7 +60,7 @@ export async function convertActivity(
 ): Promise<Conversion> {
   const { otherSport, untimedPointCount, timerSeconds, deviceDistanceMeters } = activity;
   if (otherSport !== null) {
-    return { refusal: getOtherSportRefusal(otherSport) };
+    return { rejectionReason: getOtherSportErrorMessage(otherSport) };
   }
   const timedSegments = listTimedSegments(activity);
   const fixCount = timedSegments.reduce((count, { fixes }) => count + fixes.length, 0);
@@ -69,10 +69,10 @@ export async function convertActivity(
   const startedAt = segments[0]?.startedAt;
   const hasConstantTime = fixCount > 1 && sumDurationMs(segments) === 0;
   if (startedAt === undefined || untimedPointCount > fixCount || hasConstantTime) {
-    return { refusal: REFUSALS.noTimes };
+    return { rejectionReason: IMPORT_ERROR_MESSAGES.noTimes };
   }
   if (startedAt > currentTime + MS_PER_DAY) {
-    return { refusal: REFUSALS.future };
+    return { rejectionReason: IMPORT_ERROR_MESSAGES.future };
   }
 
   const timerMs = timerSeconds === null ? null : Math.round(timerSeconds * MS_PER_SECOND);
@@ -82,7 +82,7 @@ export async function convertActivity(
     return convertDeviceTotals(startedAt, timerMs ?? sumDurationMs(segments), deviceDistanceMeters);
   }
   if (routeMeters === 0) {
-    return { refusal: REFUSALS.noDistance };
+    return { rejectionReason: IMPORT_ERROR_MESSAGES.noDistance };
   }
   const isTimerPlausible = timerMs !== null && routeMeters <= timerMs * MAX_METERS_PER_MS;
   await yieldToEventLoop();

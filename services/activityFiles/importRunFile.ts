@@ -8,23 +8,23 @@ import { getUserMessage, logError, UserError } from '@/shared/utils/errors';
 
 import type { Activity } from './activity';
 import { convertActivity } from './convertActivity';
+import { IMPORT_ERROR_MESSAGES } from './importErrorMessages';
 import { MAX_FILE_BYTES, readActivities } from './readActivities';
-import { REFUSALS } from './refusals';
 
 export type ImportResult =
   | { status: 'imported'; run: RunListItem; linkedTask: LinkedTask | null }
   /** The app already has the run that began at `localStart`. */
   | { status: 'skipped'; localStart: LocalDateTime }
-  | { status: 'refused'; reason: string };
+  | { status: 'rejected'; reason: string };
 
-function toRefusal(error: unknown, fallbackReason: string): ImportResult {
+function toRejection(error: unknown, fallbackReason: string): ImportResult {
   logError(error);
-  return { status: 'refused', reason: getUserMessage(error, fallbackReason) };
+  return { status: 'rejected', reason: getUserMessage(error, fallbackReason) };
 }
 
 async function readFileActivities(file: InputFile): Promise<Activity[]> {
   if (file.sizeBytes > MAX_FILE_BYTES) {
-    throw new UserError(REFUSALS.tooLarge);
+    throw new UserError(IMPORT_ERROR_MESSAGES.tooLarge);
   }
   return readActivities(await file.readBytes(0, file.sizeBytes));
 }
@@ -34,8 +34,8 @@ async function importActivity(
   activity: Activity,
 ): Promise<ImportResult> {
   const conversion = await convertActivity(activity, context.clock.getTime());
-  if ('refusal' in conversion) {
-    return { status: 'refused', reason: conversion.refusal };
+  if ('rejectionReason' in conversion) {
+    return { status: 'rejected', reason: conversion.rejectionReason };
   }
   const { run } = conversion;
   const utcOffsetMinutes =
@@ -45,15 +45,15 @@ async function importActivity(
     return { ...result, status: 'imported' };
   }
   return result.status === 'tooShort'
-    ? { status: 'refused', reason: REFUSALS.tooShort }
+    ? { status: 'rejected', reason: IMPORT_ERROR_MESSAGES.tooShort }
     : { status: 'skipped', localStart: applyUtcOffset(run.startedAt, utcOffsetMinutes) };
 }
 
-/** Two refusals of one file for the same reason would look like the same row twice. */
-function dropRepeatedRefusals(results: readonly ImportResult[]): ImportResult[] {
+/** Two rejections of one file for the same reason would look like the same row twice. */
+function dropRepeatedRejections(results: readonly ImportResult[]): ImportResult[] {
   const reasons = new Set<string>();
   return results.filter((result) => {
-    if (result.status !== 'refused') {
+    if (result.status !== 'rejected') {
       return true;
     }
     const isRepeated = reasons.has(result.reason);
@@ -64,7 +64,7 @@ function dropRepeatedRefusals(results: readonly ImportResult[]): ImportResult[] 
 
 /**
  * Imports each activity of a GPX, TCX or FIT file in its own transaction, and returns their results.
- * A file that cannot be read has one refusal. Never rejects.
+ * A file that cannot be read has one rejection. Never rejects.
  */
 export async function importRunFile(
   context: RepositoryContext,
@@ -75,12 +75,12 @@ export async function importRunFile(
     for (const activity of await readFileActivities(file)) {
       results.push(
         await importActivity(context, activity).catch((error: unknown) =>
-          toRefusal(error, REFUSALS.notSaved),
+          toRejection(error, IMPORT_ERROR_MESSAGES.notSaved),
         ),
       );
     }
   } catch (error) {
-    results.push(toRefusal(error, REFUSALS.unreadable));
+    results.push(toRejection(error, IMPORT_ERROR_MESSAGES.unreadable));
   }
-  return dropRepeatedRefusals(results);
+  return dropRepeatedRejections(results);
 }

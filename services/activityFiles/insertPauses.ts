@@ -47,11 +47,11 @@ function findStops(fixes: readonly LocationFix[], metersPerMs: number): Stop[] {
  * the time that its distance takes at `metersPerMs`.
  */
 function assignPauses(stops: Stop[], excessMs: number, metersPerMs: number): number {
-  const getSpareMs = (stop: Stop) =>
+  const getAvailableMs = (stop: Stop) =>
     Math.floor(stop.durationMs - stop.pauseMs - stop.meters / metersPerMs);
   let remainingMs = excessMs;
-  for (const stop of stops.sort((a, b) => getSpareMs(b) - getSpareMs(a))) {
-    const addedMs = Math.min(remainingMs, getSpareMs(stop));
+  for (const stop of stops.sort((a, b) => getAvailableMs(b) - getAvailableMs(a))) {
+    const addedMs = Math.min(remainingMs, getAvailableMs(stop));
     if (addedMs > 0 && stop.pauseMs + addedMs >= MIN_PAUSE_MS) {
       stop.pauseMs += addedMs;
       remainingMs -= addedMs;

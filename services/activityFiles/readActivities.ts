@@ -5,7 +5,7 @@ import { processSlices } from '@/shared/utils/processSlices';
 
 import type { Activity } from './activity';
 import { readFitActivities } from './fit/readFitActivities';
-import { REFUSALS } from './refusals';
+import { IMPORT_ERROR_MESSAGES } from './importErrorMessages';
 import { createGpxVisitor } from './xml/gpxVisitor';
 import { createTcxVisitor } from './xml/tcxVisitor';
 import { createXmlReader } from './xml/xmlReader';
@@ -31,7 +31,7 @@ async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
   const gunzip = new Gunzip((chunk) => {
     byteCount += chunk.length;
     if (byteCount > MAX_FILE_BYTES) {
-      throw new UserError(REFUSALS.tooLarge);
+      throw new UserError(IMPORT_ERROR_MESSAGES.tooLarge);
     }
     chunks.push(chunk);
   });
@@ -39,7 +39,9 @@ async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
     await processSlices(bytes, GZIP_CHUNK_BYTES, (chunk) => gunzip.push(chunk));
     gunzip.push(new Uint8Array(), true);
   } catch (cause) {
-    throw cause instanceof UserError ? cause : new UserError(REFUSALS.damaged, { cause });
+    throw cause instanceof UserError
+      ? cause
+      : new UserError(IMPORT_ERROR_MESSAGES.corrupt, { cause });
   }
   const output = new Uint8Array(byteCount);
   let offset = 0;
@@ -68,15 +70,15 @@ export async function readActivities(fileBytes: Uint8Array): Promise<Activity[]>
     ? await decompressGzip(fileBytes)
     : fileBytes;
   if (bytes.length === 0) {
-    throw new UserError(REFUSALS.empty);
+    throw new UserError(IMPORT_ERROR_MESSAGES.empty);
   }
   if (hasSignature(bytes, 0, 'PK\x03\x04')) {
-    throw new UserError(REFUSALS.zipArchive);
+    throw new UserError(IMPORT_ERROR_MESSAGES.zipArchive);
   }
   const isFit = hasSignature(bytes, 8, '.FIT');
   const activities = await (isFit ? readFitActivities(bytes) : readXmlActivities(bytes));
   if (activities.length === 0) {
-    throw new UserError(REFUSALS.noActivity);
+    throw new UserError(IMPORT_ERROR_MESSAGES.noActivity);
   }
   return activities;
 }

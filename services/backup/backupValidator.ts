@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import {
-  createDamagedBackupError,
-  createForeignFileError,
+  createCorruptBackupError,
   createNewerVersionError,
+  createUnsupportedFormatError,
 } from '@/shared/domain/backup/backupErrors';
 import {
   BACKUP_FORMAT,
@@ -20,8 +20,8 @@ import {
 } from '@/shared/domain/backup/backupFormat';
 import { instantSchema } from '@/shared/domain/fieldSchemas';
 
-import { isOrdinaryRunPoint } from './isOrdinaryRunPoint';
 import type { JsonMember } from './jsonSplitter';
+import { passesRunPointFastCheck } from './passesRunPointFastCheck';
 
 const HEADER_KEYS = ['format', 'version', 'exportedAt'];
 
@@ -43,10 +43,10 @@ export class BackupValidator {
   private readonly recordCounts = new Map<EntityName, number>();
   private deletedTaskCount = 0;
   /**
-   * The first problem in a list. It waits for the header, which may come last, because a foreign
-   * or newer file is the real cause of such a problem.
+   * The first validation error in a list. It waits for the header, which may come last, because
+   * an unsupported or newer file is the real cause of such an error.
    */
-  private problem: string | null = null;
+  private validationError: string | null = null;
 
   /** Whether any member so far belongs to a backup. */
   get isRecognized(): boolean {
@@ -58,7 +58,7 @@ export class BackupValidator {
     let batch: RecordBatch | null = null;
     if (HEADER_KEYS.includes(member.key)) {
       this.header.set(member.key, member.value);
-    } else if (isEntityName(member.key) && this.problem === null) {
+    } else if (isEntityName(member.key) && this.validationError === null) {
       batch = this.parseRecords(member.key, member);
     }
     if (this.header.has('format') && this.header.has('version')) {
@@ -72,11 +72,11 @@ export class BackupValidator {
     this.throwIfInvalid();
     const exportedAt = this.header.get('exportedAt');
     if (!v.is(instantSchema, exportedAt)) {
-      throw createDamagedBackupError('it has no valid “exportedAt”');
+      throw createCorruptBackupError('it has no valid “exportedAt”');
     }
     const missingName = ENTITY_NAMES.find((name) => !this.recordCounts.has(name));
     if (missingName) {
-      throw createDamagedBackupError(`its “${missingName}” list is missing`);
+      throw createCorruptBackupError(`its “${missingName}” list is missing`);
     }
     const counts = Object.fromEntries(
       COUNTED_ENTITY_NAMES.map((name) => [name, this.recordCounts.get(name)]),
@@ -87,26 +87,26 @@ export class BackupValidator {
   private throwIfInvalid(): void {
     const version = this.header.get('version');
     if (this.header.get('format') !== BACKUP_FORMAT) {
-      throw createForeignFileError();
+      throw createUnsupportedFormatError();
     }
     if (typeof version === 'number' && version > BACKUP_VERSION) {
       throw createNewerVersionError();
     }
     if (version !== BACKUP_VERSION) {
-      throw createDamagedBackupError('it has no valid “version”');
+      throw createCorruptBackupError('it has no valid “version”');
     }
-    if (this.problem !== null) {
-      throw createDamagedBackupError(this.problem);
+    if (this.validationError !== null) {
+      throw createCorruptBackupError(this.validationError);
     }
   }
 
   private parseRecords(entityName: EntityName, member: JsonMember): RecordBatch | null {
     if (!Array.isArray(member.value)) {
-      this.problem = `“${entityName}” isn’t a list`;
+      this.validationError = `“${entityName}” isn’t a list`;
       return null;
     }
     if (this.recordCounts.has(entityName) && !member.isContinuation) {
-      this.problem = `its “${entityName}” list appears twice`;
+      this.validationError = `its “${entityName}” list appears twice`;
       return null;
     }
     const precedingCount = this.recordCounts.get(entityName) ?? 0;
@@ -114,14 +114,14 @@ export class BackupValidator {
     const records: BackupRecord[] = [];
     let pointRunId: string | null = null;
     for (const input of member.value as unknown[]) {
-      if (pointRunId !== null && isOrdinaryRunPoint(input, pointRunId)) {
+      if (pointRunId !== null && passesRunPointFastCheck(input, pointRunId)) {
         records.push(input);
         continue;
       }
       const result = v.safeParse(RECORD_SCHEMAS[entityName], input);
       if (!result.success) {
         const recordNumber = precedingCount + records.length + 1;
-        this.problem = `${entityName} ${recordNumber} ${describeIssue(result.issues[0])}`;
+        this.validationError = `${entityName} ${recordNumber} ${describeIssue(result.issues[0])}`;
         return null;
       }
       records.push(result.output);

@@ -9,8 +9,8 @@ const INCOMPLETE_MESSAGE =
 /** Stops any run, then removes every record and every copy of one that the app holds. */
 export async function eraseAllData(services: Services): Promise<void> {
   await services.watchReceiver.waitUntilIdle();
-  // Notices wait for the end of a live run, and would announce runs that are being erased.
-  services.watchReceiver.takeNotices();
+  // Announcements wait for the end of a live run, and would announce runs that are being erased.
+  services.watchReceiver.takeAnnouncements();
   await services.recorder.abortRun();
   // The inbox goes first: a run that was left in it would be saved again after the erase.
   await services.adapters.watchInbox.deleteAllFiles();

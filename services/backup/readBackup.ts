@@ -1,7 +1,7 @@
 import {
-  createDamagedBackupError,
-  createForeignFileError,
+  createCorruptBackupError,
   createTruncatedFileError,
+  createUnsupportedFormatError,
 } from '@/shared/domain/backup/backupErrors';
 import type { BackupSummary, RecordBatch } from '@/shared/domain/backup/backupFormat';
 import type { InputFile } from '@/shared/types/files';
@@ -50,9 +50,9 @@ function toUserError({ reason }: JsonSplitError, isRecognized: boolean): UserErr
     return createTruncatedFileError();
   }
   if (!isRecognized) {
-    return createForeignFileError();
+    return createUnsupportedFormatError();
   }
-  return createDamagedBackupError(
+  return createCorruptBackupError(
     reason === 'oversized' ? 'one of its records is too large' : 'part of it isn’t valid JSON',
   );
 }

@@ -107,7 +107,7 @@ export const deviceLocation: LocationSource = {
 
   async requestForegroundPermission() {
     const { granted } = await requestForegroundPermissionsAsync();
-    // Android 13 hides the foreground service's notification without this. A refusal stops nothing.
+    // Android 13 hides the foreground service's notification without this. A denial stops nothing.
     if (granted && Platform.OS === 'android') {
       await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
     }

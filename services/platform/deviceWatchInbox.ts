@@ -24,7 +24,7 @@ function toInboxFile(file: File): InboxFile {
     sizeBytes: file.size,
     readText: () => file.text(),
     delete: () => runAsync(() => file.delete()),
-    async setAside() {
+    async moveFileToInvalidDirectory() {
       const directory = new Directory(getInboxDirectory(), 'invalid');
       directory.create({ idempotent: true });
       await file.move(directory, { overwrite: true });

@@ -4,7 +4,7 @@ import { logError } from '@/shared/utils/errors';
 import { MAX_PAYLOAD_BYTES, parseWatchPayload, type ParsedPayload } from './watchPayload';
 import type { WatchTransfer } from './watchTransfer';
 
-export type InboxProblem = 'invalid' | 'newerVersion' | 'notSaved';
+export type InboxErrorCode = 'invalid' | 'newerVersion' | 'notSaved';
 
 async function readPayload(file: InboxFile): Promise<ParsedPayload> {
   return file.sizeBytes > MAX_PAYLOAD_BYTES
@@ -12,7 +12,10 @@ async function readPayload(file: InboxFile): Promise<ParsedPayload> {
     : parseWatchPayload(await file.readText());
 }
 
-async function receiveFile(file: InboxFile, transfer: WatchTransfer): Promise<InboxProblem | null> {
+async function receiveFile(
+  file: InboxFile,
+  transfer: WatchTransfer,
+): Promise<InboxErrorCode | null> {
   const payload = await readPayload(file);
   switch (payload.status) {
     case 'valid':
@@ -22,7 +25,7 @@ async function receiveFile(file: InboxFile, transfer: WatchTransfer): Promise<In
       return null;
     case 'invalid':
       console.warn(`Watch file ${file.name} is invalid: ${payload.cause}`);
-      await file.setAside().catch(logError);
+      await file.moveFileToInvalidDirectory().catch(logError);
       return 'invalid';
     case 'newerVersion':
       // The file stays in the inbox for the version of the app that can read it.
@@ -30,19 +33,19 @@ async function receiveFile(file: InboxFile, transfer: WatchTransfer): Promise<In
   }
 }
 
-/** Passes each inbox file to `transfer`. A file with a problem blocks no other. */
+/** Passes each inbox file to `transfer`. A file with an error blocks no other. */
 export async function drainInbox(
   inbox: WatchInbox,
   transfer: WatchTransfer,
-  onProblem: (fileName: string, problem: InboxProblem) => void,
+  onError: (fileName: string, errorCode: InboxErrorCode) => void,
 ): Promise<void> {
   for (const file of await inbox.listFiles()) {
-    const problem = await receiveFile(file, transfer).catch((error: unknown) => {
+    const errorCode = await receiveFile(file, transfer).catch((error: unknown) => {
       logError(error);
       return 'notSaved' as const;
     });
-    if (problem) {
-      onProblem(file.name, problem);
+    if (errorCode) {
+      onError(file.name, errorCode);
     }
   }
 }

@@ -5,19 +5,19 @@ import type { WatchInbox } from '@/shared/types/watch';
 import { logError } from '@/shared/utils/errors';
 import { createSerialQueue } from '@/shared/utils/serialQueue';
 
-import { drainInbox, type InboxProblem } from './drainInbox';
+import { drainInbox, type InboxErrorCode } from './drainInbox';
 import { createWatchTransfer, type ReceivedRun } from './watchTransfer';
 
 /** What the user has not been told yet. */
-interface WatchNotices {
+interface WatchAnnouncements {
   receivedRuns: ReceivedRun[];
-  problems: InboxProblem[];
+  errorCodes: InboxErrorCode[];
 }
 
 export interface WatchReceiver {
-  notices: StoreApi<WatchNotices>;
-  /** Returns the pending notices and clears them. */
-  takeNotices(): WatchNotices;
+  announcements: StoreApi<WatchAnnouncements>;
+  /** Returns the pending announcements and clears them. */
+  takeAnnouncements(): WatchAnnouncements;
   /** Resolves when every drain that has been requested so far has finished. */
   waitUntilIdle(): Promise<void>;
 }
@@ -25,24 +25,27 @@ export interface WatchReceiver {
 /** Drains `inbox` now and after each of its changes, one drain at a time. */
 export function startWatchReceiver(context: RepositoryContext, inbox: WatchInbox): WatchReceiver {
   const enqueue = createSerialQueue();
-  const notices = createStore<WatchNotices>(() => ({ receivedRuns: [], problems: [] }));
+  const announcements = createStore<WatchAnnouncements>(() => ({
+    receivedRuns: [],
+    errorCodes: [],
+  }));
   // A file that stays in the inbox is reported once per launch, not on each return to the app.
-  const reportedProblemKeys = new Set<string>();
+  const reportedErrorKeys = new Set<string>();
 
   async function receiveFiles() {
-    const { receivedRuns, problems }: WatchNotices = { receivedRuns: [], problems: [] };
+    const { receivedRuns, errorCodes }: WatchAnnouncements = { receivedRuns: [], errorCodes: [] };
     const transfer = createWatchTransfer(context, (receivedRun) => receivedRuns.push(receivedRun));
-    await drainInbox(inbox, transfer, (fileName, problem) => {
-      const key = `${problem}:${fileName}`;
-      if (!reportedProblemKeys.has(key)) {
-        reportedProblemKeys.add(key);
-        problems.push(problem);
+    await drainInbox(inbox, transfer, (fileName, errorCode) => {
+      const key = `${errorCode}:${fileName}`;
+      if (!reportedErrorKeys.has(key)) {
+        reportedErrorKeys.add(key);
+        errorCodes.push(errorCode);
       }
     });
-    if (receivedRuns.length + problems.length > 0) {
-      notices.setState((pending) => ({
+    if (receivedRuns.length + errorCodes.length > 0) {
+      announcements.setState((pending) => ({
         receivedRuns: [...pending.receivedRuns, ...receivedRuns],
-        problems: [...pending.problems, ...problems],
+        errorCodes: [...pending.errorCodes, ...errorCodes],
       }));
     }
   }
@@ -55,10 +58,10 @@ export function startWatchReceiver(context: RepositoryContext, inbox: WatchInbox
   requestDrain();
 
   return {
-    notices,
-    takeNotices() {
-      const pending = notices.getState();
-      notices.setState(notices.getInitialState());
+    announcements,
+    takeAnnouncements() {
+      const pending = announcements.getState();
+      announcements.setState(announcements.getInitialState());
       return pending;
     },
     waitUntilIdle: () => enqueue(() => Promise.resolve()),

@@ -54,7 +54,7 @@ export function resolveRecordTime(
   return { instant, utcOffsetMinutes: getUtcOffsetMinutes(instant, timeZone) };
 }
 
-/** Refuses a reading before the epoch, and one in the future unless it is the unchanged `storedTime`. */
+/** Rejects a reading before the epoch, and one in the future unless it is the unchanged `storedTime`. */
 export function createPastDateTimeSchema(clock: Clock, storedTime: RecordTime | null) {
   function getInstant(dateTime: LocalDateTime) {
     return resolveRecordTime(dateTime, clock.getTimeZone(), storedTime).instant;

@@ -1,6 +1,6 @@
 import type { LocationFix, Position } from '@/shared/domain/runs/run';
 
-/** `deniedOnce` is a refusal after which the system still allows another request. */
+/** `deniedOnce` is a denial after which the system still allows another request. */
 export type LocationAccess =
   | 'undetermined'
   | 'deniedOnce'

@@ -4,7 +4,7 @@ export interface InboxFile {
   readText(): Promise<string>;
   delete(): Promise<void>;
   /** Moves the file out of the inbox, and keeps it. */
-  setAside(): Promise<void>;
+  moveFileToInvalidDirectory(): Promise<void>;
 }
 
 /** The directory in which native code puts each file that the watch sends. */
@@ -13,6 +13,6 @@ export interface WatchInbox {
   listFiles(): Promise<InboxFile[]>;
   /** Calls `listener` when a file arrives and when the app returns to the foreground. */
   onChange(listener: () => void): void;
-  /** Also deletes the files that were set aside. */
+  /** Also deletes the files that were moved to the invalid directory. */
   deleteAllFiles(): Promise<void>;
 }

@@ -28,6 +28,6 @@ it.each([
   ['[]', 'The array has no points'],
   ['[{"t":', 'Invalid JSON'],
   ['[{"t":1,"lat":91,"lon":2,"accuracyM":5,"segment":0}]', 'at 0.lat'],
-])('refuses the route file %s with the reason', (text, reason) => {
+])('rejects the route file %s with the reason', (text, reason) => {
   expect(() => parseRouteFile(text)).toThrow(reason);
 });

@@ -14,15 +14,15 @@ import { filterByStatus, STATUS_LABELS } from '../importStatuses';
 import { ExplanationRow } from './ExplanationRow';
 import { ImportSummary } from './ImportSummary';
 
-/** Refusals come first, because only they need the user's attention. */
-const SECTION_ORDER = ['refused', 'imported', 'skipped'] as const;
+/** Rejections come first, because only they need the user's attention. */
+const SECTION_ORDER = ['rejected', 'imported', 'skipped'] as const;
 
 function ResultRow({ result }: { result: FileResult }) {
   const { formatter } = useLocalContext();
   switch (result.status) {
     case 'imported':
       return <RunRow run={result.run} />;
-    case 'refused':
+    case 'rejected':
       return (
         <ExplanationRow
           title={result.fileName}

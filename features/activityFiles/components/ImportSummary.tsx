@@ -16,7 +16,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ImportProgress } from '../hooks/useRunImport';
 import { filterByStatus, STATUS_LABELS } from '../importStatuses';
 
-const STATUSES = ['imported', 'skipped', 'refused'] as const;
+const STATUSES = ['imported', 'skipped', 'rejected'] as const;
 
 function useHeadline({ fileCount, finishedFileCount, currentFileName, results }: ImportProgress) {
   const { formatter } = useLocalContext();

@@ -12,9 +12,9 @@ import { PALETTE } from '@/shared/constants/colors';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { Introduction } from '../components/Introduction';
+import { JobProgress } from '../components/JobProgress';
 import { RecordCountTable } from '../components/RecordCountTable';
-import { TaskProgress } from '../components/TaskProgress';
-import { useCancelableTask } from '../hooks/useCancelableTask';
+import { useCancelableJob } from '../hooks/useCancelableJob';
 
 const FAILURE_MESSAGE = 'Check that your phone has free space, then try again.';
 const DATE_FAILURE_MESSAGE = 'The file was made, but the date of this export wasn’t saved.';
@@ -22,10 +22,10 @@ const DATE_FAILURE_MESSAGE = 'The file was made, but the date of this export was
 export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const services = useServices();
   const countsQuery = useLiveQuery(loadRecordCounts);
-  const { percent, errorMessage, startTask, cancelTask } = useCancelableTask();
+  const { percent, errorMessage, startJob, cancelJob } = useCancelableJob();
 
   function startExport() {
-    startTask(async (options) => {
+    startJob(async (options) => {
       options.onProgress(0);
       const lastExportAt = await exportBackup(services, options);
       await runWrite(() => updateSettings(services, { lastExportAt }), DATE_FAILURE_MESSAGE);
@@ -49,7 +49,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
         <Button label="Export" icon="upload" size="large" onPress={startExport} />
       </>
     ) : (
-      <TaskProgress label="Writing your file" percent={percent} onCancel={cancelTask} />
+      <JobProgress label="Writing your file" percent={percent} onCancel={cancelJob} />
     );
 
   return (

@@ -12,8 +12,8 @@ import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
 import type { InputFile } from '@/shared/types/files';
 
 import { BackupPreview } from '../components/BackupPreview';
-import { TaskProgress } from '../components/TaskProgress';
-import { useCancelableTask } from '../hooks/useCancelableTask';
+import { JobProgress } from '../components/JobProgress';
+import { useCancelableJob } from '../hooks/useCancelableJob';
 import { useDataReplacement } from '../hooks/useDataReplacement';
 
 const READ_FAILURE_MESSAGE = 'This file couldn’t be read. Save it to your phone, then try again.';
@@ -22,14 +22,14 @@ const WRITE_FAILURE_MESSAGE = 'Check that your phone has free space, then try ag
 export function RestoreScreen() {
   const services = useServices();
   const replaceData = useDataReplacement();
-  const { percent, errorMessage, startTask, cancelTask } = useCancelableTask();
+  const { percent, errorMessage, startJob, cancelJob } = useCancelableJob();
   const [backup, setBackup] = useState<{ file: InputFile; summary: BackupSummary } | null>(null);
   const previewedBackup = errorMessage === null ? backup : null;
 
   function chooseFile() {
-    // Starting a task clears the error, which would otherwise uncover the refused backup.
+    // Starting a job clears the error, which would otherwise uncover the rejected backup.
     setBackup(previewedBackup);
-    startTask(async (options) => {
+    startJob(async (options) => {
       const [file] = await services.adapters.filePicker.pickFiles({ isMultiple: false });
       if (file) {
         setBackup(null);
@@ -40,7 +40,7 @@ export function RestoreScreen() {
   }
 
   function startRestore(file: InputFile) {
-    startTask((options) => {
+    startJob((options) => {
       options.onProgress(0);
       return replaceData(() => restoreBackup(services, file, options), 'Backup restored');
     }, WRITE_FAILURE_MESSAGE);
@@ -49,7 +49,7 @@ export function RestoreScreen() {
   function renderFooter() {
     if (percent !== null) {
       const label = backup ? 'Restoring' : 'Checking the file';
-      return <TaskProgress label={label} percent={percent} onCancel={cancelTask} />;
+      return <JobProgress label={label} percent={percent} onCancel={cancelJob} />;
     }
     if (previewedBackup) {
       return (

@@ -50,7 +50,7 @@ describe('useLiveQuery', () => {
     expect(loadMission).toHaveBeenCalledTimes(1);
   });
 
-  it('catches up when its screen regains focus', async () => {
+  it('reloads when its screen regains focus', async () => {
     const { result, openChildScreen, goBack } = await renderMissionQuery();
     await openChildScreen();
     await act(() => saveMission(services, 'Second'));

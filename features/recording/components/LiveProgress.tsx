@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { useActiveRun } from '../hooks/useActiveRun';
 
 const BAR_HEIGHT = 10;
-/** In kilometres or miles. Keeps the last metres from reading as 0.00 before the cue. */
+/** In kilometers or miles. Keeps the last meters from reading as 0.00 before the cue. */
 const MIN_REMAINING_DISTANCE = 0.01;
 
 interface LabelledBarProps {
@@ -56,7 +56,7 @@ function TargetReachedBadge({ targetLabel }: { targetLabel: string }) {
   );
 }
 
-/** Shows the way to the target, or in an open run the way through the current kilometre or mile. */
+/** Shows the way to the target, or in an open run the way through the current kilometer or mile. */
 export function LiveProgress() {
   const { units } = useSettings();
   const { formatNumber } = useLocalContext().formatter;

@@ -11,7 +11,7 @@ interface AccessAction {
   run: (location: LocationSource, access: LocationAccess) => Promise<void>;
 }
 
-interface AccessNotice {
+interface BannerContent {
   title: string;
   message: string;
   actions: AccessAction[];
@@ -32,7 +32,7 @@ const DENIED_TEXT = {
   message: 'Daystride needs your location to measure distance and pace. It stays on this phone.',
 };
 
-const NOTICES: Partial<Record<LocationAccess, AccessNotice>> = {
+const BANNER_CONTENTS: Partial<Record<LocationAccess, BannerContent>> = {
   undetermined: {
     title: 'Measure your run with GPS',
     message: 'Daystride uses your location for distance, pace and route. It stays on this phone.',
@@ -57,11 +57,11 @@ export const ACCESS_FAILURE_MESSAGE = 'That didn’t open. Change location in yo
 /** Explains an `access` that prevents recording, and offers the way to change it. */
 export function LocationAccessBanner({ access }: { access: LocationAccess | undefined }) {
   const { location } = useServices().adapters;
-  const notice = access && NOTICES[access];
-  if (!notice) {
+  const content = access && BANNER_CONTENTS[access];
+  if (!content) {
     return null;
   }
-  const { title, message, actions } = notice;
+  const { title, message, actions } = content;
   return (
     <Banner
       tone={access === 'undetermined' ? 'accentText' : 'warning'}

@@ -10,7 +10,7 @@ import { Text } from '@/shared/components/Text';
 import { formatDuration } from '@/shared/domain/formatter';
 import type { RunTotals } from '@/shared/domain/runs/run';
 import { UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
-import { DISTANCE_TOLERANCE_METERS } from '@/shared/domain/runs/timeline';
+import { ROUNDING_TOLERANCE_METERS } from '@/shared/domain/runs/timeline';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 interface ShortRunSummaryProps {
@@ -24,7 +24,7 @@ export function ShortRunSummary({ totals, isResumable, onDiscard }: ShortRunSumm
   const { formatter } = useLocalContext();
   // Rounding down keeps 99.6 m from reading as the 100 m that can be saved.
   const meters = formatter.formatNumber(
-    Math.floor(totals.distanceMeters + DISTANCE_TOLERANCE_METERS),
+    Math.floor(totals.distanceMeters + ROUNDING_TOLERANCE_METERS),
   );
   return (
     <StackScreen

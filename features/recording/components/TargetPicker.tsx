@@ -42,7 +42,7 @@ const HEIGHT_FRACTION = 0.135;
 const INPUT_HEIGHT_EMS = 1.26;
 
 interface TargetPickerProps {
-  /** The typed distance, in kilometres or miles. */
+  /** The typed distance, in kilometers or miles. */
   text: string;
   errorMessage: string | undefined;
   onChangeText: (text: string) => void;

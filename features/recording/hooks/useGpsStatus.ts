@@ -15,7 +15,7 @@ import { subscribeToTicks } from '@/shared/utils/ticks';
 
 interface GpsReading {
   status: GpsStatus;
-  /** Rounded up to whole metres. */
+  /** Rounded up to whole meters. */
   accuracyMeters: number | null;
   /** True once the search has outlasted the signal timeout. */
   isSignalLost: boolean;

@@ -31,12 +31,16 @@ export function RunOverview({ detail, routeAction }: RunOverviewProps) {
   const { run, route, splits, efforts, isTrimmed } = detail;
   const isSaved = run.state === 'saved';
   const newBests = isSaved ? [] : efforts.filter((effort) => effort.isBest);
-  const facts = [formatRunStart(run, formatter), SOURCE_NAMES[run.source], isTrimmed && 'Trimmed'];
+  const captionParts = [
+    formatRunStart(run, formatter),
+    SOURCE_NAMES[run.source],
+    isTrimmed && 'Trimmed',
+  ];
   return (
     <View style={styles.overview}>
       <View>
         <Text variant="detail" color="textSecondary">
-          {facts.filter(Boolean).join(' · ')}
+          {captionParts.filter(Boolean).join(' · ')}
         </Text>
         <RunFigures run={run} />
       </View>

@@ -20,7 +20,7 @@ const ACCESSIBILITY_STEP_COUNT = 20;
 const DRAG_THRESHOLD = 4;
 
 interface TrimSliderProps {
-  /** Metres per second in equal intervals from 0 to `maxSeconds`. */
+  /** Meters per second in equal intervals from 0 to `maxSeconds`. */
   speeds: readonly number[];
   seconds: number;
   maxSeconds: number;

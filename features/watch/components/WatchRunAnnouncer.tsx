@@ -14,7 +14,7 @@ import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-import { reportInboxProblems } from '../reportInboxProblems';
+import { reportInboxErrors } from '../reportInboxErrors';
 
 /** Tells the user what the watch sent. Waits during a live run, and while the app is hidden. */
 export function WatchRunAnnouncer() {
@@ -25,7 +25,7 @@ export function WatchRunAnnouncer() {
   const { watchReceiver, recorder } = services;
   const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
   const isRunActive = useStore(recorder.activeRun, (run) => run !== null);
-  const notices = useStore(watchReceiver.notices);
+  const announcements = useStore(watchReceiver.announcements);
   useAppStateChange(setIsForeground);
 
   function announceSavedRuns(runs: Run[]) {
@@ -57,8 +57,8 @@ export function WatchRunAnnouncer() {
     }
   }
 
-  const announceNotices = useEffectEvent(() => {
-    const { receivedRuns, problems } = watchReceiver.takeNotices();
+  const showAnnouncements = useEffectEvent(() => {
+    const { receivedRuns, errorCodes } = watchReceiver.takeAnnouncements();
     const runs = receivedRuns.map(({ run }) => run);
     announceSavedRuns(runs.filter(({ state }) => state === 'saved'));
     showLinkedTaskToast(
@@ -66,15 +66,16 @@ export function WatchRunAnnouncer() {
       receivedRuns.map(({ linkedTask }) => linkedTask),
     );
     runs.filter(({ state }) => state === 'finished').forEach((run) => void offerDiscard(run));
-    reportInboxProblems(problems);
+    reportInboxErrors(errorCodes);
   });
 
   useEffect(() => {
-    const hasNotices = notices.receivedRuns.length + notices.problems.length > 0;
-    if (hasNotices && isForeground && !isRunActive) {
-      announceNotices();
+    const hasAnnouncements =
+      announcements.receivedRuns.length + announcements.errorCodes.length > 0;
+    if (hasAnnouncements && isForeground && !isRunActive) {
+      showAnnouncements();
     }
-  }, [notices, isForeground, isRunActive]);
+  }, [announcements, isForeground, isRunActive]);
 
   return null;
 }

@@ -49,7 +49,7 @@ describe('saveLifeArea', () => {
     expect(await listNames()).toEqual(['HEALTH', 'Family']);
   });
 
-  it('refuses a name that differs only in case, in any script', async () => {
+  it('rejects a name that differs only in case, in any script', async () => {
     await addLifeArea(services, 'Семья');
 
     await expect(addLifeArea(services, ' СЕМЬЯ ')).rejects.toThrow('You already have “Семья”.');
@@ -58,7 +58,7 @@ describe('saveLifeArea', () => {
   it.each([
     [' ', 'Give this life area a name.'],
     ['x'.repeat(41), 'Use 40 characters or fewer.'],
-  ])('refuses the name %j', async (name, expectedMessage) => {
+  ])('rejects the name %j', async (name, expectedMessage) => {
     await expect(addLifeArea(services, name)).rejects.toThrow(expectedMessage);
   });
 });
@@ -134,7 +134,7 @@ describe('deleteLifeArea', () => {
     );
   });
 
-  it('refuses a later save of the area', async () => {
+  it('rejects a later save of the area', async () => {
     await deleteLifeArea(services, healthId);
 
     const input = { name: 'Health', color: '#2C6C54', description: '' };

@@ -28,7 +28,7 @@ it('counts an emoji sequence as one of the 2,000 characters', async () => {
   expect(await loadMissionText(services)).toBe('👩‍👧'.repeat(2000));
 });
 
-it('refuses 2,001 characters', async () => {
+it('rejects 2,001 characters', async () => {
   const services = await createTestServices();
 
   await expect(saveMission(services, 'x'.repeat(2001))).rejects.toThrow(

@@ -56,7 +56,7 @@ describe('saveMantra', () => {
   it.each([
     ['blank text', '  ', 'Write a few words to read each day.'],
     ['301 characters', 'a'.repeat(301), 'Use 300 characters or fewer.'],
-  ])('refuses %s', async (_name, text, message) => {
+  ])('rejects %s', async (_name, text, message) => {
     const services = await createTestServices();
 
     await expect(saveMantra(services, text)).rejects.toThrow(message);

@@ -25,13 +25,13 @@ async function addSession(services, changes = {}) {
 }
 
 describe('saveMeditationSession', () => {
-  it.each([0, 301, 7.5])('refuses %d minutes', async (minutes) => {
+  it.each([0, 301, 7.5])('rejects %d minutes', async (minutes) => {
     const services = await createTestServices();
 
     await expect(addSession(services, { minutes })).rejects.toThrow('from 1 to 300');
   });
 
-  it('refuses a future date', async () => {
+  it('rejects a future date', async () => {
     const services = await createTestServices();
     const dateTime = { date: '2027-01-12', minuteOfDay: 0 };
 

@@ -25,11 +25,11 @@ describe('createTask', () => {
     expect(await loadTitles(services, MONDAY)).toEqual(['Buy oats']);
   });
 
-  it('refuses a blank title', async () => {
+  it('rejects a blank title', async () => {
     await expect(addTask('  ')).rejects.toThrow('Give the task a title.');
   });
 
-  it('refuses a title of 141 characters', async () => {
+  it('rejects a title of 141 characters', async () => {
     await expect(addTask('a'.repeat(141))).rejects.toThrow('Use 140 characters or fewer.');
   });
 
@@ -50,7 +50,7 @@ describe('updateTask', () => {
     expect(await loadTitles(services, TUESDAY)).toEqual(['B', 'A']);
   });
 
-  it('refuses a deleted task', async () => {
+  it('rejects a deleted task', async () => {
     const { id } = await addTask('A');
     await deleteTask(services, id);
 
@@ -173,7 +173,7 @@ describe('saveFocus', () => {
     expect((await loadDayPlan(services, MONDAY)).focus).toBeNull();
   });
 
-  it('refuses 121 characters', async () => {
+  it('rejects 121 characters', async () => {
     await expect(saveFocus(services, MONDAY, 'a'.repeat(121))).rejects.toThrow(
       'Use 120 characters or fewer.',
     );

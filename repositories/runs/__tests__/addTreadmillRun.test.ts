@@ -73,7 +73,7 @@ describe('addTreadmillRun', () => {
     [{ minutes: '25:00' }, 'Enter the time in numbers.'],
     [{ hours: '25' }, 'Enter a time of 24 hours or less.'],
     [{ minutes: '2' }, 'That’s faster than anyone runs. Check the distance and the time.'],
-  ])('refuses %j', async (fields, expectedMessage) => {
+  ])('rejects %j', async (fields, expectedMessage) => {
     await expect(addRun(fields)).rejects.toThrow(expectedMessage);
   });
 });

@@ -97,7 +97,7 @@ describe('insertCompletedRun', () => {
     expect(run.state).toBe('finished');
   });
 
-  it('refuses a short file', async () => {
+  it('rejects a short file', async () => {
     const input = createRun({ source: 'file', legs: SHORT_LEGS });
 
     expect(await insertCompletedRun(await createTestServices(), input)).toEqual({

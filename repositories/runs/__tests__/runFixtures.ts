@@ -4,10 +4,10 @@ import { createStraightRoute } from '@/dev/routes/createStraightRoute';
 import { insertCompletedRun } from '../insertCompletedRun';
 import { loadRunPage } from '../runList';
 
-export const FIVE_KILOMETRES = [{ meters: 5000, seconds: 1500 }];
+export const FIVE_KILOMETERS = [{ meters: 5000, seconds: 1500 }];
 
 export function createRun({
-  legs = FIVE_KILOMETRES,
+  legs = FIVE_KILOMETERS,
   start = '2027-01-11T07:00Z',
   ...overrides
 } = {}) {

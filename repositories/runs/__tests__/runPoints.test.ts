@@ -66,7 +66,7 @@ it('stores more blocks than one statement holds', async () => {
   expect(await loadPoints()).toEqual(points);
 });
 
-it('refuses a point with the time of a stored one', async () => {
+it('rejects a point with the time of a stored one', async () => {
   const { insertPoints } = await createPointStore();
   await insertPoints([POINT]);
 
@@ -80,7 +80,7 @@ it.each([
   { lon: -180.1 },
   { accuracyM: -1 },
   { accuracyM: 30.1 },
-])('refuses a point with %p', async (values) => {
+])('rejects a point with %p', async (values) => {
   const { insertPoints } = await createPointStore();
 
   await expect(insertPoints([{ ...POINT, ...values }])).rejects.toThrow(RangeError);

@@ -3,10 +3,9 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadRunDetail } from '../runDetail';
 import { loadRunTrack } from '../runRows';
 import { loadTrimPreview, trimRun } from '../runTrim';
+import { addSavedRun, addUnsavedRun, createRun, FIVE_KILOMETERS, listRuns } from './runFixtures';
 
-import { addSavedRun, addUnsavedRun, createRun, FIVE_KILOMETRES, listRuns } from './runFixtures';
-
-const RUN_AND_DRIVE = { legs: [...FIVE_KILOMETRES, { meters: 6000, seconds: 600 }] };
+const RUN_AND_DRIVE = { legs: [...FIVE_KILOMETERS, { meters: 6000, seconds: 600 }] };
 
 describe('trimRun', () => {
   it('removes a drive home from the totals', async () => {
@@ -62,7 +61,7 @@ describe('trimRun', () => {
     });
   });
 
-  it('refuses a trim that leaves under 60 s', async () => {
+  it('rejects a trim that leaves under 60 s', async () => {
     const services = await createTestServices();
     const { id } = await addSavedRun(services);
 
@@ -70,7 +69,7 @@ describe('trimRun', () => {
     expect(await listRuns(services)).toMatchObject([{ movingSeconds: 1500 }]);
   });
 
-  it('refuses a trim that ends before the first point', async () => {
+  it('rejects a trim that ends before the first point', async () => {
     const services = await createTestServices();
     const { points } = createRun();
     const { id } = await addSavedRun(services, { points: points.slice(90) });

@@ -40,7 +40,7 @@ describe('saveRun', () => {
     expect(await saveRun(services, id)).toBeNull();
   });
 
-  it('refuses a run under 100 m', async () => {
+  it('rejects a run under 100 m', async () => {
     const services = await createTestServices();
     const { id } = await addUnsavedRun(services, {
       source: 'watch',

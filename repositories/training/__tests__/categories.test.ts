@@ -38,7 +38,7 @@ describe('saveExerciseCategory', () => {
   it.each([
     ['Yoga', ' yoga '],
     ['Йога', 'ЙОГА'],
-  ])('after "%s" refuses "%s"', async (storedName, name) => {
+  ])('after "%s" rejects "%s"', async (storedName, name) => {
     const services = await createTestServices();
     await addCategory(services, storedName);
 
@@ -48,7 +48,7 @@ describe('saveExerciseCategory', () => {
   it.each([
     [' ', 'Enter a name.'],
     ['a'.repeat(31), 'Use 30 characters or fewer.'],
-  ])('refuses the name "%s"', async (name, message) => {
+  ])('rejects the name "%s"', async (name, message) => {
     const services = await createTestServices();
 
     await expect(addCategory(services, name)).rejects.toThrow(message);
@@ -80,7 +80,7 @@ describe('loadCategoryUsage', () => {
 });
 
 describe('deleteExerciseCategory', () => {
-  it('refuses a category with entries and no target', async () => {
+  it('rejects a category with entries and no target', async () => {
     const services = await createTestServices();
     const id = await addCategory(services, 'Yoga');
     await addEntry(services, id);
@@ -179,7 +179,7 @@ describe('after two categories are deleted in turn into a third', () => {
     expect(new Set(categoryIds)).toEqual(new Set([targetId]));
   });
 
-  it('refuses a later save of the first', async () => {
+  it('rejects a later save of the first', async () => {
     const category = { id: firstId, name: 'Yoga', color: '#2C6C54' };
 
     await expect(saveExerciseCategory(services, category)).rejects.toThrow('has been deleted');

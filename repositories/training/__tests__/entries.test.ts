@@ -40,7 +40,7 @@ describe('saveExerciseEntry', () => {
     [{ categoryId: '' }, 'Choose a category.'],
     [{ dateTime: { date: '2027-01-12', minuteOfDay: 0 } }, 'That’s in the future.'],
     [{ dateTime: { date: '2027-02-30', minuteOfDay: 0 } }, 'Choose a valid date.'],
-  ])('refuses %j', async (changes, message) => {
+  ])('rejects %j', async (changes, message) => {
     await expect(addEntry(services, categoryId, changes)).rejects.toThrow(message);
   });
 

@@ -16,14 +16,14 @@ import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { deleteRun } from '@/repositories/runs/runWrites';
 
 import { formatGpx } from '../formatGpx';
+import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
 import { importRunFile } from '../importRunFile';
-import { REFUSALS } from '../refusals';
 
 const TRACK = createSampleTrack({ segmentMeters: [300, 300], intervalSeconds: 15 });
 const TCX = createTcx([TRACK], { timerSeconds: 170 });
 const FIT = createFit([TRACK], { utcOffsetMinutes: 60 });
 /** These two stand for an unexpected exception, which no content may cause. */
-const FAILURE_REASONS = [REFUSALS.unreadable, REFUSALS.notSaved];
+const FAILURE_REASONS = [IMPORT_ERROR_MESSAGES.unreadable, IMPORT_ERROR_MESSAGES.notSaved];
 
 /** Corrects the length and checksums, so that the mutation reaches the message decoder. */
 function repairFitFrame(bytes) {
@@ -47,7 +47,7 @@ it.each([
       .map(repairFitFrame),
   ],
   ['gzip bytes', createByteMutations(gzipSync(TCX))],
-])('gives a valid run or a clear refusal for mutated %s', async (_, mutations) => {
+])('gives a valid run or a clear rejection for mutated %s', async (_, mutations) => {
   const services = await createTestServices();
   const initialRows = await selectAllRows(services.adapters.connection);
 

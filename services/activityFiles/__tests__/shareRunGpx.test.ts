@@ -74,7 +74,7 @@ it('writes a coordinate near zero without an exponent', async () => {
   expect(await file.blob.text()).toContain('lon="0.000000100"');
 });
 
-it('refuses a run that has no route', async () => {
+it('rejects a run that has no route', async () => {
   await expect(exportRun({ points: [], distanceMeters: 1200 })).rejects.toThrow(
     'This run has no GPS route to export.',
   );

@@ -2,7 +2,7 @@
 import { UserError } from '@/shared/utils/errors';
 import { processSlices, yieldToEventLoop } from '@/shared/utils/processSlices';
 
-import { REFUSALS } from '../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
 
 type FitType = 'uint8' | 'sint32' | 'uint32';
 
@@ -132,7 +132,7 @@ function decodeDefinition(decoder: Decoder, header: number): void {
 function takeMessage(decoder: Decoder, localType: number): FitMessage {
   const definition = decoder.definitions[localType];
   if (!definition) {
-    throw new UserError(REFUSALS.damaged);
+    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
   }
   const message = { definition, view: decoder.view, contentOffset: decoder.offset, timestamp: NaN };
   decoder.offset += definition.contentSize;
@@ -195,7 +195,7 @@ async function decodeFile(
     }
   });
   if (crc !== expectedCrc) {
-    throw new UserError(REFUSALS.damaged);
+    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
   }
 }
 
@@ -217,14 +217,14 @@ export async function decodeFitMessages(
   startFile: () => MessageHandler,
 ): Promise<void> {
   if (!hasFileHeader(bytes)) {
-    throw new UserError(REFUSALS.damaged);
+    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
   }
   let remainingBytes = bytes;
   for (let fileCount = 1; hasFileHeader(remainingBytes); fileCount++) {
     const view = createView(remainingBytes);
     const crcOffset = view.getUint8(0) + view.getUint32(4, true);
     if (crcOffset + CRC_SIZE > remainingBytes.length || fileCount > MAX_CHAINED_FILE_COUNT) {
-      throw new UserError(REFUSALS.damaged);
+      throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
     }
     const expectedCrc = view.getUint16(crcOffset, true);
     await yieldToEventLoop();

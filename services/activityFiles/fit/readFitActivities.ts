@@ -11,7 +11,7 @@ import {
   type Interval,
   type TrackRecord,
 } from '../activity';
-import { REFUSALS } from '../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
 import { findOtherFitSport, isIndoorFitSport } from '../sports';
 import { ACTIVITY_FILE_TYPE, INDOOR_SUB_SPORTS, SPORTS } from './fitProfile';
 import { readFitFiles, type FitFile, type FitSession } from './readFitFiles';
@@ -118,7 +118,7 @@ async function readFileActivities(file: FitFile): Promise<Activity[]> {
 /** Reads each session of a FIT file, or of several chained ones, as one activity. */
 export async function readFitActivities(bytes: Uint8Array): Promise<Activity[]> {
   if (bytes.length > MAX_FIT_BYTES) {
-    throw new UserError(REFUSALS.fitTooLarge);
+    throw new UserError(IMPORT_ERROR_MESSAGES.fitTooLarge);
   }
   const activities: Activity[] = [];
   for (const file of await readFitFiles(bytes)) {

@@ -2,7 +2,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
 import { UserError } from '@/shared/utils/errors';
 
 import { MAX_DURATION_MS, type TrackRecord } from '../activity';
-import { REFUSALS } from '../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
 import { toUtcOffset } from '../xml/xmlValues';
 import { decodeFitMessages, readFitField, type FitMessage } from './fitMessages';
 import {
@@ -102,7 +102,7 @@ export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
   function incrementCount(listName: keyof typeof MAX_COUNTS) {
     counts[listName] += 1;
     if (counts[listName] > MAX_COUNTS[listName]) {
-      throw new UserError(REFUSALS.damaged);
+      throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
     }
   }
 

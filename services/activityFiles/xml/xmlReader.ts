@@ -3,7 +3,7 @@ import { Parser } from 'saxen';
 import { UserError } from '@/shared/utils/errors';
 
 import type { Activity } from '../activity';
-import { REFUSALS } from '../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
 
 // The parser scans an unfinished token again for each chunk, so an endless one takes quadratic time.
 const MAX_TOKEN_LENGTH = 1_000_000;
@@ -27,7 +27,10 @@ export function createXmlReader(visitorFactories: ReadonlyMap<string, () => XmlV
   let lengthSinceElement = 0;
 
   function createParseError(cause?: Error) {
-    return new UserError(visitor ? REFUSALS.damaged : REFUSALS.unknownFormat, { cause });
+    return new UserError(
+      visitor ? IMPORT_ERROR_MESSAGES.corrupt : IMPORT_ERROR_MESSAGES.unknownFormat,
+      { cause },
+    );
   }
 
   function appendText(value: string) {

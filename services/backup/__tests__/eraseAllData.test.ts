@@ -67,16 +67,16 @@ it('deletes cached exports', async () => {
   expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
 });
 
-it('drops the pending notice of a watch run', async () => {
+it('drops the pending announcement of a watch run', async () => {
   const services = await createTestServices();
   services.adapters.watchInbox.addFile('run.json', JSON.stringify(createWatchPayload({})));
 
   await eraseAllData(services);
 
-  expect(services.watchReceiver.takeNotices().receivedRuns).toEqual([]);
+  expect(services.watchReceiver.takeAnnouncements().receivedRuns).toEqual([]);
 });
 
-it('empties the watch inbox, including files that were set aside', async () => {
+it('empties the watch inbox, including files that were moved to the invalid directory', async () => {
   const services = await createSampleServices();
   const { files, invalidFiles } = services.adapters.watchInbox;
   files.set('waiting.json', '{"version":2}');

@@ -105,7 +105,7 @@ it('shares nothing when canceled', async () => {
   expect(services.adapters.fileSharing.sharedFiles).toEqual([]);
 });
 
-it('is refused during a run', async () => {
+it('is rejected during a run', async () => {
   const services = await createTestServices();
   await services.recorder.startRun({ mode: 'open' });
 

@@ -102,7 +102,7 @@ describe.each([
     'one RunPoint refers to a missing Run',
   ],
 ])('%s', (_, content, expectedMessage) => {
-  it('is refused with its cause, and changes nothing', async () => {
+  it('is rejected with its cause, and changes nothing', async () => {
     const services = await createSampleServices();
     const expectedTables = await dumpTables(services);
 
@@ -155,7 +155,7 @@ describe('fuzzing', () => {
     ['bytes', byteMutation],
     ['fields', fieldMutation],
   ])(
-    'either restores consistently or refuses with no change, for mutated %s',
+    'either restores consistently or rejects with no change, for mutated %s',
     async (_, mutation) => {
       const services = await createSampleServices();
       await fc.assert(

@@ -191,7 +191,7 @@ it('changes nothing when canceled', async () => {
   expect(await dumpTables(services)).toEqual(expectedTables);
 });
 
-it('reports a full disk as a storage error, not as a damaged file', async () => {
+it('reports a full disk as a storage error, not as a corrupt file', async () => {
   const services = await createSampleServices();
   const blob = await exportBlob(services);
   services.adapters.faults.failWhen((sql) => sql.startsWith('INSERT INTO RunPointBlock'));
@@ -199,7 +199,7 @@ it('reports a full disk as a storage error, not as a damaged file', async () => 
   await expect(restoreContent(services, blob)).rejects.toThrow('database or disk is full');
 });
 
-it('is refused during a run', async () => {
+it('is rejected during a run', async () => {
   const services = await createTestServices();
   const blob = await exportBlob(services);
   await services.recorder.startRun({ mode: 'open' });

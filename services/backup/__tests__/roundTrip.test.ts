@@ -11,7 +11,7 @@ import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { stopMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
 import { saveFocus } from '@/repositories/planner/focus';
-import { catchUpOccurrences } from '@/repositories/planner/occurrences';
+import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { deleteSeries } from '@/repositories/planner/series';
 import { createTask, deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
 import { addTreadmillRun } from '@/repositories/runs/addTreadmillRun';
@@ -97,7 +97,7 @@ const ACTIONS = {
   advanceClock: (services, { count, timeZone }) => {
     services.clock.advanceSeconds(count * 3600);
     services.clock.setTimeZone(timeZone);
-    return catchUpOccurrences(services);
+    return generateMissingOccurrences(services);
   },
 };
 
@@ -110,8 +110,8 @@ const step = fc.record({
   timeZone: fc.constantFrom('Pacific/Kiritimati', 'Asia/Kathmandu', 'America/St_Johns'),
 });
 
-/** An action that the app refuses stores nothing, so the sequence continues. */
-function rethrowUnlessRefused(error) {
+/** An action that the app rejects stores nothing, so the sequence continues. */
+function rethrowUnlessUserError(error) {
   if (!(error instanceof UserError)) {
     throw error;
   }
@@ -130,7 +130,7 @@ it('reproduces every table after any sequence of user actions', async () => {
     fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
       const services = await createSampleServices();
       for (const values of steps) {
-        await ACTIONS[values.actionName](services, values).catch(rethrowUnlessRefused);
+        await ACTIONS[values.actionName](services, values).catch(rethrowUnlessUserError);
       }
       await expectRoundTrip(services);
     }),
@@ -184,9 +184,9 @@ it.each(['0001-01-01', '1969-12-31', '1970-01-01', '1971-06-01'])(
     const session = { dateTime: { date, minuteOfDay: 0 }, minutes: 10, note: null };
     const run = { date, distance: '5', duration: { hours: '23', minutes: '', seconds: '' } };
     await saveMeditationSession(services, services.generateId(), session).catch(
-      rethrowUnlessRefused,
+      rethrowUnlessUserError,
     );
-    await addTreadmillRun(services, run, 'km').catch(rethrowUnlessRefused);
+    await addTreadmillRun(services, run, 'km').catch(rethrowUnlessUserError);
 
     await expectRoundTrip(services);
   },

@@ -109,7 +109,7 @@ describe('access', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('does not open settings when the user refuses the background prompt', async () => {
+  it('does not open settings when the user denies the background prompt', async () => {
     Location.getBackgroundPermissionsAsync.mockResolvedValue(UNDETERMINED);
     Location.requestBackgroundPermissionsAsync.mockImplementation(async () => {
       const [, handleChange] = AppState.addEventListener.mock.lastCall;

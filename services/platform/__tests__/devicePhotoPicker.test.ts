@@ -26,7 +26,7 @@ describe('devicePhotoPicker', () => {
     expect(await devicePhotoPicker.pickPhoto()).toEqual({ status: 'canceled' });
   });
 
-  it('reports a refused permission', async () => {
+  it('reports a denied permission', async () => {
     rejectWithCode('ERR_USER_REJECTED_PERMISSIONS', 'User rejected permissions');
 
     expect(await devicePhotoPicker.pickPhoto()).toEqual({ status: 'denied' });

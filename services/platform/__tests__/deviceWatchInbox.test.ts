@@ -51,17 +51,17 @@ it('deletes a file', async () => {
   expect(getFile('run.json').exists).toBe(false);
 });
 
-it('keeps a file that is set aside, without listing it', async () => {
+it('keeps a file that is moved to the invalid directory, without listing it', async () => {
   await writeFile('run.json');
   const [file] = await deviceWatchInbox.listFiles();
 
-  await file.setAside();
+  await file.moveFileToInvalidDirectory();
 
   expect(await listFileNames()).toEqual([]);
   expect(getFile('invalid/run.json').exists).toBe(true);
 });
 
-it('deletes all files, including those that were set aside', async () => {
+it('deletes all files, including those that were moved to the invalid directory', async () => {
   await writeFile('run.json');
   await writeFile('invalid/other.json');
 

@@ -69,7 +69,7 @@ describe('spoken splits', () => {
     expect(await recordWithSettings({})).toEqual([]);
   });
 
-  it('state the total and the last kilometre', async () => {
+  it('state the total and the last kilometer', async () => {
     expect(await recordWithSettings({ spokenSplits: true })).toEqual([
       '1 kilometre in 5 minutes.',
       '2 kilometres in 10 minutes 30 seconds. Last kilometre, 5 minutes 30 seconds.',

@@ -96,7 +96,7 @@ describe('location updates', () => {
   });
 
   it.each(['undetermined', 'denied', 'approximate', 'servicesOff'])(
-    'refuses to start with %s access',
+    'rejects to start with %s access',
     async (access) => {
       const { recorder, adapters } = await createTestServices();
       adapters.location.state.setState({ access });

@@ -14,7 +14,7 @@ export async function launchPhone(previousPhone?) {
   return {
     services,
     inbox,
-    takeNotices: watchReceiver.takeNotices,
+    takeAnnouncements: watchReceiver.takeAnnouncements,
     receiveFile(content, name = 'run.json') {
       inbox.addFile(name, typeof content === 'string' ? content : JSON.stringify(content));
       return watchReceiver.waitUntilIdle();

@@ -42,8 +42,8 @@ describe('draining', () => {
   it('reports a new run once', async () => {
     await phone.receiveFile(PAYLOAD);
 
-    expect(phone.takeNotices().receivedRuns).toHaveLength(1);
-    expect(phone.takeNotices().receivedRuns).toHaveLength(0);
+    expect(phone.takeAnnouncements().receivedRuns).toHaveLength(1);
+    expect(phone.takeAnnouncements().receivedRuns).toHaveLength(0);
   });
 
   it('checks off a run task that is due on the date of the run', async () => {
@@ -52,7 +52,9 @@ describe('draining', () => {
 
     await phone.receiveFile(PAYLOAD);
 
-    expect(phone.takeNotices().receivedRuns).toMatchObject([{ linkedTask: { title: 'Easy run' } }]);
+    expect(phone.takeAnnouncements().receivedRuns).toMatchObject([
+      { linkedTask: { title: 'Easy run' } },
+    ]);
   });
 
   it('leaves a live run unchanged', async () => {
@@ -126,7 +128,7 @@ describe('a storage failure', () => {
   it('is reported once per launch', async () => {
     await phone.returnToForeground();
 
-    expect(phone.takeNotices().problems).toEqual(['notSaved']);
+    expect(phone.takeAnnouncements().errorCodes).toEqual(['notSaved']);
   });
 
   it('only delays the run until the storage recovers', async () => {

@@ -95,11 +95,11 @@ describe('an invalid payload', () => {
     ['a latitude of 91', replacePoint({ lat: 91 })],
     ['a point in an unlisted segment', replacePoint({ segment: 2 })],
     ['over 20 MB', PAYLOAD_JSON.padEnd(20 * 2 ** 20 + 1)],
-  ])('with %s is set aside and reported', async (_, content) => {
+  ])('with %s is moved to the invalid directory and reported', async (_, content) => {
     await phone.receiveFile(content);
 
     expect([...phone.inbox.invalidFiles.keys()]).toEqual(['run.json']);
-    expect(phone.takeNotices().problems).toEqual(['invalid']);
+    expect(phone.takeAnnouncements().errorCodes).toEqual(['invalid']);
   });
 
   it('blocks no other file', async () => {
@@ -115,7 +115,7 @@ it('keeps a payload of a newer version in the inbox', async () => {
   await phone.receiveFile({ version: 2 });
 
   expect([...phone.inbox.files.keys()]).toEqual(['run.json']);
-  expect(phone.takeNotices().problems).toEqual(['newerVersion']);
+  expect(phone.takeAnnouncements().errorCodes).toEqual(['newerVersion']);
 });
 
 describe('a mutated payload', () => {
@@ -132,13 +132,13 @@ describe('a mutated payload', () => {
   it.each([
     ['bytes', createByteMutations(Buffer.from(json)).map(decodeBytes)],
     ['numbers', createNumberMutations(json)],
-  ])('with other %s is either stored or refused', async (_, mutations) => {
+  ])('with other %s is either stored or rejected', async (_, mutations) => {
     const property = fc.asyncProperty(mutations, async (text) => {
       await phone.receiveFile(text, `${phone.services.generateId()}.json`);
 
-      const { receivedRuns, problems } = phone.takeNotices();
-      expect(problems).not.toContain('notSaved');
-      expect(receivedRuns.length + problems.length).toBe(1);
+      const { receivedRuns, errorCodes } = phone.takeAnnouncements();
+      expect(errorCodes).not.toContain('notSaved');
+      expect(receivedRuns.length + errorCodes.length).toBe(1);
       expect(await phone.selectWatchRuns()).toHaveLength(receivedRuns.length);
     });
     await fc.assert(property.beforeEach(clearPhone), FUZZ_OPTIONS);

@@ -25,7 +25,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // While a modal animates out, iOS refuses to present the next dialog, picker or share sheet.
+      // While a modal animates out, iOS does not present the next dialog, picker or share sheet.
       animationType="none"
       aria-label={title}
       onRequestClose={onClose}

@@ -58,11 +58,11 @@ describe('createPastDateTimeSchema', () => {
     expect(v.is(schema, { date: '2027-06-06', minuteOfDay: 1080 })).toBe(true);
   });
 
-  it('refuses the next minute', () => {
+  it('rejects the next minute', () => {
     expect(v.is(schema, { date: '2027-06-06', minuteOfDay: 1081 })).toBe(false);
   });
 
-  it('refuses a date before the epoch', () => {
+  it('rejects a date before the epoch', () => {
     expect(v.is(schema, { date: '1969-12-31', minuteOfDay: 0 })).toBe(false);
   });
 

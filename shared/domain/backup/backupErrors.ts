@@ -1,6 +1,6 @@
 import { UserError } from '@/shared/utils/errors';
 
-export function createForeignFileError(): UserError {
+export function createUnsupportedFormatError(): UserError {
   return new UserError('This isn’t a Daystride backup. Choose a file made with Export all data.');
 }
 
@@ -17,6 +17,6 @@ export function createTruncatedFileError(): UserError {
 }
 
 /** `cause` completes the sentence "This backup is damaged: …". */
-export function createDamagedBackupError(cause: string): UserError {
+export function createCorruptBackupError(cause: string): UserError {
   return new UserError(`This backup is damaged: ${cause}.`);
 }

@@ -4,7 +4,7 @@ import {
   NO_SPLIT,
   type CompletedSplit,
 } from '@/shared/domain/runs/splits';
-import { DISTANCE_TOLERANCE_METERS, type Progress } from '@/shared/domain/runs/timeline';
+import { ROUNDING_TOLERANCE_METERS, type Progress } from '@/shared/domain/runs/timeline';
 import type { Units } from '@/shared/domain/settings';
 
 /** The running totals of a recording. Both units are tracked, since the setting can change. */
@@ -42,7 +42,7 @@ export function getSplitThresholdMeters({ lastSplits }: TrackProgress): number {
     getNextSplitMeters(lastSplits.km, 'km'),
     getNextSplitMeters(lastSplits.mi, 'mi'),
   );
-  return splitMeters - 2 * DISTANCE_TOLERANCE_METERS;
+  return splitMeters - 2 * ROUNDING_TOLERANCE_METERS;
 }
 
 export function advanceProgress(

@@ -5,7 +5,7 @@ import type { Formatter } from '@/shared/domain/formatter';
 import { METERS_PER_UNIT, toUnitDistance } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 
-/** In kilometres or miles, by the unit setting. */
+/** In kilometers or miles, by the unit setting. */
 export const MIN_TARGET = 0.5;
 export const MAX_TARGET = 100;
 export const TARGET_STEP = 0.1;
@@ -17,14 +17,14 @@ function roundToStep(distance: number): number {
   return Number(distance.toFixed(1));
 }
 
-/** Returns the valid target, in kilometres or miles, that is nearest to `distance`. */
+/** Returns the valid target, in kilometers or miles, that is nearest to `distance`. */
 export function clampTarget(distance: number): number {
   return Math.min(MAX_TARGET, Math.max(MIN_TARGET, roundToStep(distance)));
 }
 
 /** Returns the shortest valid target in `units` that covers `meters`, such as a task's distance. */
 export function getCoveringTarget(meters: number, units: Units): number {
-  // Targets are stored in whole metres, so 3.1 mi (4,989 m) must not round up to 3.2.
+  // Targets are stored in whole meters, so 3.1 mi (4,989 m) must not round up to 3.2.
   return clampTarget(Math.ceil(toUnitDistance(meters - 1, units) / TARGET_STEP) * TARGET_STEP);
 }
 
@@ -34,7 +34,7 @@ export function formatTargetField(distance: number, formatter: Formatter): strin
   return distance.toFixed(1).replace('.', hasDecimalComma ? ',' : '.');
 }
 
-/** Parses a typed distance in `units` to whole metres. */
+/** Parses a typed distance in `units` to whole meters. */
 export function createTargetFieldSchema(units: Units) {
   const rangeMessage = `Choose between ${MIN_TARGET} and ${MAX_TARGET} ${units}.`;
   return createNumberFieldSchema(

@@ -1,7 +1,7 @@
 import {
   coversDistance,
-  DISTANCE_TOLERANCE_METERS,
   interpolateSeconds,
+  ROUNDING_TOLERANCE_METERS,
   type Progress,
   type Timeline,
 } from './timeline';
@@ -34,7 +34,7 @@ export function getBestDistanceName(distanceMeters: number): string {
  */
 function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
   // Each use of an import is a module lookup, which is slow in a loop over every point.
-  const toleranceMeters = DISTANCE_TOLERANCE_METERS;
+  const toleranceMeters = ROUNDING_TOLERANCE_METERS;
   const interpolate = interpolateSeconds;
   let fastestSeconds = Infinity;
   // The window starts between `start` and `afterStart`, and ends between `beforeEnd` and `end`.

@@ -6,11 +6,11 @@ import { METERS_PER_UNIT } from './units';
 export interface Split {
   meters: number;
   seconds: number;
-  /** True for a last split that is shorter than a kilometre or mile. */
+  /** True for a last split that is shorter than a kilometer or mile. */
   isPartial: boolean;
 }
 
-/** The `count`th complete kilometre or mile, with its ends in moving time. */
+/** The `count`th complete kilometer or mile, with its ends in moving time. */
 export interface CompletedSplit {
   count: number;
   startSeconds: number;
@@ -39,7 +39,7 @@ export function getNextSplit(
   return { count: lastSplit.count + 1, startSeconds: lastSplit.endSeconds, endSeconds };
 }
 
-/** Returns the splits per kilometre or mile. Their `seconds` sum to the moving time. */
+/** Returns the splits per kilometer or mile. Their `seconds` sum to the moving time. */
 export function computeSplits(timeline: Timeline, units: Units): Split[] {
   const unitMeters = METERS_PER_UNIT[units];
   const { samples, distanceMeters, movingSeconds } = timeline;

@@ -19,11 +19,11 @@ export interface Timeline extends RunTotals {
 }
 
 /** Absorbs floating-point error, so that a route of exactly 5 km reaches 5 km. */
-export const DISTANCE_TOLERANCE_METERS = 0.01;
+export const ROUNDING_TOLERANCE_METERS = 0.01;
 
 /** Returns true if a measured distance of `meters` reaches `requiredMeters`. */
 export function coversDistance(meters: number, requiredMeters: number): boolean {
-  return meters + DISTANCE_TOLERANCE_METERS >= requiredMeters;
+  return meters + ROUNDING_TOLERANCE_METERS >= requiredMeters;
 }
 
 export function roundToSeconds(durationMs: number): number {

@@ -28,7 +28,7 @@ function parseDurationText({ hours, minutes, seconds }: DurationText): number {
   return Math.round(parsePart(hours) * 3600 + parsePart(minutes) * 60 + parsePart(seconds));
 }
 
-/** The output's `distance` is in metres and its `duration` in seconds. */
+/** The output's `distance` is in meters and its `duration` in seconds. */
 export function createTreadmillRunSchema(units: Units, today: LocalDate) {
   return v.pipe(
     v.object({

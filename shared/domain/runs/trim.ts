@@ -36,7 +36,7 @@ export function getTrimmedMeters(samples: readonly Progress[], movingSeconds: nu
   return samples.findLast((sample) => sample.seconds <= movingSeconds)?.meters ?? 0;
 }
 
-/** Returns the average speed, in metres per second, of each of `intervalCount` equal intervals. */
+/** Returns the average speed, in meters per second, of each of `intervalCount` equal intervals. */
 export function computeSpeeds(timeline: Timeline, intervalCount: number): number[] {
   const intervalSeconds = timeline.movingSeconds / intervalCount;
   const speeds: number[] = [];

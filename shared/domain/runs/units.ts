@@ -15,7 +15,7 @@ export function toUnitDistance(meters: number, units: Units): number {
   return meters / METERS_PER_UNIT[units];
 }
 
-/** Returns the time per kilometre or mile as `m:ss`, or a placeholder below 50 m. */
+/** Returns the time per kilometer or mile as `m:ss`, or a placeholder below 50 m. */
 export function formatPace(seconds: number, meters: number, units: Units): string {
   return meters < MIN_PACE_DISTANCE_METERS
     ? UNKNOWN_PACE

@@ -32,7 +32,7 @@ export function FocusField({ date, focus }: { date: LocalDate; focus: string | n
   const stored = { date, text: focus ?? '' };
   const shown = draft ?? stored;
 
-  // The draft outlasts the edit until the stored text has caught up, so old text never flashes.
+  // The draft outlasts the edit until the stored text matches it, so old text never flashes.
   const isDraftNeeded =
     isEditing ||
     autosave.status === 'failed' ||

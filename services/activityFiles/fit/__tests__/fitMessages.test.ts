@@ -2,7 +2,7 @@ import { FitBaseType } from 'fit-file-parser/encoder';
 
 import { createFitDefinition, createFitFile } from '@/dev/samples/fitBytes';
 
-import { REFUSALS } from '../../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../../importErrorMessages';
 import { decodeFitMessages, readFitField } from '../fitMessages';
 
 const RECORD_MESSAGE = 20;
@@ -140,7 +140,7 @@ describe('files', () => {
     ['1,001 chained files', Array(1001).fill(createFitFile()).flat()],
     ['a message without a definition', createFitFile([0, 1])],
     ['a definition from the previous file', [...createLatitudeFile(1), ...createFitFile([0, 1])]],
-  ])('refuses %s', async (_, bytes) => {
-    await expect(listLatitudes(bytes)).rejects.toThrow(REFUSALS.damaged);
+  ])('rejects %s', async (_, bytes) => {
+    await expect(listLatitudes(bytes)).rejects.toThrow(IMPORT_ERROR_MESSAGES.corrupt);
   });
 });

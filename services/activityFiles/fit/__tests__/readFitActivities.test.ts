@@ -4,7 +4,7 @@ import { createFit } from '@/dev/samples/activityFiles';
 import { createFitDefinition, createFitFile } from '@/dev/samples/fitBytes';
 import { createSampleTrack } from '@/dev/samples/sampleTrack';
 
-import { REFUSALS } from '../../refusals';
+import { IMPORT_ERROR_MESSAGES } from '../../importErrorMessages';
 import { readFitActivities } from '../readFitActivities';
 
 const SESSION_MESSAGE = 18;
@@ -28,7 +28,7 @@ function createDefinition(localType: number, messageNumber: number, fields: numb
   return createFitDefinition(messageNumber, fields, 0x40 | localType);
 }
 
-/** Returns a FIT file with one ordinary record, followed by `trailingBytes`. */
+/** Returns a FIT file with one valid record, followed by `trailingBytes`. */
 function createRecordFile(trailingBytes: number[]) {
   const definition = createDefinition(0, RECORD_MESSAGE, [TIMESTAMP_FIELD, ...POSITION_FIELDS]);
   return Uint8Array.from(
@@ -94,16 +94,16 @@ it.each([
   ['101 sessions', () => repeatMessage(101, SESSION_MESSAGE)],
   ['10,001 timer events', () => repeatMessage(10_001, EVENT_MESSAGE, EVENT_FIELDS)],
   ['more records than a week has seconds', () => repeatMessage(604_800, RECORD_MESSAGE)],
-])('refuses %s', async (_, createMessages) => {
+])('rejects %s', async (_, createMessages) => {
   const bytes = createRecordFile(createMessages());
 
-  await expect(readFitActivities(bytes)).rejects.toThrow(REFUSALS.damaged);
+  await expect(readFitActivities(bytes)).rejects.toThrow(IMPORT_ERROR_MESSAGES.corrupt);
 });
 
 it('counts the sessions of chained files together', async () => {
   const file = createRecordFile(repeatMessage(51, SESSION_MESSAGE));
 
   await expect(readFitActivities(Uint8Array.of(...file, ...file))).rejects.toThrow(
-    REFUSALS.damaged,
+    IMPORT_ERROR_MESSAGES.corrupt,
   );
 });

@@ -67,7 +67,7 @@ describe('repeatSchema', () => {
     );
   });
 
-  it.each([0, 366, 1.5, NaN])('refuses intervalDays %p', (intervalDays) => {
+  it.each([0, 366, 1.5, NaN])('rejects intervalDays %p', (intervalDays) => {
     expect(() => parseInput(repeatSchema, { rule: 'everyN', intervalDays })).toThrow(
       'Choose between 1 and 365 days.',
     );

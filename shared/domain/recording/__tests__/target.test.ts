@@ -27,7 +27,7 @@ it.each([
   ['7,55', 'Use one decimal place at most, such as 7.5.'],
   ['', 'Enter a distance, such as 5 or 7.5.'],
   ['far', 'Enter a distance, such as 5 or 7.5.'],
-])('refuses "%s" with the reason', (text, message) => {
+])('rejects "%s" with the reason', (text, message) => {
   expect(parseTarget(text).issues[0].message).toBe(message);
 });
 
@@ -44,7 +44,7 @@ it('formats a target with the decimal separator of the locale', () => {
   expect(formatTargetField(7.5, getFormatter('de-DE'))).toBe('7,5');
 });
 
-it('restores every valid target from its stored metres, in any locale', () => {
+it('restores every valid target from its stored meters, in any locale', () => {
   const tenths = fc.integer({ min: 5, max: 1000 });
   const formatters = fc.constantFrom(...['en-GB', 'de-DE', 'ar-EG'].map(getFormatter));
 

@@ -6,7 +6,7 @@ import { createTimeline } from '../timeline';
 
 import { createLegTimeline, createTrack, legsArbitrary } from './timelines';
 
-function getFastestKilometreSeconds(timeline) {
+function getFastestKilometerSeconds(timeline) {
   return computeEfforts(timeline)[0]?.seconds;
 }
 
@@ -18,7 +18,7 @@ describe('computeEfforts', () => {
       { meters: 500, seconds: 200 },
     );
 
-    expect(getFastestKilometreSeconds(timeline)).toBeCloseTo(240, 3);
+    expect(getFastestKilometerSeconds(timeline)).toBeCloseTo(240, 3);
   });
 
   it('finds a stretch that starts at a point and ends between two', () => {
@@ -28,7 +28,7 @@ describe('computeEfforts', () => {
     );
     const timeline = createTimeline({ segments, points: [points[0], points[180], points[380]] });
 
-    expect(getFastestKilometreSeconds(timeline)).toBeCloseTo(230, 3);
+    expect(getFastestKilometerSeconds(timeline)).toBeCloseTo(230, 3);
   });
 
   it('excludes standing before and after the stretch', () => {
@@ -38,7 +38,7 @@ describe('computeEfforts', () => {
       { meters: 0, seconds: 30 },
     );
 
-    expect(getFastestKilometreSeconds(timeline)).toBeCloseTo(300, 1);
+    expect(getFastestKilometerSeconds(timeline)).toBeCloseTo(300, 1);
   });
 
   it('spans a pause without counting it', () => {
@@ -48,7 +48,7 @@ describe('computeEfforts', () => {
       { meters: 600, seconds: 180 },
     );
 
-    expect(getFastestKilometreSeconds(timeline)).toBeCloseTo(300, 3);
+    expect(getFastestKilometerSeconds(timeline)).toBeCloseTo(300, 3);
   });
 
   it.each([
@@ -68,7 +68,7 @@ describe('computeEfforts', () => {
         const splits = computeSplits(timeline, 'km').filter((split) => !split.isPartial);
         const fastestSplitSeconds = Math.min(...splits.map((split) => split.seconds));
 
-        expect(getFastestKilometreSeconds(timeline)).toBeLessThan(fastestSplitSeconds + 0.01);
+        expect(getFastestKilometerSeconds(timeline)).toBeLessThan(fastestSplitSeconds + 0.01);
       }),
     );
   });

@@ -28,13 +28,13 @@ describe('computeSplits', () => {
     expect(splits.map((split) => split.isPartial)).toEqual([false, false, true]);
   });
 
-  it('has no partial split for a whole number of kilometres', () => {
+  it('has no partial split for a whole number of kilometers', () => {
     const splits = computeSplits(createLegTimeline({ meters: 2000, seconds: 600 }), 'km');
 
     expect(splits.map((split) => split.isPartial)).toEqual([false, false]);
   });
 
-  it('keeps a split that is half a metre short partial', () => {
+  it('keeps a split that is half a meter short partial', () => {
     const splits = computeSplits(createLegTimeline({ meters: 1999.5, seconds: 600 }), 'km');
 
     expect(splits.map((split) => split.isPartial)).toEqual([false, true]);

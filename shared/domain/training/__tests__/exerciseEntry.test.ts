@@ -20,7 +20,7 @@ describe('createEntryFormSchema', () => {
     expect(parseForm({ minutes }).output.minutes).toBe(30);
   });
 
-  it.each(['', '7,5', '-5', '1e2'])('refuses "%s" minutes', (minutes) => {
+  it.each(['', '7,5', '-5', '1e2'])('rejects "%s" minutes', (minutes) => {
     expect(parseForm({ minutes }).issues[0].message).toBe('Enter whole minutes, from 1 to 600.');
   });
 
@@ -32,7 +32,7 @@ describe('createEntryFormSchema', () => {
     expect(parseForm({ count }).output.count).toBe(1000);
   });
 
-  it.each(['0', '7,5', 'ten'])('refuses the count "%s"', (count) => {
+  it.each(['0', '7,5', 'ten'])('rejects the count "%s"', (count) => {
     expect(parseForm({ count }).success).toBe(false);
   });
 });

@@ -3,7 +3,7 @@ import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
 
 type RunPointRecord = BackupRecord<'RunPoint'>;
 
-const MAX_ORDINARY_INSTANT = Date.UTC(2200, 0, 1);
+const MAX_FAST_CHECK_INSTANT = Date.UTC(2200, 0, 1);
 
 function isNumberBetween(value: unknown, min: number, max: number): boolean {
   return typeof value === 'number' && value >= min && value <= max;
@@ -15,12 +15,15 @@ function isNumberBetween(value: unknown, min: number, max: number): boolean {
  *
  * @param validRunId A run id that the schema has accepted.
  */
-export function isOrdinaryRunPoint(input: unknown, validRunId: string): input is RunPointRecord {
+export function passesRunPointFastCheck(
+  input: unknown,
+  validRunId: string,
+): input is RunPointRecord {
   const point = input as Partial<Record<keyof RunPointRecord, unknown>> | null;
   return (
     point?.runId === validRunId &&
     Number.isInteger(point.t) &&
-    isNumberBetween(point.t, 0, MAX_ORDINARY_INSTANT) &&
+    isNumberBetween(point.t, 0, MAX_FAST_CHECK_INSTANT) &&
     isNumberBetween(point.lat, -90, 90) &&
     isNumberBetween(point.lon, -180, 180) &&
     (point.accuracyM === null || isNumberBetween(point.accuracyM, 0, MAX_ACCURACY_METERS)) &&

@@ -3,14 +3,14 @@ import * as v from 'valibot';
 
 import { RECORD_SCHEMAS } from '@/shared/domain/backup/backupFormat';
 
-import { isOrdinaryRunPoint } from '../isOrdinaryRunPoint';
+import { passesRunPointFastCheck } from '../passesRunPointFastCheck';
 
 const RUN_ID = '00000000-0000-4000-8000-000000000010';
 const POINT = { runId: RUN_ID, t: 1799571600000, lat: 51.4, lon: -0.2, accuracyM: 6, segment: 0 };
 const EDGE_VALUES = [undefined, null, '1', -181, -91, -1, 0.5, 30.1, 91, 181, 1e15, 1e16, Infinity];
 
 it.each([6, null])('passes a point with accuracyM %s', (accuracyM) => {
-  expect(isOrdinaryRunPoint({ ...POINT, accuracyM }, RUN_ID)).toBe(true);
+  expect(passesRunPointFastCheck({ ...POINT, accuracyM }, RUN_ID)).toBe(true);
 });
 
 it.each(Object.keys(RECORD_SCHEMAS.RunPoint.entries))(
@@ -18,7 +18,7 @@ it.each(Object.keys(RECORD_SCHEMAS.RunPoint.entries))(
   (fieldName) => {
     const property = fc.property(fc.jsonValue(), (value) => {
       const point = { ...POINT, [fieldName]: value };
-      if (isOrdinaryRunPoint(point, RUN_ID)) {
+      if (passesRunPointFastCheck(point, RUN_ID)) {
         expect(v.parse(RECORD_SCHEMAS.RunPoint, point)).toEqual(point);
       }
     });

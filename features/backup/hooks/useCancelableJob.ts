@@ -4,21 +4,21 @@ import { useServices } from '@/features/core';
 import type { ProgressOptions } from '@/shared/types/progress';
 import { getUserMessage, logError } from '@/shared/utils/errors';
 
-interface CancelableTask {
-  /** Null unless the task has reported progress and is still running. */
+interface CancelableJob {
+  /** Null unless the job has reported progress and is still running. */
   percent: number | null;
-  /** Why the last task failed. Cancellation is not a failure. */
+  /** Why the last job failed. Cancellation is not a failure. */
   errorMessage: string | null;
-  /** Ignored while a task is running, as in a double tap. */
-  startTask: (
-    task: (options: Required<ProgressOptions>) => Promise<void>,
+  /** Ignored while a job is running, as in a double tap. */
+  startJob: (
+    job: (options: Required<ProgressOptions>) => Promise<void>,
     failureMessage: string,
   ) => void;
-  cancelTask: () => void;
+  cancelJob: () => void;
 }
 
-/** Runs one long task at a time, and cancels it when the screen closes. */
-export function useCancelableTask(): CancelableTask {
+/** Runs one long job at a time, and cancels it when the screen closes. */
+export function useCancelableJob(): CancelableJob {
   const controllerRef = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -33,16 +33,16 @@ export function useCancelableTask(): CancelableTask {
   return {
     percent,
     errorMessage,
-    cancelTask: () => controllerRef.current?.abort(),
-    startTask(task, failureMessage) {
+    cancelJob: () => controllerRef.current?.abort(),
+    startJob(job, failureMessage) {
       if (controllerRef.current) {
         return;
       }
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
       setErrorMessage(null);
-      // Whole percents limit a task to 100 renders.
-      task({ signal, onProgress: (fraction) => setPercent(Math.floor(fraction * 100)) })
+      // Whole percents limit a job to 100 renders.
+      job({ signal, onProgress: (fraction) => setPercent(Math.floor(fraction * 100)) })
         .catch((error: unknown) => {
           if (error !== signal.reason) {
             logError(error);

@@ -1,7 +1,7 @@
-import type { InboxProblem } from '@/services/watch/drainInbox';
+import type { InboxErrorCode } from '@/services/watch/drainInbox';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 
-const PROBLEM_TEXTS: Record<InboxProblem, { title: string; message: string }> = {
+const INBOX_ERROR_TEXTS: Record<InboxErrorCode, { title: string; message: string }> = {
   invalid: {
     title: 'A watch run couldn’t be read',
     message: 'The file from your watch is damaged and was set aside. Your other runs are safe.',
@@ -16,11 +16,11 @@ const PROBLEM_TEXTS: Record<InboxProblem, { title: string; message: string }> = 
   },
 };
 
-/** Shows one dialog for each kind of problem. */
-export function reportInboxProblems(problems: readonly InboxProblem[]): void {
-  for (const problem of new Set(problems)) {
+/** Shows one dialog for each error code. */
+export function reportInboxErrors(errorCodes: readonly InboxErrorCode[]): void {
+  for (const errorCode of new Set(errorCodes)) {
     void showDialog({
-      ...PROBLEM_TEXTS[problem],
+      ...INBOX_ERROR_TEXTS[errorCode],
       choices: [{ value: true, label: 'OK' }],
       cancelLabel: null,
     });

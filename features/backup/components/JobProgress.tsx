@@ -5,14 +5,14 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
 
-interface TaskProgressProps {
+interface JobProgressProps {
   label: string;
   percent: number;
   onCancel: () => void;
 }
 
-/** Replaces a screen's main button while its task runs. */
-export function TaskProgress({ label, percent, onCancel }: TaskProgressProps) {
+/** Replaces a screen's main button while its job runs. */
+export function JobProgress({ label, percent, onCancel }: JobProgressProps) {
   return (
     <View style={styles.container}>
       <View style={styles.progress}>
