@@ -1,4 +1,4 @@
 import { startApp } from '@/app/startApp';
 import { createDeviceAdapters } from '@/services/platform/createDeviceAdapters';
 
-startApp(createDeviceAdapters());
+startApp(createDeviceAdapters('daystride.db'));

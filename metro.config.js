@@ -1,22 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const DUAL_FORMAT_PACKAGES = ['react-hook-form', 'valibot'];
-
 const config = getDefaultConfig(__dirname);
 
 // Inline requires evaluate a module at its first use, so tabs, charts and parsers load lazily.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
-
-// @hookform/resolvers is CommonJS, and would add a second copy of each package that it requires.
-config.resolver.resolveRequest = (context, moduleName, platform) => {
-  const isESMImport = context.isESMImport || DUAL_FORMAT_PACKAGES.includes(moduleName);
-  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
-};
-
-// Optional dependencies, each required inside a `try`. In react-native-calendars only AgendaList
-// uses moment, and react-native-sortables prefers expo-haptics to react-native-haptic-feedback.
-config.resolver.blockList.push(/node_modules[\\/](moment|react-native-haptic-feedback)[\\/]/);
 
 module.exports = config;

@@ -1,18 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
-import { deviceAppearance } from '@/services/platform/deviceAppearance';
+import { createDeviceAdapters } from '@/services/platform/createDeviceAdapters';
 import { createDeviceClock } from '@/services/platform/deviceClock';
-import { createDeviceCues } from '@/services/platform/deviceCues';
-import { openDeviceConnection } from '@/services/platform/deviceDatabase';
-import { deviceFilePicker } from '@/services/platform/deviceFilePicker';
-import { createDeviceFileSharing } from '@/services/platform/deviceFileSharing';
-import { deviceHaptics } from '@/services/platform/deviceHaptics';
-import { deviceKeepAwake } from '@/services/platform/deviceKeepAwake';
 import { getDeviceLocale } from '@/services/platform/deviceLocale';
-import { devicePhotoPicker } from '@/services/platform/devicePhotoPicker';
-import { DeviceTimePicker } from '@/services/platform/DeviceTimePicker';
-import { deviceViewCapture } from '@/services/platform/deviceViewCapture';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createAdjustableClock } from './standIns/adjustableClock';
@@ -28,8 +19,13 @@ import { createMemoryWatchInbox } from './standIns/memoryWatchInbox';
 import { persistStore } from './standIns/persistStore';
 import { createRouteReplay } from './standIns/routeReplay';
 
+const DATABASE_NAME = 'daystride-dev.db';
+
 function createBrowserAdapters() {
   return {
+    openConnection: () => openBrowserConnection(DATABASE_NAME),
+    generateId: randomUUID,
+    getLocale: getDeviceLocale,
     cues: createMemoryCues(),
     keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },
@@ -39,20 +35,6 @@ function createBrowserAdapters() {
     photoPicker: browserPhotoPicker,
     viewCapture: browserViewCapture,
     TimePicker: BrowserTimePicker,
-  };
-}
-
-function createPhoneAdapters() {
-  return {
-    cues: createDeviceCues(),
-    keepAwake: deviceKeepAwake,
-    haptics: deviceHaptics,
-    systemAppearance: deviceAppearance,
-    filePicker: deviceFilePicker,
-    fileSharing: createDeviceFileSharing(),
-    photoPicker: devicePhotoPicker,
-    viewCapture: deviceViewCapture,
-    TimePicker: DeviceTimePicker,
   };
 }
 
@@ -69,15 +51,14 @@ export function createDevAdapters() {
   const location = createMemoryLocation('undetermined');
   persistStore('daystride.location', location.state);
 
-  const openConnection = Platform.OS === 'web' ? openBrowserConnection : openDeviceConnection;
+  const platformAdapters =
+    Platform.OS === 'web' ? createBrowserAdapters() : createDeviceAdapters(DATABASE_NAME);
   const adapters = {
-    ...(Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
-    openConnection: async () => faults.wrapConnection(await openConnection('daystride-dev.db')),
+    ...platformAdapters,
+    openConnection: async () => faults.wrapConnection(await platformAdapters.openConnection()),
     clock,
     location,
     watchInbox: createMemoryWatchInbox(),
-    generateId: randomUUID,
-    getLocale: getDeviceLocale,
   } satisfies Adapters;
   return { ...adapters, faults, routeReplay: createRouteReplay(location, clock) };
 }

@@ -15,7 +15,5 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
-config.resolver.blockList = productionConfig.resolver.blockList;
-config.resolver.resolveRequest = productionConfig.resolver.resolveRequest;
 
 module.exports = config;

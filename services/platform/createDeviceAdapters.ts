@@ -17,9 +17,9 @@ import { DeviceTimePicker } from './DeviceTimePicker';
 import { deviceViewCapture } from './deviceViewCapture';
 import { deviceWatchInbox } from './deviceWatchInbox';
 
-export function createDeviceAdapters(): Adapters {
+export function createDeviceAdapters(databaseName: string): Adapters {
   return {
-    openConnection: () => openDeviceConnection('daystride.db'),
+    openConnection: () => openDeviceConnection(databaseName),
     clock: createDeviceClock(),
     generateId: randomUUID,
     getLocale: getDeviceLocale,
