@@ -1,13 +1,13 @@
 import type { BackupRecord } from '@/shared/domain/backup/backupFormat';
-import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
+import {
+  isNumberBetween,
+  isStorableAccuracy,
+  isValidPosition,
+} from '@/shared/domain/runs/pointBounds';
 
 type RunPointRecord = BackupRecord<'RunPoint'>;
 
 const MAX_FAST_CHECK_INSTANT = Date.UTC(2200, 0, 1);
-
-function isNumberBetween(value: unknown, min: number, max: number): boolean {
-  return typeof value === 'number' && value >= min && value <= max;
-}
 
 /**
  * Returns true only for a record that the `RunPoint` schema accepts unchanged. Without a JIT the
@@ -24,9 +24,8 @@ export function passesRunPointFastCheck(
     point?.runId === validRunId &&
     Number.isInteger(point.t) &&
     isNumberBetween(point.t, 0, MAX_FAST_CHECK_INSTANT) &&
-    isNumberBetween(point.lat, -90, 90) &&
-    isNumberBetween(point.lon, -180, 180) &&
-    (point.accuracyM === null || isNumberBetween(point.accuracyM, 0, MAX_ACCURACY_METERS)) &&
+    isValidPosition(point.lat, point.lon) &&
+    isStorableAccuracy(point.accuracyM) &&
     Number.isInteger(point.segment) &&
     isNumberBetween(point.segment, 0, Number.MAX_SAFE_INTEGER)
   );

@@ -33,9 +33,6 @@ export function getBestDistanceName(distanceMeters: number): string {
  * sample, and its other end is interpolated only if the samples inside it are fast enough.
  */
 function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
-  // Each use of an import is a module lookup, which is slow in a loop over every point.
-  const toleranceMeters = ROUNDING_TOLERANCE_METERS;
-  const interpolate = interpolateSeconds;
   let fastestSeconds = Infinity;
   // The window starts between `start` and `afterStart`, and ends between `beforeEnd` and `end`.
   let start: Progress | undefined;
@@ -44,17 +41,18 @@ function findFastestSeconds(samples: readonly Progress[], distanceMeters: number
   let beforeEnd: Progress = { meters: 0, seconds: 0 };
   for (const end of samples) {
     const startMeters = end.meters - distanceMeters;
-    while (afterStart && afterStart.meters <= startMeters + toleranceMeters) {
+    while (afterStart && afterStart.meters <= startMeters + ROUNDING_TOLERANCE_METERS) {
       start = afterStart;
       afterStart = samples[++afterStartIndex];
       if (beforeEnd.seconds - start.seconds < fastestSeconds) {
-        const seconds = interpolate(beforeEnd, end, start.meters + distanceMeters) - start.seconds;
-        fastestSeconds = seconds < fastestSeconds ? seconds : fastestSeconds;
+        const seconds =
+          interpolateSeconds(beforeEnd, end, start.meters + distanceMeters) - start.seconds;
+        fastestSeconds = Math.min(seconds, fastestSeconds);
       }
     }
     if (start && afterStart && end.seconds - afterStart.seconds < fastestSeconds) {
-      const seconds = end.seconds - interpolate(start, afterStart, startMeters);
-      fastestSeconds = seconds < fastestSeconds ? seconds : fastestSeconds;
+      const seconds = end.seconds - interpolateSeconds(start, afterStart, startMeters);
+      fastestSeconds = Math.min(seconds, fastestSeconds);
     }
     beforeEnd = end;
   }

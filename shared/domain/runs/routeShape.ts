@@ -28,17 +28,15 @@ const DEFAULT_TOLERANCE = 1 / 500;
  */
 function projectSamples(samples: readonly TimelineSample[], origin: Position) {
   const { cos, sin } = Math;
-  // Each use of an import is a module lookup, which is slow in a loop over every point.
-  const radiansPerDegree = RADIANS_PER_DEGREE;
-  const originSine = sin(origin.lat * radiansPerDegree);
-  const originCosine = cos(origin.lat * radiansPerDegree);
+  const originSine = sin(origin.lat * RADIANS_PER_DEGREE);
+  const originCosine = cos(origin.lat * RADIANS_PER_DEGREE);
   let [minX, maxX, minY, maxY] = [0, 0, 0, 0];
   const lines: RouteVertex[][] = [];
   let line: RouteVertex[] = [];
   let lineSegment = -1;
   for (const { point, meters } of samples) {
-    const latitude = point.lat * radiansPerDegree;
-    const longitude = (point.lon - origin.lon) * radiansPerDegree;
+    const latitude = point.lat * RADIANS_PER_DEGREE;
+    const longitude = (point.lon - origin.lon) * RADIANS_PER_DEGREE;
     const cosine = cos(latitude);
     const x = cosine * sin(longitude);
     const y = originSine * cosine * cos(longitude) - originCosine * sin(latitude);

@@ -4,6 +4,9 @@ export const RUN_SOURCES = ['phone', 'watch', 'file', 'manual'] as const;
 export const RUN_MODES = ['open', 'target'] as const;
 export const RUN_STATES = ['recording', 'paused', 'finished', 'saved'] as const;
 
+export const RUN_TYPES = ['run', 'walk'] as const;
+
+export type RunType = (typeof RUN_TYPES)[number];
 export type RunSource = (typeof RUN_SOURCES)[number];
 export type RunMode = (typeof RUN_MODES)[number];
 type RunState = (typeof RUN_STATES)[number];
@@ -42,10 +45,22 @@ export interface LocationFix extends Position {
   t: number;
   /** Null when the source does not report accuracy. */
   accuracyM: number | null;
+  /** From the phone or the watch. It is stored as a `RunSample`, so a stored point has none. */
+  altitudeMeters?: number | null;
 }
 
 export interface RunPoint extends LocationFix {
   segment: number;
+}
+
+/** What a device measured at one instant, apart from the position. */
+export interface RunSample {
+  /** Epoch milliseconds. */
+  t: number;
+  /** The device's own distance since the start of the run. */
+  distanceMeters: number | null;
+  altitudeMeters: number | null;
+  heartRateBpm: number | null;
 }
 
 /** The interval from Start or Resume to Pause or End. Segment durations sum to the moving time. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
 
 import { MAX_ACCURACY_METERS } from './gpsFilter';
+import { MAX_LATITUDE, MAX_LONGITUDE } from './pointBounds';
 import { RUN_MODES, RUN_SOURCES, RUN_STATES } from './run';
 
 const nonNegativeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
@@ -33,8 +34,8 @@ export const runSegmentSchema = v.object({
 /** A point as a device reports it, before the GPS filter. */
 export const unfilteredPointSchema = v.object({
   t: instantSchema,
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  lat: v.pipe(v.number(), v.minValue(-MAX_LATITUDE), v.maxValue(MAX_LATITUDE)),
+  lon: v.pipe(v.number(), v.minValue(-MAX_LONGITUDE), v.maxValue(MAX_LONGITUDE)),
   accuracyM: v.nullable(nonNegativeSchema),
   segment: segmentIndexSchema,
 });

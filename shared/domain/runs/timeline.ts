@@ -37,9 +37,6 @@ export function sumMovingSeconds(segments: readonly RunSegment[]): number {
 }
 
 export function createTimeline({ segments, points }: RunTrack): Timeline {
-  // Each use of an import is a module lookup, which is slow in a loop over every point.
-  const getStepMeters = getDistanceMeters;
-  const msPerSecond = MS_PER_SECOND;
   const samples: TimelineSample[] = [];
   let meters = 0;
   let previousSegmentsMs = 0;
@@ -48,12 +45,12 @@ export function createTimeline({ segments, points }: RunTrack): Timeline {
     const durationMs = endedAt - startedAt;
     let previousPoint: RunPoint | undefined;
     for (let point = points[pointIndex]; point?.segment === segment; point = points[++pointIndex]) {
-      meters += previousPoint ? getStepMeters(previousPoint, point) : 0;
+      meters += previousPoint ? getDistanceMeters(previousPoint, point) : 0;
       previousPoint = point;
       // The GPS clock and the device clock can disagree, so a point can fall outside its segment.
       const t = point.t < startedAt ? startedAt : point.t;
       const segmentMs = t > endedAt ? durationMs : t - startedAt;
-      const seconds = (previousSegmentsMs + segmentMs) / msPerSecond;
+      const seconds = (previousSegmentsMs + segmentMs) / MS_PER_SECOND;
       samples.push({ meters, seconds, point });
     }
     previousSegmentsMs += durationMs;
