@@ -45,7 +45,7 @@ function defineRecordFix(name: string, elapsedSeconds: number): Operation {
     budgetMs: 1,
     async prepare(services) {
       const { recorder, clock } = services;
-      if (!recorder.isRunActive()) {
+      if (!recorder.activeRun.getState()) {
         await startRecording(services, elapsedSeconds);
       }
       clock.advanceSeconds(FIX_INTERVAL_SECONDS);

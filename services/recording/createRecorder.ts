@@ -36,7 +36,6 @@ interface EndedRun extends RunTotals {
 /** Records the one active run. Needs no React tree, and handles its calls one at a time. */
 export interface Recorder {
   activeRun: StoreApi<ActiveRun | null>;
-  isRunActive(): boolean;
   startRun(goal: RunGoal): Promise<void>;
   /** Does nothing unless a run is recording. A storage failure sets `hasStorageFailure`. */
   recordFixes: FixHandler;
@@ -162,7 +161,6 @@ export async function createRecorder(
   await recoverRun();
   return {
     activeRun,
-    isRunActive: () => session !== null,
     startRun: (goal) => enqueue(() => startRun(goal)),
     recordFixes: (fixes) => enqueue(() => recordFixes(fixes)),
     pauseRun: () => enqueue(() => requireSession('pauseRun', 'recording').pause()),

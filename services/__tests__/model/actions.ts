@@ -236,7 +236,7 @@ export const ACTIONS = {
     await recorder.recordFixes(points);
   },
   async endRun({ services, model }) {
-    if (!services.recorder.isRunActive()) {
+    if (!services.recorder.activeRun.getState()) {
       return;
     }
     const run = await services.recorder.endRun();

@@ -97,7 +97,7 @@ it('stops a run, so that a later fix stores nothing', async () => {
     { t: services.clock.getTime(), lat: 1, lon: 1, accuracyM: 5 },
   ]);
 
-  expect(services.recorder.isRunActive()).toBe(false);
+  expect(services.recorder.activeRun.getState()).toBeNull();
   expect(await listNonEmptyTables(services)).toEqual([]);
 });
 

@@ -78,7 +78,7 @@ it('deletes the run and its points on abort', async () => {
   expect(
     await selectRows(services, 'SELECT key FROM Run UNION SELECT runKey FROM RunPointBlock'),
   ).toEqual([]);
-  expect(services.recorder.isRunActive()).toBe(false);
+  expect(services.recorder.activeRun.getState()).toBeNull();
 });
 
 describe('location updates', () => {

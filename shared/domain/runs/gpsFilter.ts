@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 
-import { isFartherThan } from './haversine';
+import { getDistanceMeters } from './haversine';
 import type { LocationFix, RunPoint } from './run';
 
 export const MAX_ACCURACY_METERS = 30;
@@ -8,8 +8,6 @@ export const MAX_SPEED_METERS_PER_SECOND = 12;
 // Keeps a speed of exactly 12 m/s despite floating-point error in the haversine distance.
 const DISTANCE_EPSILON_METERS = 1e-6;
 
-// Each use of an import is a module lookup, which is slow in a function that runs for every point.
-const isStepLongerThan = isFartherThan;
 const MAX_METERS_PER_MS = MAX_SPEED_METERS_PER_SECOND / MS_PER_SECOND;
 
 export type RejectionReason = 'accuracy' | 'timestamp' | 'speed';
@@ -29,7 +27,7 @@ export function getRejectionReason(
     return 'timestamp';
   }
   const maxMeters = MAX_METERS_PER_MS * (fix.t - lastKeptFix.t);
-  return isStepLongerThan(lastKeptFix, fix, maxMeters + DISTANCE_EPSILON_METERS) ? 'speed' : null;
+  return getDistanceMeters(lastKeptFix, fix) > maxMeters + DISTANCE_EPSILON_METERS ? 'speed' : null;
 }
 
 /**

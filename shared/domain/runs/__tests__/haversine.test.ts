@@ -1,26 +1,9 @@
-import fc from 'fast-check';
+import { getDistanceMeters } from '../haversine';
 
-import { getDistanceMeters, isFartherThan } from '../haversine';
-
-const position = fc.record({
-  lat: fc.integer({ min: -90e6, max: 90e6 }).map((microdegrees) => microdegrees / 1e6),
-  lon: fc.integer({ min: -180e6, max: 180e6 }).map((microdegrees) => microdegrees / 1e6),
-});
-
-describe('isFartherThan', () => {
-  it('is true just below the great-circle distance', () => {
-    fc.assert(
-      fc.property(position, position, (from, to) => {
-        expect(isFartherThan(from, to, getDistanceMeters(from, to) - 1)).toBe(true);
-      }),
-    );
-  });
-
-  it('is false at the great-circle distance', () => {
-    fc.assert(
-      fc.property(position, position, (from, to) => {
-        expect(isFartherThan(from, to, getDistanceMeters(from, to))).toBe(false);
-      }),
-    );
-  });
+it.each([
+  ['one degree of latitude', { lat: 51, lon: 0 }, { lat: 52, lon: 0 }, 111_195],
+  ['a step across the date line', { lat: 0, lon: 179.9995 }, { lat: 0, lon: -179.9995 }, 111],
+  ['antipodes', { lat: 10, lon: 0 }, { lat: -10, lon: 180 }, 20_015_114],
+])('measures %s', (_name, from, to, meters) => {
+  expect(Math.round(getDistanceMeters(from, to))).toBe(meters);
 });
