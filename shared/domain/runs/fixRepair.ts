@@ -6,8 +6,8 @@ import type { Position } from './run';
 export const MAX_SPEED_METERS_PER_SECOND = 12;
 /** A longer interval between two fixes is a signal gap. */
 export const MIN_GAP_MS = 10_000;
-/** About the world record pace for 10 km. A faster step across a gap is possible, but doubtful. */
-const MAX_GAP_SPEED_METERS_PER_SECOND = 6;
+/** About the world record pace for 10 km. A higher speed is possible, but doubtful. */
+const MAX_RUNNING_SPEED_METERS_PER_SECOND = 6;
 const MAX_REPAIRABLE_SPAN_MS = 30_000;
 const REPAIR_FIX_COUNT = 3;
 // Keeps a speed of exactly 12 m/s despite floating-point error in the haversine distance.
@@ -19,17 +19,23 @@ export interface TimedPosition extends Position {
 
 type StepKind = 'continuous' | 'gap' | 'doubtfulGap' | 'impossible';
 
+/** Returns metres per second. */
+export function getSpeed(from: TimedPosition, to: TimedPosition): number {
+  return (
+    ((getDistanceMeters(from, to) - DISTANCE_EPSILON_METERS) * MS_PER_SECOND) / (to.t - from.t)
+  );
+}
+
 export function classifyStep(from: TimedPosition, to: TimedPosition): StepKind {
   const durationMs = to.t - from.t;
-  const meters = getDistanceMeters(from, to) - DISTANCE_EPSILON_METERS;
-  const speed = (meters * MS_PER_SECOND) / durationMs;
+  const speed = getSpeed(from, to);
   if (durationMs <= 0 || speed > MAX_SPEED_METERS_PER_SECOND) {
     return 'impossible';
   }
   if (durationMs < MIN_GAP_MS) {
     return 'continuous';
   }
-  return speed > MAX_GAP_SPEED_METERS_PER_SECOND ? 'doubtfulGap' : 'gap';
+  return speed > MAX_RUNNING_SPEED_METERS_PER_SECOND ? 'doubtfulGap' : 'gap';
 }
 
 /** Consecutive fixes, and the kept fix that precedes them. A segment's first have no anchor. */
@@ -42,8 +48,8 @@ export interface FixSequence<Fix> {
  * Applies the time and speed rules to the fixes of one segment, one at a time.
  *
  * The stretch that starts the segment, or follows a gap, may itself be wrong. While it spans at
- * most 30 s, three later fixes replace it if they contradict it, but agree with each other and
- * with the track before it.
+ * most 30 s, three later fixes replace it if they contradict it, but agree with each other at a
+ * running speed, and with the track before it.
  */
 export function createFixRepair<Fix extends TimedPosition>() {
   let lastFix: Fix | undefined;
@@ -56,7 +62,7 @@ export function createFixRepair<Fix extends TimedPosition>() {
       if (fix.t <= candidate.t) {
         return;
       }
-      if (['continuous', 'gap'].includes(classifyStep(candidate, fix))) {
+      if (getSpeed(candidate, fix) <= MAX_RUNNING_SPEED_METERS_PER_SECOND) {
         replacement.fixes.push(fix);
         return;
       }
