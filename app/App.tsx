@@ -9,11 +9,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '@/services/createServices';
+import type { ServicesLoader } from '@/services/createServicesLoader';
 import { getUserMessage, logError } from '@/shared/utils/errors';
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FailureScreen } from './FailureScreen';
+import { MigrationScreen } from './MigrationScreen';
 import { RootNavigator } from './RootNavigator';
 
 const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold };
@@ -21,15 +23,19 @@ const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Ou
 const OPEN_FAILURE_MESSAGE =
   'Nothing has been deleted. Check that your phone has free space, then try again.';
 
+const SLOW_LAUNCH_MS = 1000;
+
 type Startup = { services: Services } | { failureMessage: string };
 
-export function App({ loadServices }: { loadServices: () => Promise<Services> }) {
+export function App({ loadServices }: { loadServices: ServicesLoader }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [startup, setStartup] = useState<Startup>();
+  const [migrationFraction, setMigrationFraction] = useState<number>();
+  const [isLaunchSlow, setIsLaunchSlow] = useState(false);
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    loadServices().then(
+    loadServices(setMigrationFraction).then(
       (services) => setStartup({ services }),
       (error: unknown) => {
         logError(error);
@@ -44,9 +50,20 @@ export function App({ loadServices }: { loadServices: () => Promise<Services> })
     }
   }, [fontError]);
 
-  // The splash screen covers this wait. After a font error, text uses the system font.
-  if (!startup || !(areFontsLoaded || fontError)) {
+  useEffect(() => {
+    if (!startup) {
+      const timer = setTimeout(() => setIsLaunchSlow(true), SLOW_LAUNCH_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [startup]);
+
+  // The splash screen covers these waits. After a font error, text uses the system font.
+  if (!(areFontsLoaded || fontError)) {
     return null;
+  }
+  if (!startup) {
+    const isMigrating = migrationFraction !== undefined;
+    return isLaunchSlow && isMigrating ? <MigrationScreen fraction={migrationFraction} /> : null;
   }
   return (
     <GestureHandlerRootView>

@@ -75,14 +75,26 @@ export async function runTransaction<Result>(
   }
 }
 
-export function createDatabase(connection: SqlConnection): Database {
-  const enqueue = createSerialQueue();
-  const revisions: Database['revisions'] = createStore(() => ({}));
-  const reader: Reader = {
+export function createTransaction(connection: SqlExecutor): Transaction {
+  return {
     getAll: (sql, params = []) => connection.getAllAsync(sql, params),
     getFirst: async <Row>(sql: string, params: SqlValue[] = []) =>
       (await connection.getAllAsync<Row>(sql, params))[0] ?? null,
+    run: (sql, params = []) => connection.runAsync(sql, params),
   };
+}
+
+/** Returns the tables of one row whose foreign key matches no row, or null if there is none. */
+export function selectBrokenReference(reader: Reader) {
+  return reader.getFirst<{ childTable: string; parentTable: string }>(
+    'SELECT "table" AS childTable, parent AS parentTable FROM pragma_foreign_key_check LIMIT 1',
+  );
+}
+
+export function createDatabase(connection: SqlConnection): Database {
+  const enqueue = createSerialQueue();
+  const revisions: Database['revisions'] = createStore(() => ({}));
+  const reader: Reader = createTransaction(connection);
 
   function incrementRevisions(groups: readonly TableGroup[]) {
     revisions.setState((state) =>

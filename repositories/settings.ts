@@ -3,26 +3,17 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/shared/domain
 
 import type { Reader, RepositoryContext, Transaction } from './database';
 import { defineQuery } from './defineQuery';
+import { defineTable } from './defineTable';
+import { selectRecord, upsertRecord } from './records';
 
-export type SettingsRow = Omit<Settings, 'voiceCues' | 'spokenSplits'> &
-  Record<'id' | 'voiceCues' | 'spokenSplits', number>;
-
-export function toSettings({ id, ...row }: SettingsRow): Settings {
-  return { ...row, voiceCues: row.voiceCues === 1, spokenSplits: row.spokenSplits === 1 };
-}
-
-export function toSettingsRow(settings: Settings): SettingsRow {
-  return {
-    ...settings,
-    id: 1,
-    voiceCues: Number(settings.voiceCues),
-    spokenSplits: Number(settings.spokenSplits),
-  };
-}
+export const SETTINGS_TABLE = defineTable({
+  name: 'Settings',
+  schema: settingsSchema,
+  deriveColumns: () => ({ id: 1 }),
+});
 
 async function selectSettings(reader: Reader): Promise<Settings> {
-  const row = await reader.getFirst<SettingsRow>('SELECT * FROM Settings WHERE id = 1');
-  return row ? toSettings(row) : DEFAULT_SETTINGS;
+  return (await selectRecord(reader, SETTINGS_TABLE, 1)) ?? DEFAULT_SETTINGS;
 }
 
 export const loadSettings = defineQuery(['settings'], ({ database }): Promise<Settings> =>
@@ -34,12 +25,7 @@ export async function storeSettings(
   changes: Partial<Settings>,
 ): Promise<void> {
   const settings = { ...(await selectSettings(transaction)), ...changes };
-  const row = toSettingsRow(parseInput(settingsSchema, settings));
-  await transaction.run(
-    `INSERT OR REPLACE INTO Settings (id, units, voiceCues, spokenSplits, appearance, lastExportAt)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [row.id, row.units, row.voiceCues, row.spokenSplits, row.appearance, row.lastExportAt],
-  );
+  await upsertRecord(transaction, SETTINGS_TABLE, parseInput(settingsSchema, settings));
 }
 
 export function updateSettings(

@@ -1,5 +1,5 @@
 import { createDatabase, type RepositoryContext } from '@/repositories/database';
-import { migrateDatabase } from '@/repositories/migrations';
+import { migrateDatabase } from '@/repositories/migrations/migrateDatabase';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { createRecorder, type Recorder } from '@/services/recording/createRecorder';
 import type { Adapters } from '@/shared/types/adapters';
@@ -14,9 +14,12 @@ export interface Services extends RepositoryContext {
 }
 
 /** Opens and migrates the database, then starts the long-lived services. Needs no React tree. */
-export async function createServices(adapters: Adapters): Promise<Services> {
+export async function createServices(
+  adapters: Adapters,
+  onMigrationProgress: (fraction: number) => void,
+): Promise<Services> {
   const connection = await adapters.openConnection();
-  await migrateDatabase(connection);
+  await migrateDatabase(connection, { onProgress: onMigrationProgress });
   const context: RepositoryContext = {
     database: createDatabase(connection),
     clock: adapters.clock,

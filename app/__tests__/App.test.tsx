@@ -40,6 +40,18 @@ describe('start-up', () => {
   });
 });
 
+it('shows the progress of a migration that takes over a second', async () => {
+  function loadServices(onMigrationProgress) {
+    onMigrationProgress(0.25);
+    return new Promise(() => undefined);
+  }
+
+  await render(<App loadServices={loadServices} />);
+
+  const progressBar = await screen.findByRole('progressbar', {}, { timeout: 10_000 });
+  expect(progressBar).toHaveAccessibilityValue({ now: 25 });
+});
+
 describe('start-up failure', () => {
   beforeEach(() => {
     jest.spyOn(console, 'error').mockImplementation();
@@ -65,7 +77,7 @@ describe('start-up failure', () => {
   });
 
   it('opens on a retry after the settings failed to load', async () => {
-    adapters.faults.failWhen((sql) => sql.startsWith('SELECT * FROM Settings'));
+    adapters.faults.failWhen((sql) => sql.includes('FROM Settings WHERE'));
     await renderApp();
     await screen.findByText('Daystride can’t read your settings');
     adapters.faults.clearFaults();

@@ -2,7 +2,7 @@ import { loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas'
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 import type { Services } from '@/services/createServices';
 import { PALETTE } from '@/shared/constants/colors';
-import { getNameConflictMessage } from '@/shared/domain/direction/lifeArea';
+import { toNameKey } from '@/shared/utils/text';
 
 const MISSION =
   'Do careful work, stay strong enough for long days outside, and be there for the people I love.';
@@ -20,7 +20,7 @@ export async function addDemoDirection(services: Services): Promise<void> {
   }
   const existingAreas = await loadLifeAreas(services);
   for (const area of LIFE_AREAS) {
-    if (!getNameConflictMessage(area.name, existingAreas)) {
+    if (!existingAreas.some(({ name }) => toNameKey(name) === toNameKey(area.name))) {
       await saveLifeArea(services, services.generateId(), area);
     }
   }

@@ -30,7 +30,7 @@ export async function generateLog(context: GeneratorContext): Promise<void> {
     const { instant, utcOffsetMinutes } = pickTime(context, date);
     return {
       id: services.generateId(),
-      categoryHandle: random.pickItem(categories).id,
+      categoryId: random.pickItem(categories).id,
       at: instant,
       utcOffsetMinutes,
       minutes: random.getInteger(10, 90),

@@ -38,7 +38,7 @@ export async function generatePlanner(context: GeneratorContext): Promise<void> 
     title: createSentence(random, random.getInteger(2, 6)),
     notes: random.getFraction() < 0.2 ? createSentence(random, 20) : null,
     priority: random.pickItem(PRIORITIES),
-    lifeAreaHandle: random.getFraction() < 0.8 ? random.pickItem(lifeAreas).id : null,
+    lifeAreaId: random.getFraction() < 0.8 ? random.pickItem(lifeAreas).id : null,
     sortIndex,
   });
 

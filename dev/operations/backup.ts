@@ -6,7 +6,7 @@ import { loadSettings, updateSettings } from '@/repositories/settings';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 
 const WHOLE_DATABASE = { budgetMs: 60_000, isBounded: false };
 
@@ -54,7 +54,7 @@ export const BACKUP_OPERATIONS: Operation[] = [
   {
     // sql.js has no backup API, so this builds the empty database but does not copy it.
     name: 'eraseRecords',
-    kind: 'write',
+    ...RARE_WRITE,
     needsFreshDatabase: true,
     prepare: (services) => () => eraseRecords(services),
   },

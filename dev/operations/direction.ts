@@ -11,7 +11,7 @@ import { loadDirection } from '@/repositories/direction/roadmap';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { getToday } from '@/shared/domain/timeZone';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 
 const FIRST_PAGE = { after: null, limit: 40 };
 
@@ -81,7 +81,7 @@ export const DIRECTION_OPERATIONS: Operation[] = [
   },
   {
     name: 'deleteLifeArea',
-    kind: 'write',
+    ...RARE_WRITE,
     needsFreshDatabase: true,
     async prepare(services) {
       const area = await loadFirstArea(services);

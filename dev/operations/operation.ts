@@ -21,3 +21,6 @@ export interface Operation {
 }
 
 type Measured = () => Promise<unknown>;
+
+/** For a write that users seldom make, and whose cost follows the number of rows it changes. */
+export const RARE_WRITE = { kind: 'write', budgetMs: 150, isBounded: false } as const;

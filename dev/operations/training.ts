@@ -18,7 +18,7 @@ import { addPeriods, type Period } from '@/shared/domain/localDate';
 import { getInitialDateTime } from '@/shared/domain/recordTime';
 import { getToday } from '@/shared/domain/timeZone';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 
 const FIRST_PAGE = { after: null, limit: 40 };
 
@@ -137,7 +137,7 @@ export const TRAINING_OPERATIONS: Operation[] = [
   {
     // Moves every entry of the category.
     name: 'deleteExerciseCategory',
-    kind: 'write',
+    ...RARE_WRITE,
     async prepare(services) {
       const { categoryId } = await loadSampleEntry(services);
       const targetCategory = createCategory(services);

@@ -51,7 +51,7 @@ export async function confirmErase(app: AppDriver) {
 export async function countRows(app: AppDriver) {
   const counts = {};
   for (const { name } of await app.selectRows(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE '%Handle'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
   )) {
     const sql = name === 'RunPointBlock' ? SELECT_POINT_COUNT : `SELECT count(*) FROM ${name}`;
     const [count] = Object.values((await app.selectRows(sql))[0]);

@@ -2,13 +2,13 @@ import { defineQuery } from '@/repositories/defineQuery';
 import { UserError } from '@/shared/utils/errors';
 
 import type { Reader } from '../database';
+import { selectActiveRun } from '../runs/runRows';
 
 export const ACTIVE_RUN_MESSAGE =
   'Export and restore would hold up the recording, so they’re unavailable until you end your run.';
 
 async function selectHasActiveRun(reader: Reader): Promise<boolean> {
-  const row = await reader.getFirst("SELECT 1 FROM Run WHERE state IN ('recording', 'paused')");
-  return row !== null;
+  return (await selectActiveRun(reader)) !== null;
 }
 
 export const loadHasActiveRun = defineQuery(['runs'], ({ database }): Promise<boolean> =>

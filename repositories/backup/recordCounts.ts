@@ -1,13 +1,10 @@
 import { TABLE_GROUPS } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
-import {
-  COUNTED_ENTITY_NAMES,
-  ENTITY_NAMES,
-  type RecordCounts,
-} from '@/shared/domain/backup/backupFormat';
+import { COUNTED_ENTITY_NAMES, type RecordCounts } from '@/shared/domain/backup/backupFormat';
 
 import type { Reader } from '../database';
 import { SELECT_POINT_COUNT } from '../runs/runPoints';
+import { ENTITY_NAMES } from './entities';
 
 export async function countAllRecords(reader: Reader): Promise<number> {
   const terms = ENTITY_NAMES.map((name) =>

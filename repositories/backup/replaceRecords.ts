@@ -1,23 +1,32 @@
 import { createCorruptBackupError } from '@/shared/domain/backup/backupErrors';
-import type {
-  BackupRecord,
-  BackupSummary,
-  EntityName,
-  RecordBatch,
-} from '@/shared/domain/backup/backupFormat';
+import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
-import { TABLE_GROUPS, type Reader, type RepositoryContext, type Transaction } from '../database';
+import {
+  selectBrokenReference,
+  TABLE_GROUPS,
+  type RepositoryContext,
+  type Transaction,
+} from '../database';
 import { DuplicatePointError, insertRunPoints } from '../runs/runPoints';
 import { storeSettings } from '../settings';
 import { assertNoActiveRun } from './activeRun';
-import { TABLE_MAPPINGS, type Row, type RowEntityName } from './tableMappings';
-import { deleteAllRows, getEntityName } from './tables';
+import type { Row } from '../defineTable';
+import { createPlaceholders } from '../records';
+import {
+  ENTITIES,
+  ENTITY_NAMES,
+  getEntityName,
+  type BackupRecord,
+  type EntityName,
+  type RecordBatch,
+  type RowEntityName,
+} from './entities';
+import type { RowEntity, RunKeyAllocator } from './entity';
+import { upgradeRecords } from './upgradeRecords';
 
 // Keeps the widest table's statement well below SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 500;
-
-type RunKeyAllocator = (runId: string) => number;
 
 /** Numbers runs in order of first mention, so that points can precede their run in the file. */
 function createRunKeyAllocator(): RunKeyAllocator {
@@ -44,8 +53,8 @@ async function insertRows(transaction: Transaction, entityName: RowEntityName, r
       values.push(row[column] ?? null);
     }
   }
-  const tuples = new Array<string>(rows.length).fill(`(${columns.map(() => '?').join()})`);
-  const target = `INTO ${entityName} (${columns.join()}) VALUES ${tuples.join()}`;
+  const tuples = new Array<string>(rows.length).fill(`(${createPlaceholders(columns.length)})`);
+  const target = `INTO ${ENTITIES[entityName].tableName} (${columns.join()}) VALUES ${tuples.join()}`;
   // expo-sqlite's errors carry no result code. With OR IGNORE, a row that breaks a constraint is
   // skipped, so an error here is always a storage failure.
   const { changes } = await transaction.run(`INSERT OR IGNORE ${target}`, values);
@@ -59,12 +68,13 @@ async function insertRows(transaction: Transaction, entityName: RowEntityName, r
   }
 }
 
-async function insertRowBatch<Name extends RowEntityName>(
+async function insertRowBatch(
   transaction: Transaction,
-  { entityName, records }: RecordBatch<Name>,
+  { entityName, records }: RecordBatch<RowEntityName>,
   getRunKey: RunKeyAllocator,
 ): Promise<void> {
-  const rows = records.map((record) => TABLE_MAPPINGS[entityName].toRow(record, getRunKey));
+  const entity: RowEntity = ENTITIES[entityName];
+  const rows = records.map((record) => entity.toRow(record, getRunKey));
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
     await insertRows(transaction, entityName, rows.slice(index, index + ROWS_PER_STATEMENT));
   }
@@ -99,10 +109,11 @@ function insertBatch(
     : insertRowBatch(transaction, batch as RecordBatch<RowEntityName>, getRunKey);
 }
 
-function selectBrokenReference(reader: Reader) {
-  return reader.getFirst<{ child: string; parent: string }>(
-    'SELECT "table" AS child, parent FROM pragma_foreign_key_check LIMIT 1',
-  );
+async function deleteAllRows(transaction: Transaction): Promise<void> {
+  // In reverse, each table is emptied before the tables that it references.
+  for (const entityName of [...ENTITY_NAMES].reverse()) {
+    await transaction.run(`DELETE FROM ${ENTITIES[entityName].tableName}`);
+  }
 }
 
 /**
@@ -119,13 +130,16 @@ export function replaceRecords(
     // SQLite resets this pragma at the end of the transaction.
     await transaction.run('PRAGMA defer_foreign_keys = ON');
     const getRunKey = createRunKeyAllocator();
-    const { exportedAt } = await readBatches((batch) => insertBatch(transaction, batch, getRunKey));
+    const { version, exportedAt } = await readBatches((batch) =>
+      insertBatch(transaction, batch, getRunKey),
+    );
     const reference = await selectBrokenReference(transaction);
     if (reference) {
       throw createCorruptBackupError(
-        `one ${getEntityName(reference.child)} refers to a missing ${getEntityName(reference.parent)}`,
+        `one ${getEntityName(reference.childTable)} refers to a missing ${getEntityName(reference.parentTable)}`,
       );
     }
+    await upgradeRecords(transaction, version);
     // The file's own `lastExportAt` names the export before it.
     await storeSettings(transaction, { lastExportAt: exportedAt });
   });

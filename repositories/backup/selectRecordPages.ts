@@ -1,13 +1,9 @@
-import {
-  RECORD_SCHEMAS,
-  type BackupRecord,
-  type EntityName,
-} from '@/shared/domain/backup/backupFormat';
-
 import type { Reader } from '../database';
 import { decodePoints } from '../runs/pointBytes';
 import { BLOCK_COLUMNS, type BlockRow } from '../runs/runPoints';
-import { TABLE_MAPPINGS, type Row, type RowEntityName } from './tableMappings';
+import type { Row } from '../defineTable';
+import { ENTITIES, type BackupRecord, type EntityName, type RowEntityName } from './entities';
+import type { RowEntity } from './entity';
 
 type PageHandler<Item> = (items: Item[]) => Promise<void>;
 
@@ -76,22 +72,16 @@ async function selectMappedPages(
   entityName: RowEntityName,
   handlePage: PageHandler<object>,
 ) {
-  const { keyColumns, exportColumns = '*', toFields } = TABLE_MAPPINGS[entityName];
-  const fieldNames = Object.keys(RECORD_SCHEMAS[entityName].entries);
+  const entity: RowEntity = ENTITIES[entityName];
+  const { tableName, orderColumns: keyColumns } = entity;
   const runIdsByKey = await selectRunIdsByKey(reader);
-
-  function toRecord(row: Row): object {
-    const mappedFields = toFields?.(row, runIdsByKey);
-    const record: Record<string, unknown> = {};
-    for (const fieldName of fieldNames) {
-      record[fieldName] = mappedFields?.[fieldName] ?? row[fieldName];
-    }
-    return record;
-  }
-
-  const columns = keyColumns.includes('rowid') ? `rowid, ${exportColumns}` : exportColumns;
-  const query = { tableName: entityName, columns, keyColumns, pageSize: ROW_PAGE_SIZE };
-  await selectRowPages(reader, query, (rows) => handlePage(rows.map(toRecord)));
+  // Without the alias, SQLite names the column after an INTEGER PRIMARY KEY.
+  const columns = keyColumns.includes('rowid') ? 'rowid AS rowid, *' : '*';
+  await selectRowPages(
+    reader,
+    { tableName, columns, keyColumns, pageSize: ROW_PAGE_SIZE },
+    (rows) => handlePage(rows.map((row) => entity.toRecord(row, runIdsByKey))),
+  );
 }
 
 /** Passes every record of one entity to `handlePage`, in non-empty pages ordered by key. */

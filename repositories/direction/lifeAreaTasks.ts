@@ -1,6 +1,5 @@
 import type { Reader } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
-import { getLifeAreaHandleSql } from '@/repositories/handles';
 import { selectSeriesListItems } from '@/repositories/planner/seriesList';
 import { selectTaskListItems } from '@/repositories/planner/taskListItems';
 import type { LifeAreaProgress, LifeAreaSeries } from '@/shared/domain/direction/lifeArea';
@@ -19,7 +18,7 @@ export interface LifeAreaOverview {
 }
 
 // In these statements ?1 is the id of the life area.
-const IS_IN_AREA = `Task.lifeAreaHandle = ${getLifeAreaHandleSql('?1')}`;
+const IS_IN_AREA = 'Task.lifeAreaId = ?1';
 const IS_SINGLE_TASK_IN_AREA = `${IS_IN_AREA} AND Task.seriesId IS NULL AND Task.deletedAt IS NULL`;
 
 /** Summarizes the area's stored occurrences by series: its next open one, or else its last done one. */

@@ -1,6 +1,5 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
-import { getLifeAreaIdSql } from '@/repositories/handles';
 import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
@@ -15,9 +14,8 @@ export async function selectLifeAreaProgress(
 ): Promise<LifeAreaProgress[]> {
   // The unary plus keeps SQLite from grouping through the life area index, which spans all dates.
   const counts = await reader.getAll<Pick<LifeAreaProgress, 'id' | 'doneCount' | 'totalCount'>>(
-    `SELECT ${getLifeAreaIdSql('lifeAreaHandle')} AS id,
-       count(completedAt) AS doneCount, count(*) AS totalCount
-     FROM Task WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL GROUP BY +lifeAreaHandle`,
+    `SELECT lifeAreaId AS id, count(completedAt) AS doneCount, count(*) AS totalCount
+     FROM Task WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL GROUP BY +lifeAreaId`,
     [range.startDate, range.endDate],
   );
   return (await selectLifeAreas(reader)).map((area) => ({

@@ -16,9 +16,10 @@ import type { Clock } from '@/shared/types/clock';
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
+import { upsertRecord } from '../records';
+import { MEDITATION_SESSION_TABLE } from './tables';
 
-const SELECT_ITEMS =
-  'SELECT id, startedAt, utcOffsetMinutes, date, minutes, note FROM MeditationSession';
+const SELECT_ITEMS = `SELECT ${MEDITATION_SESSION_TABLE.columns}, date FROM MeditationSession`;
 
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', startedAt: 0, id: '' };
 
@@ -98,21 +99,13 @@ export function parseSessionInput(
   return { ...fields, startedAt: time.instant, utcOffsetMinutes: time.utcOffsetMinutes };
 }
 
-async function upsertSession(transaction: Transaction, session: MeditationSession): Promise<void> {
-  await transaction.run(
-    `INSERT OR REPLACE INTO MeditationSession (id, startedAt, utcOffsetMinutes, minutes, note)
-     VALUES (?, ?, ?, ?, ?)`,
-    [session.id, session.startedAt, session.utcOffsetMinutes, session.minutes, session.note],
-  );
-}
-
 /** Stores a new session, and returns the linked task that it completes. */
 export async function insertSession(
   transaction: Transaction,
   session: MeditationSession,
   now: number,
 ): Promise<LinkedTask | null> {
-  await upsertSession(transaction, session);
+  await upsertRecord(transaction, MEDITATION_SESSION_TABLE, session);
   const { date } = applyUtcOffset(session.startedAt, session.utcOffsetMinutes);
   return completeLinkedTask(transaction, { kind: 'meditation', date }, now);
 }
@@ -129,7 +122,7 @@ export function saveMeditationSession(
     if (!storedSession) {
       return insertSession(transaction, session, clock.getTime());
     }
-    await upsertSession(transaction, session);
+    await upsertRecord(transaction, MEDITATION_SESSION_TABLE, session);
     return null;
   });
 }
@@ -148,5 +141,7 @@ export function restoreMeditationSession(
   { database }: RepositoryContext,
   session: MeditationSession,
 ): Promise<void> {
-  return database.write(['meditation'], (transaction) => upsertSession(transaction, session));
+  return database.write(['meditation'], (transaction) =>
+    upsertRecord(transaction, MEDITATION_SESSION_TABLE, session),
+  );
 }

@@ -9,6 +9,8 @@ import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 import { insertSession, parseSessionInput } from './sessions';
+import { selectRecord } from '../records';
+import { MEDITATION_TIMER_TABLE } from './tables';
 
 /** The timer keeps running after `tooShort` and `tooLong`. */
 type StopResult =
@@ -16,7 +18,7 @@ type StopResult =
   | { status: 'notRunning' | 'tooShort' | 'tooLong' };
 
 function selectTimer(reader: Reader): Promise<MeditationTimer | null> {
-  return reader.getFirst('SELECT startedAt, utcOffsetMinutes FROM MeditationTimer WHERE id = 1');
+  return selectRecord(reader, MEDITATION_TIMER_TABLE, 1);
 }
 
 async function deleteTimer(transaction: Transaction): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Reader, RepositoryContext } from '@/repositories/database';
+import type { RepositoryContext } from '@/repositories/database';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import {
   isNoteEmpty,
@@ -7,31 +7,26 @@ import {
   type NoteContent,
   type NoteDraft,
 } from '@/shared/domain/notes/note';
-import { toNoteSearchText } from '@/shared/domain/notes/searchText';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 import type { Clock } from '@/shared/types/clock';
+import { selectRecord, upsertRecord } from '../records';
+import { NOTE_TABLE } from './tables';
 
 type CreationTime = Pick<Note, 'createdAt' | 'utcOffsetMinutes'>;
 
-function selectNote(reader: Reader, noteId: string): Promise<Note | null> {
-  return reader.getFirst<Note>(
-    'SELECT id, title, body, createdAt, utcOffsetMinutes, updatedAt FROM Note WHERE id = ?',
-    [noteId],
-  );
-}
-
 /** Inserts `note` with its own timestamps, or updates the stored note if its text differs. */
 export function storeNote({ database }: RepositoryContext, note: Note): Promise<void> {
-  const { id, title, body, createdAt, utcOffsetMinutes, updatedAt } = note;
   return database.write(['notes'], async (transaction) => {
-    await transaction.run(
-      `INSERT INTO Note (id, title, body, searchText, createdAt, utcOffsetMinutes, updatedAt)
-       VALUES (?, ?, ?, ?, ?, ?, ?)
-       ON CONFLICT (id) DO UPDATE SET title = excluded.title, body = excluded.body,
-         searchText = excluded.searchText, updatedAt = excluded.updatedAt
-       WHERE title <> excluded.title OR body <> excluded.body`,
-      [id, title, body, toNoteSearchText(note), createdAt, utcOffsetMinutes, updatedAt],
-    );
+    const storedNote = await selectRecord(transaction, NOTE_TABLE, note.id);
+    const { title, body, updatedAt } = note;
+    if (storedNote?.title !== title || storedNote.body !== body) {
+      await upsertRecord(transaction, NOTE_TABLE, {
+        ...(storedNote ?? note),
+        title,
+        body,
+        updatedAt,
+      });
+    }
   });
 }
 
@@ -46,7 +41,7 @@ export async function loadNoteDraft(
   noteId: string,
   initialTitle = '',
 ): Promise<NoteDraft> {
-  const note = await database.read((reader) => selectNote(reader, noteId));
+  const note = await database.read((reader) => selectRecord(reader, NOTE_TABLE, noteId));
   const content = { title: initialTitle, body: '' };
   return note ?? { id: noteId, ...content, ...getCurrentCreationTime(clock), updatedAt: null };
 }
@@ -74,7 +69,7 @@ export async function saveNote(
 /** Deletes the note, and returns it for `restoreNote`. Returns null if there is none. */
 export function deleteNote({ database }: RepositoryContext, noteId: string): Promise<Note | null> {
   return database.write(['notes'], async (transaction) => {
-    const note = await selectNote(transaction, noteId);
+    const note = await selectRecord(transaction, NOTE_TABLE, noteId);
     await transaction.run('DELETE FROM Note WHERE id = ?', [noteId]);
     return note;
   });
@@ -82,6 +77,8 @@ export function deleteNote({ database }: RepositoryContext, noteId: string): Pro
 
 /** Reverts `deleteNote`. A reflection's fixed id can be in use again; both notes are then kept. */
 export async function restoreNote(context: RepositoryContext, note: Note): Promise<void> {
-  const newerNote = await context.database.read((reader) => selectNote(reader, note.id));
+  const newerNote = await context.database.read((reader) =>
+    selectRecord(reader, NOTE_TABLE, note.id),
+  );
   await storeNote(context, newerNote ? { ...note, id: context.generateId() } : note);
 }

@@ -1,34 +1,24 @@
 import type { LocalDate } from '@/shared/domain/localDate';
+import type { SeriesRecord, TemplateRecord } from '@/shared/domain/planner/records';
 import type { Repeat, Schedule } from '@/shared/domain/planner/repeat';
-import type { TaskActivity, TaskTemplate } from '@/shared/domain/planner/task';
-import type { SqlValue } from '@/shared/types/sqlConnection';
+import {
+  taskTemplateSchema,
+  type TaskActivity,
+  type TaskTemplate,
+} from '@/shared/domain/planner/task';
 
-import { getCategoryIdSql, getLifeAreaIdSql } from '../handles';
+import { TEMPLATE_FIELDS } from './tables';
 
-// Converts between the columns of Task and RepeatSeries and the domain types.
+// Converts between the flat columns of Task and RepeatSeries and the nested domain types.
 
-/** The stored columns, for writing and copying. */
-export const TEMPLATE_COLUMNS =
-  'title, notes, priority, lifeAreaHandle, activityKind, activityMeters, activityCategoryHandle';
-export const TEMPLATE_PLACEHOLDERS = '?, ?, ?, ?, ?, ?, ?';
-
-const ACTIVITY_CATEGORY_ID = getCategoryIdSql('activityCategoryHandle');
-
-/** Selects a `TemplateRow`. A training activity whose category is gone reads as no activity. */
-export const RESOLVED_TEMPLATE_COLUMNS = `title, notes, priority,
-  ${getLifeAreaIdSql('lifeAreaHandle')} AS lifeAreaId,
-  iif(${ACTIVITY_CATEGORY_ID} IS NULL, nullif(activityKind, 'training'), activityKind) AS activityKind,
-  activityMeters, ${ACTIVITY_CATEGORY_ID} AS activityCategoryId`;
+export const TEMPLATE_COLUMNS = TEMPLATE_FIELDS.join(', ');
 
 export const REPEAT_COLUMNS = 'rule, weekdays, intervalDays';
 
-export interface ActivityRow {
-  activityKind: TaskActivity['kind'] | null;
-  activityMeters: number | null;
-  activityCategoryId: string | null;
-}
-
-export type TemplateRow = Omit<TaskTemplate, 'activity'> & ActivityRow;
+export type ActivityRow = Pick<
+  TemplateRecord,
+  'activityKind' | 'activityMeters' | 'activityCategoryId'
+>;
 
 export interface RepeatRow {
   rule: Repeat['rule'];
@@ -51,23 +41,24 @@ export function toActivity(row: ActivityRow): TaskActivity | null {
   return row.activityKind === 'meditation' ? { kind: 'meditation' } : null;
 }
 
-export function toTemplate(row: TemplateRow): TaskTemplate {
-  const { title, notes, priority, lifeAreaId } = row;
-  return { title, notes, priority, lifeAreaId, activity: toActivity(row) };
+/** Returns the template's fields of `source`, without its other properties. */
+function pickTemplate(source: TaskTemplate): TaskTemplate {
+  const fields = Object.entries(source).filter(([name]) => name in taskTemplateSchema.entries);
+  return Object.fromEntries(fields) as TaskTemplate;
 }
 
-/** Returns the values of `TEMPLATE_COLUMNS`. */
-export function toTemplateParams(template: TaskTemplate): SqlValue[] {
-  const { title, notes, priority, lifeAreaId, activity } = template;
-  return [
-    title,
-    notes,
-    priority,
-    lifeAreaId,
-    activity?.kind ?? null,
-    activity?.kind === 'run' ? activity.distanceMeters : null,
-    activity?.kind === 'training' ? activity.categoryId : null,
-  ];
+export function toTemplate(record: TemplateRecord): TaskTemplate {
+  return pickTemplate({ ...record, activity: toActivity(record) });
+}
+
+export function toTemplateRecord(template: TaskTemplate): TemplateRecord {
+  const { activity, ...fields } = pickTemplate(template);
+  return {
+    ...fields,
+    activityKind: activity?.kind ?? null,
+    activityMeters: activity?.kind === 'run' ? activity.distanceMeters : null,
+    activityCategoryId: activity?.kind === 'training' ? activity.categoryId : null,
+  };
 }
 
 export function toRepeat({ rule, weekdays, intervalDays }: RepeatRow): Repeat {
@@ -81,11 +72,10 @@ export function toSchedule(row: ScheduleRow): Schedule {
   return { repeat: toRepeat(row), startDate: row.startDate, endDate: row.endDate };
 }
 
-/** Returns the values of `REPEAT_COLUMNS`. */
-export function toRepeatParams(repeat: Repeat): SqlValue[] {
-  return [
-    repeat.rule,
-    JSON.stringify(repeat.rule === 'weekly' ? repeat.weekdays : []),
-    repeat.rule === 'everyN' ? repeat.intervalDays : null,
-  ];
+export function toRepeatFields(repeat: Repeat): Pick<SeriesRecord, keyof RepeatRow> {
+  return {
+    rule: repeat.rule,
+    weekdays: repeat.rule === 'weekly' ? repeat.weekdays : [],
+    intervalDays: repeat.rule === 'everyN' ? repeat.intervalDays : null,
+  };
 }

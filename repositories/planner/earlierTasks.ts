@@ -16,44 +16,53 @@ export interface TaskPosition {
 /** The most tasks that one move takes. Years of open tasks would make today's list unusable. */
 export const MAX_MOVED_TASK_COUNT = 100;
 
-// In these statements ?1 is today and ?2 is a row limit.
-
-// Without the hint SQLite takes "seriesId IS NULL" as selective, and reads every single task.
-const SINGLE_TASKS = `FROM Task INDEXED BY SingleTaskByCompletion
-  WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1`;
-
-const EARLIER_ORDER = `ORDER BY Task.dueDate DESC, ${TASK_ORDER}`;
-
-// SQLite compiles a statement a second time if its LIMIT is a bare parameter. The + prevents that.
-const NEWEST_FIRST_TO_LIMIT = `${EARLIER_ORDER} LIMIT +?2`;
-
-const OPEN_SINGLE_ROWIDS = `SELECT * FROM (
-  SELECT rowid ${SINGLE_TASKS} AND completedAt IS NULL ${NEWEST_FIRST_TO_LIMIT})`;
-
 /**
- * The latest past occurrence of each running series that does not occur today. An occurrence that
- * was completed, deleted or moved since supersedes the misses before it, which stay in History.
+ * Follows `FROM Task`, and gives the tasks of the Earlier section, newest first. `?1` is today and
+ * `?2` the row limit. A task completed since the instant `?3` keeps its row; null excludes them.
  */
-const LATEST_OCCURRENCES = `FROM RepeatSeries CROSS JOIN Task AS Latest
-  WHERE (endDate IS NULL OR endDate >= ?1)
-    AND Latest.rowid = (
-      SELECT rowid FROM Task WHERE seriesId = RepeatSeries.id AND dueDate <= ?1
-        AND deletedAt IS NULL ORDER BY dueDate DESC LIMIT 1)
-    AND Latest.dueDate < ?1
-    AND NOT EXISTS (
-      SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id
-        AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND rowid <> Latest.rowid)`;
+const EARLIER_CLAUSES = `
+  WHERE Task.rowid IN (
+    -- Open single tasks. Without the index hint SQLite reads every single task, and without
+    -- the + before a parameter in LIMIT it compiles the statement twice.
+    SELECT * FROM (
+      SELECT rowid FROM Task INDEXED BY SingleTaskByCompletion
+      WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1 AND completedAt IS NULL
+      ORDER BY dueDate DESC, ${TASK_ORDER} LIMIT +?2
+    )
+    UNION ALL
+    -- Single tasks that were just completed.
+    SELECT rowid FROM Task INDEXED BY SingleTaskByCompletion
+    WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1 AND completedAt >= ?3
+    UNION ALL
+    -- Occurrences moved past the end of their series, which are single tasks in effect.
+    SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
+    WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
+      AND completedAt IS NULL AND deletedAt IS NULL
+    UNION ALL
+    -- The latest past occurrence of each running series that does not occur today. One that was
+    -- completed, deleted or moved since supersedes the misses before it, which stay in History.
+    SELECT Latest.rowid FROM RepeatSeries CROSS JOIN Task AS Latest
+    WHERE (endDate IS NULL OR endDate >= ?1)
+      AND Latest.rowid = (
+        SELECT rowid FROM Task WHERE seriesId = RepeatSeries.id AND dueDate <= ?1
+          AND deletedAt IS NULL ORDER BY dueDate DESC LIMIT 1)
+      AND Latest.dueDate < ?1
+      AND (Latest.completedAt IS NULL OR Latest.completedAt >= ?3)
+      AND NOT EXISTS (
+        SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id
+          AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND rowid <> Latest.rowid)
+  )
+  ORDER BY Task.dueDate DESC, ${TASK_ORDER} LIMIT +?2`;
 
-/** An occurrence that the user moved past the end of its series is a single task in effect. */
-const AFTER_END_DATE_ROWIDS = `SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
-  WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
-    AND completedAt IS NULL AND deletedAt IS NULL`;
+const SELECT_POSITIONS = 'SELECT id, dueDate, sortIndex FROM Task';
 
-const NEWEST_OPEN_TASKS = `FROM Task WHERE rowid IN (
-    ${OPEN_SINGLE_ROWIDS}
-    UNION ALL ${AFTER_END_DATE_ROWIDS}
-    UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND Latest.completedAt IS NULL)
-  ${NEWEST_FIRST_TO_LIMIT}`;
+function selectOpenPositions(reader: Reader, today: LocalDate, limit: number) {
+  return reader.getAll<TaskPosition>(`${SELECT_POSITIONS} ${EARLIER_CLAUSES}`, [
+    today,
+    limit,
+    null,
+  ]);
+}
 
 /**
  * Returns the newest `limit` tasks from before `today` that are open, or were completed since
@@ -65,27 +74,15 @@ export function selectEarlierTasks(
   dayStartTime: number,
   limit: number,
 ): Promise<TaskListItem[]> {
-  return selectTaskListItems(
-    reader,
-    `WHERE Task.rowid IN (
-       ${OPEN_SINGLE_ROWIDS}
-       UNION ALL SELECT rowid ${SINGLE_TASKS} AND completedAt >= ?3
-       UNION ALL ${AFTER_END_DATE_ROWIDS}
-       UNION ALL SELECT Latest.rowid ${LATEST_OCCURRENCES} AND ifnull(Latest.completedAt, ?3) >= ?3)
-     ${NEWEST_FIRST_TO_LIMIT}`,
-    [today, limit, dayStartTime],
-  );
+  return selectTaskListItems(reader, EARLIER_CLAUSES, [today, limit, dayStartTime]);
 }
 
 /** Counts the open tasks of the Earlier section, and stops at one more than a move takes. */
 export async function countEarlierTasks({ database, clock }: RepositoryContext): Promise<number> {
-  const row = await database.read((reader) =>
-    reader.getFirst<{ taskCount: number }>(
-      `SELECT count(*) AS taskCount FROM (SELECT 1 ${NEWEST_OPEN_TASKS})`,
-      [getToday(clock), MAX_MOVED_TASK_COUNT + 1],
-    ),
+  const positions = await database.read((reader) =>
+    selectOpenPositions(reader, getToday(clock), MAX_MOVED_TASK_COUNT + 1),
   );
-  return row?.taskCount ?? 0;
+  return positions.length;
 }
 
 const UPDATE_POSITIONS = `UPDATE Task SET dueDate = value ->> 'dueDate', sortIndex = value ->> 'sortIndex'
@@ -101,10 +98,9 @@ export function moveTasksToToday(
 ): Promise<TaskPosition[]> {
   return database.write(['tasks'], async (transaction) => {
     const today = getToday(clock);
-    const positions = await transaction.getAll<TaskPosition>(
-      `SELECT id, dueDate, sortIndex ${taskId ? 'FROM Task WHERE id = ?' : NEWEST_OPEN_TASKS}`,
-      taskId ? [taskId] : [today, MAX_MOVED_TASK_COUNT],
-    );
+    const positions = taskId
+      ? await transaction.getAll<TaskPosition>(`${SELECT_POSITIONS} WHERE id = ?`, [taskId])
+      : await selectOpenPositions(transaction, today, MAX_MOVED_TASK_COUNT);
     const firstSortIndex = await selectNextSortIndex(transaction, today);
     const newPositions = positions.map(({ id }, index) => ({
       id,

@@ -1,30 +1,19 @@
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { EditorSubject } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
-import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext } from '../database';
-import {
-  REPEAT_COLUMNS,
-  RESOLVED_TEMPLATE_COLUMNS,
-  toSchedule,
-  toTemplate,
-  type TemplateRow,
-} from './columns';
 import { getNextDate, NEXT_DATE_COLUMNS, type NextDateRow } from './seriesList';
+import { selectRecord } from '../records';
+import { toSchedule, toTemplate } from './columns';
+import { SERIES_TABLE, TASK_TABLE } from './tables';
 
 export type SubjectKey = { taskId: string } | { seriesId: string };
 
-interface TaskRow extends TemplateRow {
-  dueDate: LocalDate;
-  seriesId: string | null;
-  completedAt: number | null;
-}
-
 /** Returns null for a series that has ended, whose remaining occurrences act as single tasks. */
 function selectActiveSeries(reader: Reader, seriesId: string, today: LocalDate) {
-  return reader.getFirst<TemplateRow & NextDateRow & { id: string }>(
-    `SELECT id, ${RESOLVED_TEMPLATE_COLUMNS}, ${REPEAT_COLUMNS}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries
+  return reader.getFirst<NextDateRow & { id: string }>(
+    `SELECT ${SERIES_TABLE.columns}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries
      WHERE id = ?2 AND (endDate IS NULL OR endDate >= ?1)`,
     [today, seriesId],
   );
@@ -38,7 +27,7 @@ async function selectSeriesSubject(
   const row = await selectActiveSeries(reader, seriesId, today);
   return (
     row && {
-      template: toTemplate(row),
+      template: toTemplate(SERIES_TABLE.toRecord(row)),
       dueDate: getNextDate(row, today) ?? today,
       task: null,
       series: { id: row.id, schedule: toSchedule(row) },
@@ -51,20 +40,17 @@ async function selectTaskSubject(
   taskId: string,
   today: LocalDate,
 ): Promise<EditorSubject | null> {
-  const row = await reader.getFirst<TaskRow>(
-    `SELECT ${RESOLVED_TEMPLATE_COLUMNS}, dueDate, seriesId, completedAt FROM Task
-     WHERE id = ? AND deletedAt IS NULL`,
-    [taskId],
-  );
-  const seriesRow = row?.seriesId ? await selectActiveSeries(reader, row.seriesId, today) : null;
-  return (
-    row && {
-      template: toTemplate(row),
-      dueDate: row.dueDate,
-      task: { id: taskId, isCompleted: row.completedAt !== null },
-      series: seriesRow && { id: seriesRow.id, schedule: toSchedule(seriesRow) },
-    }
-  );
+  const task = await selectRecord(reader, TASK_TABLE, taskId);
+  if (!task || task.deletedAt !== null) {
+    return null;
+  }
+  const seriesRow = task.seriesId ? await selectActiveSeries(reader, task.seriesId, today) : null;
+  return {
+    template: toTemplate(task),
+    dueDate: task.dueDate,
+    task: { id: taskId, isCompleted: task.completedAt !== null },
+    series: seriesRow && { id: seriesRow.id, schedule: toSchedule(seriesRow) },
+  };
 }
 
 /** Returns null if the task was deleted or the series has ended. */
@@ -83,12 +69,4 @@ export function loadEditorSubject(
   key: SubjectKey,
 ): Promise<EditorSubject | null> {
   return database.read((reader) => selectEditorSubject(reader, key, getToday(clock)));
-}
-
-/** Returns `value`, a part of a task that a write needs, or throws if the task is gone. */
-export function requireValue<Value>(value: Value | null | undefined): Value {
-  if (value === null || value === undefined) {
-    throw new UserError('This task no longer exists.');
-  }
-  return value;
 }

@@ -3,6 +3,8 @@ import type { LocalDate } from '@/shared/domain/localDate';
 import { focusTextSchema } from '@/shared/domain/planner/task';
 
 import type { Reader, RepositoryContext } from '../database';
+import { upsertRecord } from '../records';
+import { DAY_FOCUS_TABLE } from './tables';
 
 export async function selectFocus(reader: Reader, date: LocalDate): Promise<string | null> {
   const row = await reader.getFirst<{ text: string }>('SELECT text FROM DayFocus WHERE date = ?', [
@@ -22,9 +24,6 @@ export function saveFocus(
     parseInput(localDateSchema, date);
     await (text === ''
       ? transaction.run('DELETE FROM DayFocus WHERE date = ?', [date])
-      : transaction.run('INSERT OR REPLACE INTO DayFocus (date, text) VALUES (?, ?)', [
-          date,
-          text,
-        ]));
+      : upsertRecord(transaction, DAY_FOCUS_TABLE, { date, text }));
   });
 }

@@ -1,5 +1,4 @@
 import type { RepositoryContext, Transaction } from '@/repositories/database';
-import { getCategoryIdSql } from '@/repositories/handles';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 
@@ -38,7 +37,7 @@ export async function completeLinkedTask(
   const task = await transaction.getFirst<LinkedTask>(
     `SELECT id, title FROM Task
      WHERE dueDate = ? AND completedAt IS NULL AND deletedAt IS NULL
-       AND activityKind = ? AND ${getCategoryIdSql('activityCategoryHandle')} IS ?
+       AND activityKind = ? AND activityCategoryId IS ?
        AND ifnull(activityMeters, 0) <= ?
      ORDER BY activityMeters DESC NULLS LAST, ${TASK_ORDER}
      LIMIT 1`,

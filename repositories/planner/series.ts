@@ -1,22 +1,18 @@
-import { parseInput } from '@/shared/domain/fieldSchemas';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { getEarlierDate } from '@/shared/domain/planner/dateOrder';
 import { listOccurrenceDates } from '@/shared/domain/planner/repeat';
 import { getScheduleChange, type ScheduleChange } from '@/shared/domain/planner/seriesEdit';
-import { taskInputSchema, type TaskInput, type TaskTemplate } from '@/shared/domain/planner/task';
+import type { TaskInput, TaskTemplate } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
-import {
-  REPEAT_COLUMNS,
-  TEMPLATE_COLUMNS,
-  TEMPLATE_PLACEHOLDERS,
-  toRepeatParams,
-  toTemplateParams,
-} from './columns';
-import { requireValue, selectEditorSubject, type SubjectKey } from './editorSubject';
+import { selectEditorSubject, type SubjectKey } from './editorSubject';
 import { clampToHorizon, createOccurrences } from './occurrences';
-import { updateTaskRow } from './taskRows';
+import { parseTaskInput, updateTaskRow } from './taskRows';
+import { updateRecords } from '../records';
+import { toRepeatFields, toTemplateRecord } from './columns';
+import { requireValue } from './requireValue';
+import { SERIES_TABLE, TASK_TABLE } from './tables';
 
 const IS_OPEN = 'completedAt IS NULL AND deletedAt IS NULL';
 
@@ -45,13 +41,11 @@ async function endSeries({ transaction, seriesId, now }: SeriesWrite, fromDate: 
 }
 
 async function applyTemplate(write: SeriesWrite, template: TaskTemplate, fromDate: LocalDate) {
-  const assignment = `(${TEMPLATE_COLUMNS}) = (${TEMPLATE_PLACEHOLDERS})`;
-  const params = [...toTemplateParams(template), write.seriesId];
-  await write.transaction.run(`UPDATE RepeatSeries SET ${assignment} WHERE id = ?`, params);
-  await write.transaction.run(
-    `UPDATE Task SET ${assignment} WHERE seriesId = ? AND dueDate >= ? AND ${IS_OPEN}`,
-    [...params, fromDate],
-  );
+  const { transaction, seriesId } = write;
+  const fields = toTemplateRecord(template);
+  await updateRecords(transaction, SERIES_TABLE, fields, 'id = ?', [seriesId]);
+  const condition = `seriesId = ? AND dueDate >= ? AND ${IS_OPEN}`;
+  await updateRecords(transaction, TASK_TABLE, fields, condition, [seriesId, fromDate]);
 }
 
 /** Replaces the open occurrences that the new schedule lacks. Moved and deleted ones stay. */
@@ -68,11 +62,12 @@ async function applySchedule(write: SeriesWrite, { schedule, effectiveDate }: Sc
        AND ${IS_OPEN} AND +dueDate NOT IN (SELECT value FROM json_each(?))`,
     [seriesId, effectiveDate, JSON.stringify(keptDates)],
   );
-  await transaction.run(
-    `UPDATE RepeatSeries SET (${REPEAT_COLUMNS}) = (?, ?, ?), startDate = ?, generatedUntil = NULL
-     WHERE id = ?`,
-    [...toRepeatParams(schedule.repeat), schedule.startDate, seriesId],
-  );
+  const fields = {
+    ...toRepeatFields(schedule.repeat),
+    startDate: schedule.startDate,
+    generatedUntil: null,
+  };
+  await updateRecords(transaction, SERIES_TABLE, fields, 'id = ?', [seriesId]);
   await createOccurrences(transaction, endDate, now);
 }
 
@@ -95,7 +90,7 @@ export function updateSeries(
   input: TaskInput,
 ): Promise<void> {
   return database.write(['tasks'], async (transaction) => {
-    const values = parseInput(taskInputSchema, input);
+    const values = await parseTaskInput(transaction, input);
     const today = getToday(clock);
     const subject = requireValue(await selectEditorSubject(transaction, key, today));
     const seriesId = requireValue(subject.series).id;

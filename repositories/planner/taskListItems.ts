@@ -9,7 +9,6 @@ import {
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader } from '../database';
-import { getCategoryIdSql, getLifeAreaIdSql } from '../handles';
 import { toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
 
 const PRIORITY_RANKS = PRIORITIES.map((priority, rank) => `WHEN '${priority}' THEN ${rank}`);
@@ -39,12 +38,11 @@ type TaskListRow = SummaryRow & {
 export function getSummarySql(table: 'Task' | 'RepeatSeries') {
   return {
     columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
-      ${table}.activityKind, ${table}.activityMeters, ExerciseCategory.id AS activityCategoryId,
+      ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
       rule, weekdays, intervalDays, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
       ExerciseCategory.name AS categoryName`,
-    joins: `LEFT JOIN LifeArea ON LifeArea.id = ${getLifeAreaIdSql(`${table}.lifeAreaHandle`)}
-      LEFT JOIN ExerciseCategory
-        ON ExerciseCategory.id = ${getCategoryIdSql(`${table}.activityCategoryHandle`)}`,
+    joins: `LEFT JOIN LifeArea ON LifeArea.id = ${table}.lifeAreaId
+      LEFT JOIN ExerciseCategory ON ExerciseCategory.id = ${table}.activityCategoryId`,
   };
 }
 

@@ -3,7 +3,7 @@ import type { Priority } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import { requireValue } from './editorSubject';
+import { requireValue } from './requireValue';
 import { TASK_ORDER } from './taskListItems';
 
 // Series and tasks share one scale of sortIndex values, so a series has one position on every day.

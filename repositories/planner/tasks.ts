@@ -1,15 +1,17 @@
-import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { getLaterDate } from '@/shared/domain/planner/dateOrder';
 import { findMatchingDate, type Repeat } from '@/shared/domain/planner/repeat';
-import { taskInputSchema, type TaskInput, type TaskValues } from '@/shared/domain/planner/task';
+import type { TaskInput, TaskValues } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
-import { TEMPLATE_COLUMNS, TEMPLATE_PLACEHOLDERS, toTemplateParams } from './columns';
-import { requireValue, selectEditorSubject } from './editorSubject';
+import { insertRecord } from '../records';
+import { toTemplateRecord } from './columns';
+import { selectEditorSubject } from './editorSubject';
+import { requireValue } from './requireValue';
+import { TASK_TABLE } from './tables';
 import { selectNextSortIndex } from './taskOrder';
-import { insertSeriesRow, updateTaskRow } from './taskRows';
+import { insertSeriesRow, parseTaskInput, updateTaskRow } from './taskRows';
 
 /**
  * Creates a task, or a series if `input` has a repeat rule. Returns the id of the task or series
@@ -20,19 +22,24 @@ export function createTask(
   input: TaskInput,
 ): Promise<{ id: string; dueDate: LocalDate }> {
   return database.write(['tasks'], async (transaction) => {
-    const { repeat, dueDate, ...template } = parseInput(taskInputSchema, input);
+    const { repeat, dueDate, ...template } = await parseTaskInput(transaction, input);
     const id = generateId();
     if (repeat) {
       const startDate = findMatchingDate({ repeat, startDate: dueDate, endDate: null }, dueDate);
       await insertSeriesRow(transaction, { id, template, repeat, startDate });
       return { id, dueDate: startDate };
     }
-    const sortIndex = await selectNextSortIndex(transaction, dueDate);
-    await transaction.run(
-      `INSERT INTO Task (id, dueDate, sortIndex, createdAt, ${TEMPLATE_COLUMNS})
-       VALUES (?, ?, ?, ?, ${TEMPLATE_PLACEHOLDERS})`,
-      [id, dueDate, sortIndex, clock.getTime(), ...toTemplateParams(template)],
-    );
+    await insertRecord(transaction, TASK_TABLE, {
+      id,
+      ...toTemplateRecord(template),
+      sortIndex: await selectNextSortIndex(transaction, dueDate),
+      dueDate,
+      seriesId: null,
+      occurrenceDate: null,
+      completedAt: null,
+      createdAt: clock.getTime(),
+      deletedAt: null,
+    });
     return { id, dueDate };
   });
 }
@@ -78,7 +85,7 @@ export function updateTask(
   input: TaskInput,
 ): Promise<LocalDate> {
   return context.database.write(['tasks'], async (transaction) => {
-    const values = parseInput(taskInputSchema, input);
+    const values = await parseTaskInput(transaction, input);
     const subject = await selectEditorSubject(transaction, { taskId }, getToday(context.clock));
     const task = requireValue(subject?.task);
     await updateTaskRow(transaction, taskId, values);

@@ -5,6 +5,7 @@ import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 import type { RepositoryContext, Transaction } from '../database';
 import { finalizeRun } from '../runs/finalizeRun';
 import { deleteSegmentPoints, insertRunPoints, selectRunPoints } from '../runs/runPoints';
+import { selectActiveRun } from '../runs/runRows';
 
 export interface ActiveRunRow extends Pick<
   Run,
@@ -101,10 +102,7 @@ export function insertActiveRun(
 /** Returns the recording or paused run with everything that it stored, or null. */
 export function loadActiveRun({ database }: RepositoryContext): Promise<StoredActiveRun | null> {
   return database.read(async (reader) => {
-    const row = await reader.getFirst<ActiveRunRow>(
-      `SELECT key, id, startedAt, targetMeters, targetReachedAt FROM Run
-       WHERE state IN ('recording', 'paused')`,
-    );
+    const row = await selectActiveRun(reader);
     if (!row) {
       return null;
     }

@@ -1,14 +1,13 @@
 import type { Reader } from '@/repositories/database';
 import { selectLifeAreas } from '@/repositories/direction/lifeAreas';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
-import { getLifeAreaHandleSql } from '@/repositories/handles';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { toInstant } from '@/shared/domain/timeZone';
 
 const INACTIVITY_DAY_COUNT = 14;
 
-const IS_IN_AREA = `Task.lifeAreaHandle = ${getLifeAreaHandleSql('LifeArea.id')}`;
+const IS_IN_AREA = 'Task.lifeAreaId = LifeArea.id';
 
 const SELECT_AREA_TASKS = `SELECT 1 FROM Task WHERE ${IS_IN_AREA} AND deletedAt IS NULL`;
 

@@ -4,10 +4,10 @@ import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext } from '../database';
 import { selectRunPoints } from './runPoints';
+import { RUN_TABLE } from './tables';
 
 /** The columns of a `RunListItem`. */
-export const RUN_LIST_COLUMNS = `id, source, mode, targetMeters, targetReachedAt, startedAt, endedAt,
-  utcOffsetMinutes, date, movingSeconds, distanceMeters, state, thumbnailPath`;
+export const RUN_LIST_COLUMNS = `${RUN_TABLE.columns}, date`;
 
 export interface StoredRun extends RunListItem {
   key: number;
@@ -15,9 +15,14 @@ export interface StoredRun extends RunListItem {
 }
 
 export function selectRun(reader: Reader, runId: string): Promise<StoredRun | null> {
-  return reader.getFirst(`SELECT key, trimEndAt, ${RUN_LIST_COLUMNS} FROM Run WHERE id = ?`, [
-    runId,
-  ]);
+  return reader.getFirst(`SELECT key, ${RUN_LIST_COLUMNS} FROM Run WHERE id = ?`, [runId]);
+}
+
+/** Returns the recording or paused run, or null. */
+export function selectActiveRun(reader: Reader): Promise<StoredRun | null> {
+  return reader.getFirst(
+    `SELECT key, ${RUN_LIST_COLUMNS} FROM Run WHERE state IN ('recording', 'paused')`,
+  );
 }
 
 /** Like `selectRun`, but throws a `UserError` if the run does not exist. */

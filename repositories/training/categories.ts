@@ -5,10 +5,10 @@ import {
   type ExerciseCategory,
 } from '@/shared/domain/training/exerciseCategory';
 import { UserError } from '@/shared/utils/errors';
-import { toNameKey } from '@/shared/utils/text';
 
 import type { Reader, RepositoryContext } from '../database';
-import { getCategoryHandlesSql } from '../handles';
+import { selectRecords, upsertRecord } from '../records';
+import { EXERCISE_CATEGORY_TABLE } from './tables';
 
 export interface CategoryUsage extends ExerciseCategory {
   entryCount: number;
@@ -16,7 +16,7 @@ export interface CategoryUsage extends ExerciseCategory {
 }
 
 function selectExerciseCategories(reader: Reader): Promise<ExerciseCategory[]> {
-  return reader.getAll('SELECT id, name, color FROM ExerciseCategory ORDER BY nameKey');
+  return selectRecords(reader, EXERCISE_CATEGORY_TABLE, 'ORDER BY nameKey');
 }
 
 export const loadExerciseCategories = defineQuery(
@@ -28,14 +28,13 @@ export const loadExerciseCategories = defineQuery(
 export const loadCategoryUsage = defineQuery(
   ['training', 'tasks'],
   async ({ database }): Promise<CategoryUsage[]> => {
-    const handles = getCategoryHandlesSql('ExerciseCategory.id');
     const rows = await database.read((reader) =>
       reader.getAll<ExerciseCategory & { entryCount: number; hasLinkedTasks: number }>(
-        `SELECT id, name, color,
-         (SELECT count(*) FROM ExerciseEntry WHERE categoryHandle IN ${handles}) AS entryCount,
-         EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryHandle IN ${handles})
+        `SELECT ${EXERCISE_CATEGORY_TABLE.columns},
+         (SELECT count(*) FROM ExerciseEntry WHERE categoryId = ExerciseCategory.id) AS entryCount,
+         EXISTS (SELECT 1 FROM RepeatSeries WHERE activityCategoryId = ExerciseCategory.id)
            OR EXISTS (
-             SELECT 1 FROM Task WHERE activityCategoryHandle IN ${handles} AND deletedAt IS NULL
+             SELECT 1 FROM Task WHERE activityCategoryId = ExerciseCategory.id AND deletedAt IS NULL
            ) AS hasLinkedTasks
        FROM ExerciseCategory ORDER BY nameKey`,
       ),
@@ -44,30 +43,15 @@ export const loadCategoryUsage = defineQuery(
   },
 );
 
-/** A deleted category's id cannot be used again, because its former entries still hold that handle. */
-async function assertNotDeleted(reader: Reader, categoryId: string): Promise<void> {
-  const sql = 'SELECT 1 FROM CategoryHandle WHERE handle = ? AND categoryId IS NOT handle';
-  if (await reader.getFirst(sql, [categoryId])) {
-    throw new UserError('This category has been deleted.');
-  }
-}
-
 /** Creates the category, or renames and recolours the one with this id. */
 export function saveExerciseCategory(
   { database }: RepositoryContext,
   category: ExerciseCategory,
 ): Promise<void> {
   return database.write(['training'], async (transaction) => {
-    await assertNotDeleted(transaction, category.id);
     const categories = await selectExerciseCategories(transaction);
     const schema = createUniqueCategorySchema(categories.filter(({ id }) => id !== category.id));
-    const { id, name, color } = parseInput(schema, category);
-    await transaction.run(
-      `INSERT INTO ExerciseCategory (id, name, nameKey, color) VALUES (?, ?, ?, ?)
-       ON CONFLICT (id) DO UPDATE
-         SET name = excluded.name, nameKey = excluded.nameKey, color = excluded.color`,
-      [id, name, toNameKey(name), color],
-    );
+    await upsertRecord(transaction, EXERCISE_CATEGORY_TABLE, parseInput(schema, category));
   });
 }
 
@@ -82,17 +66,23 @@ export function deleteExerciseCategory(
 ): Promise<void> {
   return database.write(['training', 'tasks'], async (transaction) => {
     if (targetCategoryId !== null) {
-      await transaction.run('UPDATE CategoryHandle SET categoryId = ? WHERE categoryId = ?', [
+      await transaction.run('UPDATE ExerciseEntry SET categoryId = ? WHERE categoryId = ?', [
         targetCategoryId,
         categoryId,
       ]);
     }
     const remainingEntry = await transaction.getFirst(
-      `SELECT 1 FROM ExerciseEntry WHERE categoryHandle IN ${getCategoryHandlesSql('?')} LIMIT 1`,
+      'SELECT 1 FROM ExerciseEntry WHERE categoryId = ? LIMIT 1',
       [categoryId],
     );
     if (remainingEntry) {
       throw new UserError('Move this category’s entries to another category first.');
+    }
+    for (const tableName of ['Task', 'RepeatSeries']) {
+      await transaction.run(
+        `UPDATE ${tableName} SET activityKind = ?, activityCategoryId = ? WHERE activityCategoryId = ?`,
+        [targetCategoryId === null ? null : 'training', targetCategoryId, categoryId],
+      );
     }
     await transaction.run('DELETE FROM ExerciseCategory WHERE id = ?', [categoryId]);
   });

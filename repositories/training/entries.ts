@@ -14,15 +14,15 @@ import type { PageRequest } from '@/shared/types/page';
 import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import { getCategoryIdSql } from '../handles';
+import { hasRecord, upsertRecord } from '../records';
+import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from './tables';
 
 /** CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order. */
-export const ENTRIES_WITH_CATEGORY = `ExerciseEntry CROSS JOIN ExerciseCategory
-  ON ExerciseCategory.id = ${getCategoryIdSql('categoryHandle')}`;
+export const ENTRIES_WITH_CATEGORY =
+  'ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId';
 
 const SELECT_ITEMS = `
-  SELECT ExerciseEntry.id, ExerciseCategory.id AS categoryId, at, utcOffsetMinutes, date, minutes,
-    count, note, name AS categoryName, color AS categoryColor
+  SELECT ExerciseEntry.*, name AS categoryName, color AS categoryColor
   FROM ${ENTRIES_WITH_CATEGORY}`;
 
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', at: 0, id: '' };
@@ -69,7 +69,7 @@ export function loadEntryEditorData(
   return database.read(async (reader) => {
     const row = await reader.getFirst<{ categoryId: string | null }>(
       `SELECT ifnull(
-         (SELECT ${getCategoryIdSql('categoryHandle')} FROM ExerciseEntry
+         (SELECT categoryId FROM ExerciseEntry
           WHERE rowid = (SELECT max(rowid) FROM ExerciseEntry)),
          (SELECT id FROM ExerciseCategory ORDER BY nameKey LIMIT 1)
        ) AS categoryId`,
@@ -82,18 +82,10 @@ export function loadEntryEditorData(
 }
 
 async function upsertEntry(transaction: Transaction, entry: ExerciseEntry): Promise<void> {
-  const { id, categoryId, at, utcOffsetMinutes, minutes, count, note } = entry;
-  if (!(await transaction.getFirst('SELECT 1 FROM ExerciseCategory WHERE id = ?', [categoryId]))) {
+  if (!(await hasRecord(transaction, EXERCISE_CATEGORY_TABLE, entry.categoryId))) {
     throw new UserError('This entry’s category has been deleted.');
   }
-  await transaction.run(
-    `INSERT INTO ExerciseEntry (id, categoryHandle, at, utcOffsetMinutes, minutes, count, note)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET categoryHandle = excluded.categoryHandle, at = excluded.at,
-       utcOffsetMinutes = excluded.utcOffsetMinutes, minutes = excluded.minutes,
-       count = excluded.count, note = excluded.note`,
-    [id, categoryId, at, utcOffsetMinutes, minutes, count, note],
-  );
+  await upsertRecord(transaction, EXERCISE_ENTRY_TABLE, entry);
 }
 
 /** Creates or updates the entry. Returns the linked task that a new entry completes, if any. */

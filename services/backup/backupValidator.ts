@@ -1,6 +1,14 @@
 import * as v from 'valibot';
 
 import {
+  ENTITIES,
+  isEntityName,
+  listEntityNames,
+  type BackupRecord,
+  type EntityName,
+  type RecordBatch,
+} from '@/repositories/backup/entities';
+import {
   createCorruptBackupError,
   createNewerVersionError,
   createUnsupportedFormatError,
@@ -9,13 +17,7 @@ import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   COUNTED_ENTITY_NAMES,
-  ENTITY_NAMES,
-  isEntityName,
-  RECORD_SCHEMAS,
-  type BackupRecord,
   type BackupSummary,
-  type EntityName,
-  type RecordBatch,
   type RecordCounts,
 } from '@/shared/domain/backup/backupFormat';
 import { instantSchema } from '@/shared/domain/fieldSchemas';
@@ -24,6 +26,8 @@ import type { JsonMember } from './jsonSplitter';
 import { passesRunPointFastCheck } from './passesRunPointFastCheck';
 
 const HEADER_KEYS = ['format', 'version', 'exportedAt'];
+
+const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 function describeIssue(issue: v.BaseIssue<unknown>): string {
   const fieldPath = v.getDotPath(issue);
@@ -70,18 +74,23 @@ export class BackupValidator {
   /** Checks that nothing is missing, after the last member. */
   finish(): BackupSummary {
     this.throwIfInvalid();
+    const version = Number(this.header.get('version'));
     const exportedAt = this.header.get('exportedAt');
     if (!v.is(instantSchema, exportedAt)) {
       throw createCorruptBackupError('it has no valid “exportedAt”');
     }
-    const missingName = ENTITY_NAMES.find((name) => !this.recordCounts.has(name));
+    const missingName = listEntityNames(version).find((name) => !this.recordCounts.has(name));
     if (missingName) {
       throw createCorruptBackupError(`its “${missingName}” list is missing`);
     }
     const counts = Object.fromEntries(
       COUNTED_ENTITY_NAMES.map((name) => [name, this.recordCounts.get(name)]),
     ) as RecordCounts;
-    return { exportedAt, counts: { ...counts, Task: counts.Task - this.deletedTaskCount } };
+    return {
+      version,
+      exportedAt,
+      counts: { ...counts, Task: counts.Task - this.deletedTaskCount },
+    };
   }
 
   private throwIfInvalid(): void {
@@ -92,7 +101,7 @@ export class BackupValidator {
     if (typeof version === 'number' && version > BACKUP_VERSION) {
       throw createNewerVersionError();
     }
-    if (version !== BACKUP_VERSION) {
+    if (!v.is(versionSchema, version)) {
       throw createCorruptBackupError('it has no valid “version”');
     }
     if (this.validationError !== null) {
@@ -118,7 +127,7 @@ export class BackupValidator {
         records.push(input);
         continue;
       }
-      const result = v.safeParse(RECORD_SCHEMAS[entityName], input);
+      const result = v.safeParse(ENTITIES[entityName].schema, input);
       if (!result.success) {
         const recordNumber = precedingCount + records.length + 1;
         this.validationError = `${entityName} ${recordNumber} ${describeIssue(result.issues[0])}`;

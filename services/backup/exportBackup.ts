@@ -1,8 +1,9 @@
 import { assertNoActiveRun } from '@/repositories/backup/activeRun';
+import { ENTITY_NAMES } from '@/repositories/backup/entities';
 import { countAllRecords } from '@/repositories/backup/recordCounts';
 import { selectRecordPages } from '@/repositories/backup/selectRecordPages';
 import type { Reader } from '@/repositories/database';
-import { BACKUP_FORMAT, BACKUP_VERSION, ENTITY_NAMES } from '@/shared/domain/backup/backupFormat';
+import { BACKUP_FORMAT, BACKUP_VERSION } from '@/shared/domain/backup/backupFormat';
 import { toLocalDateTime } from '@/shared/domain/timeZone';
 import type { ProgressOptions } from '@/shared/types/progress';
 

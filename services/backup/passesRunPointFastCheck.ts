@@ -1,4 +1,4 @@
-import type { BackupRecord } from '@/shared/domain/backup/backupFormat';
+import type { BackupRecord } from '@/repositories/backup/entities';
 import {
   isNumberBetween,
   isStorableAccuracy,

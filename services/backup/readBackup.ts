@@ -1,9 +1,10 @@
+import type { RecordBatch } from '@/repositories/backup/entities';
 import {
   createCorruptBackupError,
   createTruncatedFileError,
   createUnsupportedFormatError,
 } from '@/shared/domain/backup/backupErrors';
-import type { BackupSummary, RecordBatch } from '@/shared/domain/backup/backupFormat';
+import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
 import type { InputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 import { UserError } from '@/shared/utils/errors';

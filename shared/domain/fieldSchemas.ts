@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { UserError } from '@/shared/utils/errors';
-import { truncateText } from '@/shared/utils/text';
+import { toNameKey, truncateText } from '@/shared/utils/text';
 
 import { isLocalDate } from './localDate';
 
@@ -9,6 +9,9 @@ const MAX_INSTANT = Date.UTC(9999, 0, 1);
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 export const idSchema = v.pipe(v.string(), v.uuid());
+
+/** The id of the only row of a table. */
+export const singletonIdSchema = v.literal(1);
 
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Choose a valid date.'));
 
@@ -57,6 +60,21 @@ export function createOptionalTextSchema(maxLength: number) {
     v.nullable(createTextSchema(maxLength)),
     v.transform((text) => text || null),
   );
+}
+
+/** Rejects the name of one of `otherRecords`, ignoring case. `describeConflict` gets that name. */
+export function checkUniqueName(
+  otherRecords: readonly { name: string }[],
+  describeConflict: (existingName: string) => string,
+) {
+  return v.rawCheck<string>(({ dataset, addIssue }) => {
+    const conflict =
+      dataset.typed &&
+      otherRecords.find(({ name }) => toNameKey(name) === toNameKey(dataset.value));
+    if (conflict) {
+      addIssue({ message: describeConflict(conflict.name) });
+    }
+  });
 }
 
 export function createIntegerSchema(min: number, max: number, message: string) {

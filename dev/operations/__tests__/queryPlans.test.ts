@@ -1,11 +1,24 @@
 import { createGeneratedDatabase } from '@/dev/testing/createGeneratedDatabase';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { recordStatements } from '@/dev/testing/recordStatements';
+import { ENTITIES } from '@/repositories/backup/entities';
 
 import { OPERATIONS } from '..';
 
-const GROWING_TABLES =
-  'Task|DayFocus|Run|RunSegment|RunPointBlock|RunEffort|DeletedRun|LifeAreaHandle|CategoryHandle|ExerciseEntry|MeditationSession|MantraRead|Note';
+/** These hold a few rows however long the app is used. Every other table counts as growing. */
+const SMALL_TABLES = [
+  'Settings',
+  'Mission',
+  'Mantra',
+  'MeditationTimer',
+  'LifeArea',
+  'ExerciseCategory',
+  'RepeatSeries',
+];
+
+const GROWING_TABLES = Object.values(ENTITIES)
+  .map(({ tableName }) => tableName)
+  .filter((tableName) => !SMALL_TABLES.includes(tableName));
 
 let databaseBytes;
 beforeAll(async () => {
@@ -14,8 +27,10 @@ beforeAll(async () => {
 
 /** A plan names a table by its alias, if the statement gives it one. */
 function listGrowingTableNames(sql) {
-  const aliases = sql.matchAll(new RegExp(`\\b(?:${GROWING_TABLES}) (?:AS )?([a-z]\\w*)`, 'g'));
-  return [...GROWING_TABLES.split('|'), ...[...aliases].map((match) => match[1])];
+  const aliases = sql.matchAll(
+    new RegExp(`\\b(?:${GROWING_TABLES.join('|')}) (?:AS )?([a-z]\\w*)`, 'g'),
+  );
+  return [...GROWING_TABLES, ...[...aliases].map((match) => match[1])];
 }
 
 async function findTableScans(connection, { sql, params }) {

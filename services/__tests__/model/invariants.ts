@@ -1,5 +1,4 @@
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
-import { getCategoryIdSql, getLifeAreaIdSql } from '@/repositories/handles';
 
 /** Queries that return a row for each violation of a rule. */
 const VIOLATION_QUERIES = {
@@ -42,12 +41,8 @@ export async function expectInvariants({ services, model }) {
     singleTaskIds: await selectSet(`SELECT id ${visibleTasks} AND seriesId IS NULL`),
     deletedTaskIds: new Set([...model.deletedTaskIds].filter((id) => !visibleTaskIds.has(id))),
     lifeAreaIds: await selectSet('SELECT id FROM LifeArea'),
-    taskAreaIds: await selectMap(
-      `SELECT id, ${getLifeAreaIdSql('lifeAreaHandle')} ${visibleTasks} AND seriesId IS NULL`,
-    ),
-    entryCategoryIds: await selectMap(
-      `SELECT id, ${getCategoryIdSql('categoryHandle')} FROM ExerciseEntry`,
-    ),
+    taskAreaIds: await selectMap(`SELECT id, lifeAreaId ${visibleTasks} AND seriesId IS NULL`),
+    entryCategoryIds: await selectMap('SELECT id, categoryId FROM ExerciseEntry'),
     categoryIds: await selectSet('SELECT id FROM ExerciseCategory'),
     entries: await selectMap('SELECT id, minutes FROM ExerciseEntry'),
     notes: await selectMap('SELECT id, body FROM Note'),

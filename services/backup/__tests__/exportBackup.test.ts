@@ -1,7 +1,7 @@
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { getEntityName } from '@/repositories/backup/tables';
+import { getEntityName } from '@/repositories/backup/entities';
 import { createTask } from '@/repositories/planner/tasks';
 
 import { exportBackup } from '../exportBackup';
@@ -26,7 +26,7 @@ it('names the file after the local date', async () => {
 it('writes the format, version and time', async () => {
   expect(await exportObject(await createTestServices())).toMatchObject({
     format: 'daystride-backup',
-    version: 1,
+    version: 2,
     exportedAt: Date.UTC(2027, 0, 11, 9),
   });
 });

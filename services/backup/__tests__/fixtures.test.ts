@@ -1,8 +1,9 @@
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
+import { readFixture } from '@/dev/testing/readFixture';
 
-import { dumpTables, editFixture, readFixture, restoreContent, selectRows } from './support';
+import { dumpTables, editFixture, restoreContent, selectRows } from './support';
 
 const SCHEMA_SQL = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 
@@ -37,6 +38,19 @@ it('restores a version 1 backup to the tables of the database it was exported fr
   await restoreContent(services, readFixture('backup-v1.json'));
 
   expect(await dumpTables(services)).toEqual(await dumpTables(await openDatabaseFixture()));
+});
+
+it('restores a version 1 backup of edited data to the tables of its migrated database', async () => {
+  const migrated = await createTestServices({
+    databaseBytes: readFixture('database-v1-edited.sqlite'),
+  });
+  // The run started after the export.
+  await migrated.adapters.connection.execAsync('DELETE FROM Run WHERE endedAt IS NULL');
+  const services = await createTestServices();
+
+  await restoreContent(services, readFixture('backup-v1-edited.json'));
+
+  expect(await dumpTables(services)).toEqual(await dumpTables(migrated));
 });
 
 // Restore shares its schemas with the forms, so a stricter form would lock users out of a backup.

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { UserError } from '@/shared/utils/errors';
+import { readFixture } from '@/dev/testing/readFixture';
 
 import {
   createSampleServices,
   dumpTables,
   editFixture,
-  readFixture,
   restoreContent,
   selectRows,
 } from './support';
@@ -27,10 +27,10 @@ describe.each([
   ['a PNG', Uint8Array.of(0x89, 0x50, 0x4e, 0x47), 'isn’t a Daystride backup'],
   ['an empty object', '{}', 'isn’t a Daystride backup'],
   ['JSON of another app', '{"version":7,"Task":[{"name":"x"}]}', 'isn’t a Daystride backup'],
-  ['a newer version', editFixture((backup) => (backup.version = 2)), 'a newer version'],
+  ['a newer version', editFixture((backup) => (backup.version = 3)), 'a newer version'],
   [
     'a newer version that is declared after its records',
-    '{"Task":[{"shape":"new"}],"format":"daystride-backup","version":2}',
+    '{"Task":[{"shape":"new"}],"format":"daystride-backup","version":3}',
     'a newer version',
   ],
   ['no version', editFixture((backup) => delete backup.version), 'it has no valid “version”'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { RECORD_SCHEMAS } from '@/shared/domain/backup/backupFormat';
+import { ENTITIES } from '@/repositories/backup/entities';
 
 import { passesRunPointFastCheck } from '../passesRunPointFastCheck';
 
@@ -13,13 +13,13 @@ it.each([6, null])('passes a point with accuracyM %s', (accuracyM) => {
   expect(passesRunPointFastCheck({ ...POINT, accuracyM }, RUN_ID)).toBe(true);
 });
 
-it.each(Object.keys(RECORD_SCHEMAS.RunPoint.entries))(
+it.each(Object.keys(ENTITIES.RunPoint.schema.entries))(
   'passes no value of %s that the schema rejects or changes',
   (fieldName) => {
     const property = fc.property(fc.jsonValue(), (value) => {
       const point = { ...POINT, [fieldName]: value };
       if (passesRunPointFastCheck(point, RUN_ID)) {
-        expect(v.parse(RECORD_SCHEMAS.RunPoint, point)).toEqual(point);
+        expect(v.parse(ENTITIES.RunPoint.schema, point)).toEqual(point);
       }
     });
 

@@ -6,6 +6,7 @@ import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { saveNote } from '@/repositories/notes/notes';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
 import { loadSettings } from '@/repositories/settings';
+import { readFixture } from '@/dev/testing/readFixture';
 
 import { readBackup } from '../readBackup';
 import { restoreBackup } from '../restoreBackup';
@@ -14,7 +15,6 @@ import {
   dumpTables,
   editFixture,
   listTableNames,
-  readFixture,
   restoreContent,
   selectRows,
 } from './support';
@@ -85,8 +85,7 @@ it('inserts every stored column of every table', async () => {
 
   await restoreContent(services, blob);
 
-  // Triggers fill the handle tables.
-  for (const name of (await listTableNames(services)).filter((name) => !name.endsWith('Handle'))) {
+  for (const name of await listTableNames(services)) {
     const columns = await selectRows(services, `SELECT name FROM pragma_table_info('${name}')`);
     expect([name, insertedColumns[name]]).toEqual([name, columns.map((row) => row.name).sort()]);
   }

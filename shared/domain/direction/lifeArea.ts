@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 
 import {
+  checkUniqueName,
   colorSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   idSchema,
 } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
-import { toNameKey } from '@/shared/utils/text';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 500;
 
 /** The fields that the user edits. */
-export const lifeAreaInputSchema = v.object({
+const lifeAreaInputSchema = v.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Give this life area a name.'),
   color: colorSchema,
   description: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
@@ -44,33 +44,26 @@ export interface LifeAreaSeries {
   taskId: string | null;
 }
 
-/** Returns the error message if one of `otherAreas` already has `name`, and otherwise null. */
-export function getNameConflictMessage(
-  name: string,
-  otherAreas: readonly LifeArea[],
-): string | null {
-  const conflictingArea = otherAreas.find((area) => toNameKey(area.name) === toNameKey(name));
-  return conflictingArea
-    ? `You already have “${conflictingArea.name}”. Choose another name.`
-    : null;
-}
-
-/** Like `lifeAreaInputSchema`, but accepts text fields and rejects a name in `otherAreas`. */
-export function createLifeAreaFormSchema(otherAreas: readonly LifeArea[]) {
-  const { name, description } = lifeAreaInputSchema.entries;
+/** Adds the rule that the name differs from those of `otherAreas`. */
+export function createUniqueLifeAreaSchema(otherAreas: readonly LifeArea[]) {
   return v.object({
     ...lifeAreaInputSchema.entries,
     name: v.pipe(
-      name,
-      v.check(
-        (text) => getNameConflictMessage(text, otherAreas) === null,
-        (issue) => getNameConflictMessage(issue.input, otherAreas) ?? '',
-      ),
+      lifeAreaInputSchema.entries.name,
+      checkUniqueName(otherAreas, (name) => `You already have “${name}”. Choose another name.`),
     ),
+  });
+}
+
+/** Like `createUniqueLifeAreaSchema`, with `description` as typed text. */
+export function createLifeAreaFormSchema(otherAreas: readonly LifeArea[]) {
+  const { entries } = createUniqueLifeAreaSchema(otherAreas);
+  return v.object({
+    ...entries,
     description: v.pipe(
       v.string(),
       v.transform((text): string | null => text),
-      description,
+      entries.description,
     ),
   });
 }

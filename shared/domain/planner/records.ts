@@ -2,24 +2,25 @@ import * as v from 'valibot';
 
 import { idSchema, instantSchema, localDateSchema } from '../fieldSchemas';
 import { intervalDaysSchema, weekdaysSchema } from './repeat';
-import { activityMetersSchema, focusTextSchema, PRIORITIES, taskInputSchema } from './task';
+import { activityMetersSchema, focusTextSchema, taskTemplateSchema } from './task';
 
 // The stored rows, column by column. The tables' CHECK constraints relate the columns.
 
-const templateEntries = {
-  id: idSchema,
-  title: taskInputSchema.entries.title,
-  notes: taskInputSchema.entries.notes,
-  priority: v.picklist(PRIORITIES),
-  lifeAreaId: v.nullable(idSchema),
+const plainTemplateSchema = v.omit(taskTemplateSchema, ['activity']);
+
+export const templateRecordSchema = v.object({
+  ...v.required(plainTemplateSchema, ['priority', 'lifeAreaId']).entries,
   activityKind: v.nullable(v.picklist(['run', 'meditation', 'training'])),
   activityMeters: v.nullable(activityMetersSchema),
   activityCategoryId: v.nullable(idSchema),
-  sortIndex: v.pipe(v.number(), v.safeInteger()),
-};
+});
+
+const sortIndexSchema = v.pipe(v.number(), v.safeInteger());
 
 export const taskRecordSchema = v.object({
-  ...templateEntries,
+  id: idSchema,
+  ...templateRecordSchema.entries,
+  sortIndex: sortIndexSchema,
   dueDate: localDateSchema,
   seriesId: v.nullable(idSchema),
   occurrenceDate: v.nullable(localDateSchema),
@@ -28,16 +29,22 @@ export const taskRecordSchema = v.object({
   deletedAt: v.nullable(instantSchema),
 });
 
-export const seriesRecordSchema = v.object({
-  ...templateEntries,
+/** The fields of a series besides its template. */
+export const seriesEntries = {
+  id: idSchema,
+  sortIndex: sortIndexSchema,
   rule: v.picklist(['daily', 'weekdays', 'weekly', 'everyN']),
-  /** Stored as JSON text. */
   weekdays: weekdaysSchema,
   intervalDays: v.nullable(intervalDaysSchema),
   startDate: localDateSchema,
   endDate: v.nullable(localDateSchema),
   generatedUntil: v.nullable(localDateSchema),
-});
+};
+
+export const seriesRecordSchema = v.object({ ...seriesEntries, ...templateRecordSchema.entries });
+
+export type TemplateRecord = v.InferOutput<typeof templateRecordSchema>;
+export type SeriesRecord = v.InferOutput<typeof seriesRecordSchema>;
 
 export const dayFocusRecordSchema = v.object({
   date: localDateSchema,

@@ -41,7 +41,8 @@ const taskActivitySchema = v.variant('kind', [
 /** The activity that completes a task when it is saved. */
 export type TaskActivity = v.InferOutput<typeof taskActivitySchema>;
 
-export const taskInputSchema = v.object({
+/** The fields that a series copies to each of its occurrences. Each but `activity` is a column. */
+export const taskTemplateSchema = v.object({
   title: v.pipe(
     v.string(),
     v.transform(toSingleLine),
@@ -51,6 +52,10 @@ export const taskInputSchema = v.object({
   priority: v.optional(v.picklist(PRIORITIES), 'none'),
   lifeAreaId: v.optional(v.nullable(idSchema), null),
   activity: v.optional(v.nullable(taskActivitySchema), null),
+});
+
+export const taskInputSchema = v.object({
+  ...taskTemplateSchema.entries,
   dueDate: localDateSchema,
   repeat: v.optional(v.nullable(repeatSchema), null),
 });
@@ -60,8 +65,7 @@ export type TaskInput = v.InferInput<typeof taskInputSchema>;
 
 export type TaskValues = v.InferOutput<typeof taskInputSchema>;
 
-/** The fields that a series copies to each of its occurrences. */
-export type TaskTemplate = Omit<TaskValues, 'dueDate' | 'repeat'>;
+export type TaskTemplate = v.InferOutput<typeof taskTemplateSchema>;
 
 /** Empty text means that the day has no focus. */
 export const focusTextSchema = v.pipe(

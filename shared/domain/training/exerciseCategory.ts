@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 
-import { toNameKey } from '@/shared/utils/text';
-
-import { colorSchema, createRequiredTextSchema, idSchema } from '../fieldSchemas';
+import { checkUniqueName, colorSchema, createRequiredTextSchema, idSchema } from '../fieldSchemas';
 
 const MAX_NAME_LENGTH = 30;
 
@@ -16,14 +14,13 @@ export type ExerciseCategory = v.InferOutput<typeof exerciseCategorySchema>;
 
 /** Adds the rule that the name differs from those of `otherCategories`, ignoring case. */
 export function createUniqueCategorySchema(otherCategories: readonly ExerciseCategory[]) {
-  const usedNameKeys = otherCategories.map((category) => toNameKey(category.name));
   return v.object({
     ...exerciseCategorySchema.entries,
     name: v.pipe(
       exerciseCategorySchema.entries.name,
-      v.check(
-        (name) => !usedNameKeys.includes(toNameKey(name)),
-        'You already have a category with this name. Choose another.',
+      checkUniqueName(
+        otherCategories,
+        () => 'You already have a category with this name. Choose another.',
       ),
     ),
   });

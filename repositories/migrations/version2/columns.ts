@@ -1,5 +1,3 @@
-// Released migrations embed these definitions, so changing one requires a new migration.
-
 export function defineDateColumn(name: string): string {
   return `${name} TEXT CHECK (${name} IS date(${name}))`;
 }
@@ -11,8 +9,3 @@ export function defineLocalDateColumns(instantColumn: string): string {
       date(${instantColumn} / 1000 + utcOffsetMinutes * 60, 'unixepoch')
     ) STORED`;
 }
-
-/** `nameKey` holds `toNameKey(name)`, because SQLite's NOCASE collation folds only ASCII. */
-export const NAME_AND_COLOR_COLUMNS = `name TEXT NOT NULL CHECK (name <> ''),
-  nameKey TEXT NOT NULL UNIQUE,
-  color TEXT NOT NULL CHECK (color GLOB '#[0-9A-F][0-9A-F][0-9A-F][0-9A-F][0-9A-F][0-9A-F]')`;

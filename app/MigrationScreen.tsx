@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { SPACING } from '@/shared/constants/layout';
+
+import { ThemedRoot } from './ThemedRoot';
+
+const TITLE = 'Updating your data';
+
+/** Replaces the splash screen while a migration takes long. Needs no services. */
+export function MigrationScreen({ fraction }: { fraction: number }) {
+  return (
+    <ThemedRoot appearance="system">
+      <View style={styles.screen}>
+        <EmptyState
+          icon="refresh-cw"
+          title={TITLE}
+          message="This happens once after an update, and keeps everything as it was."
+        />
+        <ProgressBar fraction={fraction} accessibilityLabel={TITLE} />
+      </View>
+    </ThemedRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center', padding: SPACING.xxxl },
+});

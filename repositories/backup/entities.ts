@@ -1,0 +1,69 @@
+import type * as v from 'valibot';
+
+import { LIFE_AREA_TABLE, MISSION_TABLE } from '../direction/tables';
+import { MANTRA_READ_TABLE, MANTRA_TABLE } from '../mantra/tables';
+import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/tables';
+import { NOTE_TABLE } from '../notes/tables';
+import { DAY_FOCUS_TABLE, TASK_TABLE } from '../planner/tables';
+import { DELETED_RUN_TABLE, RUN_EFFORT_TABLE, RUN_SEGMENT_TABLE } from '../runs/tables';
+import { SETTINGS_TABLE } from '../settings';
+import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from '../training/tables';
+import { createEntity, createRunChildEntity, type Entity } from './entity';
+import { RUN_ENTITY, RUN_POINT_ENTITY } from './runEntities';
+import { SERIES_ENTITY } from './seriesEntity';
+
+/**
+ * Every table, in the order of the file: each follows the tables that it references. Export and
+ * restore walk this list, and a test compares it with SQLite's schema.
+ */
+export const ENTITIES = {
+  Settings: createEntity(SETTINGS_TABLE),
+  Mission: createEntity(MISSION_TABLE),
+  LifeArea: createEntity(LIFE_AREA_TABLE),
+  ExerciseCategory: createEntity(EXERCISE_CATEGORY_TABLE),
+  ExerciseEntry: createEntity(EXERCISE_ENTRY_TABLE),
+  RepeatSeries: SERIES_ENTITY,
+  Task: createEntity(TASK_TABLE),
+  DayFocus: createEntity(DAY_FOCUS_TABLE),
+  MeditationSession: createEntity(MEDITATION_SESSION_TABLE),
+  MeditationTimer: createEntity(MEDITATION_TIMER_TABLE),
+  Mantra: createEntity(MANTRA_TABLE),
+  MantraRead: createEntity(MANTRA_READ_TABLE),
+  Note: createEntity(NOTE_TABLE),
+  DeletedRun: createEntity(DELETED_RUN_TABLE),
+  Run: RUN_ENTITY,
+  RunEffort: createRunChildEntity(RUN_EFFORT_TABLE),
+  RunSegment: createRunChildEntity(RUN_SEGMENT_TABLE),
+  RunPoint: RUN_POINT_ENTITY,
+} satisfies Record<string, Entity>;
+
+export type EntityName = keyof typeof ENTITIES;
+
+/** The entities with one row for each record. Run points are stored in blocks. */
+export type RowEntityName = Exclude<EntityName, 'RunPoint'>;
+
+export type BackupRecord<Name extends EntityName = EntityName> = v.InferOutput<
+  (typeof ENTITIES)[Name]['schema']
+>;
+
+/** Consecutive records of one entity. */
+export interface RecordBatch<Name extends EntityName = EntityName> {
+  entityName: Name;
+  records: BackupRecord<Name>[];
+}
+
+export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
+
+export function isEntityName(key: string): key is EntityName {
+  return (ENTITY_NAMES as string[]).includes(key);
+}
+
+/** Returns the entities that a backup of `version` has. */
+export function listEntityNames(version: number): EntityName[] {
+  return ENTITY_NAMES.filter((name) => (ENTITIES[name].sinceVersion ?? 1) <= version);
+}
+
+/** Returns the name under which a backup has the rows of `tableName`. */
+export function getEntityName(tableName: string): string {
+  return ENTITY_NAMES.find((name) => ENTITIES[name].tableName === tableName) ?? tableName;
+}

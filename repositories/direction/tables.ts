@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+
+import { lifeAreaSchema } from '@/shared/domain/direction/lifeArea';
+import { missionSchema } from '@/shared/domain/direction/mission';
+import { singletonIdSchema } from '@/shared/domain/fieldSchemas';
+import { toNameKey } from '@/shared/utils/text';
+
+import { defineTable } from '../defineTable';
+
+export const MISSION_TABLE = defineTable({
+  name: 'Mission',
+  schema: v.object({ id: singletonIdSchema, ...missionSchema.entries }),
+});
+
+export const LIFE_AREA_TABLE = defineTable({
+  name: 'LifeArea',
+  schema: lifeAreaSchema,
+  deriveColumns: ({ name }) => ({ nameKey: toNameKey(name) }),
+});

@@ -1,0 +1,17 @@
+import {
+  meditationSessionSchema,
+  meditationTimerSchema,
+} from '@/shared/domain/meditation/meditationSession';
+
+import { defineTable } from '../defineTable';
+
+export const MEDITATION_SESSION_TABLE = defineTable({
+  name: 'MeditationSession',
+  schema: meditationSessionSchema,
+});
+
+export const MEDITATION_TIMER_TABLE = defineTable({
+  name: 'MeditationTimer',
+  schema: meditationTimerSchema,
+  deriveColumns: () => ({ id: 1 }),
+});

@@ -1,0 +1,19 @@
+import type { MigrationStep, RecordUpgrade } from '../migrationStep';
+import { PLANNER_STEPS } from './planner';
+import { TRAINING_STEPS } from './training';
+
+/**
+ * Fill in what version 2 derives from version 1 records. They run on the version 2 schema, at the
+ * end of the migration and after the restore of a version 1 backup.
+ */
+export const VERSION_2_RECORD_UPGRADES: RecordUpgrade[] = [];
+
+export const VERSION_2_STEPS: MigrationStep[] = [
+  'DROP TRIGGER CreateLifeAreaHandle',
+  'DROP TRIGGER CreateCategoryHandle',
+  ...TRAINING_STEPS,
+  ...PLANNER_STEPS,
+  'DROP TABLE LifeAreaHandle',
+  'DROP TABLE CategoryHandle',
+  ...VERSION_2_RECORD_UPGRADES,
+];

@@ -1,0 +1,76 @@
+import { rebuildTable, type MigrationStep } from '../migrationStep';
+import { defineDateColumn } from './columns';
+
+/** The fields that a series copies to each of its occurrences. */
+const TEMPLATE_DEFINITION = `title TEXT NOT NULL CHECK (title <> ''),
+  notes TEXT,
+  priority TEXT NOT NULL CHECK (priority IN ('high', 'medium', 'low', 'none')),
+  lifeAreaId TEXT REFERENCES LifeArea (id) ON DELETE SET NULL,
+  activityKind TEXT CHECK (activityKind IN ('run', 'meditation', 'training')),
+  activityMeters INTEGER CHECK (activityMeters IS NULL OR (activityMeters > 0 AND activityKind IS 'run')),
+  activityCategoryId TEXT REFERENCES ExerciseCategory (id)
+    CHECK ((activityCategoryId IS NOT NULL) = (activityKind IS 'training'))`;
+
+const CATEGORY_ID = '(SELECT categoryId FROM CategoryHandle WHERE handle = activityCategoryHandle)';
+
+/** Version 1 refers to an area or a category by a handle, which leads to null once it is deleted. */
+const RESOLVED_HANDLES = {
+  lifeAreaId: '(SELECT lifeAreaId FROM LifeAreaHandle WHERE handle = lifeAreaHandle)',
+  activityCategoryId: CATEGORY_ID,
+  activityKind: `iif(${CATEGORY_ID} IS NULL, nullif(activityKind, 'training'), activityKind)`,
+};
+
+const SERIES_STEPS = rebuildTable({
+  tableName: 'RepeatSeries',
+  definition: `
+    id TEXT PRIMARY KEY,
+    ${TEMPLATE_DEFINITION},
+    sortIndex INTEGER NOT NULL,
+    rule TEXT NOT NULL CHECK (rule IN ('daily', 'weekdays', 'weekly', 'everyN')),
+    -- JSON array of ISO weekdays: 1 is Monday.
+    weekdays TEXT NOT NULL CHECK ((json_array_length(weekdays) > 0) = (rule = 'weekly')),
+    intervalDays INTEGER CHECK (intervalDays BETWEEN 1 AND 365),
+    -- The date from which the current rule applies. A rule change moves it.
+    ${defineDateColumn('startDate')} NOT NULL,
+    ${defineDateColumn('endDate')},
+    -- Every occurrence up to this date has been created. NULL before the first one.
+    ${defineDateColumn('generatedUntil')},
+    CHECK ((intervalDays IS NOT NULL) = (rule = 'everyN'))`,
+  keptColumns: `id, title, notes, priority, activityMeters, sortIndex, rule, weekdays, intervalDays,
+    startDate, endDate, generatedUntil`,
+  computedColumns: RESOLVED_HANDLES,
+});
+
+const TASK_STEPS = rebuildTable({
+  tableName: 'Task',
+  definition: `
+    id TEXT PRIMARY KEY,
+    ${TEMPLATE_DEFINITION},
+    sortIndex INTEGER NOT NULL,
+    ${defineDateColumn('dueDate')} NOT NULL,
+    seriesId TEXT REFERENCES RepeatSeries (id),
+    -- The date that the series generated this row for. It stays fixed when dueDate changes.
+    ${defineDateColumn('occurrenceDate')},
+    completedAt INTEGER,
+    createdAt INTEGER NOT NULL,
+    deletedAt INTEGER,
+    UNIQUE (seriesId, occurrenceDate),
+    CHECK ((seriesId IS NULL) = (occurrenceDate IS NULL))`,
+  keptColumns: `id, title, notes, priority, activityMeters, sortIndex, dueDate, seriesId,
+    occurrenceDate, completedAt, createdAt, deletedAt`,
+  computedColumns: RESOLVED_HANDLES,
+});
+
+export const PLANNER_STEPS: MigrationStep[] = [
+  ...SERIES_STEPS,
+  ...TASK_STEPS,
+  'CREATE INDEX TaskByDueDate ON Task (dueDate)',
+  'CREATE INDEX TaskBySeries ON Task (seriesId, dueDate) WHERE seriesId IS NOT NULL',
+  `CREATE INDEX SingleTaskByCompletion ON Task (completedAt, dueDate)
+   WHERE seriesId IS NULL AND deletedAt IS NULL`,
+  `CREATE INDEX TaskByLifeArea ON Task (lifeAreaId, seriesId, deletedAt, completedAt, dueDate)
+   WHERE lifeAreaId IS NOT NULL`,
+  `CREATE INDEX TaskByActivityCategory ON Task (activityCategoryId)
+   WHERE activityCategoryId IS NOT NULL`,
+  'CREATE INDEX DeletedTask ON Task (deletedAt) WHERE deletedAt IS NOT NULL',
+];
