@@ -18,6 +18,9 @@ const STYLES = `
 input, textarea { outline: none; min-width: 0; }
 textarea { field-sizing: content; }
 
+/* A phone scrolls from a view with a horizontal gesture. Gesture Handler stops that in a browser. */
+[role="radiogroup"] { touch-action: pan-y !important; }
+
 * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
 
 @media (min-width: 600px) {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import type { ReorderProps } from '@/shared/components/reorderProps';
+import type { AccessibilityAction } from '@/shared/components/accessibilityActions';
+import { getSortableButtonProps } from '@/shared/components/SortableList';
 import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
 import { Touchable } from '@/shared/components/Touchable';
@@ -15,10 +16,10 @@ import { WeekProgressBar } from './WeekProgressBar';
 
 interface RoadmapRowProps {
   area: LifeAreaProgress;
-  reorderProps: ReorderProps;
+  moveActions: readonly AccessibilityAction[];
 }
 
-export function RoadmapRow({ area, reorderProps }: RoadmapRowProps) {
+export function RoadmapRow({ area, moveActions }: RoadmapRowProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
@@ -26,7 +27,7 @@ export function RoadmapRow({ area, reorderProps }: RoadmapRowProps) {
   return (
     <Touchable
       accessibilityLabel={[area.name, area.description, progressText].filter(Boolean).join(', ')}
-      {...reorderProps}
+      {...getSortableButtonProps(moveActions)}
       onPress={() => navigation.navigate('LifeArea', { lifeAreaId: area.id })}
       style={styles.row}
     >

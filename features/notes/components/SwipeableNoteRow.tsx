@@ -1,10 +1,10 @@
 import { runWrite, useServices } from '@/features/core';
 import { Divider } from '@/shared/components/Divider';
+import { SwipeableRow } from '@/shared/components/SwipeableRow';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 
 import { deleteNoteWithUndo } from '../deleteNoteWithUndo';
 import { NoteRow } from './NoteRow';
-import { SwipeToDelete } from './SwipeToDelete';
 
 interface SwipeableNoteRowProps {
   note: NoteListItem;
@@ -14,11 +14,19 @@ interface SwipeableNoteRowProps {
 
 export function SwipeableNoteRow({ note, terms, hasDivider }: SwipeableNoteRowProps) {
   const services = useServices();
-  const deleteNote = () => runWrite(() => deleteNoteWithUndo(services, note.id));
+
+  function deleteNote() {
+    services.adapters.haptics.playFeedback('light');
+    return runWrite(() => deleteNoteWithUndo(services, note.id));
+  }
+
   return (
-    <SwipeToDelete itemId={note.id} onDelete={deleteNote}>
+    <SwipeableRow
+      itemId={note.id}
+      actions={[{ label: 'Delete', icon: 'trash-2', color: 'danger', onPress: deleteNote }]}
+    >
       {hasDivider && <Divider />}
       <NoteRow note={note} terms={terms} onDelete={() => void deleteNote()} />
-    </SwipeToDelete>
+    </SwipeableRow>
   );
 }

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { runWrite, useServices } from '@/features/core';
 import { setTaskCompleted } from '@/repositories/planner/tasks';
-import type { ReorderProps } from '@/shared/components/reorderProps';
+import type { AccessibilityAction } from '@/shared/components/accessibilityActions';
+import { getSortableButtonProps } from '@/shared/components/SortableList';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -19,8 +20,8 @@ interface TaskRowProps {
   showsDate?: boolean;
   /** Adds a "Move to today" button while the task is open. */
   onMoveToToday?: (task: TaskListItem) => void;
-  /** Makes the row's main button the handle of a drag. */
-  reorderProps?: ReorderProps;
+  /** Given by a `SortableList`. */
+  moveActions?: readonly AccessibilityAction[];
 }
 
 /** A task that can be checked off, started and opened in the editor. */
@@ -28,7 +29,7 @@ export const TaskRow = memo(function TaskRow({
   task,
   showsDate,
   onMoveToToday,
-  reorderProps,
+  moveActions = [],
 }: TaskRowProps) {
   const services = useServices();
   const navigation = useStackNavigation();
@@ -55,7 +56,7 @@ export const TaskRow = memo(function TaskRow({
         onChange={(isChecked) => void setCompleted(isChecked)}
       />
       <SummaryButton
-        {...reorderProps}
+        {...getSortableButtonProps(moveActions)}
         summary={task}
         isCompleted={isCompleted}
         detail={showsDate ? formatter.formatRelativeDate(dueDate, 'short') : undefined}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -30,8 +30,6 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
   const mantraQuery = useMantraStatus();
   // The mantra card is above the tasks, and would shift them if it appeared later.
   const plan = mantraQuery.data || mantraQuery.hasError ? query.data : undefined;
-  // Earlier is usually below the fold, so the day's tasks paint first.
-  const earlierTasks = useDeferredValue(plan?.earlierTasks);
 
   return (
     <View style={styles.screen}>
@@ -64,13 +62,11 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
               isCompact={plan.earlierTasks.length > 0}
               scrollRef={scrollRef}
             />
-            {earlierTasks && (
-              <EarlierSection
-                tasks={earlierTasks}
-                hasMore={plan.hasMoreEarlierTasks}
-                onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
-              />
-            )}
+            <EarlierSection
+              tasks={plan.earlierTasks}
+              hasMore={plan.hasMoreEarlierTasks}
+              onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
+            />
             {plan.hasAnyTask && (
               <Button
                 label="Repeating tasks"

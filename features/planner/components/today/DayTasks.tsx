@@ -3,7 +3,6 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 
 import { Button } from '@/shared/components/Button';
-import { DeferredRows } from '@/shared/components/DeferredRows';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -16,7 +15,6 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { describeProgress } from '../../describeProgress';
 import { PagedTasks } from '../PagedTasks';
-import { TaskList } from '../TaskList';
 import { AllDoneNote } from './AllDoneNote';
 import { PriorityGroup } from './PriorityGroup';
 
@@ -86,9 +84,7 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
         />
       </SectionHeader>
       {totalCount === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
-      <DeferredRows items={tasks} renderInitialRows={(items) => <TaskList tasks={items} />}>
-        <PagedTasks tasks={tasks} renderTasks={renderGroups} />
-      </DeferredRows>
+      <PagedTasks tasks={tasks} renderTasks={renderGroups} />
       <AllDoneNote isAllDone={hasRatio && doneCount === totalCount} isToday={date === today} />
     </View>
   );

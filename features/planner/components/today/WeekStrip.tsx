@@ -94,7 +94,7 @@ export function WeekStrip({ date, progress, onSelectDate }: WeekStripProps) {
     },
   });
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <Animated.View role="radiogroup" aria-label="Day" style={[styles.strip, dragStyle]}>
         {listDates(getPeriodRange(date, 'week')).map((weekDate) => (
           <WeekDay
