@@ -1,19 +1,18 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/shared/components/Card';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import type { useMantraStatus } from '../hooks/useMantraStatus';
 import { MarkReadButton } from './MarkReadButton';
-import { PulseOnIncrease } from './PulseOnIncrease';
 
 /** The scaled text length above which the button moves below the mantra. */
-const MAX_INLINE_LENGTH = 56;
+const MAX_INLINE_LENGTH = 90;
 /** A long mantra collapses once it is read, which brings the day's tasks into view. */
 const READ_LINE_COUNT = 2;
 
@@ -24,20 +23,24 @@ interface PromptProps {
 }
 
 function Prompt({ label, icon, onPress }: PromptProps) {
+  const styles = useStyles();
   return (
-    <Touchable accessibilityLabel={label} onPress={() => onPress()}>
-      <Card style={styles.card}>
-        <Text color="textSecondary" style={styles.promptLabel}>
-          {label}
-        </Text>
-        <Icon name={icon} size={18} color="textSecondary" />
-      </Card>
+    <Touchable
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      style={[styles.card, styles.prompt]}
+    >
+      <Text variant="detail" color="textSecondary" style={styles.promptLabel}>
+        {label}
+      </Text>
+      <Icon name={icon} size={18} color="textSecondary" />
     </Touchable>
   );
 }
 
 /** The mantra on Today. `query` is the result of `useMantraStatus`. */
 export function MantraCard({ query }: { query: ReturnType<typeof useMantraStatus> }) {
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
   const { fontScale } = useWindowDimensions();
@@ -62,7 +65,7 @@ export function MantraCard({ query }: { query: ReturnType<typeof useMantraStatus
     currentStreak > 0 ? `${formatter.formatNumber(currentStreak)}-day streak` : 'Start a streak';
   const isStacked = text.length * fontScale > MAX_INLINE_LENGTH;
   return (
-    <Card style={[styles.card, isStacked && styles.stacked]}>
+    <View style={[styles.card, isStacked && styles.stacked]}>
       <Touchable
         accessibilityLabel={`Mantra: ${text}, ${streakText}`}
         accessibilityHint="Opens the calendar of read days"
@@ -71,31 +74,36 @@ export function MantraCard({ query }: { query: ReturnType<typeof useMantraStatus
         }
         style={styles.mantra}
       >
-        <Text numberOfLines={isReadToday && isStacked ? READ_LINE_COUNT : undefined}>{text}</Text>
-        <PulseOnIncrease value={currentStreak} style={styles.streak}>
-          <Text
-            variant="caption"
-            color={isReadToday ? 'accentText' : 'textSecondary'}
-            weight={isReadToday ? 'semibold' : 'regular'}
-          >
-            {streakText}
-          </Text>
-        </PulseOnIncrease>
+        <Text
+          variant="detail"
+          numberOfLines={isReadToday && isStacked ? READ_LINE_COUNT : undefined}
+        >
+          {text}
+        </Text>
       </Touchable>
       <MarkReadButton status={status} isCompact />
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: {
+    minHeight: TARGET_SIZE + SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
+    borderRadius: RADII.panel,
+    backgroundColor: colors.accentSurface,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  promptLabel: { flex: 1 },
-  mantra: { flexGrow: 1, flexShrink: 1, minHeight: TARGET_SIZE, justifyContent: 'center' },
-  streak: { alignSelf: 'flex-start' },
-});
+  prompt: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surfaceRaised },
+  promptLabel: { flex: 1, paddingVertical: SPACING.sm },
+  mantra: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
+}));

@@ -7,6 +7,7 @@ import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 const RIPPLE_DURATION_MS = 650;
@@ -16,7 +17,7 @@ const BADGE_MIN_WIDTH = 96;
 
 interface MarkReadButtonProps {
   status: MantraStatus;
-  /** For the card on Today, where a wider read state would rewrap the mantra. */
+  /** For the card on Today, which shows the streak in the button's place. */
   isCompact?: boolean;
 }
 
@@ -24,6 +25,7 @@ interface MarkReadButtonProps {
 export function MarkReadButton({ status, isCompact = false }: MarkReadButtonProps) {
   const styles = useStyles();
   const services = useServices();
+  const { formatter } = useLocalContext();
   const runExclusiveWrite = useExclusiveWrite();
   const rippleProgress = useSharedValue(1);
   const rippleStyle = useAnimatedStyle(() => ({
@@ -46,15 +48,22 @@ export function MarkReadButton({ status, isCompact = false }: MarkReadButtonProp
       <Animated.View style={[styles.ripple, rippleStyle]} />
       {status.isReadToday ? (
         <View style={styles.badge}>
-          <Icon name="check" size={16} color="accentText" />
-          <Text variant="label" color="accentText">
-            {isCompact ? 'Read' : 'Read today'}
-          </Text>
+          <View style={styles.badgeTitle}>
+            <Icon name="check" size={16} color="accentText" />
+            <Text variant="label" color="accentText">
+              {isCompact ? 'Read' : 'Read today'}
+            </Text>
+          </View>
+          {isCompact && (
+            <Text variant="small" color="accentText">
+              {`${formatter.formatNumber(status.currentStreak)}-day streak`}
+            </Text>
+          )}
         </View>
       ) : (
         <Button
           label="Mark read"
-          variant={isCompact ? 'tonal' : 'primary'}
+          variant={isCompact ? 'plain' : 'primary'}
           onPress={() => void runExclusiveWrite(markRead)}
         />
       )}
@@ -73,12 +82,11 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     minWidth: BADGE_MIN_WIDTH,
     minHeight: TARGET_SIZE,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.accentSurface,
   },
+  badgeTitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));

@@ -8,14 +8,12 @@ import { searchNotes } from '@/repositories/notes/noteLists';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { RecyclerList } from '@/shared/components/RecyclerList';
+import { SEARCH_DEBOUNCE_MS, SearchField } from '@/shared/components/SearchField';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
 
-import { SearchField } from './SearchField';
 import { SwipeableNoteRow } from './SwipeableNoteRow';
-
-const SEARCH_DEBOUNCE_MS = 120;
 
 function SearchResults({ query }: { query: string }) {
   const terms = parseSearchTerms(query);
@@ -61,13 +59,19 @@ export function NoteList() {
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   return (
     <>
-      <SearchField value={query} onChange={setQuery} />
+      <SearchField
+        label="Search notes"
+        style={styles.searchField}
+        value={query}
+        onChange={setQuery}
+      />
       <SearchResults query={debouncedQuery} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  searchField: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.md },
   list: { paddingBottom: SPACING.xxl },
   noResults: { paddingHorizontal: SCREEN_GUTTER },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { HighlightedText } from '@/shared/components/HighlightedText';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { SPACING } from '@/shared/constants/layout';
@@ -9,8 +10,6 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { formatEditTime } from '../formatEditTime';
-import { HighlightedText } from './HighlightedText';
-
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface NoteRowProps {

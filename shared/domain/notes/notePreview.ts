@@ -22,7 +22,7 @@ interface NotePreview {
 /** The most code points before a match that keep it visible in one line on a narrow phone. */
 const MAX_PREFIX_LENGTH = 20;
 
-function splitLines(text: string): string[] {
+export function splitLines(text: string): string[] {
   return text
     .split(/[\r\n]/)
     .map((line) => line.trim())
@@ -39,7 +39,10 @@ function shortenPrefix(prefix: string): string {
 }
 
 /** Returns the first of `lines` that matches, starting shortly before the match. */
-function findMatchingLine(lines: readonly string[], terms: readonly string[]): string | null {
+export function findMatchingLine(
+  lines: readonly string[],
+  terms: readonly string[],
+): string | null {
   for (const line of lines) {
     const [firstSpan, secondSpan] = splitAtMatches(line, terms);
     if (firstSpan?.isMatch) {

@@ -1,24 +1,32 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/shared/components/Icon';
-import { IconButton } from '@/shared/components/IconButton';
-import { TextInput } from '@/shared/components/TextInput';
-import { RADII, SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { RADII, SPACING } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
+
+/** A search runs once typing has paused for this long. */
+export const SEARCH_DEBOUNCE_MS = 120;
+
 interface SearchFieldProps {
+  label: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, autoFocus, style }: SearchFieldProps) {
   const styles = useStyles();
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
-        accessibilityLabel="Search notes"
-        placeholder="Search notes"
+        accessibilityLabel={label}
+        placeholder={label}
+        autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
@@ -43,8 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginHorizontal: SCREEN_GUTTER,
-    marginBottom: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderRadius: RADII.pill,
