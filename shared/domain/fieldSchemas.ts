@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { normalizeDigits } from '@/shared/utils/digits';
 import { UserError } from '@/shared/utils/errors';
 import { toNameKey, truncateText } from '@/shared/utils/text';
 
@@ -86,9 +87,11 @@ export function createIntegerSchema(min: number, max: number, message: string) {
   );
 }
 
-/** Parses typed text with `.` or `,` as the decimal separator. Returns NaN for any other text. */
+/** Parses a typed number in any locale's digits and decimal mark. Returns NaN for other text. */
 export function parseDecimal(text: string): number {
-  const normalizedText = text.normalize('NFKC').trim().replace(',', '.');
+  // Pasted text can hold invisible direction marks.
+  const visibleText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const normalizedText = normalizeDigits(visibleText).trim().replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }
 

@@ -46,6 +46,16 @@ export interface Formatter {
   formatCount: (count: number, singular: string, plural?: string) => string;
 }
 
+/**
+ * Month grids and periods are Gregorian, also where the locale's default calendar is not. The tag
+ * carries the choice, because Hermes on iOS ignores the `calendar` option.
+ */
+function setGregorianCalendar(languageTag: string): string {
+  const [baseTag, keywords] = languageTag.split('-u-');
+  const otherKeywords = keywords ? `-${keywords}`.replace(/-ca(-\w{3,8})+/, '') : '';
+  return `${baseTag ?? languageTag}-u-ca-gregory${otherKeywords}`;
+}
+
 export function createFormatter(locale: LocaleSettings, today: LocalDate): Formatter {
   const { languageTag, uses24HourClock } = locale;
   // Constructing an Intl format is slow on Hermes, so each one is built once, at its first use.
@@ -53,10 +63,9 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
   const numberFormats = new Map<number, Intl.NumberFormat>();
 
   function formatUtc(instant: number, cacheKey: string, options: Intl.DateTimeFormatOptions) {
-    // Month grids and periods are Gregorian, also where the locale's default calendar is not.
     const format =
       dateFormats.get(cacheKey) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+      new Intl.DateTimeFormat(setGregorianCalendar(languageTag), { ...options, timeZone: 'UTC' });
     dateFormats.set(cacheKey, format);
     return format.format(instant);
   }

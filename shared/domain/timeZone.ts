@@ -29,8 +29,17 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+/** A phone without a named zone reports `GMT+08:00` (Android) or `GMT+0800` (iOS). */
+const FIXED_OFFSET_ZONE = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d{2})?$/;
+
 /** Returns the minutes by which `timeZone` is ahead of UTC at `instant`. */
 export function getUtcOffsetMinutes(instant: number, timeZone: string): number {
+  // Intl throws a RangeError for such a zone.
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET_ZONE.exec(timeZone) ?? [];
+  if (sign) {
+    const offsetMinutes = Number(hours) * 60 + Number(minutes);
+    return sign === '-' ? 0 - offsetMinutes : offsetMinutes;
+  }
   // Hermes only approximates formatToParts on iOS, so this parses the en-US `M/D/YYYY, HH:mm`.
   const fields = getWallClockFormat(timeZone).format(instant).split(/\D+/).map(Number);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;

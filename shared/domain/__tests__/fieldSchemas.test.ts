@@ -11,6 +11,19 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toBe(7.5);
   });
 
+  it.each(['٢٠', '۲۰', '२०', '২০', '၂၀', '\u200F٢٠'])('parses "%s" as 20', (text) => {
+    expect(parseDecimal(text)).toBe(20);
+  });
+
+  it('reads a number as each numbering system and decimal mark writes it', () => {
+    const positionalTags = ['ar-EG', 'fa-IR', 'mr-IN', 'bn-BD', 'my-MM', 'dz-BT', 'ff-Adlm', 'de'];
+    const texts = positionalTags.map((tag) =>
+      (12345.6789).toLocaleString(tag, { useGrouping: false, maximumFractionDigits: 4 }),
+    );
+
+    expect(new Set(texts.map(parseDecimal))).toEqual(new Set([12345.6789]));
+  });
+
   it.each(['', '1e3', '-1', '1,2,3', '0x10', 'five'])('returns NaN for "%s"', (text) => {
     expect(parseDecimal(text)).toBeNaN();
   });

@@ -22,6 +22,12 @@ describe('createFormatter', () => {
     expect(createLocaleFormatter('th-TH').formatDate('2027-01-21', 'monthYear')).toContain('2027');
   });
 
+  it('replaces the calendar that a language tag names, and keeps its digits', () => {
+    const formatter = createLocaleFormatter('en-CA-u-ca-islamic-umalqura-nu-arab');
+
+    expect(formatter.formatDate('2027-01-21', 'monthYear')).toBe('January ٢٠٢٧');
+  });
+
   it('accepts a language tag with Android’s regional preferences', () => {
     const formatter = createLocaleFormatter('en-GB-u-fw-mon-mu-celsius');
 

@@ -9,6 +9,10 @@ describe('getUtcOffsetMinutes', () => {
     ['America/New_York', '2027-03-14T06:59:59Z', -300],
     ['America/New_York', '2027-03-14T07:00:00Z', -240],
     ['Asia/Kathmandu', '2027-01-10T18:15:30Z', 345],
+    ['GMT+08:00', '2027-01-21T09:00:00Z', 480],
+    ['GMT-0330', '2027-01-21T09:00:00Z', -210],
+    ['GMT+5', '2027-01-21T09:00:00Z', 300],
+    ['Etc/GMT+8', '2027-01-21T09:00:00Z', -480],
   ])('in %s at %s is %d', (timeZone, isoTime, expectedMinutes) => {
     expect(getUtcOffsetMinutes(Date.parse(isoTime), timeZone)).toBe(expectedMinutes);
   });

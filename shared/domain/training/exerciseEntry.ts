@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Clock } from '@/shared/types/clock';
+import { normalizeDigits } from '@/shared/utils/digits';
 
 import {
   createIntegerSchema,
@@ -54,7 +55,9 @@ export type ExerciseEntryInput = v.InferOutput<ReturnType<typeof createEntryInpu
 
 /** Returns null for blank text. Ignores a thousands separator, so that "1,000" is not read as 1. */
 function parseCount(text: string): number | null {
-  const digits = text.trim().replace(/^(\d{1,3})[.,\s](\d{3})$/, '$1$2');
+  const digits = normalizeDigits(text)
+    .trim()
+    .replace(/^(\d{1,3})[.,\s'’](\d{3})$/, '$1$2');
   return digits === '' ? null : parseDecimal(digits);
 }
 
