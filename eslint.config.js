@@ -11,6 +11,11 @@ const COLOR_LITERAL = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
 const COLOR_MESSAGE = 'Use a token from shared/constants instead of a colour literal.';
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_MESSAGE = 'Production code must not access the network.';
+const VIEW = 'JSXOpeningElement[name.name="View"]';
+const NATIVE_VIEW_PROP =
+  '/^(pointerEvents|accessibilityElementsHidden|importantForAccessibility|onAccessibilityEscape|aria-live)$/';
+const FLATTENED_VIEW = `${VIEW}:has(JSXAttribute[name.name=${NATIVE_VIEW_PROP}]):not(:has(JSXAttribute[name.name=/^(collapsable|accessible)$/]))`;
+const FLATTENED_VIEW_MESSAGE = 'Add collapsable={false}, or Fabric flattens this View.';
 const PREVIEW_MESSAGE = 'Pass a stand-in from dev/ instead of branching on the environment.';
 
 module.exports = defineConfig([
@@ -60,6 +65,7 @@ module.exports = defineConfig([
         { selector: `Literal[value=${COLOR_LITERAL}]`, message: COLOR_MESSAGE },
         { selector: `TemplateElement[value.raw=${COLOR_LITERAL}]`, message: COLOR_MESSAGE },
         { selector: 'BinaryExpression > Literal[value="web"]', message: PREVIEW_MESSAGE },
+        { selector: FLATTENED_VIEW, message: FLATTENED_VIEW_MESSAGE },
       ],
     },
   },

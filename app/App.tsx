@@ -10,10 +10,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import type { Services } from '@/services/createServices';
 import type { ServicesLoader } from '@/services/createServicesLoader';
+import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { getUserMessage, logError } from '@/shared/utils/errors';
 
 import { AppProviders } from './AppProviders';
-import { ErrorBoundary } from './ErrorBoundary';
 import { FailureScreen } from './FailureScreen';
 import { MigrationScreen } from './MigrationScreen';
 import { RootNavigator } from './RootNavigator';
@@ -26,6 +26,16 @@ const OPEN_FAILURE_MESSAGE =
 const SLOW_LAUNCH_MS = 1000;
 
 type Startup = { services: Services } | { failureMessage: string };
+
+function renderAppFailure(retry: () => void) {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      message="Everything you saved is still on this phone."
+      onRetry={retry}
+    />
+  );
+}
 
 export function App({ loadServices }: { loadServices: ServicesLoader }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -70,7 +80,7 @@ export function App({ loadServices }: { loadServices: ServicesLoader }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           {'services' in startup ? (
-            <ErrorBoundary>
+            <ErrorBoundary renderFallback={renderAppFailure}>
               <AppProviders services={startup.services}>
                 <RootNavigator />
               </AppProviders>

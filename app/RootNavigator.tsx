@@ -9,6 +9,7 @@ import { useSheetStore } from '@/shared/components/overlays/sheetStore';
 import { ToastHost } from '@/shared/components/overlays/ToastHost';
 import type { ScreenRegistry, StackRoutes } from '@/shared/types/navigation';
 
+import { ScreenBoundary } from './ScreenBoundary';
 import { SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
@@ -31,11 +32,18 @@ function Screens() {
   const isCovered = useSheetStore((state) => state.openSheetCount > 0);
   return (
     <View
+      // Fabric would flatten this view while it is not hidden, and re-parent the native stack.
+      collapsable={false}
       style={{ flex: 1 }}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenBoundary hasBackButton={route.name !== 'Tabs'}>{children}</ScreenBoundary>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {SCREEN_NAMES.map((name) => renderScreen(name, SCREENS[name]))}
       </Stack.Navigator>

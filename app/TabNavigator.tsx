@@ -7,6 +7,7 @@ import { TodayScreen } from '@/features/planner';
 import { RunListScreen } from '@/features/runs';
 import type { TabRoutes } from '@/shared/types/navigation';
 
+import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -15,6 +16,9 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ScreenBoundary hasBackButton={false}>{children}</ScreenBoundary>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

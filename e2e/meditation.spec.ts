@@ -2,17 +2,6 @@ import { getFigure, openLogSegment, saveForm, selectDate } from './support/log';
 import { startTimer, stopTimer } from './support/meditation';
 import { expect, test } from './support/test';
 
-const DOUBLE_TAP_INTERVAL_MS = 120;
-
-/** Touches the button's position twice, whatever is there the second time. */
-async function doubleTapButton(app, name) {
-  await app.getButton(name).tap({ trial: true });
-  const { x, y, width, height } = await app.getButton(name).boundingBox();
-  await app.page.touchscreen.tap(x + width / 2, y + height / 2);
-  await app.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-  await app.page.touchscreen.tap(x + width / 2, y + height / 2);
-}
-
 test.describe('meditation', () => {
   test('a timer survives a restart past midnight, and a double tap saves it once', async ({
     app,
@@ -23,7 +12,7 @@ test.describe('meditation', () => {
     await openLogSegment(app, 'Calm');
     await app.setTime('2027-01-22T00:10:00Z');
 
-    await doubleTapButton(app, 'Stop');
+    await app.doubleTap(app.getButton('Stop'));
 
     await expect(app.getButton(/^Yesterday, 20 minutes, 23:50$/)).toHaveCount(1);
     expect(await app.selectRows('SELECT * FROM MeditationTimer')).toEqual([]);

@@ -88,7 +88,32 @@ describe('start-up failure', () => {
   });
 });
 
-describe('render error', () => {
+describe('render error in one screen', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    adapters.TimePicker = () => {
+      throw new Error('TimePicker failed');
+    };
+    await renderApp();
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Log' }));
+    await fireEvent.press(await screen.findByRole('button', { name: 'Add training' }));
+    await screen.findByText('This screen didn’t open');
+  });
+
+  it('leaves the screen below usable', async () => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('button', { name: 'Add training' })).toBeOnTheScreen();
+  });
+
+  it('leads to Export', async () => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Export all data' }));
+
+    expect(await screen.findByRole('heading', { name: /^Export/ })).toBeOnTheScreen();
+  });
+});
+
+describe('render error above the screens', () => {
   beforeEach(() => {
     jest.spyOn(console, 'error').mockImplementation();
     jest.spyOn(adapters, 'getLocale').mockImplementation(() => {

@@ -2,6 +2,11 @@ import { expect } from '../support/test';
 
 export const FAILURE_SCENES = {
   async visitAppFailure(app, capture) {
+    await app.injectRenderFault();
+    await app.openTab('Log');
+    await app.tapButton('Add training');
+    await capture('screen');
+
     await app.injectFault('FROM Settings');
     // A new revision makes the app read its settings again.
     await app.page.evaluate(async () => {

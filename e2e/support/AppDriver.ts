@@ -7,6 +7,23 @@ const START_TIME = '2027-01-21T09:00:00Z';
 
 const DRAG_STEP_COUNT = 12;
 const FRAME_MS = 20;
+const DOUBLE_TAP_INTERVAL_MS = 120;
+
+/**
+ * Runs in the page. A test taps faster than a person, and the app would take two taps at one
+ * position for a double tap. Each tap therefore reports a time `tapIntervalMs` after the last one.
+ */
+function installTapClock() {
+  let timeStamp = 0;
+  globalThis.addEventListener(
+    'click',
+    (event) => {
+      timeStamp += globalThis.tapIntervalMs ?? 1000;
+      Object.defineProperty(event, 'timeStamp', { value: timeStamp });
+    },
+    { capture: true },
+  );
+}
 
 /** Operates the preview as a user does, and its stand-ins through the `devTools` global. */
 export class AppDriver {
@@ -19,6 +36,7 @@ export class AppDriver {
       const clockState = { anchorTime, anchorSystemTime: Date.now() };
       localStorage['daystride.clock'] ??= JSON.stringify(clockState);
     }, Date.parse(START_TIME));
+    await this.page.addInitScript(installTapClock);
     await this.page.goto('/');
     await this.waitUntilReady();
   }
@@ -54,6 +72,20 @@ export class AppDriver {
 
   async tapButton(name: string | RegExp) {
     await this.getButton(name).tap();
+  }
+
+  /** Touches the position of `target` twice, whatever is there the second time. */
+  async doubleTap(target: Locator) {
+    await target.tap({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const tapPosition = async () => {
+      await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+      await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    };
+    await tapPosition();
+    await this.page.evaluate((value) => (globalThis.tapIntervalMs = value), DOUBLE_TAP_INTERVAL_MS);
+    await tapPosition();
+    await this.page.evaluate(() => delete globalThis.tapIntervalMs);
   }
 
   /** Taps a button in the open dialog or sheet. */
@@ -148,6 +180,16 @@ export class AppDriver {
       (fragment) => globalThis.devTools.adapters.faults.failWhen((sql) => sql.includes(fragment)),
       sqlFragment,
     );
+  }
+
+  /** Makes each screen with a time picker throw while it renders. */
+  async injectRenderFault() {
+    this.areFaultsInjected = true;
+    await this.page.evaluate((message) => {
+      globalThis.devTools.adapters.TimePicker = () => {
+        throw new Error(message);
+      };
+    }, DISK_FULL_MESSAGE);
   }
 
   async clearFaults() {

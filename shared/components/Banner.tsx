@@ -20,7 +20,11 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, children }: BannerProps) {
   const { colors } = useTheme();
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
+    >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}

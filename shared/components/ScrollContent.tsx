@@ -4,6 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 
+import { useToastClearance } from './overlays/toastStore';
+
 interface ScrollContentProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -11,12 +13,13 @@ interface ScrollContentProps {
 
 /** Scrolling screen content with the standard gutter. Keeps the focused field above the keyboard. */
 export function ScrollContent({ children, style }: ScrollContentProps) {
+  const toastClearance = useToastClearance();
   return (
     <KeyboardAwareScrollView
       // The offset leaves room for the field's error message.
       bottomOffset={SPACING.xxxl + SPACING.lg}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, style]}
+      contentContainerStyle={[styles.content, style, toastClearance]}
     >
       {children}
     </KeyboardAwareScrollView>

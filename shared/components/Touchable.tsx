@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 
+import { usePressGuard } from '@/shared/hooks/usePressGuard';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 // A transition costs less to mount than an animated style, and a screen has dozens of controls.
@@ -23,14 +25,17 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
-/** The base of every control: requires a label, and scales down while pressed. */
-export function Touchable({ style, onPressIn, onPressOut, ...props }: TouchableProps) {
+/** The base of every control: requires a label, scales down while pressed, and ignores stray taps. */
+export function Touchable({ style, onPress, onPressIn, onPressOut, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
   const [isPressed, setIsPressed] = useState(false);
+  const state = [props.accessibilityLabel, props['aria-checked']].join();
+  const handlePress = usePressGuard(onPress, state);
   return (
     <AnimatedPressable
       role="button"
       {...props}
+      onPress={handlePress}
       onPressIn={(event) => {
         setIsPressed(true);
         onPressIn?.(event);

@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { showLinkedTaskToast, useExclusiveWrite, useServices } from '@/features/core';
 import {
@@ -14,16 +12,11 @@ import { showToast } from '@/shared/components/overlays/toastStore';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-const DOUBLE_TAP_TIMEOUT_MS = 600;
-
 export function TimerButton({ isRunning }: { isRunning: boolean }) {
   const services = useServices();
   const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
   const runExclusiveWrite = useExclusiveWrite();
-  // Start replaces Stop within a frame, so the second tap of a double tap would start a new timer.
-  const [isLocked, setIsLocked] = useState(false);
-  const unlockLater = useDebouncedCallback(() => setIsLocked(false), DOUBLE_TAP_TIMEOUT_MS);
 
   async function startTimer() {
     await startMeditationTimer(services);
@@ -59,13 +52,11 @@ export function TimerButton({ isRunning }: { isRunning: boolean }) {
   }
 
   function handlePress() {
-    setIsLocked(true);
-    unlockLater();
     void runExclusiveWrite(isRunning ? stopTimer : startTimer);
   }
 
   return (
-    <View style={[styles.container, isLocked && styles.locked]}>
+    <View style={styles.container}>
       <Button
         label={isRunning ? 'Stop' : 'Start'}
         icon={isRunning ? 'square' : 'play'}
@@ -79,5 +70,4 @@ export function TimerButton({ isRunning }: { isRunning: boolean }) {
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', minWidth: 214 },
-  locked: { pointerEvents: 'none' },
 });

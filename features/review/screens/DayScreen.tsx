@@ -21,7 +21,7 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   return (
     <StackScreen title="Your day">
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.titles}>
+        <View collapsable={false} aria-live="polite" style={styles.titles}>
           <Text variant="overline" color="accentText">
             {formatter.formatRelativeDate(date, 'weekday')}
           </Text>

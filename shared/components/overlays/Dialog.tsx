@@ -32,7 +32,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
     >
       <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.container} bounces={false}>
-          <View style={styles.dialog} onAccessibilityEscape={onClose}>
+          <View collapsable={false} style={styles.dialog} onAccessibilityEscape={onClose}>
             <Text role="heading" variant="heading">
               {title}
             </Text>

@@ -2,18 +2,22 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
+import { usePressGuard } from '@/shared/hooks/usePressGuard';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
+import { ErrorBoundary } from '../ErrorBoundary';
 import { IconButton } from '../IconButton';
+import { QueryFallback } from '../QueryFallback';
 import { Text } from '../Text';
 import { registerOpenSheet } from './sheetStore';
 
@@ -27,10 +31,14 @@ export interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const styles = useStyles();
+  const { close } = useBottomSheet();
+  const handlePress = usePressGuard(() => close());
   return (
     <BottomSheetBackdrop
       {...props}
-      // Screen readers use the Close button: they cannot activate the backdrop's tap gesture.
+      // The library's own tap gesture would close the sheet on the second tap of a double tap.
+      pressBehavior="none"
+      // Screen readers use the Close button: the backdrop is not a control.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -38,7 +46,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       opacity={1}
       style={[props.style, styles.backdrop]}
-    />
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={handlePress}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -98,6 +113,7 @@ function MountedSheet({ title, isVisible, onClose, children }: SheetProps) {
     >
       <BottomSheetScrollView>
         <View
+          collapsable={false}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
@@ -113,7 +129,12 @@ function MountedSheet({ title, isVisible, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon="x" accessibilityLabel="Close" variant="plain" onPress={onClose} />
           </View>
-          {children}
+          {/* The portal takes the content out of its screen's boundary. */}
+          <ErrorBoundary
+            renderFallback={(retry) => <QueryFallback query={{ hasError: true, retry }} />}
+          >
+            {children}
+          </ErrorBoundary>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -6,11 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { FADE_DURATION_MS } from '@/shared/constants/motion';
+import { usePressGuard } from '@/shared/hooks/usePressGuard';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { hideToast, useToastStore, type Toast } from './toastStore';
+import { hideToast, setToastClearance, useToastStore, type Toast } from './toastStore';
 
 const TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 8000;
@@ -20,6 +22,7 @@ const MIN_BAR_HEIGHT = 76;
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const { key, message, action } = toast;
+  const handleMessagePress = usePressGuard(() => hideToast(key));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -31,7 +34,7 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
       <View role="status" style={styles.toast}>
-        <Pressable accessible={false} style={styles.message} onPress={() => hideToast(key)}>
+        <Pressable accessible={false} style={styles.message} onPress={handleMessagePress}>
           <Text color="onToast">{message}</Text>
         </Pressable>
         {action && (
@@ -56,10 +59,26 @@ function ToastView({ toast }: { toast: Toast }) {
 export function ToastHost() {
   const styles = useStyles();
   const { toasts, bottomBars } = useToastStore();
-  const barHeight = Math.max(MIN_BAR_HEIGHT, ...bottomBars.map((bar) => bar.height));
-  const bottom = useSafeAreaInsets().bottom + barHeight + SPACING.sm;
+  const navigation = useNavigation();
+  const [height, setHeight] = useState(0);
+  // The bars of one screen are stacked, as a screen's own bar is on the tab bar.
+  const barHeight = bottomBars.reduce((total, bar) => total + bar.height, 0);
+  const gap = Math.max(0, MIN_BAR_HEIGHT - barHeight) + SPACING.sm;
+  const bottom = useSafeAreaInsets().bottom + barHeight + gap;
+  const clearance = toasts.length > 0 ? gap + height + SPACING.sm : 0;
+
+  // The clearance outlasts the toast until the user leaves, so that no row moves under the finger.
+  useEffect(() => {
+    setToastClearance(Math.max(clearance, useToastStore.getState().clearance));
+    return navigation.addListener('state', () => setToastClearance(clearance));
+  }, [navigation, clearance]);
+
   return (
-    <KeyboardStickyView offset={{ opened: bottom - SPACING.md }} style={[styles.host, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom - SPACING.md }}
+      style={[styles.host, { bottom }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {toasts.map((toast) => (
         <ToastView key={toast.key} toast={toast} />
       ))}

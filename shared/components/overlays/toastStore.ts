@@ -14,9 +14,25 @@ export interface Toast {
 interface ToastState {
   toasts: Toast[];
   bottomBars: { height: number }[];
+  /** The padding that scrolling content needs at its end to clear the toasts. */
+  clearance: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toasts: [], bottomBars: [] }));
+export const useToastStore = create<ToastState>(() => ({
+  toasts: [],
+  bottomBars: [],
+  clearance: 0,
+}));
+
+export function setToastClearance(clearance: number): void {
+  useToastStore.setState({ clearance });
+}
+
+/** Returns the last style of a scroll view's content, which lets its end scroll above the toasts. */
+export function useToastClearance(): { paddingBottom: number } | undefined {
+  const clearance = useToastStore((state) => state.clearance);
+  return clearance > 0 ? { paddingBottom: clearance } : undefined;
+}
 
 /** Keeps toasts above a bar of `height`, and returns the function that releases it. */
 export function registerBottomBar(height: number): () => void {
