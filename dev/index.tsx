@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { startApp } from '@/app/startApp';
 
+import { submitOnReturn } from './browserKeyboard';
 import { applyBrowserStyles } from './browserStyles';
 import { createDevAdapters } from './createDevAdapters';
 import { createDevTools } from './devTools';
@@ -12,6 +13,7 @@ const devTools = createDevTools(adapters, () => loadServices());
 
 if (Platform.OS === 'web') {
   applyBrowserStyles();
+  submitOnReturn();
   // End-to-end tests drive the stand-ins through this global.
   Object.assign(globalThis, { devTools });
 }

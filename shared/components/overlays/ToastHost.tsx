@@ -56,13 +56,18 @@ function ToastView({ toast }: { toast: Toast }) {
   );
 }
 
+function sumHeights(bars: readonly { height: number }[]): number {
+  return bars.reduce((total, bar) => total + bar.height, 0);
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const { toasts, bottomBars } = useToastStore();
   const navigation = useNavigation();
   const [height, setHeight] = useState(0);
   // The bars of one screen are stacked, as a screen's own bar is on the tab bar.
-  const barHeight = bottomBars.reduce((total, bar) => total + bar.height, 0);
+  const barHeight = sumHeights(bottomBars);
+  const keyboardBarHeight = sumHeights(bottomBars.filter((bar) => bar.isAboveKeyboard));
   const gap = Math.max(0, MIN_BAR_HEIGHT - barHeight) + SPACING.sm;
   const bottom = useSafeAreaInsets().bottom + barHeight + gap;
   const clearance = toasts.length > 0 ? gap + height + SPACING.sm : 0;
@@ -75,7 +80,7 @@ export function ToastHost() {
 
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom - SPACING.md }}
+      offset={{ opened: bottom - keyboardBarHeight - SPACING.md }}
       style={[styles.host, { bottom }]}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >

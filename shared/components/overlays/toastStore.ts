@@ -11,9 +11,14 @@ export interface Toast {
   count: number;
 }
 
+interface BottomBarLayout {
+  height: number;
+  isAboveKeyboard: boolean;
+}
+
 interface ToastState {
   toasts: Toast[];
-  bottomBars: { height: number }[];
+  bottomBars: BottomBarLayout[];
   /** The padding that scrolling content needs at its end to clear the toasts. */
   clearance: number;
 }
@@ -34,9 +39,8 @@ export function useToastClearance(): { paddingBottom: number } | undefined {
   return clearance > 0 ? { paddingBottom: clearance } : undefined;
 }
 
-/** Keeps toasts above a bar of `height`, and returns the function that releases it. */
-export function registerBottomBar(height: number): () => void {
-  const bar = { height };
+/** Keeps toasts above `bar`, and returns the function that releases it. */
+export function registerBottomBar(bar: BottomBarLayout): () => void {
   useToastStore.setState(({ bottomBars }) => ({ bottomBars: [...bottomBars, bar] }));
   return () =>
     useToastStore.setState(({ bottomBars }) => ({
