@@ -14,15 +14,21 @@ export interface ClockState {
 
 export interface AdjustableClock extends Clock {
   state: StoreApi<ClockState>;
-  /** Accepts epoch milliseconds or an ISO 8601 string with an offset. */
+  /**
+   * Lets time pass until `time`, or sets the clock back to it. Accepts epoch milliseconds or an
+   * ISO 8601 string with an offset.
+   */
   setTime(time: number | string): void;
   advanceSeconds(seconds: number): void;
+  /** Sets the clock forward or back as a user would: no time passes. */
+  shiftSeconds(seconds: number): void;
   setRate(rate: number): void;
   setTimeZone(timeZone: string): void;
 }
 
 export function createAdjustableClock(initialState: ClockState): AdjustableClock {
   const state = createStore(() => initialState);
+  let totalShiftMs = 0;
 
   function getTime() {
     const { anchorTime, anchorSystemTime, rate } = state.getState();
@@ -33,13 +39,25 @@ export function createAdjustableClock(initialState: ClockState): AdjustableClock
     state.setState({ anchorTime, anchorSystemTime: Date.now(), rate });
   }
 
+  function shiftTime(shiftMs: number) {
+    totalShiftMs += shiftMs;
+    setAnchor(getTime() + shiftMs);
+  }
+
+  function setTime(time: number) {
+    totalShiftMs += Math.min(0, time - getTime());
+    setAnchor(time);
+  }
+
   return {
     state,
     getTime,
+    getMonotonicTime: () => getTime() - totalShiftMs,
     getTimeZone: () => state.getState().timeZone,
     onChange: (listener) => state.subscribe(listener),
-    setTime: (time) => setAnchor(new Date(time).getTime()),
-    advanceSeconds: (seconds) => setAnchor(getTime() + seconds * MS_PER_SECOND),
+    setTime: (time) => setTime(new Date(time).getTime()),
+    advanceSeconds: (seconds) => setTime(getTime() + seconds * MS_PER_SECOND),
+    shiftSeconds: (seconds) => shiftTime(seconds * MS_PER_SECOND),
     setRate: (rate) => setAnchor(getTime(), rate),
     setTimeZone: (timeZone) => state.setState({ timeZone }),
   };

@@ -1,15 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CuePlayer, KeepAwake } from '@/shared/types/cues';
+import type { CuePlayer, KeepAwake, VibrationKind } from '@/shared/types/cues';
 
 /** Records cues instead of playing them. */
 export function createMemoryCues() {
   const state = createStore(() => ({ vibrationCount: 0, spokenTexts: [] as string[] }));
+  const vibrationKinds: VibrationKind[] = [];
   const cues: CuePlayer = {
-    vibrate: () => state.setState(({ vibrationCount }) => ({ vibrationCount: vibrationCount + 1 })),
+    vibrate: (kind) => state.setState({ vibrationCount: vibrationKinds.push(kind) }),
     speak: (text) => state.setState(({ spokenTexts }) => ({ spokenTexts: [...spokenTexts, text] })),
   };
-  return { ...cues, state };
+  return { ...cues, state, vibrationKinds };
 }
 
 export function createMemoryKeepAwake() {

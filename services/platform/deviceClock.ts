@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { getMonotonicTime } from '@/modules/system-clock';
 import type { Clock } from '@/shared/types/clock';
 
 function readTimeZone(): string {
@@ -18,6 +19,7 @@ export function createDeviceClock(): Clock {
 
   return {
     getTime: () => Date.now(),
+    getMonotonicTime,
     getTimeZone: readTimeZone,
     onChange(listener) {
       listeners.add(listener);

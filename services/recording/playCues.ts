@@ -30,7 +30,7 @@ export async function playCues(
     return { ...DEFAULT_SETTINGS, voiceCues: false };
   });
   if (isTargetCueDue) {
-    cues.vibrate();
+    cues.vibrate('finish');
   }
   // The target cue states the distance and time, so it replaces a split at the same fix.
   if (voiceCues && isTargetCueDue) {

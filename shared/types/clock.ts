@@ -1,6 +1,8 @@
 export interface Clock {
   /** Returns the current instant in epoch milliseconds. */
   getTime(): number;
+  /** Returns milliseconds from any origin. It counts through sleep, and ignores clock changes. */
+  getMonotonicTime(): number;
   /** Returns the current IANA time zone, such as `Europe/Berlin`. */
   getTimeZone(): string;
   /**
