@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { parseDecimal } from '@/shared/domain/fieldSchemas';
-import { activityMetersSchema, type TaskActivity } from '@/shared/domain/planner/task';
+import type { TaskActivity } from '@/shared/domain/planner/task';
+import { targetMetersSchema } from '@/shared/domain/recording/target';
 import { METERS_PER_UNIT } from '@/shared/domain/runs/units';
 import { toNameKey } from '@/shared/utils/text';
 
@@ -33,7 +34,7 @@ function getSubject(title: string): string {
 function parseRun([, amount = '', unit = '']: RegExpExecArray): TaskActivity | undefined {
   const metersPerUnit = METERS_PER_UNIT[/^k/i.test(unit) ? 'km' : 'mi'];
   const distanceMeters = Math.round(parseDecimal(amount) * metersPerUnit);
-  return v.is(activityMetersSchema, distanceMeters) ? { kind: 'run', distanceMeters } : undefined;
+  return v.is(targetMetersSchema, distanceMeters) ? { kind: 'run', distanceMeters } : undefined;
 }
 
 function findActivity(title: string, categories: readonly NamedRecord[]): TaskActivity | undefined {

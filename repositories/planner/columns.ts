@@ -17,7 +17,7 @@ export const REPEAT_COLUMNS = 'rule, weekdays, intervalDays';
 
 export type ActivityRow = Pick<
   TemplateRecord,
-  'activityKind' | 'activityMeters' | 'activityCategoryId'
+  'activityKind' | 'activityMeters' | 'activitySeconds' | 'activityWorkout' | 'activityCategoryId'
 >;
 
 export interface RepeatRow {
@@ -36,7 +36,12 @@ export function toActivity(row: ActivityRow): TaskActivity | null {
     return { kind: 'training', categoryId: row.activityCategoryId };
   }
   if (row.activityKind === 'run') {
-    return { kind: 'run', distanceMeters: row.activityMeters };
+    return {
+      kind: 'run',
+      distanceMeters: row.activityMeters,
+      ...(row.activitySeconds !== null && { durationSeconds: row.activitySeconds }),
+      ...(row.activityWorkout !== null && { workout: row.activityWorkout }),
+    };
   }
   return row.activityKind === 'meditation' ? { kind: 'meditation' } : null;
 }
@@ -53,10 +58,13 @@ export function toTemplate(record: TemplateRecord): TaskTemplate {
 
 export function toTemplateRecord(template: TaskTemplate): TemplateRecord {
   const { activity, ...fields } = pickTemplate(template);
+  const run = activity?.kind === 'run' ? activity : null;
   return {
     ...fields,
     activityKind: activity?.kind ?? null,
-    activityMeters: activity?.kind === 'run' ? activity.distanceMeters : null,
+    activityMeters: run?.distanceMeters ?? null,
+    activitySeconds: run?.durationSeconds ?? null,
+    activityWorkout: run?.workout ?? null,
     activityCategoryId: activity?.kind === 'training' ? activity.categoryId : null,
   };
 }

@@ -6,6 +6,7 @@ import {
   type TaskListItem,
   type TaskSummary,
 } from '@/shared/domain/planner/task';
+import type { Workout } from '@/shared/domain/recording/workout';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader } from '../database';
@@ -17,12 +18,13 @@ const PRIORITY_RANKS = PRIORITIES.map((priority, rank) => `WHEN '${priority}' TH
 export const TASK_ORDER = `CASE Task.priority ${PRIORITY_RANKS.join(' ')} END,
   Task.sortIndex, ifnull(Task.seriesId, Task.id)`;
 
-export type SummaryRow = ActivityRow &
+export type SummaryRow = Omit<ActivityRow, 'activityWorkout'> &
   (RepeatRow | { rule: null }) & {
     id: string;
     title: string;
     priority: Priority;
     hasNotes: number;
+    activityWorkout: string | null;
     lifeAreaName: string | null;
     lifeAreaColor: string | null;
     categoryName: string | null;
@@ -39,6 +41,7 @@ export function getSummarySql(table: 'Task' | 'RepeatSeries') {
   return {
     columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
       ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
+      ${table}.activitySeconds, ${table}.activityWorkout,
       rule, weekdays, intervalDays, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
       ExerciseCategory.name AS categoryName`,
     joins: `LEFT JOIN LifeArea ON LifeArea.id = ${table}.lifeAreaId
@@ -48,6 +51,8 @@ export function getSummarySql(table: 'Task' | 'RepeatSeries') {
 
 export function toTaskSummary(row: SummaryRow): TaskSummary {
   const { id, title, priority, categoryName, lifeAreaName: name, lifeAreaColor: color } = row;
+  const activityWorkout =
+    row.activityWorkout === null ? null : (JSON.parse(row.activityWorkout) as Workout);
   return {
     id,
     title,
@@ -56,7 +61,7 @@ export function toTaskSummary(row: SummaryRow): TaskSummary {
     hasNotes: row.hasNotes === 1,
     repeat: row.rule === null ? null : toRepeat(row),
     lifeArea: name !== null && color !== null ? { name, color } : null,
-    activity: toActivity(row),
+    activity: toActivity({ ...row, activityWorkout }),
   };
 }
 

@@ -8,6 +8,11 @@ const TEMPLATE_DEFINITION = `title TEXT NOT NULL CHECK (title <> ''),
   lifeAreaId TEXT REFERENCES LifeArea (id) ON DELETE SET NULL,
   activityKind TEXT CHECK (activityKind IN ('run', 'meditation', 'training')),
   activityMeters INTEGER CHECK (activityMeters IS NULL OR (activityMeters > 0 AND activityKind IS 'run')),
+  activitySeconds INTEGER
+    CHECK (activitySeconds IS NULL OR (activitySeconds > 0 AND activityKind IS 'run' AND activityMeters IS NULL)),
+  -- A JSON object.
+  activityWorkout TEXT
+    CHECK (activityWorkout IS NULL OR (activityKind IS 'run' AND coalesce(activityMeters, activitySeconds) IS NULL)),
   activityCategoryId TEXT REFERENCES ExerciseCategory (id)
     CHECK ((activityCategoryId IS NOT NULL) = (activityKind IS 'training'))`;
 

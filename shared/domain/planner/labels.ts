@@ -1,9 +1,11 @@
 import type { Formatter } from '../formatter';
 import { addDays } from '../localDate';
+import type { RunGoal } from '../recording/runGoal';
+import { describeSeconds, describeWorkout } from '../recording/workoutText';
 import { toUnitDistance } from '../runs/units';
 import type { Units } from '../settings';
 import type { Repeat } from './repeat';
-import type { Priority, TaskSummary } from './task';
+import { getActivityGoal, type Priority, type TaskSummary } from './task';
 
 const REFERENCE_SUNDAY = '2023-12-31';
 
@@ -45,16 +47,27 @@ export function formatTaskDistance(meters: number, units: Units, formatter: Form
   return formatter.formatNumber(distance, Number.isInteger(distance) ? 0 : 1);
 }
 
-/** Returns "Run", "5 km", "Meditation" or the training category; null without an activity. */
+function describeRunGoal(goal: RunGoal, units: Units, formatter: Formatter): string {
+  switch (goal.mode) {
+    case 'open':
+      return 'Run';
+    case 'target':
+      return `${formatTaskDistance(goal.targetMeters, units, formatter)} ${units}`;
+    case 'time':
+      return describeSeconds(goal.targetSeconds, formatter);
+    case 'workout':
+      return describeWorkout(goal.workout, units, formatter);
+  }
+}
+
+/** Returns "Run", "5 km", "6 × 800 m", "Meditation" or the training category, or null for none. */
 export function describeActivity(
   { activity, categoryName }: Pick<TaskSummary, 'activity' | 'categoryName'>,
   units: Units,
   formatter: Formatter,
 ): string | null {
   if (activity?.kind === 'run') {
-    return activity.distanceMeters === null
-      ? 'Run'
-      : `${formatTaskDistance(activity.distanceMeters, units, formatter)} ${units}`;
+    return describeRunGoal(getActivityGoal(activity), units, formatter);
   }
   return activity?.kind === 'meditation' ? 'Meditation' : categoryName;
 }

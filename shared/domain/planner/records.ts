@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
 import { idSchema, instantSchema, localDateSchema } from '../fieldSchemas';
+import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
+import { workoutSchema } from '../recording/workout';
 import { intervalDaysSchema, weekdaysSchema } from './repeat';
-import { activityMetersSchema, focusTextSchema, taskTemplateSchema } from './task';
+import { focusTextSchema, taskTemplateSchema } from './task';
 
 // The stored rows, column by column. The tables' CHECK constraints relate the columns.
 
@@ -11,7 +13,9 @@ const plainTemplateSchema = v.omit(taskTemplateSchema, ['activity']);
 export const templateRecordSchema = v.object({
   ...v.required(plainTemplateSchema, ['priority', 'lifeAreaId']).entries,
   activityKind: v.nullable(v.picklist(['run', 'meditation', 'training'])),
-  activityMeters: v.nullable(activityMetersSchema),
+  activityMeters: v.nullable(targetMetersSchema),
+  activitySeconds: v.optional(v.nullable(targetSecondsSchema), null),
+  activityWorkout: v.optional(v.nullable(workoutSchema), null),
   activityCategoryId: v.nullable(idSchema),
 });
 

@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { toSingleLine } from '@/shared/utils/text';
 
 import {
-  createIntegerSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -11,35 +10,41 @@ import {
   localDateSchema,
 } from '../fieldSchemas';
 import type { LocalDate } from '../localDate';
+import { toRunGoal, type RunGoal } from '../recording/runGoal';
+import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
+import { workoutSchema } from '../recording/workout';
 import { repeatSchema, type Repeat, type Schedule } from './repeat';
 
 export const MAX_TITLE_LENGTH = 140;
 export const MAX_FOCUS_LENGTH = 120;
 const MAX_NOTES_LENGTH = 10_000;
 
-// The range of a run's distance target: 0.5 km to 100 mi.
-const MIN_ACTIVITY_METERS = 500;
-const MAX_ACTIVITY_METERS = 160_935;
-
 /** In list order. */
 export const PRIORITIES = ['high', 'medium', 'low', 'none'] as const;
 
 export type Priority = (typeof PRIORITIES)[number];
 
-export const activityMetersSchema = createIntegerSchema(
-  MIN_ACTIVITY_METERS,
-  MAX_ACTIVITY_METERS,
-  'Choose a distance between 0.5 and 100.',
-);
-
 const taskActivitySchema = v.variant('kind', [
-  v.object({ kind: v.literal('run'), distanceMeters: v.nullable(activityMetersSchema) }),
+  // A run has at most one of a distance, a duration and a workout.
+  v.object({
+    kind: v.literal('run'),
+    distanceMeters: v.nullable(targetMetersSchema),
+    durationSeconds: v.optional(targetSecondsSchema),
+    workout: v.optional(workoutSchema),
+  }),
   v.object({ kind: v.literal('meditation') }),
   v.object({ kind: v.literal('training'), categoryId: idSchema }),
 ]);
 
 /** The activity that completes a task when it is saved. */
 export type TaskActivity = v.InferOutput<typeof taskActivitySchema>;
+
+export type RunActivity = Extract<TaskActivity, { kind: 'run' }>;
+
+export function getActivityGoal(activity: RunActivity): RunGoal {
+  const { distanceMeters, durationSeconds = null, workout = null } = activity;
+  return toRunGoal({ targetMeters: distanceMeters, targetSeconds: durationSeconds, workout });
+}
 
 /** The fields that a series copies to each of its occurrences. Each but `activity` is a column. */
 export const taskTemplateSchema = v.object({

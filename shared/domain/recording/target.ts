@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createNumberFieldSchema } from '@/shared/domain/fieldSchemas';
+import { createIntegerSchema, createNumberFieldSchema } from '@/shared/domain/fieldSchemas';
 import type { Formatter } from '@/shared/domain/formatter';
 import { METERS_PER_UNIT, toUnitDistance } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
@@ -10,6 +10,23 @@ export const MIN_TARGET = 0.5;
 export const MAX_TARGET = 100;
 export const TARGET_STEP = 0.1;
 export const DEFAULT_TARGETS: Record<Units, number> = { km: 5, mi: 3.1 };
+
+export const TARGET_MINUTES_RANGE = { min: 1, max: 600 };
+
+const MINUTES_MESSAGE = `Choose between ${TARGET_MINUTES_RANGE.min} and ${TARGET_MINUTES_RANGE.max} minutes.`;
+
+// From 0.5 km to 100 mi.
+export const targetMetersSchema = createIntegerSchema(
+  500,
+  160_935,
+  'Choose a distance between 0.5 and 100.',
+);
+
+export const targetSecondsSchema = createIntegerSchema(
+  TARGET_MINUTES_RANGE.min * 60,
+  TARGET_MINUTES_RANGE.max * 60,
+  MINUTES_MESSAGE,
+);
 
 export type RunGoal = { mode: 'open' } | { mode: 'target'; targetMeters: number };
 
