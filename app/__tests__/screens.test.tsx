@@ -51,7 +51,13 @@ const ROUTE_CASES = {
     value: 'Call Mum',
   },
   History: { text: 'Call Mum' },
-  RepeatingTasks: { text: 'Change the water filter' },
+  PlanAhead: { text: 'Change the water filter' },
+  Series: {
+    prepare: async (services) => ({
+      seriesId: await selectId(services, `RepeatSeries WHERE title = 'Stretch'`),
+    }),
+    text: 'In a row',
+  },
   RunSetup: { prepare: () => ({}), text: 'Just run' },
   LiveRun: { prepare: recordOneKilometer, text: '5:00' },
   RunSummary: {

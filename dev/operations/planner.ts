@@ -1,19 +1,21 @@
 import type { TestServices } from '@/dev/testing/createTestServices';
-import {
-  countEarlierTasks,
-  moveTasksToToday,
-  restoreTaskPositions,
-  type TaskPosition,
-} from '@/repositories/planner/earlierTasks';
+import { countEarlierTasks, moveTasksToToday } from '@/repositories/planner/earlierTasks';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { saveFocus } from '@/repositories/planner/focus';
 import { reopenLinkedTasks } from '@/repositories/planner/linkedTasks';
 import { ensureOccurrences } from '@/repositories/planner/occurrences';
 import { loadDayPlan, loadHistory } from '@/repositories/planner/plans';
-import { deleteSeries, updateSeries } from '@/repositories/planner/series';
+import { deleteSeries, setSeriesBreak, updateSeries } from '@/repositories/planner/series';
 import { loadSeriesList } from '@/repositories/planner/seriesList';
+import { loadSeriesOverview } from '@/repositories/planner/seriesOverview';
+import {
+  moveTask,
+  restoreTaskPositions,
+  type TaskPosition,
+} from '@/repositories/planner/taskMoves';
 import { reorderTask } from '@/repositories/planner/taskOrder';
 import { createTask, deleteTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+import { loadUndatedTasks, loadUpcoming } from '@/repositories/planner/upcoming';
 import { addDays, addPeriods } from '@/shared/domain/localDate';
 import { MAX_DAYS_AHEAD } from '@/shared/domain/planner/repeat';
 import type { TaskInput } from '@/shared/domain/planner/task';
@@ -72,6 +74,36 @@ export const PLANNER_OPERATIONS: Operation[] = [
     name: 'loadSeriesList',
     kind: 'read',
     prepare: (services) => () => loadSeriesList(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadUpcoming',
+    kind: 'read',
+    prepare: (services) => () => loadUpcoming(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadUndatedTasks',
+    kind: 'read',
+    prepare: (services) => () => loadUndatedTasks(services, getToday(services.clock)),
+  },
+  {
+    name: 'loadSeriesOverview',
+    kind: 'read',
+    // The best streak is an all-time figure.
+    isBounded: false,
+    async prepare(services) {
+      const today = getToday(services.clock);
+      const series = await loadSeriesList(services, today);
+      const seriesId = series.find(({ repeat }) => repeat?.rule === 'daily')?.id ?? '';
+      return () => loadSeriesOverview(services, seriesId, today);
+    },
+  },
+  {
+    name: 'loadSeriesSubject',
+    kind: 'read',
+    async prepare(services) {
+      const seriesId = await addSeries(services);
+      return () => loadEditorSubject(services, { seriesId });
+    },
   },
   {
     name: 'loadEditorSubject',
@@ -142,6 +174,14 @@ export const PLANNER_OPERATIONS: Operation[] = [
     },
   },
   {
+    name: 'moveTask',
+    kind: 'write',
+    async prepare(services) {
+      const taskId = await addOverdueTask(services);
+      return () => moveTask(services, taskId, null);
+    },
+  },
+  {
     name: 'moveTaskToToday',
     kind: 'write',
     async prepare(services) {
@@ -200,6 +240,14 @@ export const PLANNER_OPERATIONS: Operation[] = [
       const seriesId = await addSeries(services);
       const input = getInput(services, { repeat: { rule: 'weekdays' } });
       return () => updateSeries(services, { seriesId }, input);
+    },
+  },
+  {
+    name: 'setSeriesBreak',
+    kind: 'write',
+    async prepare(services) {
+      const seriesId = await addSeries(services);
+      return () => setSeriesBreak(services, seriesId, addDays(getToday(services.clock), 14));
     },
   },
   {

@@ -8,6 +8,7 @@ import { startMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
 import { saveFocus } from '@/repositories/planner/focus';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
+import { moveTask } from '@/repositories/planner/taskMoves';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { deleteRun } from '@/repositories/runs/runWrites';
@@ -15,7 +16,7 @@ import { updateSettings } from '@/repositories/settings';
 import { saveExerciseCategory } from '@/repositories/training/categories';
 import { saveExerciseEntry } from '@/repositories/training/entries';
 import { PALETTE } from '@/shared/constants/colors';
-import { MS_PER_DAY } from '@/shared/domain/localDate';
+import { addDays, MS_PER_DAY } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
 interface SampleRunOptions {
@@ -63,7 +64,12 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
   await saveLifeArea(context, lifeAreaId, area);
   await saveMission(context, 'Do careful work.\nBe there for the people I love.');
   await saveFocus(context, dueDate, 'Finish the proposal');
-  await createTask(context, { title: 'Buy oats', notes: 'Rolled, not "quick"', dueDate });
+  const oats = await createTask(context, {
+    title: 'Buy oats',
+    notes: 'Rolled, not "quick"',
+    dueDate: addDays(dueDate, -1),
+  });
+  await moveTask(context, oats.id, dueDate);
   await createTask(context, {
     title: 'Easy 5 km',
     priority: 'high',

@@ -28,6 +28,9 @@ export async function writeNote(
 /** Creates a task or a series, and returns the id of the task or of the first occurrence. */
 export async function addFirstTask(context: RepositoryContext, input: TaskInput): Promise<string> {
   const { id, dueDate } = await createTask(context, input);
+  if (dueDate === null) {
+    return id;
+  }
   await ensureOccurrences(context, dueDate);
   const tasks = await context.database.read((reader) => selectDayTasks(reader, dueDate));
   return tasks.find((task) => task.seriesId === id)?.id ?? id;

@@ -51,6 +51,7 @@ export const PLANNER_SCENES = {
     await expect(getTaskButton(app, 'Change the water filter')).toBeVisible();
     await capture('repeatingTasks');
     await getTaskButton(app, 'Change the water filter').tap();
+    await app.tapButton('Edit repeating task');
     await expect(app.getField('Days apart')).toHaveValue('90');
     await capture('seriesEditor');
   },

@@ -2,11 +2,13 @@ import { MODAL_OPTIONS } from '@/shared/constants/screenOptions';
 import type { ScreenRegistry } from '@/shared/types/navigation';
 
 import { HistoryScreen } from './screens/HistoryScreen';
-import { RepeatingTasksScreen } from './screens/RepeatingTasksScreen';
+import { PlanAheadScreen } from './screens/PlanAheadScreen';
+import { SeriesScreen } from './screens/SeriesScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
 
 export const PLANNER_SCREENS = {
   TaskEditor: { getComponent: () => TaskEditorScreen, options: MODAL_OPTIONS },
   History: { getComponent: () => HistoryScreen },
-  RepeatingTasks: { getComponent: () => RepeatingTasksScreen },
+  PlanAhead: { getComponent: () => PlanAheadScreen },
+  Series: { getComponent: () => SeriesScreen },
 } satisfies Partial<ScreenRegistry>;

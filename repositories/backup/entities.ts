@@ -4,7 +4,7 @@ import { LIFE_AREA_TABLE, MISSION_TABLE } from '../direction/tables';
 import { MANTRA_READ_TABLE, MANTRA_TABLE } from '../mantra/tables';
 import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/tables';
 import { NOTE_TABLE } from '../notes/tables';
-import { DAY_FOCUS_TABLE, TASK_TABLE } from '../planner/tables';
+import { DAY_FOCUS_TABLE, TASK_MOVE_TABLE, TASK_TABLE } from '../planner/tables';
 import { DELETED_RUN_TABLE, RUN_EFFORT_TABLE, RUN_SEGMENT_TABLE } from '../runs/tables';
 import { SETTINGS_TABLE } from '../settings';
 import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from '../training/tables';
@@ -24,6 +24,7 @@ export const ENTITIES = {
   ExerciseEntry: createEntity(EXERCISE_ENTRY_TABLE),
   RepeatSeries: SERIES_ENTITY,
   Task: createEntity(TASK_TABLE),
+  TaskMove: { ...createEntity(TASK_MOVE_TABLE), sinceVersion: 2 },
   DayFocus: createEntity(DAY_FOCUS_TABLE),
   MeditationSession: createEntity(MEDITATION_SESSION_TABLE),
   MeditationTimer: createEntity(MEDITATION_TIMER_TABLE),

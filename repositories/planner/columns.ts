@@ -1,5 +1,9 @@
 import type { LocalDate } from '@/shared/domain/localDate';
-import type { SeriesRecord, TemplateRecord } from '@/shared/domain/planner/records';
+import {
+  repeatRecordSchema,
+  type RepeatRecord,
+  type TemplateRecord,
+} from '@/shared/domain/planner/records';
 import type { Repeat, Schedule } from '@/shared/domain/planner/repeat';
 import {
   taskTemplateSchema,
@@ -13,22 +17,23 @@ import { TEMPLATE_FIELDS } from './tables';
 
 export const TEMPLATE_COLUMNS = TEMPLATE_FIELDS.join(', ');
 
-export const REPEAT_COLUMNS = 'rule, weekdays, intervalDays';
+export const REPEAT_COLUMNS = Object.keys(repeatRecordSchema.entries).join(', ');
+
+/** `isDailyRepeat` as SQL. It is false, not NULL, for a task without a series. */
+export const IS_DAILY_RULE = `(rule IS 'daily' OR intervalDays IS 1 OR weekdays IS '[1,2,3,4,5,6,7]')`;
 
 export type ActivityRow = Pick<
   TemplateRecord,
   'activityKind' | 'activityMeters' | 'activitySeconds' | 'activityWorkout' | 'activityCategoryId'
 >;
 
-export interface RepeatRow {
-  rule: Repeat['rule'];
-  weekdays: string;
-  intervalDays: number | null;
-}
+/** A `RepeatRecord` as SQLite returns it, with `weekdays` as JSON text. */
+export type RepeatRow = Omit<RepeatRecord, 'weekdays'> & { weekdays: string };
 
 export interface ScheduleRow extends RepeatRow {
   startDate: LocalDate;
   endDate: LocalDate | null;
+  skipUntil: LocalDate | null;
 }
 
 export function toActivity(row: ActivityRow): TaskActivity | null {
@@ -69,21 +74,42 @@ export function toTemplateRecord(template: TaskTemplate): TemplateRecord {
   };
 }
 
-export function toRepeat({ rule, weekdays, intervalDays }: RepeatRow): Repeat {
-  if (rule === 'weekly') {
-    return { rule, weekdays: JSON.parse(weekdays) as number[] };
+export function toRepeat(row: RepeatRow | RepeatRecord): Repeat {
+  const { rule } = row;
+  const weekdays = Array.isArray(row.weekdays)
+    ? row.weekdays
+    : (JSON.parse(row.weekdays) as number[]);
+  // The table's CHECK constraints guarantee the columns that each rule needs.
+  const intervalMonths = Number(row.intervalMonths);
+  const dayOfMonth = Number(row.dayOfMonth);
+  switch (rule) {
+    case 'daily':
+    case 'weekdays':
+      return { rule };
+    case 'weekly':
+      return { rule, weekdays };
+    case 'everyN':
+      return { rule, intervalDays: Number(row.intervalDays) };
+    case 'monthly':
+      return { rule, intervalMonths, dayOfMonth };
+    case 'monthlyWeekday':
+      return {
+        rule,
+        intervalMonths,
+        weekOfMonth: Number(row.weekOfMonth),
+        weekday: Number(weekdays[0]),
+      };
+    case 'yearly':
+      return { rule, month: Number(row.month), dayOfMonth };
   }
-  return rule === 'everyN' ? { rule, intervalDays: Number(intervalDays) } : { rule };
 }
 
 export function toSchedule(row: ScheduleRow): Schedule {
-  return { repeat: toRepeat(row), startDate: row.startDate, endDate: row.endDate };
+  const { startDate, endDate, skipUntil } = row;
+  return { repeat: toRepeat(row), startDate, endDate, skipUntil };
 }
 
-export function toRepeatFields(repeat: Repeat): Pick<SeriesRecord, keyof RepeatRow> {
-  return {
-    rule: repeat.rule,
-    weekdays: repeat.rule === 'weekly' ? repeat.weekdays : [],
-    intervalDays: repeat.rule === 'everyN' ? repeat.intervalDays : null,
-  };
+/** Returns the columns of `repeat`. Those that its rule does not use are null or omitted. */
+export function toRepeatFields(repeat: Repeat) {
+  return { weekdays: 'weekday' in repeat ? [repeat.weekday] : [], intervalDays: null, ...repeat };
 }

@@ -4,14 +4,7 @@ import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
 import { selectTaskListItems, TASK_ORDER } from './taskListItems';
-import { selectNextSortIndex } from './taskOrder';
-
-/** A task's position before a move, for undo. */
-export interface TaskPosition {
-  id: string;
-  dueDate: LocalDate;
-  sortIndex: number;
-}
+import { appendTasks, SELECT_POSITIONS, type TaskPosition } from './taskMoves';
 
 /** The most tasks that one move takes. Years of open tasks would make today's list unusable. */
 export const MAX_MOVED_TASK_COUNT = 100;
@@ -35,26 +28,28 @@ const EARLIER_CLAUSES = `
     WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1 AND completedAt >= ?3
     UNION ALL
     -- Occurrences moved past the end of their series, which are single tasks in effect.
-    SELECT Task.rowid FROM RepeatSeries CROSS JOIN Task
-    WHERE endDate < ?1 AND seriesId = RepeatSeries.id AND dueDate > endDate AND dueDate < ?1
+    SELECT Task.rowid FROM RepeatSeries AS Own CROSS JOIN Task
+    WHERE endDate < ?1 AND seriesId = Own.id AND dueDate > endDate AND dueDate < ?1
       AND completedAt IS NULL AND deletedAt IS NULL
+      AND NOT EXISTS (
+        SELECT 1 FROM RepeatSeries WHERE originId = Own.originId
+          AND (endDate IS NULL OR endDate >= max(startDate, dueDate)))
     UNION ALL
-    -- The latest past occurrence of each running series that does not occur today. One that was
+    -- The latest past occurrence of each series that does not occur today. One that was
     -- completed, deleted or moved since supersedes the misses before it, which stay in History.
-    SELECT Latest.rowid FROM RepeatSeries CROSS JOIN Task AS Latest
-    WHERE (endDate IS NULL OR endDate >= ?1)
+    SELECT Latest.rowid FROM RepeatSeries AS Own CROSS JOIN Task AS Latest
+    WHERE (endDate IS NULL OR endDate >= ?1 OR keepsLastMiss)
       AND Latest.rowid = (
-        SELECT rowid FROM Task WHERE seriesId = RepeatSeries.id AND dueDate <= ?1
+        SELECT rowid FROM Task WHERE seriesId = Own.id AND dueDate <= ?1
           AND deletedAt IS NULL ORDER BY dueDate DESC LIMIT 1)
       AND Latest.dueDate < ?1
       AND (Latest.completedAt IS NULL OR Latest.completedAt >= ?3)
       AND NOT EXISTS (
-        SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id
-          AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1 AND rowid <> Latest.rowid)
+        SELECT 1 FROM RepeatSeries AS Version CROSS JOIN Task
+        WHERE originId = Own.originId AND seriesId = Version.id AND Task.rowid <> Latest.rowid
+          AND occurrenceDate > Latest.dueDate AND occurrenceDate <= ?1)
   )
   ORDER BY Task.dueDate DESC, ${TASK_ORDER} LIMIT +?2`;
-
-const SELECT_POSITIONS = 'SELECT id, dueDate, sortIndex FROM Task';
 
 function selectOpenPositions(reader: Reader, today: LocalDate, limit: number) {
   return reader.getAll<TaskPosition>(`${SELECT_POSITIONS} ${EARLIER_CLAUSES}`, [
@@ -85,9 +80,6 @@ export async function countEarlierTasks({ database, clock }: RepositoryContext):
   return positions.length;
 }
 
-const UPDATE_POSITIONS = `UPDATE Task SET dueDate = value ->> 'dueDate', sortIndex = value ->> 'sortIndex'
-  FROM json_each(?) WHERE Task.id = value ->> 'id'`;
-
 /**
  * Moves one task, or with a null `taskId` the open tasks of the Earlier section up to the newest
  * `MAX_MOVED_TASK_COUNT`, to the end of today's list. Returns their previous positions.
@@ -101,23 +93,7 @@ export function moveTasksToToday(
     const positions = taskId
       ? await transaction.getAll<TaskPosition>(`${SELECT_POSITIONS} WHERE id = ?`, [taskId])
       : await selectOpenPositions(transaction, today, MAX_MOVED_TASK_COUNT);
-    const firstSortIndex = await selectNextSortIndex(transaction, today);
-    const newPositions = positions.map(({ id }, index) => ({
-      id,
-      dueDate: today,
-      sortIndex: firstSortIndex + index,
-    }));
-    await transaction.run(UPDATE_POSITIONS, [JSON.stringify(newPositions)]);
+    await appendTasks(transaction, positions, today, today);
     return positions;
-  });
-}
-
-/** Reverts `moveTasksToToday`. */
-export function restoreTaskPositions(
-  { database }: RepositoryContext,
-  positions: readonly TaskPosition[],
-): Promise<void> {
-  return database.write(['tasks'], async (transaction) => {
-    await transaction.run(UPDATE_POSITIONS, [JSON.stringify(positions)]);
   });
 }

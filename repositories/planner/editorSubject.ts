@@ -1,56 +1,59 @@
 import type { LocalDate } from '@/shared/domain/localDate';
-import type { EditorSubject } from '@/shared/domain/planner/task';
+import { findVersion, listDueDates } from '@/shared/domain/planner/series';
+import type { EditorSubject, SeriesSubject } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
-import { getNextDate, NEXT_DATE_COLUMNS, type NextDateRow } from './seriesList';
 import { selectRecord } from '../records';
-import { toSchedule, toTemplate } from './columns';
-import { SERIES_TABLE, TASK_TABLE } from './tables';
+import { toTemplate } from './columns';
+import { tryEnsureOccurrences } from './occurrences';
+import { selectSeries } from './seriesRows';
+import { TASK_TABLE } from './tables';
 
+/** `seriesId` is the id of any version of the series. */
 export type SubjectKey = { taskId: string } | { seriesId: string };
-
-/** Returns null for a series that has ended, whose remaining occurrences act as single tasks. */
-function selectActiveSeries(reader: Reader, seriesId: string, today: LocalDate) {
-  return reader.getFirst<NextDateRow & { id: string }>(
-    `SELECT ${SERIES_TABLE.columns}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries
-     WHERE id = ?2 AND (endDate IS NULL OR endDate >= ?1)`,
-    [today, seriesId],
-  );
-}
 
 async function selectSeriesSubject(
   reader: Reader,
   seriesId: string,
   today: LocalDate,
-): Promise<EditorSubject | null> {
-  const row = await selectActiveSeries(reader, seriesId, today);
+): Promise<SeriesSubject | null> {
+  const series = await selectSeries(reader, seriesId, today);
+  if (!series) {
+    return null;
+  }
+  const [dueDate = today] = listDueDates(series, today, 1);
+  const version = findVersion(series, dueDate, today);
   return (
-    row && {
-      template: toTemplate(SERIES_TABLE.toRecord(row)),
-      dueDate: getNextDate(row, today) ?? today,
+    version && {
+      template: version.template,
+      dueDate,
       task: null,
-      series: { id: row.id, schedule: toSchedule(row) },
+      series,
+      repeat: version.schedule.repeat,
     }
   );
 }
 
+/** An occurrence acts as a single task once it is undated or its series has ended. */
 async function selectTaskSubject(
   reader: Reader,
   taskId: string,
   today: LocalDate,
 ): Promise<EditorSubject | null> {
-  const task = await selectRecord(reader, TASK_TABLE, taskId);
-  if (!task || task.deletedAt !== null) {
+  const record = await selectRecord(reader, TASK_TABLE, taskId);
+  if (!record || record.deletedAt !== null) {
     return null;
   }
-  const seriesRow = task.seriesId ? await selectActiveSeries(reader, task.seriesId, today) : null;
-  return {
-    template: toTemplate(task),
-    dueDate: task.dueDate,
-    task: { id: taskId, isCompleted: task.completedAt !== null },
-    series: seriesRow && { id: seriesRow.id, schedule: toSchedule(seriesRow) },
-  };
+  const { seriesId, dueDate } = record;
+  const task = { id: taskId, isCompleted: record.completedAt !== null };
+  const subject = { template: toTemplate(record), dueDate, task, series: null, repeat: null };
+  if (seriesId === null || dueDate === null) {
+    return subject;
+  }
+  const series = await selectSeries(reader, seriesId, today, taskId);
+  const version = series && findVersion(series, dueDate, today);
+  return version ? { ...subject, dueDate, series, repeat: version.schedule.repeat } : subject;
 }
 
 /** Returns null if the task was deleted or the series has ended. */
@@ -64,9 +67,11 @@ export function selectEditorSubject(
     : selectSeriesSubject(reader, key.seriesId, today);
 }
 
-export function loadEditorSubject(
-  { database, clock }: RepositoryContext,
+export async function loadEditorSubject(
+  context: RepositoryContext,
   key: SubjectKey,
 ): Promise<EditorSubject | null> {
-  return database.read((reader) => selectEditorSubject(reader, key, getToday(clock)));
+  const today = getToday(context.clock);
+  await tryEnsureOccurrences(context, today, today);
+  return context.database.read((reader) => selectEditorSubject(reader, key, today));
 }

@@ -7,7 +7,7 @@ import { logError } from '@/shared/utils/errors';
 
 import { REPEAT_COLUMNS, TEMPLATE_COLUMNS, toSchedule, type ScheduleRow } from './columns';
 
-type PendingSeriesRow = ScheduleRow & { id: string; generatedUntil: LocalDate | null };
+type PendingVersionRow = ScheduleRow & { id: string; generatedUntil: LocalDate | null };
 
 /** Matches a series that may lack an occurrence on or before the date `?1`. */
 const IS_PENDING = `startDate <= ?1
@@ -22,10 +22,11 @@ function getOccurrenceId(seriesId: string, date: LocalDate): string {
   return digits + seriesId.slice(digits.length);
 }
 
-function selectPendingSeries(reader: Reader, endDate: LocalDate): Promise<PendingSeriesRow[]> {
-  return reader.getAll<PendingSeriesRow>(
-    `SELECT id, ${REPEAT_COLUMNS}, startDate, endDate, generatedUntil FROM RepeatSeries
-     WHERE ${IS_PENDING}`,
+/** Returns the versions that meet the SQL `condition` and may lack an occurrence up to `endDate`. */
+export function selectPendingVersions(reader: Reader, endDate: LocalDate, condition = 'true') {
+  return reader.getAll<PendingVersionRow>(
+    `SELECT id, ${REPEAT_COLUMNS}, startDate, endDate, skipUntil, generatedUntil FROM RepeatSeries
+     WHERE ${IS_PENDING} AND ${condition}`,
     [endDate],
   );
 }
@@ -37,18 +38,18 @@ export function clampToHorizon(date: LocalDate, today: LocalDate): LocalDate {
 
 /**
  * Creates each series' missing occurrences up to `endDate`, which must be within the horizon.
- * A deleted or moved occurrence keeps its row and `occurrenceDate`, so it is not created again.
+ * A deleted or moved occurrence keeps its row and `occurrenceDate`, so no version creates it again.
  */
 export async function createOccurrences(
   transaction: Transaction,
   endDate: LocalDate,
   createdAt: number,
 ): Promise<void> {
-  const pendingSeries = await selectPendingSeries(transaction, endDate);
-  if (pendingSeries.length === 0) {
+  const pendingVersions = await selectPendingVersions(transaction, endDate);
+  if (pendingVersions.length === 0) {
     return;
   }
-  const occurrences = pendingSeries.flatMap((series) => {
+  const occurrences = pendingVersions.flatMap((series) => {
     const startDate = series.generatedUntil ? addDays(series.generatedUntil, 1) : series.startDate;
     const dates = listOccurrenceDates(toSchedule(series), { startDate, endDate });
     return dates.map((date) => [getOccurrenceId(series.id, date), series.id, date]);
@@ -57,6 +58,10 @@ export async function createOccurrences(
     `INSERT INTO Task (id, seriesId, occurrenceDate, dueDate, createdAt, sortIndex, ${TEMPLATE_COLUMNS})
      SELECT value ->> 0, RepeatSeries.id, value ->> 2, value ->> 2, ?, sortIndex, ${TEMPLATE_COLUMNS}
      FROM json_each(?) CROSS JOIN RepeatSeries WHERE RepeatSeries.id = value ->> 1
+       AND NOT EXISTS (
+         SELECT 1 FROM RepeatSeries AS Version CROSS JOIN Task
+         WHERE Version.originId = RepeatSeries.originId
+           AND seriesId = Version.id AND occurrenceDate = value ->> 2)
      ON CONFLICT DO NOTHING`,
     [createdAt, JSON.stringify(occurrences)],
   );
@@ -72,8 +77,8 @@ export async function ensureOccurrences(
   today = getToday(clock),
 ): Promise<void> {
   const endDate = clampToHorizon(date, today);
-  const pendingSeries = await database.read((reader) => selectPendingSeries(reader, endDate));
-  if (pendingSeries.length > 0) {
+  const pendingVersions = await database.read((reader) => selectPendingVersions(reader, endDate));
+  if (pendingVersions.length > 0) {
     await database.write(['tasks'], (transaction) =>
       createOccurrences(transaction, endDate, clock.getTime()),
     );

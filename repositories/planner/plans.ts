@@ -8,6 +8,9 @@ import type { Reader } from '../database';
 import { selectEarlierTasks } from './earlierTasks';
 import { selectFocus } from './focus';
 import { tryEnsureOccurrences } from './occurrences';
+import { selectPlannedDates } from './plannedDates';
+import { addStreakCounts } from './streaks';
+import { selectMovedTasks } from './taskHistory';
 import { selectDayProgress, selectDayTasks } from './taskListItems';
 
 export const EARLIER_PAGE_SIZE = 10;
@@ -16,11 +19,15 @@ interface DaySummary {
   date: LocalDate;
   focus: string | null;
   tasks: TaskListItem[];
+  /** The tasks that were left unfinished on `date`, and have moved since. */
+  movedTasks: TaskListItem[];
   /** The counts of the week that contains `date`. Days after today have none. */
   weekProgress: DayProgress[];
 }
 
 interface DayPlan extends DaySummary {
+  /** The days of the week, after today, that have a task which does not repeat daily. */
+  plannedDates: LocalDate[];
   /** Empty unless `date` is today. */
   earlierTasks: TaskListItem[];
   hasMoreEarlierTasks: boolean;
@@ -32,6 +39,8 @@ interface DayPlan extends DaySummary {
 
 interface History extends DaySummary {
   monthProgress: DayProgress[];
+  /** The days of the month, after today, that have a task which does not repeat daily. */
+  plannedDates: LocalDate[];
 }
 
 function selectPeriodProgress(
@@ -49,10 +58,12 @@ async function selectDaySummary(
   date: LocalDate,
   today: LocalDate,
 ): Promise<DaySummary> {
+  const tasks = await selectDayTasks(reader, date);
   return {
     date,
     focus: await selectFocus(reader, date),
-    tasks: await selectDayTasks(reader, date),
+    tasks: date === today ? await addStreakCounts(reader, tasks, today) : tasks,
+    movedTasks: date < today ? await selectMovedTasks(reader, date) : [],
     weekProgress: await selectPeriodProgress(reader, date, 'week', today),
   };
 }
@@ -84,6 +95,7 @@ export const loadDayPlan = defineQuery(
           : [];
       return {
         ...summary,
+        plannedDates: await selectPlannedDates(reader, getPeriodRange(date, 'week'), today),
         earlierTasks: earlierTasks.slice(0, earlierLimit),
         hasMoreEarlierTasks: earlierTasks.length > earlierLimit,
         hasAnyTask: summary.tasks.length > 0 || (await selectHasAnyTask(reader)),
@@ -105,6 +117,7 @@ export const loadHistory = defineQuery(
     return context.database.read(async (reader) => ({
       ...(await selectDaySummary(reader, date, today)),
       monthProgress: await selectPeriodProgress(reader, date, 'month', today),
+      plannedDates: await selectPlannedDates(reader, getPeriodRange(date, 'month'), today),
     }));
   },
 );

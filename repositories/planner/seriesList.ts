@@ -1,29 +1,41 @@
 import { defineQuery } from '@/repositories/defineQuery';
-import { addDays, type LocalDate } from '@/shared/domain/localDate';
-import { getLaterDate } from '@/shared/domain/planner/dateOrder';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { listNextDates } from '@/shared/domain/planner/repeat';
+import { getFirstUnstoredDate } from '@/shared/domain/planner/series';
 import type { SeriesListItem } from '@/shared/domain/planner/task';
 
 import type { Reader } from '../database';
 import { toSchedule, type ScheduleRow } from './columns';
 import { getSummarySql, toTaskSummary, type SummaryRow } from './taskListItems';
 
-export interface NextDateRow extends ScheduleRow {
-  generatedUntil: LocalDate | null;
-  nextStoredDate: LocalDate | null;
+type VersionRow = SummaryRow &
+  ScheduleRow & {
+    originId: string;
+    lifeAreaId: string | null;
+    generatedUntil: LocalDate | null;
+    nextStoredDate: LocalDate | null;
+  };
+
+/** Returns the versions that can occur on or after `today`, in the manual order of their series. */
+export function selectCurrentVersions(reader: Reader, today: LocalDate): Promise<VersionRow[]> {
+  const { columns, joins } = getSummarySql('RepeatSeries');
+  return reader.getAll<VersionRow>(
+    `SELECT ${columns}, originId, lifeAreaId, startDate, endDate, skipUntil, generatedUntil,
+       (SELECT dueDate FROM Task
+        WHERE seriesId = RepeatSeries.id AND dueDate >= ?1
+          AND +completedAt IS NULL AND deletedAt IS NULL
+        ORDER BY dueDate LIMIT 1) AS nextStoredDate
+     FROM RepeatSeries ${joins}
+     WHERE endDate IS NULL OR endDate >= max(?1, startDate)
+     ORDER BY RepeatSeries.sortIndex`,
+    [today],
+  );
 }
 
-/** The columns of RepeatSeries that `getNextDate` reads besides the rule. `?1` is today. */
-export const NEXT_DATE_COLUMNS = `startDate, endDate, generatedUntil,
-  (SELECT dueDate FROM Task
-   WHERE seriesId = RepeatSeries.id AND dueDate >= ?1 AND completedAt IS NULL AND deletedAt IS NULL
-   ORDER BY dueDate LIMIT 1) AS nextStoredDate`;
-
 /** Returns the date of the first open occurrence from `today`, whether it is stored yet or not. */
-export function getNextDate(row: NextDateRow, today: LocalDate): LocalDate | null {
-  const fromDate = row.generatedUntil ? getLaterDate(addDays(row.generatedUntil, 1), today) : today;
-  const dates = listNextDates(toSchedule(row), fromDate, 1);
-  return [...dates, row.nextStoredDate].filter((date) => date !== null).sort()[0] ?? null;
+function getNextDate(row: VersionRow, today: LocalDate): LocalDate | undefined {
+  const dates = listNextDates(toSchedule(row), getFirstUnstoredDate(row.generatedUntil, today), 1);
+  return [...dates, row.nextStoredDate].filter((date) => date !== null).sort()[0];
 }
 
 /** Returns each series that has a next date, soonest first. `lifeAreaId` limits them to one area. */
@@ -32,19 +44,14 @@ export async function selectSeriesListItems(
   today: LocalDate,
   lifeAreaId: string | null = null,
 ): Promise<SeriesListItem[]> {
-  const { columns, joins } = getSummarySql('RepeatSeries');
-  const rows = await reader.getAll<SummaryRow & NextDateRow>(
-    `SELECT ${columns}, ${NEXT_DATE_COLUMNS} FROM RepeatSeries ${joins}
-     WHERE (endDate IS NULL OR endDate >= ?1) AND (?2 IS NULL OR LifeArea.id = ?2)
-     ORDER BY RepeatSeries.sortIndex`,
-    [today, lifeAreaId],
-  );
-  return rows
+  const versionItems = (await selectCurrentVersions(reader, today))
+    .filter((row) => lifeAreaId === null || row.lifeAreaId === lifeAreaId)
     .flatMap((row) => {
       const nextDate = getNextDate(row, today);
-      return nextDate === null ? [] : [{ ...toTaskSummary(row), nextDate }];
+      return nextDate ? [{ ...toTaskSummary(row), id: row.originId, nextDate }] : [];
     })
     .sort((first, second) => Date.parse(first.nextDate) - Date.parse(second.nextDate));
+  return versionItems.filter((item) => item === versionItems.find(({ id }) => id === item.id));
 }
 
 export const loadSeriesList = defineQuery(

@@ -1,6 +1,7 @@
 import {
   dayFocusRecordSchema,
   seriesRecordSchema,
+  taskMoveRecordSchema,
   taskRecordSchema,
   templateRecordSchema,
 } from '@/shared/domain/planner/records';
@@ -10,6 +11,13 @@ import { defineTable } from '../defineTable';
 export const TASK_TABLE = defineTable({ name: 'Task', schema: taskRecordSchema });
 
 export const SERIES_TABLE = defineTable({ name: 'RepeatSeries', schema: seriesRecordSchema });
+
+export const TASK_MOVE_TABLE = defineTable({
+  name: 'TaskMove',
+  schema: taskMoveRecordSchema,
+  keyColumns: ['date', 'taskId'],
+  hasRowid: false,
+});
 
 export const DAY_FOCUS_TABLE = defineTable({
   name: 'DayFocus',

@@ -10,7 +10,7 @@ import type { Workout } from '@/shared/domain/recording/workout';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader } from '../database';
-import { toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
+import { REPEAT_COLUMNS, toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
 
 const PRIORITY_RANKS = PRIORITIES.map((priority, rank) => `WHEN '${priority}' THEN ${rank}`);
 
@@ -31,7 +31,7 @@ export type SummaryRow = Omit<ActivityRow, 'activityWorkout'> &
   };
 
 type TaskListRow = SummaryRow & {
-  dueDate: LocalDate;
+  dueDate: LocalDate | null;
   seriesId: string | null;
   completedAt: number | null;
 };
@@ -42,7 +42,7 @@ export function getSummarySql(table: 'Task' | 'RepeatSeries') {
     columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
       ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
       ${table}.activitySeconds, ${table}.activityWorkout,
-      rule, weekdays, intervalDays, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
+      ${REPEAT_COLUMNS}, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
       ExerciseCategory.name AS categoryName`,
     joins: `LEFT JOIN LifeArea ON LifeArea.id = ${table}.lifeAreaId
       LEFT JOIN ExerciseCategory ON ExerciseCategory.id = ${table}.activityCategoryId`,
@@ -85,6 +85,7 @@ export async function selectTaskListItems(
     dueDate: row.dueDate,
     seriesId: row.seriesId,
     isCompleted: row.completedAt !== null,
+    streakCount: null,
   }));
 }
 
@@ -99,7 +100,11 @@ export function selectDayTasks(reader: Reader, date: LocalDate): Promise<TaskLis
 /** Returns the counts of each date in `range` that has a task. */
 export function selectDayProgress(reader: Reader, range: DateRange): Promise<DayProgress[]> {
   return reader.getAll<DayProgress>(
-    `SELECT dueDate AS date, count(completedAt) AS doneCount, count(*) AS totalCount FROM Task
+    `SELECT dueDate AS date, count(completedAt) AS doneCount, count(*) AS totalCount,
+       (SELECT count(*) FROM TaskMove CROSS JOIN Task AS Moved
+        WHERE date = Task.dueDate AND Moved.id = taskId
+          AND Moved.dueDate IS NOT date AND Moved.deletedAt IS NULL) AS movedCount
+     FROM Task
      WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL GROUP BY dueDate`,
     [range.startDate, range.endDate],
   );

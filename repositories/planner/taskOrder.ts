@@ -20,11 +20,15 @@ interface OrderRow {
 const ORDER_COLUMNS =
   'id, seriesId, dueDate, priority, sortIndex, ifnull(seriesId, id) AS tieBreaker';
 
+/** The versions of the series that has the version `?2`. */
+const VERSION_IDS = `(SELECT id FROM RepeatSeries
+  WHERE originId = (SELECT originId FROM RepeatSeries WHERE id = ?2))`;
+
 /** Returns a `sortIndex` after every series and every task that is due on `date`. */
-export async function selectNextSortIndex(reader: Reader, date: LocalDate): Promise<number> {
+export async function selectNextSortIndex(reader: Reader, date: LocalDate | null): Promise<number> {
   const row = await reader.getFirst<{ sortIndex: number }>(
     `SELECT max(ifnull((SELECT max(sortIndex) FROM RepeatSeries), -1),
-       ifnull((SELECT max(sortIndex) FROM Task WHERE dueDate = ?), -1)) + 1 AS sortIndex`,
+       ifnull((SELECT max(sortIndex) FROM Task WHERE dueDate IS ?), -1)) + 1 AS sortIndex`,
     [date],
   );
   return row?.sortIndex ?? 0;
@@ -80,11 +84,14 @@ export function reorderTask(
     await transaction.run('UPDATE Task SET sortIndex = ? WHERE id = ?', [sortIndex, taskId]);
     if (task.seriesId !== null && !isPast) {
       const params = [sortIndex, task.seriesId];
-      await transaction.run('UPDATE RepeatSeries SET sortIndex = ? WHERE id = ?', params);
-      await transaction.run('UPDATE Task SET sortIndex = ? WHERE seriesId = ? AND dueDate > ?', [
-        ...params,
-        task.dueDate,
-      ]);
+      await transaction.run(
+        `UPDATE RepeatSeries SET sortIndex = ?1 WHERE id IN ${VERSION_IDS}`,
+        params,
+      );
+      await transaction.run(
+        `UPDATE Task SET sortIndex = ?1 WHERE seriesId IN ${VERSION_IDS} AND dueDate > ?3`,
+        [...params, task.dueDate],
+      );
     }
   });
 }

@@ -12,8 +12,10 @@ import type { Reader, Transaction } from '../database';
 import { LIFE_AREA_TABLE } from '../direction/tables';
 import { hasRecord, insertRecord, updateRecords } from '../records';
 import { EXERCISE_CATEGORY_TABLE } from '../training/tables';
-import { toRepeatFields, toTemplateRecord } from './columns';
-import { SERIES_TABLE, TASK_TABLE } from './tables';
+import { toTemplateRecord } from './columns';
+import { insertVersion } from './seriesRows';
+import { TASK_TABLE } from './tables';
+import { appendTasks } from './taskMoves';
 import { selectNextSortIndex } from './taskOrder';
 
 // Steps that the task and series writes share.
@@ -35,28 +37,52 @@ export async function parseTaskInput(reader: Reader, input: TaskInput): Promise<
 }
 
 /** Stores `values` in one task. A task that changes its day goes last among its priority there. */
-export async function updateTaskRow(transaction: Transaction, taskId: string, values: TaskValues) {
-  const { dueDate } = values;
-  const position = { dueDate, sortIndex: await selectNextSortIndex(transaction, dueDate) };
-  await updateRecords(transaction, TASK_TABLE, position, 'id = ? AND dueDate <> ?', [
-    taskId,
-    dueDate,
-  ]);
-  await updateRecords(transaction, TASK_TABLE, toTemplateRecord(values), 'id = ?', [taskId]);
+export async function updateTaskRow(
+  transaction: Transaction,
+  task: { id: string; dueDate: LocalDate | null },
+  values: TaskValues,
+  today: LocalDate,
+): Promise<void> {
+  if (values.dueDate !== task.dueDate) {
+    await appendTasks(transaction, [task], values.dueDate, today);
+  }
+  await updateRecords(transaction, TASK_TABLE, toTemplateRecord(values), 'id = ?', [task.id]);
 }
 
+/** Inserts the first version of a series, whose id is also that of the series. */
 export async function insertSeriesRow(
   transaction: Transaction,
   series: { id: string; template: TaskTemplate; repeat: Repeat; startDate: LocalDate },
-) {
+): Promise<void> {
   const { id, template, repeat, startDate } = series;
-  await insertRecord(transaction, SERIES_TABLE, {
+  await insertVersion(
+    transaction,
+    { id, firstVersionId: null },
+    {
+      template,
+      schedule: { repeat, startDate, endDate: null },
+      generatedUntil: null,
+      sortIndex: await selectNextSortIndex(transaction, startDate),
+      keepsLastMiss: false,
+    },
+  );
+}
+
+/** Inserts a task that does not repeat, last among its priority on its day. */
+export async function insertTaskRow(
+  transaction: Transaction,
+  { id, createdAt }: { id: string; createdAt: number },
+  values: TaskValues,
+): Promise<void> {
+  await insertRecord(transaction, TASK_TABLE, {
     id,
-    ...toTemplateRecord(template),
-    ...toRepeatFields(repeat),
-    sortIndex: await selectNextSortIndex(transaction, startDate),
-    startDate,
-    endDate: null,
-    generatedUntil: null,
+    ...toTemplateRecord(values),
+    sortIndex: await selectNextSortIndex(transaction, values.dueDate),
+    dueDate: values.dueDate,
+    seriesId: null,
+    occurrenceDate: null,
+    completedAt: null,
+    createdAt,
+    deletedAt: null,
   });
 }

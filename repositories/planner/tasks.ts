@@ -5,42 +5,51 @@ import type { TaskInput, TaskValues } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
-import { insertRecord } from '../records';
-import { toTemplateRecord } from './columns';
 import { selectEditorSubject } from './editorSubject';
 import { requireValue } from './requireValue';
-import { TASK_TABLE } from './tables';
-import { selectNextSortIndex } from './taskOrder';
-import { insertSeriesRow, parseTaskInput, updateTaskRow } from './taskRows';
+import { insertSeriesRow, insertTaskRow, parseTaskInput, updateTaskRow } from './taskRows';
 
-/**
- * Creates a task, or a series if `input` has a repeat rule. Returns the id of the task or series
- * and its first date.
- */
-export function createTask(
-  { database, clock, generateId }: RepositoryContext,
+/** The id of a new task or series, and its first date. */
+interface CreatedTask {
+  id: string;
+  dueDate: LocalDate | null;
+}
+
+/** Inserts a task, or a series if `input` has a repeat rule. An undated series starts today. */
+export async function insertTask(
+  { clock, generateId }: RepositoryContext,
+  transaction: Transaction,
   input: TaskInput,
-): Promise<{ id: string; dueDate: LocalDate }> {
-  return database.write(['tasks'], async (transaction) => {
-    const { repeat, dueDate, ...template } = await parseTaskInput(transaction, input);
-    const id = generateId();
-    if (repeat) {
-      const startDate = findMatchingDate({ repeat, startDate: dueDate, endDate: null }, dueDate);
-      await insertSeriesRow(transaction, { id, template, repeat, startDate });
-      return { id, dueDate: startDate };
+): Promise<CreatedTask> {
+  const values = await parseTaskInput(transaction, input);
+  const { repeat, dueDate } = values;
+  const id = generateId();
+  if (repeat) {
+    const startDate = dueDate ?? getToday(clock);
+    await insertSeriesRow(transaction, { id, template: values, repeat, startDate });
+    return { id, dueDate: findMatchingDate({ repeat, startDate, endDate: null }, startDate) };
+  }
+  await insertTaskRow(transaction, { id, createdAt: clock.getTime() }, values);
+  return { id, dueDate };
+}
+
+export function createTask(context: RepositoryContext, input: TaskInput): Promise<CreatedTask> {
+  return context.database.write(['tasks'], (transaction) =>
+    insertTask(context, transaction, input),
+  );
+}
+
+/** Creates all of `inputs` in order, or none of them. */
+export function createTasks(
+  context: RepositoryContext,
+  inputs: readonly TaskInput[],
+): Promise<CreatedTask[]> {
+  return context.database.write(['tasks'], async (transaction) => {
+    const tasks: CreatedTask[] = [];
+    for (const input of inputs) {
+      tasks.push(await insertTask(context, transaction, input));
     }
-    await insertRecord(transaction, TASK_TABLE, {
-      id,
-      ...toTemplateRecord(template),
-      sortIndex: await selectNextSortIndex(transaction, dueDate),
-      dueDate,
-      seriesId: null,
-      occurrenceDate: null,
-      completedAt: null,
-      createdAt: clock.getTime(),
-      deletedAt: null,
-    });
-    return { id, dueDate };
+    return tasks;
   });
 }
 
@@ -54,13 +63,16 @@ async function convertToSeries(
   task: { id: string; isCompleted: boolean },
   values: TaskValues & { repeat: Repeat },
 ): Promise<LocalDate> {
-  const { repeat, dueDate } = values;
-  const fromDate = getLaterDate(dueDate, getToday(clock));
-  const startDate = findMatchingDate({ repeat, startDate: dueDate, endDate: null }, fromDate);
+  const today = getToday(clock);
+  const { repeat } = values;
+  const dueDate = values.dueDate ?? today;
+  const schedule = { repeat, startDate: dueDate, endDate: null };
+  const startDate = findMatchingDate(schedule, getLaterDate(dueDate, today));
   const id = generateId();
   await insertSeriesRow(transaction, { id, template: values, repeat, startDate });
-  if (!task.isCompleted || dueDate === startDate) {
-    await updateTaskRow(transaction, task.id, { ...values, dueDate: startDate });
+  if (!task.isCompleted || values.dueDate === startDate) {
+    const position = { id: task.id, dueDate: values.dueDate };
+    await updateTaskRow(transaction, position, { ...values, dueDate: startDate }, today);
     await transaction.run('UPDATE Task SET seriesId = ?, occurrenceDate = dueDate WHERE id = ?', [
       id,
       task.id,
@@ -83,13 +95,14 @@ export function updateTask(
   context: RepositoryContext,
   taskId: string,
   input: TaskInput,
-): Promise<LocalDate> {
+): Promise<LocalDate | null> {
   return context.database.write(['tasks'], async (transaction) => {
+    const today = getToday(context.clock);
     const values = await parseTaskInput(transaction, input);
-    const subject = await selectEditorSubject(transaction, { taskId }, getToday(context.clock));
-    const task = requireValue(subject?.task);
-    await updateTaskRow(transaction, taskId, values);
-    return values.repeat && !subject?.series
+    const subject = requireValue(await selectEditorSubject(transaction, { taskId }, today));
+    const task = requireValue(subject.task);
+    await updateTaskRow(transaction, { id: taskId, dueDate: subject.dueDate }, values, today);
+    return values.repeat && !subject.series
       ? convertToSeries(context, transaction, task, { ...values, repeat: values.repeat })
       : values.dueDate;
   });

@@ -24,6 +24,8 @@ const DATE_STYLES = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   /** J */
   monthNarrow: { month: 'narrow' },
+  /** Jan */
+  monthShort: { month: 'short' },
   /** January */
   month: { month: 'long' },
   /** January 2027 */

@@ -20,7 +20,8 @@ export type TabRoutes = {
 };
 
 export interface NewTaskParams {
-  dueDate?: LocalDate;
+  /** Null is Someday. Default: today. */
+  dueDate?: LocalDate | null;
   lifeAreaId?: string;
   repeat?: Repeat;
 }
@@ -29,7 +30,9 @@ export interface NewTaskParams {
 interface FeatureRoutes {
   TaskEditor: { taskId: string } | { seriesId: string } | NewTaskParams;
   History: undefined;
-  RepeatingTasks: undefined;
+  PlanAhead: { segment?: 'upcoming' | 'someday' | 'repeating' } | undefined;
+  /** `seriesId` is the id of any version of the series. */
+  Series: { seriesId: string };
 
   RunSetup: { targetMeters?: number };
   LiveRun: undefined;

@@ -32,3 +32,8 @@ export function shareStructure<Value>(previous: unknown, next: Value): Value {
   }
   return next;
 }
+
+/** Compares two JSON-like values. The order of an object's keys does not matter. */
+export function isDeepEqual(first: unknown, second: unknown): boolean {
+  return shareStructure(first, second) === first;
+}

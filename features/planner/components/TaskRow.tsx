@@ -5,6 +5,7 @@ import { runWrite, useServices } from '@/features/core';
 import { setTaskCompleted } from '@/repositories/planner/tasks';
 import type { AccessibilityAction } from '@/shared/components/accessibilityActions';
 import { getSortableButtonProps } from '@/shared/components/SortableList';
+import { formatDueDate } from '@/shared/domain/planner/labels';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -59,7 +60,7 @@ export const TaskRow = memo(function TaskRow({
         {...getSortableButtonProps(moveActions)}
         summary={task}
         isCompleted={isCompleted}
-        detail={showsDate ? formatter.formatRelativeDate(dueDate, 'short') : undefined}
+        detail={showsDate ? formatDueDate(dueDate, formatter) : undefined}
         onPress={() => navigation.navigate('TaskEditor', { taskId: id })}
       />
       {!isCompleted && activity && dueDate === today && (

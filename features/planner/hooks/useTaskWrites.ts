@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useServices } from '@/features/core';
 import type { SubjectKey } from '@/repositories/planner/editorSubject';
 import { deleteSeries, updateSeries } from '@/repositories/planner/series';
@@ -5,10 +7,10 @@ import { createTask, deleteTask, updateTask } from '@/repositories/planner/tasks
 import { confirmDestructiveAction, showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { LocalDate } from '@/shared/domain/localDate';
-import { isSameRepeat } from '@/shared/domain/planner/seriesEdit';
-import type { EditorSubject, TaskFormValues } from '@/shared/domain/planner/task';
+import type { EditorSubject, SeriesSubject, TaskFormValues } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import { formatDateInSentence } from '../formatDateInSentence';
 
@@ -16,14 +18,23 @@ const THIS_ONE = { value: 'one', label: 'This one' } as const;
 const ALL_FUTURE = { value: 'future', label: 'All future' } as const;
 const COMPLETED_NOTE = 'Completed ones stay as they are.';
 
-function askEditScope(isRuleChanged: boolean) {
+/** Returns the effect of a change that only "All future" can make, or null if there is none. */
+function describeSeriesChange(subject: SeriesSubject, values: TaskFormValues): string | null {
+  if (values.repeat === null) {
+    return 'It stops repeating after this one.';
+  }
+  if (!isDeepEqual(values.repeat, subject.repeat)) {
+    return 'The new schedule applies from today.';
+  }
+  return values.isEndDateRemoved ? 'It keeps repeating, with no end date.' : null;
+}
+
+function askEditScope(seriesChange: string | null) {
   const allFuture = { ...ALL_FUTURE, variant: 'primary' } as const;
   return showDialog({
     title: 'Change a repeating task',
-    message: isRuleChanged
-      ? `The new schedule applies from today. ${COMPLETED_NOTE}`
-      : `Change only this one, or the ones after it too? ${COMPLETED_NOTE}`,
-    choices: isRuleChanged ? [allFuture] : [{ ...THIS_ONE, variant: 'tonal' }, allFuture],
+    message: `${seriesChange ?? 'Change only this one, or the ones after it too?'} ${COMPLETED_NOTE}`,
+    choices: seriesChange ? [allFuture] : [{ ...THIS_ONE, variant: 'tonal' }, allFuture],
   });
 }
 
@@ -45,42 +56,62 @@ async function askDeleteScope({ task, series, template }: EditorSubject) {
 }
 
 /** The editor's writes, with their dialogs. Each resolves to `'stay'` if the user cancels. */
-export function useTaskWrites(subject: EditorSubject | null, initialDate: LocalDate) {
+export function useTaskWrites(subject: EditorSubject | null, initialDate: LocalDate | null) {
   const services = useServices();
   const navigation = useStackNavigation();
-  const { formatter } = useLocalContext();
+  const { today, formatter } = useLocalContext();
+  const [openedOn] = useState(today);
   const { task, series } = subject ?? {};
   const getKey = (seriesId: string): SubjectKey => (task ? { taskId: task.id } : { seriesId });
 
-  function announceOtherDay(date: LocalDate) {
-    if (date !== initialDate) {
-      showToast(`Saved for ${formatDateInSentence(date, formatter)}`, {
-        label: 'View',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Today', params: { date } }),
-      });
+  function announceDate(prefix: string, date: LocalDate | null) {
+    showToast(`${prefix} ${formatDateInSentence(date, formatter)}`, {
+      label: 'View',
+      onPress: () =>
+        date === null
+          ? navigation.navigate('PlanAhead', { segment: 'someday' })
+          : navigation.popTo('Tabs', { screen: 'Today', params: { date } }),
+    });
+  }
+
+  function announceOtherDay(date: LocalDate | null) {
+    // At midnight the Today tab below the editor moves on to the new day.
+    if (date !== (openedOn === today ? initialDate : today)) {
+      announceDate('Saved for', date);
+    }
+  }
+
+  async function saveAllFuture(seriesSubject: SeriesSubject, values: TaskFormValues) {
+    const nextDate = await updateSeries(services, getKey(seriesSubject.series.id), values);
+    const isDateChanged = values.dueDate !== seriesSubject.dueDate;
+    if (isDateChanged && task?.isCompleted === false) {
+      announceDate('Saved for', values.dueDate);
+    } else if (isDateChanged || !isDeepEqual(values.repeat, seriesSubject.repeat)) {
+      if (nextDate === null || values.repeat === null) {
+        showToast('It no longer repeats');
+      } else {
+        announceDate('Next due', nextDate);
+      }
     }
   }
 
   async function saveTask(values: TaskFormValues): Promise<'stay' | undefined> {
-    if (!series) {
-      announceOtherDay(
-        task
-          ? await updateTask(services, task.id, values)
-          : (await createTask(services, values)).dueDate,
-      );
-      return;
+    if (subject?.series) {
+      const seriesChange = describeSeriesChange(subject, values);
+      const scope = task ? await askEditScope(seriesChange) : ALL_FUTURE.value;
+      if (scope === null) {
+        return 'stay';
+      }
+      if (scope === 'future') {
+        await saveAllFuture(subject, values);
+        return;
+      }
     }
-    const isRuleChanged = !isSameRepeat(values.repeat, series.schedule.repeat);
-    const scope = task ? await askEditScope(isRuleChanged) : ALL_FUTURE.value;
-    if (scope === null) {
-      return 'stay';
-    }
-    await (scope === 'one' && task
-      ? updateTask(services, task.id, values)
-      : updateSeries(services, getKey(series.id), values));
-    if (task) {
-      announceOtherDay(values.dueDate);
-    }
+    announceOtherDay(
+      task
+        ? await updateTask(services, task.id, values)
+        : (await createTask(services, values)).dueDate,
+    );
   }
 
   async function removeTask(): Promise<'stay' | undefined> {

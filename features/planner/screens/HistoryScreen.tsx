@@ -25,7 +25,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         <IconButton
           icon="repeat"
           accessibilityLabel="Repeating tasks"
-          onPress={() => navigation.navigate('RepeatingTasks')}
+          onPress={() => navigation.navigate('PlanAhead', { segment: 'repeating' })}
         />
       }
     >
@@ -36,6 +36,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             <HistoryCalendar
               selectedDate={history.date}
               progress={history.monthProgress}
+              plannedDates={history.plannedDates}
               onSelectDate={setSelectedDate}
             />
             <SelectedDay
@@ -43,6 +44,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
               date={history.date}
               focus={history.focus}
               tasks={history.tasks}
+              movedTasks={history.movedTasks}
             />
           </>
         ) : (

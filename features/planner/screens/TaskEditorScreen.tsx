@@ -18,9 +18,10 @@ function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
         notes: '',
         priority: 'none',
         activity: null,
-        dueDate: dueDate ?? today,
+        dueDate: dueDate === undefined ? today : dueDate,
         lifeAreaId: lifeAreaId ?? null,
         repeat: repeat ?? null,
+        isEndDateRemoved: false,
       }}
     />
   );
@@ -30,12 +31,17 @@ function StoredTaskEditor({ subjectKey }: { subjectKey: SubjectKey }) {
   const query = useQueryOnce(loadEditorSubject, subjectKey);
   const subject = query.data;
   if (subject) {
-    const { template, dueDate, series } = subject;
-    const repeat = series?.schedule.repeat ?? null;
+    const { template, dueDate, repeat } = subject;
     return (
       <TaskForm
         subject={subject}
-        initialValues={{ ...template, notes: template.notes ?? '', dueDate, repeat }}
+        initialValues={{
+          ...template,
+          notes: template.notes ?? '',
+          dueDate,
+          repeat,
+          isEndDateRemoved: false,
+        }}
       />
     );
   }

@@ -58,6 +58,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
               key={plan.date}
               date={plan.date}
               tasks={plan.tasks}
+              movedTasks={plan.movedTasks}
               hasAnyTask={plan.hasAnyTask}
               isCompact={plan.earlierTasks.length > 0}
               scrollRef={scrollRef}
@@ -72,7 +73,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
                 label="Repeating tasks"
                 icon="repeat"
                 variant="plain"
-                onPress={() => navigation.navigate('RepeatingTasks')}
+                onPress={() => navigation.navigate('PlanAhead', { segment: 'repeating' })}
               />
             )}
           </View>

@@ -31,15 +31,28 @@ const SERIES_STEPS = rebuildTable({
     id TEXT PRIMARY KEY,
     ${TEMPLATE_DEFINITION},
     sortIndex INTEGER NOT NULL,
-    rule TEXT NOT NULL CHECK (rule IN ('daily', 'weekdays', 'weekly', 'everyN')),
+    -- Each row is one version of a series. NULL in the first version.
+    firstVersionId TEXT REFERENCES RepeatSeries (id),
+    originId TEXT GENERATED ALWAYS AS (ifnull(firstVersionId, id)) STORED,
+    rule TEXT NOT NULL CHECK (
+      rule IN ('daily', 'weekdays', 'weekly', 'everyN', 'monthly', 'monthlyWeekday', 'yearly')),
     -- JSON array of ISO weekdays: 1 is Monday.
-    weekdays TEXT NOT NULL CHECK ((json_array_length(weekdays) > 0) = (rule = 'weekly')),
+    weekdays TEXT NOT NULL
+      CHECK ((json_array_length(weekdays) > 0) = (rule IN ('weekly', 'monthlyWeekday'))),
     intervalDays INTEGER CHECK (intervalDays BETWEEN 1 AND 365),
-    -- The date from which the current rule applies. A rule change moves it.
+    intervalMonths INTEGER
+      CHECK ((intervalMonths IS NOT NULL) = (rule IN ('monthly', 'monthlyWeekday'))),
+    month INTEGER CHECK ((month IS NOT NULL) = (rule = 'yearly')),
+    dayOfMonth INTEGER CHECK ((dayOfMonth IS NOT NULL) = (rule IN ('monthly', 'yearly'))),
+    weekOfMonth INTEGER CHECK ((weekOfMonth IS NOT NULL) = (rule = 'monthlyWeekday')),
     ${defineDateColumn('startDate')} NOT NULL,
     ${defineDateColumn('endDate')},
     -- Every occurrence up to this date has been created. NULL before the first one.
     ${defineDateColumn('generatedUntil')},
+    -- The occurrences before this date are skipped, and get no row.
+    ${defineDateColumn('skipUntil')},
+    -- 1 if the latest miss stays in Earlier after endDate.
+    keepsLastMiss INTEGER NOT NULL DEFAULT 0 CHECK (keepsLastMiss IN (0, 1)),
     CHECK ((intervalDays IS NOT NULL) = (rule = 'everyN'))`,
   keptColumns: `id, title, notes, priority, activityMeters, sortIndex, rule, weekdays, intervalDays,
     startDate, endDate, generatedUntil`,
@@ -52,7 +65,8 @@ const TASK_STEPS = rebuildTable({
     id TEXT PRIMARY KEY,
     ${TEMPLATE_DEFINITION},
     sortIndex INTEGER NOT NULL,
-    ${defineDateColumn('dueDate')} NOT NULL,
+    -- NULL is an undated task.
+    ${defineDateColumn('dueDate')},
     seriesId TEXT REFERENCES RepeatSeries (id),
     -- The date that the series generated this row for. It stays fixed when dueDate changes.
     ${defineDateColumn('occurrenceDate')},
@@ -69,6 +83,14 @@ const TASK_STEPS = rebuildTable({
 export const PLANNER_STEPS: MigrationStep[] = [
   ...SERIES_STEPS,
   ...TASK_STEPS,
+  `CREATE TABLE TaskMove (
+     ${defineDateColumn('date')} NOT NULL,
+     taskId TEXT NOT NULL REFERENCES Task (id) ON DELETE CASCADE,
+     PRIMARY KEY (date, taskId)
+   ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX TaskMoveByTask ON TaskMove (taskId)',
+  'CREATE INDEX SeriesByOrigin ON RepeatSeries (originId)',
+  'CREATE INDEX TaskByCompletion ON Task (completedAt) WHERE completedAt IS NOT NULL',
   'CREATE INDEX TaskByDueDate ON Task (dueDate)',
   'CREATE INDEX TaskBySeries ON Task (seriesId, dueDate) WHERE seriesId IS NOT NULL',
   `CREATE INDEX SingleTaskByCompletion ON Task (completedAt, dueDate)

@@ -2,9 +2,10 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadEarlierRows, loadTask, loadTitles, setToday } from '@/dev/testing/plannerHelpers';
 import { addDays } from '@/shared/domain/localDate';
 
-import { countEarlierTasks, moveTasksToToday, restoreTaskPositions } from '../earlierTasks';
+import { countEarlierTasks, moveTasksToToday } from '../earlierTasks';
 import { loadDayPlan } from '../plans';
 import { deleteSeries } from '../series';
+import { restoreTaskPositions } from '../taskMoves';
 import { createTask, deleteTask, setTaskCompleted, updateTask } from '../tasks';
 
 const SATURDAY = '2027-01-16';

@@ -143,7 +143,7 @@ describe('loadHistory', () => {
     await setTaskCompleted(services, id, true);
 
     expect((await loadHistory(services, '2027-01-14')).monthProgress).toEqual([
-      { date: MONDAY, doneCount: 1, totalCount: 1 },
+      { date: MONDAY, doneCount: 1, totalCount: 1, movedCount: 0 },
     ]);
   });
 

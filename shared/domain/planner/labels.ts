@@ -1,13 +1,15 @@
 import type { Formatter } from '../formatter';
-import { addDays } from '../localDate';
+import { addDays, type LocalDate } from '../localDate';
 import type { RunGoal } from '../recording/runGoal';
 import { describeSeconds, describeWorkout } from '../recording/workoutText';
 import { toUnitDistance } from '../runs/units';
 import type { Units } from '../settings';
-import type { Repeat } from './repeat';
+import { LAST_DAY_OF_MONTH, type MonthlyRepeat, type Repeat } from './repeat';
 import { getActivityGoal, type Priority, type TaskSummary } from './task';
 
 const REFERENCE_SUNDAY = '2023-12-31';
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+const WEEK_NAMES = ['first', 'second', 'third', 'fourth', 'last'];
 
 export const PRIORITY_LABELS: Record<Priority, string> = {
   high: 'High',
@@ -25,7 +27,27 @@ export function formatWeekday(
   return formatter.formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
 }
 
-/** Returns "Daily", "Weekdays", "Every Mon, Thu" or "Every 3 days". */
+/** Returns "Today", "Sat 23 Jan", or "Someday" for an undated task. */
+export function formatDueDate(dueDate: LocalDate | null, formatter: Formatter): string {
+  return dueDate === null ? 'Someday' : formatter.formatRelativeDate(dueDate, 'short');
+}
+
+function formatOrdinal(dayOfMonth: number): string {
+  const isTeen = dayOfMonth > 10 && dayOfMonth < 20;
+  return `${dayOfMonth}${(isTeen ? undefined : ORDINAL_SUFFIXES[dayOfMonth % 10]) ?? 'th'}`;
+}
+
+/** Returns "the 1st", "the last day" or "the first Monday". */
+export function describeMonthlyDay(repeat: MonthlyRepeat, formatter: Formatter): string {
+  if (repeat.rule === 'monthlyWeekday') {
+    const weekdayName = formatWeekday(repeat.weekday, 'weekday', formatter);
+    return `the ${WEEK_NAMES[repeat.weekOfMonth - 1]} ${weekdayName}`;
+  }
+  const isLastDay = repeat.dayOfMonth === LAST_DAY_OF_MONTH;
+  return isLastDay ? 'the last day' : `the ${formatOrdinal(repeat.dayOfMonth)}`;
+}
+
+/** Returns a label such as "Daily", "Every Mon, Thu", "Every 3 days" or "Monthly on the 1st". */
 export function describeRepeat(repeat: Repeat, formatter: Formatter): string {
   switch (repeat.rule) {
     case 'daily':
@@ -38,6 +60,14 @@ export function describeRepeat(repeat: Repeat, formatter: Formatter): string {
     }
     case 'everyN':
       return repeat.intervalDays === 1 ? 'Every day' : `Every ${repeat.intervalDays} days`;
+    case 'monthly':
+    case 'monthlyWeekday': {
+      const { intervalMonths } = repeat;
+      const interval = intervalMonths === 1 ? 'Monthly' : `Every ${intervalMonths} months`;
+      return `${interval} on ${describeMonthlyDay(repeat, formatter)}`;
+    }
+    case 'yearly':
+      return 'Yearly';
   }
 }
 

@@ -3,7 +3,14 @@ import * as v from 'valibot';
 import { idSchema, instantSchema, localDateSchema } from '../fieldSchemas';
 import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
 import { workoutSchema } from '../recording/workout';
-import { intervalDaysSchema, weekdaysSchema } from './repeat';
+import {
+  dayOfMonthSchema,
+  intervalDaysSchema,
+  intervalMonthsSchema,
+  monthSchema,
+  weekdaysSchema,
+  weekOfMonthSchema,
+} from './repeat';
 import { focusTextSchema, taskTemplateSchema } from './task';
 
 // The stored rows, column by column. The tables' CHECK constraints relate the columns.
@@ -25,7 +32,7 @@ export const taskRecordSchema = v.object({
   id: idSchema,
   ...templateRecordSchema.entries,
   sortIndex: sortIndexSchema,
-  dueDate: localDateSchema,
+  dueDate: v.nullable(localDateSchema),
   seriesId: v.nullable(idSchema),
   occurrenceDate: v.nullable(localDateSchema),
   completedAt: v.nullable(instantSchema),
@@ -33,22 +40,46 @@ export const taskRecordSchema = v.object({
   deletedAt: v.nullable(instantSchema),
 });
 
+export const repeatRecordSchema = v.object({
+  rule: v.picklist([
+    'daily',
+    'weekdays',
+    'weekly',
+    'everyN',
+    'monthly',
+    'monthlyWeekday',
+    'yearly',
+  ]),
+  weekdays: weekdaysSchema,
+  intervalDays: v.nullable(intervalDaysSchema),
+  intervalMonths: v.optional(v.nullable(intervalMonthsSchema), null),
+  month: v.optional(v.nullable(monthSchema), null),
+  dayOfMonth: v.optional(v.nullable(dayOfMonthSchema), null),
+  weekOfMonth: v.optional(v.nullable(weekOfMonthSchema), null),
+});
+
 /** The fields of a series besides its template. */
 export const seriesEntries = {
   id: idSchema,
   sortIndex: sortIndexSchema,
-  rule: v.picklist(['daily', 'weekdays', 'weekly', 'everyN']),
-  weekdays: weekdaysSchema,
-  intervalDays: v.nullable(intervalDaysSchema),
+  firstVersionId: v.optional(v.nullable(idSchema), null),
+  ...repeatRecordSchema.entries,
   startDate: localDateSchema,
   endDate: v.nullable(localDateSchema),
   generatedUntil: v.nullable(localDateSchema),
+  skipUntil: v.optional(v.nullable(localDateSchema), null),
+  keepsLastMiss: v.optional(v.boolean(), false),
 };
 
 export const seriesRecordSchema = v.object({ ...seriesEntries, ...templateRecordSchema.entries });
 
 export type TemplateRecord = v.InferOutput<typeof templateRecordSchema>;
+export type TaskRecord = v.InferOutput<typeof taskRecordSchema>;
+export type RepeatRecord = v.InferOutput<typeof repeatRecordSchema>;
 export type SeriesRecord = v.InferOutput<typeof seriesRecordSchema>;
+
+/** A past day on which a task was left unfinished, and from which the user then moved it. */
+export const taskMoveRecordSchema = v.object({ date: localDateSchema, taskId: idSchema });
 
 export const dayFocusRecordSchema = v.object({
   date: localDateSchema,

@@ -13,7 +13,8 @@ import type { LocalDate } from '../localDate';
 import { toRunGoal, type RunGoal } from '../recording/runGoal';
 import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
 import { workoutSchema } from '../recording/workout';
-import { repeatSchema, type Repeat, type Schedule } from './repeat';
+import { repeatSchema, type Repeat } from './repeat';
+import type { Series } from './series';
 
 export const MAX_TITLE_LENGTH = 140;
 export const MAX_FOCUS_LENGTH = 120;
@@ -61,7 +62,8 @@ export const taskTemplateSchema = v.object({
 
 export const taskInputSchema = v.object({
   ...taskTemplateSchema.entries,
-  dueDate: localDateSchema,
+  /** Null is an undated task, which the user knows as Someday. */
+  dueDate: v.nullable(localDateSchema),
   repeat: v.optional(v.nullable(repeatSchema), null),
 });
 
@@ -79,14 +81,36 @@ export const focusTextSchema = v.pipe(
   createTextSchema(MAX_FOCUS_LENGTH),
 );
 
-/** What the editor opens on: a single task, an occurrence with its series, or a series alone. */
-export interface EditorSubject {
+export type SeriesInput = TaskInput & { isEndDateRemoved?: boolean };
+
+export type SeriesValues = TaskValues & { isEndDateRemoved: boolean };
+
+interface EditedTask {
+  id: string;
+  isCompleted: boolean;
+}
+
+interface SingleTaskSubject {
+  template: TaskTemplate;
+  dueDate: LocalDate | null;
+  task: EditedTask;
+  series: null;
+  repeat: null;
+}
+
+/** An occurrence with its series, or a series alone. */
+export interface SeriesSubject {
   template: TaskTemplate;
   /** The task's due date, or the series' next date. */
   dueDate: LocalDate;
-  task: { id: string; isCompleted: boolean } | null;
-  series: { id: string; schedule: Schedule } | null;
+  task: EditedTask | null;
+  series: Series;
+  /** The rule that applies on `dueDate`, or today if that is past. */
+  repeat: Repeat;
 }
+
+/** What the editor opens on. */
+export type EditorSubject = SingleTaskSubject | SeriesSubject;
 
 /** What a list row shows of a task or a series. */
 export interface TaskSummary {
@@ -102,9 +126,11 @@ export interface TaskSummary {
 }
 
 export interface TaskListItem extends TaskSummary {
-  dueDate: LocalDate;
+  dueDate: LocalDate | null;
   seriesId: string | null;
   isCompleted: boolean;
+  /** The days done in a row. Set only on today's list, and only from two. */
+  streakCount: number | null;
 }
 
 export interface SeriesListItem extends TaskSummary {
@@ -115,6 +141,8 @@ export interface DayProgress {
   date: LocalDate;
   doneCount: number;
   totalCount: number;
+  /** The tasks that were left unfinished on this day and moved. They are in no ratio of it. */
+  movedCount: number;
 }
 
 /** The editor's schema: `taskInputSchema` with every field present and `notes` as typed text. */
@@ -125,6 +153,7 @@ export const taskFormSchema = v.object({
   lifeAreaId: v.unwrap(taskInputSchema.entries.lifeAreaId),
   activity: v.unwrap(taskInputSchema.entries.activity),
   repeat: v.unwrap(taskInputSchema.entries.repeat),
+  isEndDateRemoved: v.boolean(),
 });
 
 export type TaskFormValues = v.InferOutput<typeof taskFormSchema>;

@@ -1,24 +1,18 @@
 import { PALETTE } from '@/shared/constants/colors';
-import { getWeekday, type LocalDate } from '@/shared/domain/localDate';
+import type { LocalDate } from '@/shared/domain/localDate';
 import type { Repeat } from '@/shared/domain/planner/repeat';
+import { createRepeat } from '@/shared/domain/planner/repeatFromDate';
 
 import { PickerRow } from './PickerRow';
-
-const DEFAULT_INTERVAL_DAYS = 2;
 
 const RULE_OPTIONS = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekdays', label: 'Weekdays', subtitle: 'Monday to Friday' },
   { value: 'weekly', label: 'Weekly', subtitle: 'On the days you choose' },
   { value: 'everyN', label: 'Every few days', subtitle: 'From 1 to 365 days apart' },
+  { value: 'monthly', label: 'Monthly', subtitle: 'Every 1 to 12 months' },
+  { value: 'yearly', label: 'Yearly' },
 ] as const;
-
-function createRepeat(rule: Repeat['rule'], dueDate: LocalDate): Repeat {
-  if (rule === 'weekly') {
-    return { rule, weekdays: [getWeekday(dueDate)] };
-  }
-  return rule === 'everyN' ? { rule, intervalDays: DEFAULT_INTERVAL_DAYS } : { rule };
-}
 
 interface RepeatRowProps {
   dueDate: LocalDate;
@@ -29,7 +23,7 @@ interface RepeatRowProps {
 }
 
 export function RepeatRow({ dueDate, isRequired, value, onChange }: RepeatRowProps) {
-  const selectedRule = value?.rule ?? null;
+  const selectedRule = value?.rule === 'monthlyWeekday' ? 'monthly' : (value?.rule ?? null);
   return (
     <PickerRow<Repeat['rule'] | null>
       title="Repeat"

@@ -2,30 +2,37 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
-import { useEditor, useLiveQuery, useSettings } from '@/features/core';
+import { combineQueries, useEditor, useLiveQuery, useSettings } from '@/features/core';
 import { TitleSuggestions, type TitleSuggestion } from '@/features/taskTitle';
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 import { loadExerciseCategories } from '@/repositories/training/categories';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { DateRow } from '@/shared/components/calendar/DateRow';
 import { Field } from '@/shared/components/Field';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { PRIORITY_LABELS } from '@/shared/domain/planner/labels';
+import type { Repeat } from '@/shared/domain/planner/repeat';
+import { isDateBasedRepeat, moveRepeat } from '@/shared/domain/planner/repeatFromDate';
 import {
   PRIORITIES,
   taskFormSchema,
   type EditorSubject,
   type TaskFormValues,
 } from '@/shared/domain/planner/task';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import { useTaskWrites } from '../../hooks/useTaskWrites';
 import { ActivityRow } from './ActivityRow';
 import { DistanceField } from './DistanceField';
+import { DueDateRow } from './DueDateRow';
 import { LifeAreaRow } from './LifeAreaRow';
 import { RepeatDetails } from './RepeatDetails';
 import { RepeatRow } from './RepeatRow';
+import { SchedulePreview } from './SchedulePreview';
 import { TitleFields } from './TitleFields';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
@@ -46,8 +53,12 @@ interface TaskFormProps {
 
 export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const { units } = useSettings();
-  const lifeAreas = useLiveQuery(loadLifeAreas).data ?? [];
-  const categories = useLiveQuery(loadExerciseCategories).data ?? [];
+  const { today } = useLocalContext();
+  const lifeAreaQuery = useLiveQuery(loadLifeAreas);
+  const categoryQuery = useLiveQuery(loadExerciseCategories);
+  const optionQueries = combineQueries([lifeAreaQuery, categoryQuery]);
+  const lifeAreas = lifeAreaQuery.data ?? [];
+  const categories = categoryQuery.data ?? [];
   const form = useForm({ defaultValues: initialValues, resolver: valibotResolver(taskFormSchema) });
   const { control } = form;
   const editor = useEditor(form);
@@ -61,6 +72,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
   // The number fields hold their own text, so applying a suggestion remounts them.
   const [suggestionCount, setSuggestionCount] = useState(0);
   const isSeriesOnly = subject?.task === null;
+  const scheduleDate = dueDate.value ?? today;
 
   function applySuggestion(suggestion: TitleSuggestion) {
     for (const name of SUGGESTED_FIELDS) {
@@ -70,6 +82,22 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
       }
     }
     setSuggestionCount(suggestionCount + 1);
+  }
+
+  function changeDueDate(date: LocalDate | null) {
+    // A stored rule moves only once the user chooses "All future".
+    const isNewRule = repeat.value !== null && !isDeepEqual(repeat.value, subject?.repeat);
+    if (date && repeat.value && isNewRule && isDateBasedRepeat(repeat.value)) {
+      repeat.onChange(moveRepeat(repeat.value, scheduleDate, date));
+    }
+    dueDate.onChange(date);
+  }
+
+  function changeRule(newRepeat: Repeat | null) {
+    repeat.onChange(newRepeat);
+    if (newRepeat) {
+      dueDate.onChange(scheduleDate);
+    }
   }
 
   function getDateTitle() {
@@ -91,7 +119,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
         renderSuggestions={(title) => (
           <TitleSuggestions
             title={title}
-            dueDate={dueDate.value}
+            dueDate={scheduleDate}
             lifeAreas={lifeAreas}
             categories={categories}
             units={units}
@@ -100,6 +128,15 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           />
         )}
       />
+      {optionQueries.hasError && (
+        <Banner
+          tone="warning"
+          icon="alert-triangle"
+          message="Your life areas and training categories didn’t load."
+        >
+          <Button label="Try again" variant="neutral" onPress={optionQueries.retry} />
+        </Banner>
+      )}
       <Field label="Priority">
         <SegmentedControl
           accessibilityLabel="Priority"
@@ -109,29 +146,34 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
         />
       </Field>
       <RowGroup>
-        <DateRow title={getDateTitle()} value={dueDate.value} onChange={dueDate.onChange} />
+        <DueDateRow
+          title={getDateTitle()}
+          value={dueDate.value}
+          isDateRequired={repeat.value !== null}
+          onChange={changeDueDate}
+        />
         <LifeAreaRow
           lifeAreas={lifeAreas}
           value={lifeAreaId.value}
           onChange={lifeAreaId.onChange}
         />
         <RepeatRow
-          dueDate={dueDate.value}
+          dueDate={scheduleDate}
           isRequired={isSeriesOnly}
           value={repeat.value}
-          onChange={repeat.onChange}
+          onChange={changeRule}
         />
       </RowGroup>
       {repeat.value && (
         <RepeatDetails
           key={`repeat${suggestionCount}`}
           ref={repeatRef}
-          subject={subject}
-          dueDate={dueDate.value}
+          dueDate={scheduleDate}
           value={repeat.value}
           onChange={repeat.onChange}
         />
       )}
+      <SchedulePreview control={control} subject={subject} />
       <RowGroup>
         <ActivityRow categories={categories} value={activity.value} onChange={activity.onChange} />
       </RowGroup>

@@ -18,10 +18,17 @@ const MIN_INSET_CARD_WIDTH = DAYS_PER_WEEK * TARGET_SIZE + 2 * (SCREEN_GUTTER + 
 interface HistoryCalendarProps {
   selectedDate: LocalDate;
   progress: DayProgress[];
+  /** The future days to mark. */
+  plannedDates: LocalDate[];
   onSelectDate: (date: LocalDate) => void;
 }
 
-export function HistoryCalendar({ selectedDate, progress, onSelectDate }: HistoryCalendarProps) {
+export function HistoryCalendar({
+  selectedDate,
+  progress,
+  plannedDates,
+  onSelectDate,
+}: HistoryCalendarProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const { today, formatter } = useLocalContext();
@@ -34,13 +41,14 @@ export function HistoryCalendar({ selectedDate, progress, onSelectDate }: Histor
   function renderDay(date: LocalDate) {
     const day = progress.find((other) => other.date === date);
     const isSelected = date === selectedDate;
-    const isAllDone = day !== undefined && day.doneCount === day.totalCount;
+    const isAllDone = day !== undefined && day.doneCount === day.totalCount && day.movedCount === 0;
+    const isPlanned = plannedDates.includes(date);
     const dateColor = date > today ? 'textSecondary' : 'text';
     return (
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={describeDay(date, day, formatter)}
+        accessibilityLabel={describeDay(date, day, formatter, isPlanned)}
         onPress={() => onSelectDate(date)}
       >
         <View
@@ -71,6 +79,7 @@ export function HistoryCalendar({ selectedDate, progress, onSelectDate }: Histor
               {`${day.doneCount}/${day.totalCount}`}
             </Text>
           )}
+          {isPlanned && <View style={[styles.mark, isSelected && styles.selectedMark]} />}
         </View>
       </Touchable>
     );
@@ -95,6 +104,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADII.input,
   },
+  mark: {
+    width: SPACING.xs + 1,
+    height: SPACING.xs + 1,
+    marginTop: SPACING.xs + 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.textSecondary,
+  },
+  selectedMark: { backgroundColor: colors.onAccent },
   allDone: { backgroundColor: colors.accentSurface },
   today: { borderColor: colors.accentFill },
   selected: { backgroundColor: colors.accentFill },

@@ -9,6 +9,7 @@ import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
+import { MovedTasks } from '../MovedTasks';
 import { PagedTasks } from '../PagedTasks';
 import { TaskList } from '../TaskList';
 
@@ -16,9 +17,10 @@ interface SelectedDayProps {
   date: LocalDate;
   focus: string | null;
   tasks: TaskListItem[];
+  movedTasks: TaskListItem[];
 }
 
-export function SelectedDay({ date, focus, tasks }: SelectedDayProps) {
+export function SelectedDay({ date, focus, tasks, movedTasks }: SelectedDayProps) {
   const navigation = useStackNavigation();
   const { today, formatter } = useLocalContext();
   return (
@@ -39,8 +41,11 @@ export function SelectedDay({ date, focus, tasks }: SelectedDayProps) {
         )}
       </SectionHeader>
       {focus !== null && <Text variant="heading">{focus}</Text>}
-      {tasks.length === 0 && <Text color="textSecondary">No tasks on this day.</Text>}
+      {tasks.length + movedTasks.length === 0 && (
+        <Text color="textSecondary">No tasks on this day.</Text>
+      )}
       <PagedTasks tasks={tasks} renderTasks={(visibleTasks) => <TaskList tasks={visibleTasks} />} />
+      <MovedTasks tasks={movedTasks} />
     </View>
   );
 }

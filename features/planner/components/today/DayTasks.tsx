@@ -14,6 +14,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { describeProgress } from '../../describeProgress';
+import { MovedTasks } from '../MovedTasks';
 import { PagedTasks } from '../PagedTasks';
 import { AllDoneNote } from './AllDoneNote';
 import { PriorityGroup } from './PriorityGroup';
@@ -24,6 +25,7 @@ const MIN_ILLUSTRATED_HEIGHT = 780;
 interface DayTasksProps {
   date: LocalDate;
   tasks: TaskListItem[];
+  movedTasks: TaskListItem[];
   hasAnyTask: boolean;
   /** Omits the empty state's illustration, so that the section below stays in view. */
   isCompact: boolean;
@@ -37,7 +39,14 @@ function getEmptyMessage(daysAhead: number): string {
   return daysAhead < 0 ? 'Nothing was planned.' : 'Start with one thing that matters.';
 }
 
-export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayTasksProps) {
+export function DayTasks({
+  date,
+  tasks,
+  movedTasks,
+  hasAnyTask,
+  isCompact,
+  scrollRef,
+}: DayTasksProps) {
   const navigation = useStackNavigation();
   const { today } = useLocalContext();
   const { height } = useWindowDimensions();
@@ -46,7 +55,7 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
   const doneCount = tasks.filter((task) => task.isCompleted).length;
   const emptyMessage = getEmptyMessage(countDaysBetween(today, date));
 
-  if (totalCount === 0 && !isCompact) {
+  if (totalCount + movedTasks.length === 0 && !isCompact) {
     const label = hasAnyTask ? 'Add a task' : 'Add your first task';
     const action = { label, icon: 'plus', onPress: addTask } as const;
     return height >= MIN_ILLUSTRATED_HEIGHT ? (
@@ -83,9 +92,13 @@ export function DayTasks({ date, tasks, hasAnyTask, isCompact, scrollRef }: DayT
           onPress={addTask}
         />
       </SectionHeader>
-      {totalCount === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
+      {totalCount + movedTasks.length === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
       <PagedTasks tasks={tasks} renderTasks={renderGroups} />
-      <AllDoneNote isAllDone={hasRatio && doneCount === totalCount} isToday={date === today} />
+      <MovedTasks tasks={movedTasks} />
+      <AllDoneNote
+        isAllDone={hasRatio && doneCount === totalCount && movedTasks.length === 0}
+        isToday={date === today}
+      />
     </View>
   );
 }

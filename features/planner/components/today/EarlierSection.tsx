@@ -5,8 +5,8 @@ import {
   countEarlierTasks,
   MAX_MOVED_TASK_COUNT,
   moveTasksToToday,
-  restoreTaskPositions,
 } from '@/repositories/planner/earlierTasks';
+import { restoreTaskPositions } from '@/repositories/planner/taskMoves';
 import { Button } from '@/shared/components/Button';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';

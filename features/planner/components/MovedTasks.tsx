@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/shared/components/SectionHeader';
+import { SPACING } from '@/shared/constants/layout';
+import type { TaskListItem } from '@/shared/domain/planner/task';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { formatDateInSentence } from '../formatDateInSentence';
+import { IconRow } from './IconRow';
+import { PagedTasks } from './PagedTasks';
+
+function MovedTaskRow({ task }: { task: TaskListItem }) {
+  const navigation = useStackNavigation();
+  const { formatter } = useLocalContext();
+  return (
+    <IconRow
+      icon="corner-down-right"
+      summary={task}
+      detail={`Moved to ${formatDateInSentence(task.dueDate, formatter)}`}
+      onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+    />
+  );
+}
+
+/** The tasks that a past day left unfinished, with where each went. Renders nothing without any. */
+export function MovedTasks({ tasks }: { tasks: TaskListItem[] }) {
+  return (
+    tasks.length > 0 && (
+      <View style={styles.section}>
+        <SectionHeader title="Moved" />
+        <PagedTasks
+          tasks={tasks}
+          renderTasks={(visibleTasks) =>
+            visibleTasks.map((task) => <MovedTaskRow key={task.id} task={task} />)
+          }
+        />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.lg } });
