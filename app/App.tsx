@@ -11,12 +11,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { Services } from '@/services/createServices';
 import type { ServicesLoader } from '@/services/createServicesLoader';
 import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
+import type { Adapters } from '@/shared/types/adapters';
 import { getUserMessage, logError } from '@/shared/utils/errors';
 
 import { AppProviders } from './AppProviders';
 import { FailureScreen } from './FailureScreen';
 import { MigrationScreen } from './MigrationScreen';
 import { RootNavigator } from './RootNavigator';
+import { StartupFailureScreen } from './StartupFailureScreen';
 
 const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold };
 
@@ -37,7 +39,13 @@ function renderAppFailure(retry: () => void) {
   );
 }
 
-export function App({ loadServices }: { loadServices: ServicesLoader }) {
+export function App({
+  adapters,
+  loadServices,
+}: {
+  adapters: Adapters;
+  loadServices: ServicesLoader;
+}) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [startup, setStartup] = useState<Startup>();
   const [migrationFraction, setMigrationFraction] = useState<number>();
@@ -86,8 +94,8 @@ export function App({ loadServices }: { loadServices: ServicesLoader }) {
               </AppProviders>
             </ErrorBoundary>
           ) : (
-            <FailureScreen
-              title="Daystride can’t open your data"
+            <StartupFailureScreen
+              adapters={adapters}
               message={startup.failureMessage}
               onRetry={() => setAttemptCount(attemptCount + 1)}
             />

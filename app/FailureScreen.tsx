@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,10 +11,12 @@ interface FailureScreenProps {
   title: string;
   message: string;
   onRetry: () => void;
+  /** Further remedies, below the button. */
+  children?: ReactNode;
 }
 
 /** Replaces the whole app after a failure. Needs no services. */
-export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
+export function FailureScreen({ title, message, onRetry, children }: FailureScreenProps) {
   return (
     <ThemedRoot appearance="system">
       <SafeAreaView style={styles.screen}>
@@ -25,6 +28,7 @@ export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
             message={message}
             action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
           />
+          {children}
         </ScrollView>
       </SafeAreaView>
     </ThemedRoot>

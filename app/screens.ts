@@ -5,6 +5,7 @@ import { MANTRA_SCREENS } from '@/features/mantra';
 import { MEDITATION_SCREENS } from '@/features/meditation';
 import { NOTE_SCREENS } from '@/features/notes';
 import { PLANNER_SCREENS } from '@/features/planner';
+import { RECENTLY_DELETED_SCREENS } from '@/features/recentlyDeleted';
 import { RECORDING_SCREENS } from '@/features/recording';
 import { REVIEW_SCREENS } from '@/features/review';
 import { RUN_SCREENS } from '@/features/runs';
@@ -26,4 +27,5 @@ export const SCREENS: ScreenRegistry = {
   ...NOTE_SCREENS,
   ...SETTINGS_SCREENS,
   ...BACKUP_SCREENS,
+  ...RECENTLY_DELETED_SCREENS,
 };

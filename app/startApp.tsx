@@ -18,7 +18,7 @@ export function startApp(
   preventAutoHideAsync().catch(logError);
   registerRootComponent(() => (
     <Wrapper>
-      <App loadServices={loadServices} />
+      <App adapters={adapters} loadServices={loadServices} />
     </Wrapper>
   ));
   return loadServices;

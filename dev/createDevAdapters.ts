@@ -7,10 +7,10 @@ import { getDeviceLocale } from '@/services/platform/deviceLocale';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createAdjustableClock } from './standIns/adjustableClock';
-import { openBrowserConnection } from './standIns/browserConnection';
 import { browserFilePicker, downloadFile } from './standIns/browserFiles';
 import { browserPhotoPicker, browserViewCapture } from './standIns/browserImages';
 import { BrowserTimePicker } from './standIns/BrowserTimePicker';
+import { createBrowserStorage } from './standIns/createBrowserStorage';
 import { createFaultInjector } from './standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from './standIns/memoryCues';
 import { createMemoryFileSharing } from './standIns/memoryFiles';
@@ -23,7 +23,7 @@ const DATABASE_NAME = 'daystride-dev.db';
 
 function createBrowserAdapters() {
   return {
-    openConnection: () => openBrowserConnection(DATABASE_NAME),
+    ...createBrowserStorage(DATABASE_NAME),
     generateId: randomUUID,
     getLocale: getDeviceLocale,
     cues: createMemoryCues(),

@@ -17,6 +17,7 @@ export const TABLE_GROUPS = [
   'mantra',
   'notes',
   'settings',
+  'recentlyDeleted',
 ] as const;
 
 export type TableGroup = (typeof TABLE_GROUPS)[number];
@@ -42,8 +43,8 @@ export interface Database {
     groups: readonly TableGroup[],
     mutation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
-  /** Replaces every table by those that `initialize` creates, and increments every revision. */
-  replaceContent(initialize: (database: SqlExecutor) => Promise<void>): Promise<void>;
+  /** Runs `replace`, which overwrites the whole database, and increments every revision. */
+  replaceContent(replace: (connection: SqlConnection) => Promise<void>): Promise<void>;
   /** Runs statements that SQLite rejects inside a transaction, such as a checkpoint. */
   runMaintenance(sql: string): Promise<void>;
   revisions: StoreApi<Partial<Record<TableGroup, number>>>;
@@ -106,9 +107,9 @@ export function createDatabase(connection: SqlConnection): Database {
     revisions,
     read: (query) => enqueue(() => query(reader)),
     runMaintenance: (sql) => enqueue(() => connection.execAsync(sql)),
-    replaceContent: (initialize) =>
+    replaceContent: (replace) =>
       enqueue(async () => {
-        await connection.replaceContentAsync(initialize);
+        await replace(connection);
         incrementRevisions(TABLE_GROUPS);
       }),
     write: (groups, mutation) =>

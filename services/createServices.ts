@@ -1,14 +1,18 @@
 import { createDatabase, type RepositoryContext } from '@/repositories/database';
-import { migrateDatabase } from '@/repositories/migrations/migrateDatabase';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { createRecorder, type Recorder } from '@/services/recording/createRecorder';
 import type { Adapters } from '@/shared/types/adapters';
 import { logError } from '@/shared/utils/errors';
 
+import { startBackupService, type BackupService } from './backup/automatic/startBackupService';
+import { migrateWithRollbackSnapshot } from './backup/snapshots/rollbackSnapshots';
+import { prepareSnapshotStore } from './backup/snapshots/temporaryFiles';
+import { startRecordExpiry } from './recentlyDeleted/startRecordExpiry';
 import { startWatchReceiver, type WatchReceiver } from './watch/startWatchReceiver';
 
 export interface Services extends RepositoryContext {
   adapters: Adapters;
+  backups: BackupService;
   recorder: Recorder;
   watchReceiver: WatchReceiver;
 }
@@ -18,8 +22,9 @@ export async function createServices(
   adapters: Adapters,
   onMigrationProgress: (fraction: number) => void,
 ): Promise<Services> {
+  await prepareSnapshotStore(adapters.snapshots).catch(logError);
   const connection = await adapters.openConnection();
-  await migrateDatabase(connection, { onProgress: onMigrationProgress });
+  await migrateWithRollbackSnapshot(connection, adapters, onMigrationProgress);
   const context: RepositoryContext = {
     database: createDatabase(connection),
     clock: adapters.clock,
@@ -32,7 +37,9 @@ export async function createServices(
   // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
   adapters.fileSharing.deleteCachedFiles().catch(logError);
 
+  await startRecordExpiry(context);
+  const backups = await startBackupService(context, adapters);
   const watchReceiver = startWatchReceiver(context, adapters.watchInbox);
 
-  return { ...context, adapters, recorder, watchReceiver };
+  return { ...context, adapters, backups, recorder, watchReceiver };
 }

@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 function renderApp() {
-  return render(<App loadServices={createServicesLoader(adapters)} />);
+  return render(<App adapters={adapters} loadServices={createServicesLoader(adapters)} />);
 }
 
 function pressRetry() {
@@ -46,7 +46,7 @@ it('shows the progress of a migration that takes over a second', async () => {
     return new Promise(() => undefined);
   }
 
-  await render(<App loadServices={loadServices} />);
+  await render(<App adapters={adapters} loadServices={loadServices} />);
 
   const progressBar = await screen.findByRole('progressbar', {}, { timeout: 10_000 });
   expect(progressBar).toHaveAccessibilityValue({ now: 25 });

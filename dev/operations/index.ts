@@ -6,6 +6,7 @@ import { MEDITATION_OPERATIONS } from './meditation';
 import { NOTE_OPERATIONS } from './notes';
 import type { Operation } from './operation';
 import { PLANNER_OPERATIONS } from './planner';
+import { RECENTLY_DELETED_OPERATIONS } from './recentlyDeleted';
 import { RECORDING_OPERATIONS } from './recording';
 import { REVIEW_OPERATIONS } from './review';
 import { RUN_OPERATIONS } from './runs';
@@ -20,6 +21,7 @@ export const OPERATIONS: Operation[] = [
   ...MANTRA_OPERATIONS,
   ...NOTE_OPERATIONS,
   ...PLANNER_OPERATIONS,
+  ...RECENTLY_DELETED_OPERATIONS,
   ...RECORDING_OPERATIONS,
   ...REVIEW_OPERATIONS,
   ...ACTIVITY_FILE_OPERATIONS,

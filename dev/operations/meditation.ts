@@ -4,7 +4,6 @@ import {
   loadMeditationSession,
   loadMeditationSessions,
   loadMeditationTotals,
-  restoreMeditationSession,
   saveMeditationSession,
 } from '@/repositories/meditation/sessions';
 import {
@@ -104,18 +103,9 @@ export const MEDITATION_OPERATIONS: Operation[] = [
     name: 'deleteMeditationSession',
     kind: 'write',
     async prepare(services) {
-      const session = { ...(await loadSampleSession(services)), id: services.generateId() };
-      await restoreMeditationSession(services, session);
-      return () => deleteMeditationSession(services, session.id);
-    },
-  },
-  {
-    name: 'restoreMeditationSession',
-    kind: 'write',
-    async prepare(services) {
-      const session = await loadSampleSession(services);
-      await deleteMeditationSession(services, session.id);
-      return () => restoreMeditationSession(services, session);
+      const id = services.generateId();
+      await saveMeditationSession(services, id, createInput(services));
+      return () => deleteMeditationSession(services, id);
     },
   },
   {

@@ -1,7 +1,7 @@
 import { writeNote } from '@/dev/testing/directionRecords';
 import type { RepositoryContext } from '@/repositories/database';
 import { loadHasNotes, searchNotes } from '@/repositories/notes/noteLists';
-import { deleteNote, loadNoteDraft, saveNote, restoreNote } from '@/repositories/notes/notes';
+import { deleteNote, loadNoteDraft, saveNote } from '@/repositories/notes/notes';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
 
 import type { Operation } from './operation';
@@ -64,17 +64,6 @@ export const NOTE_OPERATIONS: Operation[] = [
     async prepare(services) {
       const noteId = await writeNote(services, { body: SHORT_BODY });
       return () => deleteNote(services, noteId);
-    },
-  },
-  {
-    name: 'undoDeleteNote',
-    kind: 'write',
-    async prepare(services) {
-      const note = await deleteNote(services, await writeNote(services, { body: SHORT_BODY }));
-      if (!note) {
-        throw new Error('deleteNote returned null for a stored note');
-      }
-      return () => restoreNote(services, note);
     },
   },
 ];

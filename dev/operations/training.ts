@@ -9,7 +9,6 @@ import {
   deleteExerciseEntry,
   loadEntryEditorData,
   loadExerciseEntries,
-  restoreExerciseEntry,
   saveExerciseEntry,
 } from '@/repositories/training/entries';
 import { loadTrainingTotals } from '@/repositories/training/totals';
@@ -111,18 +110,10 @@ export const TRAINING_OPERATIONS: Operation[] = [
     name: 'deleteExerciseEntry',
     kind: 'write',
     async prepare(services) {
-      const entry = { ...(await loadSampleEntry(services)), id: services.generateId() };
-      await restoreExerciseEntry(services, entry);
-      return () => deleteExerciseEntry(services, entry.id);
-    },
-  },
-  {
-    name: 'restoreExerciseEntry',
-    kind: 'write',
-    async prepare(services) {
-      const entry = await loadSampleEntry(services);
-      await deleteExerciseEntry(services, entry.id);
-      return () => restoreExerciseEntry(services, entry);
+      const id = services.generateId();
+      const { categoryId } = await loadSampleEntry(services);
+      await saveExerciseEntry(services, id, createInput(services, categoryId));
+      return () => deleteExerciseEntry(services, id);
     },
   },
   {

@@ -1,6 +1,5 @@
 import { BLOCK_COLUMNS } from '@/repositories/runs/runPoints';
-import { openDeviceConnection } from '@/services/platform/deviceDatabase';
-import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+import type { SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
 const SELECT_BLOCKS = `SELECT ${BLOCK_COLUMNS}`;
 const SELECT_HEX_BLOCKS = SELECT_BLOCKS.replace('pointBytes', 'hex(pointBytes) AS pointHex');
@@ -21,12 +20,12 @@ function parseHex(hex: string): Uint8Array {
 
 /**
  * expo-sqlite's web build returns a BLOB as a view of memory that SQLite reuses for the next row;
- * its native builds return a copy. This connection reads the app's one BLOB column as text.
+ * its native builds return a copy. This executor reads the app's one BLOB column as text.
  */
-export async function openBrowserConnection(fileName: string): Promise<SqlConnection> {
-  const connection = await openDeviceConnection(fileName);
+export function wrapBrowserExecutor(connection: SqlExecutor): SqlExecutor {
   return {
-    ...connection,
+    execAsync: (sql) => connection.execAsync(sql),
+    runAsync: (sql, params) => connection.runAsync(sql, params),
     async getAllAsync<Row>(sql: string, params: SqlValue[]) {
       if (!sql.startsWith(SELECT_BLOCKS)) {
         return connection.getAllAsync<Row>(sql, params);

@@ -5,6 +5,10 @@ import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlCon
 export interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to do this, which resets pragmas. */
   exportBytes(): Uint8Array;
+  /** Like `exportBytes`, but waits for an open transaction to end, and keeps `foreign_keys` on. */
+  exportCommittedBytes(): Promise<Uint8Array>;
+  /** Replaces the database file, and keeps `foreign_keys` on. */
+  importBytes(fileBytes: Uint8Array): void;
   close(): void;
 }
 
@@ -47,6 +51,16 @@ function createExecutor(database: Database): SqlExecutor {
   };
 }
 
+/** sql.js does not expose `sqlite3_get_autocommit`, and BEGIN fails only inside a transaction. */
+function isInTransaction(database: Database): boolean {
+  try {
+    database.run('BEGIN; COMMIT');
+    return false;
+  } catch (error) {
+    return String(error).includes('within a transaction');
+  }
+}
+
 /** Opens real SQLite in memory, for Jest, benchmarks and command-line tools. */
 export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
   const sqlJs = await initSqlJs();
@@ -71,6 +85,20 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
       executor = newExecutor;
     },
     exportBytes: () => database.export(),
+    async exportCommittedBytes() {
+      while (isInTransaction(database)) {
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+      const bytes = database.export();
+      database.run('PRAGMA foreign_keys = ON');
+      return bytes;
+    },
+    importBytes(bytes) {
+      database.close();
+      database = new sqlJs.Database(bytes);
+      executor = createExecutor(database);
+      database.run('PRAGMA foreign_keys = ON');
+    },
     close: () => database.close(),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAdjustableClock } from '@/dev/standIns/adjustableClock';
+import { createSqlJsStorage } from '@/dev/standIns/createSqlJsStorage';
 import { createFaultInjector } from '@/dev/standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from '@/dev/standIns/memoryCues';
 import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
@@ -25,6 +26,7 @@ export async function createTestAdapters(options: TestOptions = {}) {
   const anchorTime = new Date(time).getTime();
 
   const adapters = {
+    ...createSqlJsStorage(connection),
     openConnection: () => Promise.resolve(faults.wrapConnection(connection)),
     clock: createAdjustableClock({ anchorTime, anchorSystemTime: 0, rate: 0, timeZone }),
     generateId: (): string => randomUUID(),

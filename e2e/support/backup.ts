@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { getEntityName } from '../../repositories/backup/tables';
+import { getEntityName } from '../../repositories/backup/entities';
 import { SELECT_POINT_COUNT } from '../../repositories/runs/runPoints';
 import type { AppDriver } from './AppDriver';
 import { openSettings } from './settings';
@@ -16,6 +16,7 @@ export async function exportFile(app: AppDriver) {
     app.page.waitForEvent('download'),
     app.tapButton('Export'),
   ]);
+  await app.tapDialogButton('Yes, it’s saved');
   await expect(app.getText('Everything in one file')).toBeHidden();
   return readFileSync(await download.path(), 'utf8');
 }
@@ -88,7 +89,11 @@ export async function pauseRestore(app: AppDriver, passNumber: 1 | 2) {
     let passCount = 0;
     const wrapFile = (file) => ({
       ...file,
-      async readBytes(offset) {
+      async readBytes(offset, byteCount) {
+        // A short read only identifies the format.
+        if (byteCount < 100) {
+          return file.readBytes(offset, byteCount);
+        }
         if (offset === 0) {
           passCount += 1;
         } else if (passCount === pausedPassNumber) {

@@ -1,10 +1,11 @@
 export { combineQueries } from './combineQueries';
 export { runWrite } from './runWrite';
+export { showDeletionToast } from './showDeletionToast';
 export { showLinkedTaskToast } from './showLinkedTaskToast';
 export { useAutosave, useFlushBeforeExit } from './hooks/useAutosave';
 export { useEditor } from './hooks/useEditor';
 export { useExclusiveWrite } from './hooks/useExclusiveWrite';
-export { useLiveQuery, useQueryOnce } from './hooks/useLiveQuery';
+export { useLiveQuery, useQueryOnce, type LiveQuery } from './hooks/useLiveQuery';
 export { useNow } from './hooks/useNow';
 export { usePagedQuery } from './hooks/usePagedQuery';
 export { ServicesContext, useServices } from './hooks/useServices';

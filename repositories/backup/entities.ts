@@ -5,6 +5,7 @@ import { MANTRA_READ_TABLE, MANTRA_TABLE } from '../mantra/tables';
 import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/tables';
 import { NOTE_TABLE } from '../notes/tables';
 import { DAY_FOCUS_TABLE, TASK_MOVE_TABLE, TASK_TABLE } from '../planner/tables';
+import { DELETED_RECORD_TABLE } from '../recentlyDeleted/tables';
 import { DELETED_RUN_TABLE, RUN_EFFORT_TABLE, RUN_SEGMENT_TABLE } from '../runs/tables';
 import { SETTINGS_TABLE } from '../settings';
 import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from '../training/tables';
@@ -31,6 +32,7 @@ export const ENTITIES = {
   Mantra: createEntity(MANTRA_TABLE),
   MantraRead: createEntity(MANTRA_READ_TABLE),
   Note: createEntity(NOTE_TABLE),
+  DeletedRecord: { ...createEntity(DELETED_RECORD_TABLE), sinceVersion: 2, pageSize: 5 },
   DeletedRun: createEntity(DELETED_RUN_TABLE),
   Run: RUN_ENTITY,
   RunEffort: createRunChildEntity(RUN_EFFORT_TABLE),

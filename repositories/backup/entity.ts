@@ -16,6 +16,8 @@ export interface Entity<Schema extends RecordSchema = RecordSchema> {
   schema: Schema;
   /** The first backup version that has this list. Default: 1. */
   sinceVersion?: number;
+  /** How many rows an export reads at once, if they can be very large. */
+  pageSize?: number;
 }
 
 /** An entity with one row for each record. */

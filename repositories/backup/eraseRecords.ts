@@ -3,11 +3,13 @@ import { migrateDatabase } from '../migrations/migrateDatabase';
 
 /** Replaces the database by a new one, which takes the same time whatever it held. */
 export function eraseRecords({ database }: RepositoryContext): Promise<void> {
-  return database.replaceContent(async (newDatabase) => {
-    await migrateDatabase(newDatabase);
-    // The tables that a migration drops leave free pages.
-    await newDatabase.execAsync('VACUUM');
-  });
+  return database.replaceContent((connection) =>
+    connection.replaceContentAsync(async (newDatabase) => {
+      await migrateDatabase(newDatabase);
+      // The tables that a migration drops leave free pages.
+      await newDatabase.execAsync('VACUUM');
+    }),
+  );
 }
 
 /** Until a checkpoint, the erased pages remain in the database file and the write-ahead log. */

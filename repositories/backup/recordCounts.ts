@@ -4,7 +4,7 @@ import { COUNTED_ENTITY_NAMES, type RecordCounts } from '@/shared/domain/backup/
 
 import type { Reader } from '../database';
 import { SELECT_POINT_COUNT } from '../runs/runPoints';
-import { ENTITY_NAMES } from './entities';
+import { ENTITIES, ENTITY_NAMES } from './entities';
 
 export async function countAllRecords(reader: Reader): Promise<number> {
   const terms = ENTITY_NAMES.map((name) =>
@@ -14,14 +14,25 @@ export async function countAllRecords(reader: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
-export const loadRecordCounts = defineQuery(TABLE_GROUPS, ({ database }): Promise<RecordCounts> => {
+export async function selectRecordCounts(reader: Reader): Promise<RecordCounts> {
   const columns = COUNTED_ENTITY_NAMES.map((name) => {
     // Without a condition SQLite counts a table page by page, so deleted tasks are subtracted.
     const deletedCount =
       name === 'Task' ? '(SELECT count(*) FROM Task WHERE deletedAt NOTNULL)' : 0;
     return `(SELECT count(*) FROM ${name}) - ${deletedCount} AS ${name}`;
   });
-  return database.read(
-    async (reader) => (await reader.getFirst(`SELECT ${columns.join()}`)) as RecordCounts,
+  return (await reader.getFirst(`SELECT ${columns.join()}`)) as RecordCounts;
+}
+
+export const loadRecordCounts = defineQuery(TABLE_GROUPS, ({ database }) =>
+  database.read(selectRecordCounts),
+);
+
+/** False for a new or erased app, whatever its settings are. */
+export const loadHasRecords = defineQuery(TABLE_GROUPS, async ({ database }): Promise<boolean> => {
+  const conditions = ENTITY_NAMES.filter((name) => name !== 'Settings').map(
+    (name) => `EXISTS (SELECT 1 FROM ${ENTITIES[name].tableName})`,
   );
+  const sql = `SELECT 1 WHERE ${conditions.join(' OR ')}`;
+  return (await database.read((reader) => reader.getFirst(sql))) !== null;
 });

@@ -2,16 +2,25 @@ import type { Reader } from '../database';
 import { decodePoints } from '../runs/pointBytes';
 import { BLOCK_COLUMNS, type BlockRow } from '../runs/runPoints';
 import type { Row } from '../defineTable';
+import { createPlaceholders } from '../records';
 import { ENTITIES, type BackupRecord, type EntityName, type RowEntityName } from './entities';
 import type { RowEntity } from './entity';
 
 type PageHandler<Item> = (items: Item[]) => Promise<void>;
+
+/** Limits a selection to the rows that belong to one record. */
+export interface RecordScope {
+  /** SQL with one parameter, for `recordId`. */
+  condition: string;
+  recordId: string;
+}
 
 interface PagedQuery {
   tableName: string;
   columns: string;
   keyColumns: readonly string[];
   pageSize: number;
+  scope?: RecordScope;
 }
 
 // Small, because a row can hold a long text.
@@ -24,23 +33,31 @@ const BLOCK_QUERY: PagedQuery = {
   pageSize: 10,
 };
 
-async function selectRunIdsByKey(reader: Reader): Promise<Map<number, string>> {
-  const runs = await reader.getAll<{ key: number; id: string }>('SELECT key, id FROM Run');
+async function selectRunIdsByKey(
+  reader: Reader,
+  scope?: RecordScope,
+): Promise<Map<number, string>> {
+  const runs = await reader.getAll<{ key: number; id: string }>(
+    `SELECT key, id FROM Run ${scope ? 'WHERE id = ?' : ''}`,
+    scope ? [scope.recordId] : [],
+  );
   return new Map(runs.map(({ key, id }) => [key, id]));
 }
 
 async function selectRowPages<PageRow extends Row>(
   reader: Reader,
-  { tableName, columns, keyColumns, pageSize }: PagedQuery,
+  { tableName, columns, keyColumns, pageSize, scope }: PagedQuery,
   handlePage: PageHandler<PageRow>,
 ): Promise<void> {
   function selectRowsAfter(previousRow: Row | undefined) {
     const keyValues = previousRow ? keyColumns.map((column) => previousRow[column] ?? null) : [];
-    const placeholders = keyValues.map(() => '?').join();
-    const condition = previousRow ? `WHERE (${keyColumns.join()}) > (${placeholders})` : '';
+    const keyCondition = previousRow
+      ? `(${keyColumns.join()}) > (${createPlaceholders(keyValues.length)})`
+      : 'TRUE';
     return reader.getAll<PageRow>(
-      `SELECT ${columns} FROM ${tableName} ${condition} ORDER BY ${keyColumns.join()} LIMIT ?`,
-      [...keyValues, pageSize],
+      `SELECT ${columns} FROM ${tableName} WHERE ${scope?.condition ?? 'TRUE'} AND ${keyCondition}
+       ORDER BY ${keyColumns.join()} LIMIT ?`,
+      [...(scope ? [scope.recordId] : []), ...keyValues, pageSize],
     );
   }
 
@@ -51,8 +68,12 @@ async function selectRowPages<PageRow extends Row>(
   }
 }
 
-async function selectPointPages(reader: Reader, handlePage: PageHandler<object>) {
-  const runIdsByKey = await selectRunIdsByKey(reader);
+async function selectPointPages(
+  reader: Reader,
+  handlePage: PageHandler<object>,
+  scope?: RecordScope,
+) {
+  const runIdsByKey = await selectRunIdsByKey(reader, scope);
 
   function toRecords(block: BlockRow): Partial<BackupRecord<'RunPoint'>>[] {
     const runId = runIdsByKey.get(block.runKey);
@@ -62,7 +83,7 @@ async function selectPointPages(reader: Reader, handlePage: PageHandler<object>)
     );
   }
 
-  await selectRowPages<BlockRow>(reader, BLOCK_QUERY, (rows) =>
+  await selectRowPages<BlockRow>(reader, { ...BLOCK_QUERY, scope }, (rows) =>
     handlePage(rows.flatMap(toRecords)),
   );
 }
@@ -71,16 +92,15 @@ async function selectMappedPages(
   reader: Reader,
   entityName: RowEntityName,
   handlePage: PageHandler<object>,
+  scope?: RecordScope,
 ) {
   const entity: RowEntity = ENTITIES[entityName];
-  const { tableName, orderColumns: keyColumns } = entity;
-  const runIdsByKey = await selectRunIdsByKey(reader);
+  const { tableName, orderColumns: keyColumns, pageSize = ROW_PAGE_SIZE } = entity;
+  const runIdsByKey = await selectRunIdsByKey(reader, scope);
   // Without the alias, SQLite names the column after an INTEGER PRIMARY KEY.
   const columns = keyColumns.includes('rowid') ? 'rowid AS rowid, *' : '*';
-  await selectRowPages(
-    reader,
-    { tableName, columns, keyColumns, pageSize: ROW_PAGE_SIZE },
-    (rows) => handlePage(rows.map((row) => entity.toRecord(row, runIdsByKey))),
+  await selectRowPages(reader, { tableName, columns, keyColumns, pageSize, scope }, (rows) =>
+    handlePage(rows.map((row) => entity.toRecord(row, runIdsByKey))),
   );
 }
 
@@ -89,8 +109,9 @@ export function selectRecordPages(
   reader: Reader,
   entityName: EntityName,
   handlePage: PageHandler<object>,
+  scope?: RecordScope,
 ): Promise<void> {
   return entityName === 'RunPoint'
-    ? selectPointPages(reader, handlePage)
-    : selectMappedPages(reader, entityName, handlePage);
+    ? selectPointPages(reader, handlePage, scope)
+    : selectMappedPages(reader, entityName, handlePage, scope);
 }

@@ -16,6 +16,7 @@ import type { Clock } from '@/shared/types/clock';
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
+import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { upsertRecord } from '../records';
 import { MEDITATION_SESSION_TABLE } from './tables';
 
@@ -127,21 +128,12 @@ export function saveMeditationSession(
   });
 }
 
+/** Resolves to the id for `restoreDeletedRecord`, or to null if there is no such record. */
 export function deleteMeditationSession(
-  { database }: RepositoryContext,
+  context: RepositoryContext,
   sessionId: string,
-): Promise<void> {
-  return database.write(['meditation'], async (transaction) => {
-    await transaction.run('DELETE FROM MeditationSession WHERE id = ?', [sessionId]);
-  });
-}
-
-/** Reverts `deleteMeditationSession`. */
-export function restoreMeditationSession(
-  { database }: RepositoryContext,
-  session: MeditationSession,
-): Promise<void> {
-  return database.write(['meditation'], (transaction) =>
-    upsertRecord(transaction, MEDITATION_SESSION_TABLE, session),
+): Promise<string | null> {
+  return context.database.write(['meditation'], (transaction) =>
+    moveToRecentlyDeleted(context, transaction, 'MeditationSession', sessionId),
   );
 }

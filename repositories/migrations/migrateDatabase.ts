@@ -7,7 +7,7 @@ import { VERSION_1_SQL } from './version1';
 import { VERSION_2_STEPS } from './version2';
 
 /** `MIGRATIONS[n]` upgrades `user_version` n to n + 1. A released entry never changes. */
-const MIGRATIONS: readonly MigrationStep[][] = [[VERSION_1_SQL], VERSION_2_STEPS];
+export const MIGRATIONS: readonly MigrationStep[][] = [[VERSION_1_SQL], VERSION_2_STEPS];
 
 // A restore grows the WAL to the size of the data. Without a size limit it would never shrink.
 const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 4194304';
@@ -18,7 +18,7 @@ interface MigrationOptions {
   onProgress?: (fraction: number) => void;
 }
 
-async function selectDatabaseVersion(connection: SqlExecutor): Promise<number> {
+export async function selectDatabaseVersion(connection: SqlExecutor): Promise<number> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   return row?.user_version ?? 0;
 }

@@ -9,6 +9,7 @@ import {
 } from '@/shared/domain/notes/note';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 import type { Clock } from '@/shared/types/clock';
+import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { selectRecord, upsertRecord } from '../records';
 import { NOTE_TABLE } from './tables';
 
@@ -66,19 +67,9 @@ export async function saveNote(
   });
 }
 
-/** Deletes the note, and returns it for `restoreNote`. Returns null if there is none. */
-export function deleteNote({ database }: RepositoryContext, noteId: string): Promise<Note | null> {
-  return database.write(['notes'], async (transaction) => {
-    const note = await selectRecord(transaction, NOTE_TABLE, noteId);
-    await transaction.run('DELETE FROM Note WHERE id = ?', [noteId]);
-    return note;
-  });
-}
-
-/** Reverts `deleteNote`. A reflection's fixed id can be in use again; both notes are then kept. */
-export async function restoreNote(context: RepositoryContext, note: Note): Promise<void> {
-  const newerNote = await context.database.read((reader) =>
-    selectRecord(reader, NOTE_TABLE, note.id),
+/** Resolves to the id for `restoreDeletedRecord`, or to null if there is no such record. */
+export function deleteNote(context: RepositoryContext, noteId: string): Promise<string | null> {
+  return context.database.write(['notes'], (transaction) =>
+    moveToRecentlyDeleted(context, transaction, 'Note', noteId),
   );
-  await storeNote(context, newerNote ? { ...note, id: context.generateId() } : note);
 }

@@ -5,6 +5,7 @@ import type { TaskInput, TaskValues } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
+import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { selectEditorSubject } from './editorSubject';
 import { requireValue } from './requireValue';
 import { insertSeriesRow, insertTaskRow, parseTaskInput, updateTaskRow } from './taskRows';
@@ -121,10 +122,18 @@ export function setTaskCompleted(
   });
 }
 
-/** Deletes one task. An occurrence keeps a row with `deletedAt`, so it is not created again. */
-export function deleteTask({ database, clock }: RepositoryContext, taskId: string): Promise<void> {
-  return database.write(['tasks'], async (transaction) => {
-    await transaction.run('DELETE FROM Task WHERE id = ? AND seriesId IS NULL', [taskId]);
-    await transaction.run('UPDATE Task SET deletedAt = ? WHERE id = ?', [clock.getTime(), taskId]);
+/**
+ * Moves a single task to Recently deleted. An occurrence instead keeps its row, with `deletedAt`,
+ * so that it is not created again.
+ */
+export function deleteTask(context: RepositoryContext, taskId: string): Promise<void> {
+  return context.database.write(['tasks'], async (transaction) => {
+    const { changes } = await transaction.run(
+      'UPDATE Task SET deletedAt = ? WHERE id = ? AND seriesId IS NOT NULL',
+      [context.clock.getTime(), taskId],
+    );
+    if (changes === 0) {
+      await moveToRecentlyDeleted(context, transaction, 'Task', taskId);
+    }
   });
 }

@@ -4,6 +4,7 @@ import { getUnsaveableReason, UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/sa
 import { UserError } from '@/shared/utils/errors';
 
 import type { RepositoryContext, Transaction } from '../database';
+import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { selectExistingRun } from './runRows';
 
 export function completeRunTask(
@@ -37,13 +38,17 @@ export function saveRun(
   });
 }
 
-/** Deletes a run in any state. A watch run's id is kept, because the watch can send it again. */
-export function deleteRun({ database }: RepositoryContext, runId: string): Promise<void> {
-  return database.write(['runs'], async (transaction) => {
+/**
+ * Deletes a run in any state. A saved one moves to Recently deleted, and the result is then the id
+ * for `restoreDeletedRecord`. A watch run's id is kept, because the watch can send it again.
+ */
+export function deleteRun(context: RepositoryContext, runId: string): Promise<string | null> {
+  return context.database.write(['runs'], async (transaction) => {
     await transaction.run(
       `INSERT OR IGNORE INTO DeletedRun (id) SELECT id FROM Run WHERE id = ? AND source = 'watch'`,
       [runId],
     );
-    await transaction.run('DELETE FROM Run WHERE id = ?', [runId]);
+    await transaction.run(`DELETE FROM Run WHERE id = ? AND state <> 'saved'`, [runId]);
+    return moveToRecentlyDeleted(context, transaction, 'Run', runId);
   });
 }

@@ -14,6 +14,7 @@ import type { PageRequest } from '@/shared/types/page';
 import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
+import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { hasRecord, upsertRecord } from '../records';
 import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from './tables';
 
@@ -114,19 +115,12 @@ export function saveExerciseEntry(
   });
 }
 
+/** Resolves to the id for `restoreDeletedRecord`, or to null if there is no such record. */
 export function deleteExerciseEntry(
-  { database }: RepositoryContext,
+  context: RepositoryContext,
   entryId: string,
-): Promise<void> {
-  return database.write(['training'], async (transaction) => {
-    await transaction.run('DELETE FROM ExerciseEntry WHERE id = ?', [entryId]);
-  });
-}
-
-/** Reverts `deleteExerciseEntry`. */
-export function restoreExerciseEntry(
-  { database }: RepositoryContext,
-  entry: ExerciseEntry,
-): Promise<void> {
-  return database.write(['training'], (transaction) => upsertEntry(transaction, entry));
+): Promise<string | null> {
+  return context.database.write(['training'], (transaction) =>
+    moveToRecentlyDeleted(context, transaction, 'ExerciseEntry', entryId),
+  );
 }

@@ -8,6 +8,7 @@ import {
   type EntityName,
   type RecordBatch,
 } from '@/repositories/backup/entities';
+import { getRecordLabel } from '@/repositories/backup/recordLabels';
 import {
   createCorruptBackupError,
   createNewerVersionError,
@@ -25,16 +26,21 @@ import { instantSchema } from '@/shared/domain/fieldSchemas';
 import type { JsonMember } from './jsonSplitter';
 import { passesRunPointFastCheck } from './passesRunPointFastCheck';
 
-const HEADER_KEYS = ['format', 'version', 'exportedAt'];
+const HEADER_KEYS = ['format', 'version', 'exportedAt', 'recordCounts'];
+
+const FIRST_VERSION_WITH_COUNTS = 2;
 
 const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-function describeIssue(issue: v.BaseIssue<unknown>): string {
-  const fieldPath = v.getDotPath(issue);
-  if (fieldPath === null) {
-    return 'isn’t a record';
-  }
-  return issue.input === undefined ? `has no “${fieldPath}”` : `has an invalid “${fieldPath}”`;
+const recordCountsSchema = v.record(v.string(), v.number());
+
+function describeInvalidRecord(
+  entityName: EntityName,
+  recordNumber: number,
+  issue: v.BaseIssue<unknown>,
+): string {
+  const defect = issue.input === undefined ? 'is incomplete' : 'has an impossible value';
+  return `${getRecordLabel(entityName)} ${recordNumber} ${defect}`;
 }
 
 function isDeletedTask(record: BackupRecord): boolean {
@@ -77,20 +83,38 @@ export class BackupValidator {
     const version = Number(this.header.get('version'));
     const exportedAt = this.header.get('exportedAt');
     if (!v.is(instantSchema, exportedAt)) {
-      throw createCorruptBackupError('it has no valid “exportedAt”');
+      throw createCorruptBackupError('it doesn’t say when it was made');
     }
-    const missingName = listEntityNames(version).find((name) => !this.recordCounts.has(name));
-    if (missingName) {
-      throw createCorruptBackupError(`its “${missingName}” list is missing`);
-    }
+    this.throwIfIncomplete(version);
     const counts = Object.fromEntries(
-      COUNTED_ENTITY_NAMES.map((name) => [name, this.recordCounts.get(name)]),
+      COUNTED_ENTITY_NAMES.map((name) => [name, this.recordCounts.get(name) ?? 0]),
     ) as RecordCounts;
     return {
       version,
       exportedAt,
       counts: { ...counts, Task: counts.Task - this.deletedTaskCount },
     };
+  }
+
+  private throwIfIncomplete(version: number): void {
+    const expectedCounts =
+      version < FIRST_VERSION_WITH_COUNTS ? {} : this.header.get('recordCounts');
+    if (!v.is(recordCountsSchema, expectedCounts)) {
+      throw createCorruptBackupError('it doesn’t say how many records it holds');
+    }
+    for (const name of listEntityNames(version)) {
+      const count = this.recordCounts.get(name);
+      const label = getRecordLabel(name);
+      if (count === undefined) {
+        throw createCorruptBackupError(`its ${label} list is missing`);
+      }
+      const expectedCount = expectedCounts[name] ?? 0;
+      if (count < expectedCount) {
+        throw createCorruptBackupError(
+          `its ${label} list has only ${count} of ${expectedCount} items`,
+        );
+      }
+    }
   }
 
   private throwIfInvalid(): void {
@@ -102,7 +126,7 @@ export class BackupValidator {
       throw createNewerVersionError();
     }
     if (!v.is(versionSchema, version)) {
-      throw createCorruptBackupError('it has no valid “version”');
+      throw createCorruptBackupError('it doesn’t say which version made it');
     }
     if (this.validationError !== null) {
       throw createCorruptBackupError(this.validationError);
@@ -111,11 +135,11 @@ export class BackupValidator {
 
   private parseRecords(entityName: EntityName, member: JsonMember): RecordBatch | null {
     if (!Array.isArray(member.value)) {
-      this.validationError = `“${entityName}” isn’t a list`;
+      this.validationError = `its ${getRecordLabel(entityName)} list can’t be read`;
       return null;
     }
     if (this.recordCounts.has(entityName) && !member.isContinuation) {
-      this.validationError = `its “${entityName}” list appears twice`;
+      this.validationError = `its ${getRecordLabel(entityName)} list appears twice`;
       return null;
     }
     const precedingCount = this.recordCounts.get(entityName) ?? 0;
@@ -130,7 +154,7 @@ export class BackupValidator {
       const result = v.safeParse(ENTITIES[entityName].schema, input);
       if (!result.success) {
         const recordNumber = precedingCount + records.length + 1;
-        this.validationError = `${entityName} ${recordNumber} ${describeIssue(result.issues[0])}`;
+        this.validationError = describeInvalidRecord(entityName, recordNumber, result.issues[0]);
         return null;
       }
       records.push(result.output);

@@ -18,12 +18,14 @@ async function writeBackup(
 ): Promise<void> {
   await assertNoActiveRun(reader);
   const totalCount = await countAllRecords(reader);
+  const recordCounts: Record<string, number> = {};
   let writtenCount = 0;
   await append(
     `{\n"format":"${BACKUP_FORMAT}",\n"version":${BACKUP_VERSION},\n"exportedAt":${exportedAt}`,
   );
   for (const entityName of ENTITY_NAMES) {
     await append(`,\n"${entityName}":[`);
+    const precedingCount = writtenCount;
     let separator = '\n';
     await selectRecordPages(reader, entityName, async (records) => {
       await append(separator + records.map((record) => JSON.stringify(record)).join(',\n'));
@@ -33,8 +35,9 @@ async function writeBackup(
       signal?.throwIfAborted();
     });
     await append('\n]');
+    recordCounts[entityName] = writtenCount - precedingCount;
   }
-  await append('\n}\n');
+  await append(`,\n"recordCounts":${JSON.stringify(recordCounts)}\n}\n`);
   signal?.throwIfAborted();
 }
 

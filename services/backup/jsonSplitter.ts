@@ -1,7 +1,7 @@
 /** Characters of an array to collect before they are parsed as one slice. */
 const SLICE_LENGTH = 128 * 1024;
-/** Bounds the memory for one value that cannot be sliced. */
-export const MAX_VALUE_LENGTH = 16 * 1024 * 1024;
+/** Bounds the memory for one value that cannot be sliced. Version 1 set no limit on a note. */
+export const MAX_VALUE_LENGTH = 64 * 1024 * 1024;
 
 const QUOTE = 0x22;
 const COMMA = 0x2c;

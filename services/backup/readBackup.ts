@@ -3,6 +3,7 @@ import {
   createCorruptBackupError,
   createTruncatedFileError,
   createUnsupportedFormatError,
+  createUtf16Error,
 } from '@/shared/domain/backup/backupErrors';
 import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
 import type { InputFile } from '@/shared/types/files';
@@ -13,6 +14,9 @@ import { BackupValidator } from './backupValidator';
 import { JsonSplitError, JsonSplitter, type JsonMember } from './jsonSplitter';
 
 const CHUNK_BYTES = 256 * 1024;
+
+/** The first two bytes of JSON in UTF-16: a byte-order mark or "{", in each byte order. */
+const UTF_16_PREFIXES = ['255,254', '254,255', '123,0', '0,123'];
 
 function decodeChunk(decoder: TextDecoder, bytes: Uint8Array): string {
   try {
@@ -34,6 +38,9 @@ async function readMembers(
   if (bytes.length === 0) {
     throw new UserError('This file is empty. Copy or download it again.');
   }
+  if (UTF_16_PREFIXES.includes(bytes.subarray(0, 2).join())) {
+    throw createUtf16Error();
+  }
   while (bytes.length > 0) {
     for (const member of splitter.write(decodeChunk(decoder, bytes))) {
       await handleMember(member);
@@ -54,7 +61,7 @@ function toUserError({ reason }: JsonSplitError, isRecognized: boolean): UserErr
     return createUnsupportedFormatError();
   }
   return createCorruptBackupError(
-    reason === 'oversized' ? 'one of its records is too large' : 'part of it isn’t valid JSON',
+    reason === 'oversized' ? 'one of its records is too large' : 'part of it can’t be read',
   );
 }
 

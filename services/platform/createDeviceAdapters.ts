@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '@/shared/types/adapters';
 
+import { createDeviceStorage } from './createDeviceStorage';
 import { deviceAppearance } from './deviceAppearance';
 import { createDeviceClock } from './deviceClock';
 import { createDeviceCues } from './deviceCues';
-import { openDeviceConnection } from './deviceDatabase';
 import { deviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
@@ -19,7 +19,7 @@ import { deviceWatchInbox } from './deviceWatchInbox';
 
 export function createDeviceAdapters(databaseName: string): Adapters {
   return {
-    openConnection: () => openDeviceConnection(databaseName),
+    ...createDeviceStorage(databaseName),
     clock: createDeviceClock(),
     generateId: randomUUID,
     getLocale: getDeviceLocale,

@@ -1,9 +1,29 @@
-import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection } from '@/shared/types/sqlConnection';
 
-export async function openDeviceConnection(fileName: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(fileName);
+/** The app's one long-lived connection. */
+export interface LiveDatabase {
+  fileName: string;
+  open(): Promise<SQLiteDatabase>;
+  close(): Promise<void>;
+}
+
+export function createLiveDatabase(fileName: string): LiveDatabase {
+  // expo-sqlite counts the opens of a file, so a second one would keep it open after `close`.
+  let database: SQLiteDatabase | null = null;
+  return {
+    fileName,
+    open: async () => (database ??= await openDatabaseAsync(fileName)),
+    async close() {
+      await database?.closeAsync();
+      database = null;
+    },
+  };
+}
+
+export async function openDeviceConnection(liveDatabase: LiveDatabase): Promise<SqlConnection> {
+  const database = await liveDatabase.open();
   return {
     execAsync: (sql) => database.execAsync(sql),
     runAsync: (sql, params) => database.runAsync(sql, params),

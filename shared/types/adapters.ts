@@ -3,12 +3,12 @@ import type { ComponentType } from 'react';
 import type { LocaleSettings } from '@/shared/domain/formatter';
 import type { Settings } from '@/shared/domain/settings';
 
+import type { StorageAdapters } from './backupStorage';
 import type { Clock } from './clock';
 import type { CuePlayer, KeepAwake } from './cues';
 import type { FilePicker, FileSharing } from './files';
 import type { PhotoPicker, ViewCapture } from './images';
 import type { LocationSource } from './location';
-import type { SqlConnection } from './sqlConnection';
 import type { TimePickerProps } from './timePicker';
 import type { WatchInbox } from './watch';
 
@@ -22,8 +22,7 @@ export interface SystemAppearance {
 }
 
 /** Every device capability. An entry point passes real adapters or stand-ins to `startApp`. */
-export interface Adapters {
-  openConnection: () => Promise<SqlConnection>;
+export interface Adapters extends StorageAdapters {
   clock: Clock;
   generateId: () => string;
   getLocale: () => LocaleSettings;

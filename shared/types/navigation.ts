@@ -65,9 +65,12 @@ interface FeatureRoutes {
   WeeklyReview: undefined;
 
   Settings: undefined;
+  Backups: undefined;
   Export: undefined;
-  Restore: undefined;
+  /** Opens a stored snapshot, or asks for a file. */
+  Restore: { name: string; location: 'directory' | 'phone' } | undefined;
   Erase: undefined;
+  RecentlyDeleted: undefined;
 }
 
 export type StackRoutes = { [Name in keyof FeatureRoutes]: FeatureRoutes[Name] } & {

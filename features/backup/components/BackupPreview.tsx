@@ -1,33 +1,35 @@
 import { useLiveQuery } from '@/features/core';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
+import type { PreparedRestore } from '@/services/backup/prepareRestore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { PALETTE } from '@/shared/constants/colors';
-import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
-import { toLocalDateTime } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
+import { describeInstant } from '../backupText';
 import { Introduction } from './Introduction';
 import { RecordCountTable } from './RecordCountTable';
 
+const EFFECT_MESSAGE =
+  'It replaces everything on this phone. What’s here now is kept in Backups, so you can go back.';
+
 /** Compares a backup's record counts with those on the phone. */
-export function BackupPreview({ summary }: { summary: BackupSummary }) {
-  const { formatter, timeZone } = useLocalContext();
+export function BackupPreview({ restore: { createdAt, counts } }: { restore: PreparedRestore }) {
+  const localFormat = useLocalContext();
   const countsQuery = useLiveQuery(loadRecordCounts);
-  const { date, minuteOfDay } = toLocalDateTime(summary.exportedAt, timeZone);
-  const exportTime = `${formatter.formatDate(date, 'dayMonth')} at ${formatter.formatTime(minuteOfDay)}`;
+  const origin = createdAt === null ? '' : `Made ${describeInstant(createdAt, localFormat)}. `;
   return (
     <>
       <Introduction
         icon="file-text"
         color={PALETTE.blue.light}
         title="Restore this backup?"
-        message={`Exported on ${exportTime}. It replaces everything on this phone, and that can’t be undone.`}
+        message={origin + EFFECT_MESSAGE}
       />
       {countsQuery.data ? (
         <RecordCountTable
           columns={[
             { heading: 'Phone', counts: countsQuery.data },
-            { heading: 'Backup', counts: summary.counts },
+            { heading: 'Backup', counts },
           ]}
         />
       ) : (

@@ -15,7 +15,17 @@ const ENTITY_LABELS: Record<keyof RecordCounts, string> = {
   MeditationSession: 'Meditation sessions',
   MantraRead: 'Mantra reads',
   Note: 'Notes',
+  Mission: 'Mission',
+  Mantra: 'Mantra',
+  DeletedRecord: 'Recently deleted',
 };
+
+/** These have one record or none. */
+const SINGLE_ENTITY_NAMES: readonly (keyof RecordCounts)[] = ['Mission', 'Mantra'];
+
+function formatPresence(count: number): string {
+  return count > 0 ? 'Yes' : 'No';
+}
 
 interface RecordCountTableProps {
   /** The last column is emphasized. */
@@ -27,9 +37,9 @@ export function RecordCountTable({ columns }: RecordCountTableProps) {
 
   function renderRow(entityName: keyof RecordCounts) {
     const label = ENTITY_LABELS[entityName];
-    const cellLabels = columns.map(
-      ({ heading, counts }) => `${heading} ${formatNumber(counts[entityName])}`,
-    );
+    const formatCell = ({ [entityName]: count }: RecordCounts) =>
+      SINGLE_ENTITY_NAMES.includes(entityName) ? formatPresence(count) : formatNumber(count);
+    const cellLabels = columns.map(({ heading, counts }) => `${heading} ${formatCell(counts)}`);
     return (
       <View
         key={entityName}
@@ -49,7 +59,7 @@ export function RecordCountTable({ columns }: RecordCountTableProps) {
             isTabular
             style={styles.cell}
           >
-            {formatNumber(counts[entityName])}
+            {formatCell(counts)}
           </Text>
         ))}
       </View>

@@ -18,7 +18,7 @@ export function useDataReplacement() {
         resolve();
       });
       const { index, routes } = navigation.getState();
-      const stackRoutes = routes.slice(1).map(({ key, name }) => ({ key, name }));
+      const stackRoutes = routes.slice(1).map(({ key, name, params }) => ({ key, name, params }));
       navigation.reset({ index, routes: [{ name: 'Tabs' }, ...stackRoutes] });
     });
   }

@@ -6,6 +6,7 @@ import { loadHasActiveRun } from '@/repositories/backup/activeRun';
 import { eraseAllData } from '@/services/backup/eraseAllData';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { QueryFallback } from '@/shared/components/QueryFallback';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -15,6 +16,7 @@ import { SPACING } from '@/shared/constants/layout';
 
 import { ExportRow } from '../components/ExportRow';
 import { Introduction } from '../components/Introduction';
+import { useBackups } from '../hooks/useBackups';
 import { useDataReplacement } from '../hooks/useDataReplacement';
 
 const CONFIRMATION_WORD = 'ERASE';
@@ -24,7 +26,9 @@ export function EraseScreen() {
   const services = useServices();
   const replaceData = useDataReplacement();
   const runExclusiveWrite = useExclusiveWrite();
-  const hasActiveRun = useLiveQuery(loadHasActiveRun).data ?? false;
+  const activeRunQuery = useLiveQuery(loadHasActiveRun);
+  const hasActiveRun = activeRunQuery.data;
+  const { directoryName } = useBackups().state;
   const [confirmationText, setConfirmationText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
   const isConfirmed = confirmationText.trim() === CONFIRMATION_WORD;
@@ -46,8 +50,17 @@ export function EraseScreen() {
           icon="trash-2"
           color={PALETTE.rose.light}
           title="Erase everything?"
-          message="Your tasks, runs, training, meditation, mantra, mission, notes and settings will be removed from this phone. This can’t be undone."
+          message="Your tasks, runs, training, meditation, mantra, mission, notes and settings will be removed from this phone, with Recently deleted and the safety copies. This can’t be undone."
         />
+        {directoryName !== null && (
+          <Banner
+            tone="accentText"
+            icon="folder"
+            title="Your backups stay in their folder"
+            message={`Automatic backups stop, but the files in “${directoryName}” remain. Delete them there if you want them gone too.`}
+          />
+        )}
+        {hasActiveRun === undefined && <QueryFallback query={activeRunQuery} />}
         {hasActiveRun && (
           <Banner
             tone="warning"
@@ -57,7 +70,7 @@ export function EraseScreen() {
           />
         )}
         <RowGroup>
-          <ExportRow title="Export a copy first" isDisabled={hasActiveRun || isErasing} />
+          <ExportRow title="Export a copy first" isDisabled={hasActiveRun === true || isErasing} />
         </RowGroup>
         <View style={styles.confirmation}>
           <TextField

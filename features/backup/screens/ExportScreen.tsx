@@ -4,6 +4,7 @@ import { updateSettings } from '@/repositories/settings';
 import { exportBackup } from '@/services/backup/exportBackup';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -19,6 +20,17 @@ import { useCancelableJob } from '../hooks/useCancelableJob';
 const FAILURE_MESSAGE = 'Check that your phone has free space, then try again.';
 const DATE_FAILURE_MESSAGE = 'The file was made, but the date of this export wasn’t saved.';
 
+/** The share sheet closes in the same way whether or not the user saved the file. */
+async function confirmFileSaved(): Promise<boolean> {
+  const isSaved = await showDialog({
+    title: 'Did you save the file?',
+    message: 'Daystride can’t tell. It only counts as an export if you saved or sent it.',
+    choices: [{ value: true, label: 'Yes, it’s saved' }],
+    cancelLabel: 'No',
+  });
+  return isSaved ?? false;
+}
+
 export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const services = useServices();
   const countsQuery = useLiveQuery(loadRecordCounts);
@@ -28,9 +40,11 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
     startJob(async (options) => {
       options.onProgress(0);
       const lastExportAt = await exportBackup(services, options);
-      await runWrite(() => updateSettings(services, { lastExportAt }), DATE_FAILURE_MESSAGE);
-      if (navigation.isFocused()) {
-        navigation.goBack();
+      if (await confirmFileSaved()) {
+        await runWrite(() => updateSettings(services, { lastExportAt }), DATE_FAILURE_MESSAGE);
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       }
     }, FAILURE_MESSAGE);
   }

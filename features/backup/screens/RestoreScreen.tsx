@@ -1,70 +1,62 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/features/core';
-import { readBackup } from '@/services/backup/readBackup';
-import { restoreBackup } from '@/services/backup/restoreBackup';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
-import type { BackupSummary } from '@/shared/domain/backup/backupFormat';
-import type { InputFile } from '@/shared/types/files';
+import type { ScreenProps } from '@/shared/types/navigation';
 
 import { BackupPreview } from '../components/BackupPreview';
 import { JobProgress } from '../components/JobProgress';
-import { useCancelableJob } from '../hooks/useCancelableJob';
-import { useDataReplacement } from '../hooks/useDataReplacement';
+import { useBackups } from '../hooks/useBackups';
+import { useRestore } from '../hooks/useRestore';
 
-const READ_FAILURE_MESSAGE = 'This file couldn’t be read. Save it to your phone, then try again.';
-const WRITE_FAILURE_MESSAGE = 'Check that your phone has free space, then try again.';
+export function RestoreScreen({ navigation, route: { params: snapshot } }: ScreenProps<'Restore'>) {
+  const { percent, errorMessage, restore, openSnapshot, chooseFile, startRestore, cancelJob } =
+    useRestore();
+  const { state, chooseDirectory } = useBackups();
+  const previewedRestore = errorMessage === null ? restore : null;
 
-export function RestoreScreen() {
-  const services = useServices();
-  const replaceData = useDataReplacement();
-  const { percent, errorMessage, startJob, cancelJob } = useCancelableJob();
-  const [backup, setBackup] = useState<{ file: InputFile; summary: BackupSummary } | null>(null);
-  const previewedBackup = errorMessage === null ? backup : null;
+  const openInitialSnapshot = useEffectEvent(() => snapshot && openSnapshot(snapshot));
+  useEffect(() => {
+    openInitialSnapshot();
+  }, []);
 
-  function chooseFile() {
-    // Starting a job clears the error, which would otherwise uncover the rejected backup.
-    setBackup(previewedBackup);
-    startJob(async (options) => {
-      const [file] = await services.adapters.filePicker.pickFiles({ isMultiple: false });
-      if (file) {
-        setBackup(null);
-        options.onProgress(0);
-        setBackup({ file, summary: await readBackup(file, options) });
-      }
-    }, READ_FAILURE_MESSAGE);
-  }
-
-  function startRestore(file: InputFile) {
-    startJob((options) => {
-      options.onProgress(0);
-      return replaceData(() => restoreBackup(services, file, options), 'Backup restored');
-    }, WRITE_FAILURE_MESSAGE);
+  async function openBackups() {
+    if (state.directoryName !== null || (await chooseDirectory())) {
+      navigation.popTo('Backups');
+    }
   }
 
   function renderFooter() {
     if (percent !== null) {
-      const label = backup ? 'Restoring' : 'Checking the file';
+      const label = restore ? 'Restoring' : 'Checking the file';
       return <JobProgress label={label} percent={percent} onCancel={cancelJob} />;
     }
-    if (previewedBackup) {
+    if (previewedRestore) {
       return (
         <>
           <Button
             label="Replace all data"
             variant="danger"
             size="large"
-            onPress={() => startRestore(previewedBackup.file)}
+            onPress={() => startRestore(previewedRestore)}
           />
-          <Button label="Choose another file" variant="plain" onPress={chooseFile} />
+          {!snapshot && <Button label="Choose another file" variant="plain" onPress={chooseFile} />}
         </>
       );
     }
-    return <Button label="Choose a file" icon="folder" size="large" onPress={chooseFile} />;
+    return (
+      <>
+        <Button label="Choose a file" icon="file" size="large" onPress={chooseFile} />
+        <Button
+          label="Open your backup folder"
+          variant="plain"
+          onPress={() => void openBackups()}
+        />
+      </>
+    );
   }
 
   function renderContent() {
@@ -80,14 +72,14 @@ export function RestoreScreen() {
         </View>
       );
     }
-    if (backup) {
-      return <BackupPreview summary={backup.summary} />;
+    if (restore) {
+      return <BackupPreview restore={restore} />;
     }
     return percent === null ? (
       <EmptyState
         icon="download"
         title="Bring your data back"
-        message="Choose a file made with Export all data. You’ll see what’s in it before anything on this phone changes."
+        message="Choose a backup or an export. You’ll see what’s in it before anything on this phone changes."
       />
     ) : (
       <EmptyState
@@ -100,7 +92,7 @@ export function RestoreScreen() {
 
   return (
     <StackScreen title="Restore" footer={renderFooter()}>
-      <ScrollContent style={!previewedBackup && styles.centered}>{renderContent()}</ScrollContent>
+      <ScrollContent style={!previewedRestore && styles.centered}>{renderContent()}</ScrollContent>
     </StackScreen>
   );
 }

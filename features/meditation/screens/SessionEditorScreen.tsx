@@ -1,14 +1,12 @@
 import { useState } from 'react';
 
-import { runWrite, useQueryOnce, useServices } from '@/features/core';
+import { showDeletionToast, useQueryOnce, useServices } from '@/features/core';
 import {
   deleteMeditationSession,
   loadMeditationSession,
-  restoreMeditationSession,
   saveMeditationSession,
 } from '@/repositories/meditation/sessions';
 import { FormFallback } from '@/shared/components/FormFallback';
-import { showUndoToast } from '@/shared/components/overlays/toastStore';
 import type { MeditationSession } from '@/shared/domain/meditation/meditationSession';
 import type { ScreenProps } from '@/shared/types/navigation';
 
@@ -21,12 +19,11 @@ export function SessionEditorScreen({ route }: ScreenProps<'MeditationSessionEdi
   const session = query.data;
 
   async function deleteSession(storedSession: MeditationSession) {
-    await deleteMeditationSession(services, storedSession.id);
-    showUndoToast({
-      key: 'deleteMeditationSession',
-      getMessage: (count) => (count === 1 ? 'Session deleted' : `${count} sessions deleted`),
-      onUndo: () => void runWrite(() => restoreMeditationSession(services, storedSession)),
-    });
+    showDeletionToast(
+      services,
+      await deleteMeditationSession(services, storedSession.id),
+      (count) => (count === 1 ? 'Session deleted' : `${count} sessions deleted`),
+    );
   }
 
   if (session === undefined) {

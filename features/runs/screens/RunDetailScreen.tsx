@@ -30,7 +30,8 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
   async function confirmDelete() {
     const isConfirmed = await confirmDestructiveAction({
       title: 'Delete this run?',
-      message: 'It will no longer count in your totals or personal bests. This can’t be undone.',
+      message:
+        'It will no longer count in your totals or personal bests. It stays in Recently deleted for 30 days.',
       confirmLabel: 'Delete',
     });
     if (isConfirmed && (await runExclusiveWrite(() => deleteRun(services, runId)))) {

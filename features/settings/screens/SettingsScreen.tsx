@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import appConfig from '@/app.json';
-import { ExportRow } from '@/features/backup';
+import { BackupsRow, ExportRow } from '@/features/backup';
 import { useLiveQuery } from '@/features/core';
 import { ACTIVE_RUN_MESSAGE, loadHasActiveRun } from '@/repositories/backup/activeRun';
 import { Banner } from '@/shared/components/Banner';
@@ -19,7 +19,8 @@ import type { ScreenProps } from '@/shared/types/navigation';
 import { PreferenceRows } from '../components/PreferenceRows';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const hasActiveRun = useLiveQuery(loadHasActiveRun).data ?? false;
+  // This only spares the user a tap: the export and the restore check for themselves.
+  const hasActiveRun = useLiveQuery(loadHasActiveRun).data === true;
   return (
     <StackScreen title="Settings">
       <ScrollContent>
@@ -38,6 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             />
           )}
           <RowGroup>
+            <BackupsRow />
             <ExportRow title="Export all data" isDisabled={hasActiveRun} />
             <ListRow
               title="Restore from a file"
@@ -45,10 +47,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               isDisabled={hasActiveRun}
               onPress={() => navigation.navigate('Restore')}
             />
+            <ListRow
+              title="Recently deleted"
+              leading={<Tile icon="rotate-ccw" color={PALETTE.amber.light} />}
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
           </RowGroup>
           <Text variant="caption" color="textSecondary">
-            Everything stays on this phone. There is no account and no cloud backup, so an export is
-            your only other copy.
+            Moving to a new phone? Your data won’t follow by itself, because it’s left out of the
+            phone’s own backup. Turn on Backups or export a file here, then tap “Restore a backup”
+            on the new phone.
           </Text>
         </View>
         <RowGroup>

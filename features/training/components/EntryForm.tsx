@@ -2,19 +2,14 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { runWrite, showLinkedTaskToast, useEditor, useServices } from '@/features/core';
-import {
-  deleteExerciseEntry,
-  restoreExerciseEntry,
-  saveExerciseEntry,
-} from '@/repositories/training/entries';
+import { showDeletionToast, showLinkedTaskToast, useEditor, useServices } from '@/features/core';
+import { deleteExerciseEntry, saveExerciseEntry } from '@/repositories/training/entries';
 import { Button } from '@/shared/components/Button';
 import { PastDateTimeField } from '@/shared/components/calendar/PastDateTimeField';
 import { Field } from '@/shared/components/Field';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { MinutesField } from '@/shared/components/MinutesField';
-import { showUndoToast } from '@/shared/components/overlays/toastStore';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { getInitialDateTime } from '@/shared/domain/recordTime';
 import type { ExerciseCategory } from '@/shared/domain/training/exerciseCategory';
@@ -64,12 +59,9 @@ export function EntryForm({ entry, categories, defaultCategoryId, defaultDate }:
   }
 
   async function deleteEntry(storedEntry: ExerciseEntry) {
-    await deleteExerciseEntry(services, storedEntry.id);
-    showUndoToast({
-      key: 'deleteExerciseEntry',
-      getMessage: (count) => (count === 1 ? 'Entry deleted' : `${count} entries deleted`),
-      onUndo: () => void runWrite(() => restoreExerciseEntry(services, storedEntry)),
-    });
+    showDeletionToast(services, await deleteExerciseEntry(services, storedEntry.id), (count) =>
+      count === 1 ? 'Entry deleted' : `${count} entries deleted`,
+    );
   }
 
   return (

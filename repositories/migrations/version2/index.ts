@@ -1,5 +1,6 @@
 import type { MigrationStep, RecordUpgrade } from '../migrationStep';
 import { PLANNER_STEPS } from './planner';
+import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
 import { TRAINING_STEPS } from './training';
 
 /**
@@ -15,5 +16,6 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...PLANNER_STEPS,
   'DROP TABLE LifeAreaHandle',
   'DROP TABLE CategoryHandle',
+  ...RECENTLY_DELETED_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

@@ -4,12 +4,13 @@ import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { markMantraRead } from '@/repositories/mantra/mantra';
 import { startMeditationTimer, stopMeditationTimer } from '@/repositories/meditation/timer';
-import { deleteNote, restoreNote, saveNote } from '@/repositories/notes/notes';
+import { deleteNote, saveNote } from '@/repositories/notes/notes';
 import { moveTasksToToday } from '@/repositories/planner/earlierTasks';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { loadDayPlan, loadHistory } from '@/repositories/planner/plans';
 import { deleteSeries, updateSeries } from '@/repositories/planner/series';
 import { createTask, deleteTask, setTaskCompleted } from '@/repositories/planner/tasks';
+import { restoreDeletedRecord } from '@/repositories/recentlyDeleted/restoreDeletedRecord';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { deleteRun, saveRun } from '@/repositories/runs/runWrites';
 import { deleteExerciseCategory, saveExerciseCategory } from '@/repositories/training/categories';
@@ -215,9 +216,9 @@ export const ACTIONS = {
   },
   async deleteNoteAndMaybeUndo({ services, model, random }) {
     const id = pickOrNull(random, model.notes.keys());
-    const note = id && (await deleteNote(services, id));
-    if (note && random.getFraction() < 0.5) {
-      await restoreNote(services, note);
+    const deletionId = id && (await deleteNote(services, id));
+    if (deletionId && random.getFraction() < 0.5) {
+      await restoreDeletedRecord(services, deletionId);
     } else {
       model.notes.delete(id);
     }

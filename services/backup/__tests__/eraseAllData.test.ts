@@ -111,6 +111,21 @@ it('keeps every record when the commit fails', async () => {
   expect(await dumpTables(services)).toEqual(expectedTables);
 });
 
+it('keeps the active run and the watch inbox when the erase fails', async () => {
+  const services = await createTestServices();
+  await services.recorder.startRun({ mode: 'open' });
+  services.adapters.watchInbox.files.set('waiting.json', '{"version":2}');
+  const expectedTables = await dumpTables(services);
+  services.adapters.faults.failWhen((sql) => sql === 'VACUUM');
+
+  await expect(eraseAllData(services)).rejects.toThrow('database or disk is full');
+
+  services.adapters.faults.clearFaults();
+  expect(await dumpTables(services)).toEqual(expectedTables);
+  expect(services.recorder.activeRun.getState()).not.toBeNull();
+  expect([...services.adapters.watchInbox.files.keys()]).toEqual(['waiting.json']);
+});
+
 it('reports a failed checkpoint, and still deletes cached files', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const services = await createSampleServices();

@@ -16,6 +16,9 @@ const VERSION_1_COUNTS = {
   MeditationSession: 1,
   MantraRead: 1,
   Note: 1,
+  Mission: 1,
+  Mantra: 1,
+  DeletedRecord: 0,
 };
 
 function openDatabaseFixture() {

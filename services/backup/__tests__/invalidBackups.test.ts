@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { exportBlob } from '@/dev/testing/backupFiles';
 import { UserError } from '@/shared/utils/errors';
 import { readFixture } from '@/dev/testing/readFixture';
 
@@ -25,6 +26,8 @@ describe.each([
   ],
   ['XML', '<?xml version="1.0"?><gpx></gpx>', 'isn’t a Daystride backup'],
   ['a PNG', Uint8Array.of(0x89, 0x50, 0x4e, 0x47), 'isn’t a Daystride backup'],
+  ['UTF-16 with a byte-order mark', Buffer.from(`\uFEFF${FIXTURE_JSON}`, 'utf16le'), 'UTF-16'],
+  ['big-endian UTF-16 without a mark', Buffer.from(FIXTURE_JSON, 'utf16le').swap16(), 'UTF-16'],
   ['an empty object', '{}', 'isn’t a Daystride backup'],
   ['JSON of another app', '{"version":7,"Task":[{"name":"x"}]}', 'isn’t a Daystride backup'],
   ['a newer version', editFixture((backup) => (backup.version = 3)), 'a newer version'],
@@ -33,73 +36,77 @@ describe.each([
     '{"Task":[{"shape":"new"}],"format":"daystride-backup","version":3}',
     'a newer version',
   ],
-  ['no version', editFixture((backup) => delete backup.version), 'it has no valid “version”'],
-  ['no export time', editFixture((backup) => delete backup.exportedAt), 'no valid “exportedAt”'],
-  ['a syntax error', FIXTURE_JSON.replace('"priority":', '"priority"'), 'isn’t valid JSON'],
-  ['a missing list', editFixture((backup) => delete backup.Note), 'its “Note” list is missing'],
+  ['no version', editFixture((backup) => delete backup.version), 'which version made it'],
+  ['no export time', editFixture((backup) => delete backup.exportedAt), 'when it was made'],
+  ['a syntax error', FIXTURE_JSON.replace('"priority":', '"priority"'), 'part of it can’t be read'],
+  ['a missing list', editFixture((backup) => delete backup.Note), 'its note list is missing'],
   [
     'a repeated list',
     FIXTURE_JSON.replace('"Note":', '"Note":[],"Note":'),
-    '“Note” list appears twice',
+    'its note list appears twice',
   ],
-  ['a list that is an object', editFixture((backup) => (backup.Note = {})), '“Note” isn’t a list'],
-  ['a null record', editFixture((backup) => backup.Note.push(null)), 'Note 2 isn’t a record'],
   [
-    'a missing field',
-    editFixture((backup) => delete backup.Task[1].title),
-    'Task 2 has no “title”',
+    'a list that is an object',
+    editFixture((backup) => (backup.Note = {})),
+    'its note list can’t be read',
   ],
+  [
+    'a null record',
+    editFixture((backup) => backup.Note.push(null)),
+    'note 2 has an impossible value',
+  ],
+  ['a missing field', editFixture((backup) => delete backup.Task[1].title), 'task 2 is incomplete'],
   [
     'a value out of range',
     editFixture((backup) => (backup.RunPoint[4].lat = 91)),
-    'RunPoint 5 has an invalid “lat”',
+    'This backup is damaged: GPS point 5 has an impossible value. Copy or download it again, or choose an earlier backup.',
   ],
   [
     'an effort over a distance that has no personal best',
     editFixture((backup) => (backup.RunEffort[0].distanceMeters = 1234)),
-    'RunEffort 1 has an invalid “distanceMeters”',
+    'fastest stretch of a run 1 has an impossible value',
   ],
   [
     'a run that has not ended',
     editFixture((backup) => Object.assign(backup.Run[0], { state: 'recording', endedAt: null })),
-    'Run 1 has an invalid “endedAt”',
+    'run 1 has an impossible value',
   ],
   [
     'a repeated id',
     editFixture((backup) => backup.Note.push(backup.Note[0])),
-    'the same Note twice',
+    'a note is in it twice',
   ],
   [
     'names that differ only in case',
     editFixture(({ LifeArea }) =>
       LifeArea.push({ ...LifeArea[0], id: UNKNOWN_ID, name: 'HEALTH' }),
     ),
-    'the same LifeArea twice',
+    'a life area is in it twice',
   ],
   [
     'a weekly series without weekdays',
     editFixture((backup) => (backup.RepeatSeries[0].weekdays = [])),
-    'one RepeatSeries has values that contradict each other',
+    'a repeating task is in it twice, or contradicts itself',
   ],
   [
     'a task of an unknown life area',
     editFixture((backup) => (backup.Task[0].lifeAreaId = UNKNOWN_ID)),
-    'one Task refers to a missing LifeArea.',
+    'a task belongs to a life area that is missing',
   ],
   [
     'an entry of an unknown category',
     editFixture((backup) => (backup.ExerciseEntry[0].categoryId = UNKNOWN_ID)),
-    'one ExerciseEntry refers to a missing ExerciseCategory.',
+    'a training entry belongs to a training category that is missing',
   ],
   [
     'a repeated point',
     editFixture((backup) => backup.RunPoint.push(backup.RunPoint[0])),
-    'the same RunPoint twice',
+    'a GPS point is in it twice',
   ],
   [
     'a point of an unknown run',
     editFixture((backup) => (backup.RunPoint[0].runId = UNKNOWN_ID)),
-    'one RunPoint refers to a missing Run',
+    'a GPS point belongs to a run that is missing',
   ],
 ])('%s', (_, content, expectedMessage) => {
   it('is rejected with its cause, and changes nothing', async () => {
@@ -109,6 +116,20 @@ describe.each([
     await expect(restoreContent(services, content)).rejects.toThrow(expectedMessage);
 
     expect(await dumpTables(services)).toEqual(expectedTables);
+  });
+});
+
+describe('a current export', () => {
+  it.each([
+    ['without one task', (backup) => backup.Task.pop(), /its task list has only \d+ of \d+ items/],
+    ['without some points', (backup) => backup.RunPoint.splice(3, 5), 'GPS point list has only'],
+    ['without its counts', (backup) => delete backup.recordCounts, 'how many records it holds'],
+  ])('is refused %s', async (_, edit, expectedMessage) => {
+    const services = await createSampleServices();
+    const backup = JSON.parse(await (await exportBlob(services)).text());
+    edit(backup);
+
+    await expect(restoreContent(services, JSON.stringify(backup))).rejects.toThrow(expectedMessage);
   });
 });
 

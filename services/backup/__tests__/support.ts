@@ -50,6 +50,8 @@ export async function dumpTables(services) {
       'runKey' in row ? { ...row, runKey: runIds.get(row.runKey) } : row,
     );
   }
+  // The order of keys in JSON text carries no meaning.
+  tables.DeletedRecord.forEach((row) => (row.content = JSON.parse(row.content)));
   return tables;
 }
 

@@ -1,6 +1,6 @@
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { openDeviceConnection } from '../deviceDatabase';
+import { createLiveDatabase, openDeviceConnection } from '../deviceDatabase';
 
 jest.mock('expo-sqlite', () => ({ backupDatabaseAsync: jest.fn(), openDatabaseAsync: jest.fn() }));
 
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 it('copies the initialized database over the file', async () => {
-  const connection = await openDeviceConnection('app.db');
+  const connection = await openDeviceConnection(createLiveDatabase('app.db'));
   const initialize = jest.fn();
 
   await connection.replaceContentAsync(initialize);
@@ -27,7 +27,7 @@ it('copies the initialized database over the file', async () => {
 });
 
 it('copies nothing if the initialization fails', async () => {
-  const connection = await openDeviceConnection('app.db');
+  const connection = await openDeviceConnection(createLiveDatabase('app.db'));
 
   const result = connection.replaceContentAsync(() => Promise.reject(new Error('out of memory')));
 
@@ -36,7 +36,7 @@ it('copies nothing if the initialization fails', async () => {
 });
 
 it('closes the temporary database after a failed copy', async () => {
-  const connection = await openDeviceConnection('app.db');
+  const connection = await openDeviceConnection(createLiveDatabase('app.db'));
   backupDatabaseAsync.mockRejectedValue(new Error('disk I/O error'));
 
   await expect(connection.replaceContentAsync(jest.fn())).rejects.toThrow('disk I/O error');

@@ -1,7 +1,15 @@
 import { UserError } from '@/shared/utils/errors';
 
 export function createUnsupportedFormatError(): UserError {
-  return new UserError('This isn’t a Daystride backup. Choose a file made with Export all data.');
+  return new UserError(
+    'This isn’t a Daystride backup. Choose a file whose name starts with “daystride-backup”.',
+  );
+}
+
+export function createUtf16Error(): UserError {
+  return new UserError(
+    'This file was saved as UTF-16 text, and a backup is UTF-8. Choose the original file, or save this one again as UTF-8.',
+  );
 }
 
 export function createNewerVersionError(): UserError {
@@ -18,5 +26,7 @@ export function createTruncatedFileError(): UserError {
 
 /** `cause` completes the sentence "This backup is damaged: …". */
 export function createCorruptBackupError(cause: string): UserError {
-  return new UserError(`This backup is damaged: ${cause}.`);
+  return new UserError(
+    `This backup is damaged: ${cause}. Copy or download it again, or choose an earlier backup.`,
+  );
 }

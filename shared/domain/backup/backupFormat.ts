@@ -12,10 +12,17 @@ export const COUNTED_ENTITY_NAMES = [
   'MeditationSession',
   'MantraRead',
   'Note',
+  'Mission',
+  'Mantra',
+  'DeletedRecord',
 ] as const;
 
 /** `Task` excludes the rows that only mark a deleted occurrence. */
 export type RecordCounts = Record<(typeof COUNTED_ENTITY_NAMES)[number], number>;
+
+export function sumRecordCounts(counts: RecordCounts): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
 
 export interface BackupSummary {
   version: number;

@@ -1,0 +1,82 @@
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import {
+  createLiveDatabase,
+  openDeviceConnection,
+  type LiveDatabase,
+} from '@/services/platform/deviceDatabase';
+import type { StorageAdapters } from '@/shared/types/backupStorage';
+
+import { wrapBrowserExecutor } from './browserConnection';
+import { createBrowserByteStore } from './byteStore';
+import { createMemoryBackupDirectory } from './memoryBackupDirectory';
+import { createMemorySnapshotStore, type SqliteEngine } from './memorySnapshotStore';
+import { persistStore } from './persistStore';
+
+const STATE_KEY = 'daystride.backupState';
+
+// Bytes 18 and 19 of the header are 2 in WAL mode, which a database in memory cannot open.
+const JOURNAL_MODE_OFFSET = 18;
+
+function openMemoryDatabase(fileBytes?: Uint8Array) {
+  const options = { useNewConnection: true };
+  return fileBytes
+    ? deserializeDatabaseAsync(
+        fileBytes.fill(1, JOURNAL_MODE_OFFSET, JOURNAL_MODE_OFFSET + 2),
+        options,
+      )
+    : openDatabaseAsync(':memory:', options);
+}
+
+/** The web build of expo-sqlite holds six files at most, so snapshots are databases in memory. */
+function createEngine(liveDatabase: LiveDatabase): SqliteEngine {
+  return {
+    async openBytes(fileBytes) {
+      const database = await openMemoryDatabase(fileBytes);
+      return {
+        ...wrapBrowserExecutor(database),
+        closeToBytes: () => database.serializeAsync().finally(() => void database.closeAsync()),
+      };
+    },
+    async readLiveBytes() {
+      const database = await liveDatabase.open();
+      for (;;) {
+        // The worker answers both requests before any later one.
+        const [isInTransaction, bytes] = await Promise.all([
+          database.isInTransactionAsync(),
+          database.serializeAsync(),
+        ]);
+        if (!isInTransaction) {
+          return bytes;
+        }
+      }
+    },
+    async writeLiveBytes(fileBytes) {
+      const sourceDatabase = await openMemoryDatabase(fileBytes);
+      await backupDatabaseAsync({ sourceDatabase, destDatabase: await liveDatabase.open() });
+      await sourceDatabase.closeAsync();
+    },
+    computeDigest: async (bytes) =>
+      new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource)).join(),
+  };
+}
+
+export function createBrowserStorage(databaseName: string): StorageAdapters {
+  const liveDatabase = createLiveDatabase(databaseName);
+  const snapshotFiles = createBrowserByteStore('daystride.snapshots');
+  const directoryFiles = createBrowserByteStore('daystride.backupDirectory');
+  const backupDirectory = createMemoryBackupDirectory(directoryFiles, snapshotFiles);
+  persistStore('daystride.backupDirectory', backupDirectory.state);
+  return {
+    async openConnection() {
+      const connection = await openDeviceConnection(liveDatabase);
+      return { ...connection, ...wrapBrowserExecutor(connection) };
+    },
+    snapshots: createMemorySnapshotStore(createEngine(liveDatabase), snapshotFiles),
+    backupDirectory,
+    backupStateStorage: {
+      readText: () => Promise.resolve(localStorage.getItem(STATE_KEY)),
+      writeText: (text) => Promise.resolve(localStorage.setItem(STATE_KEY, text)),
+    },
+  };
+}

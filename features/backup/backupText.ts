@@ -1,0 +1,71 @@
+import type { BackupFailureCode } from '@/services/backup/automatic/backupState';
+import type { SnapshotInfo } from '@/shared/domain/backup/snapshotName';
+import type { Formatter } from '@/shared/domain/formatter';
+import { countDaysBetween, type LocalDate } from '@/shared/domain/localDate';
+import { toLocalDateTime } from '@/shared/domain/timeZone';
+
+export interface LocalFormat {
+  formatter: Formatter;
+  timeZone: string;
+  today: LocalDate;
+}
+
+interface FailureText {
+  /** Names the cause in one line. */
+  title: string;
+  message: string;
+  remedy: 'chooseDirectory' | 'retry';
+}
+
+export const FAILURE_TEXTS: Record<BackupFailureCode, FailureText> = {
+  directoryMissing: {
+    title: 'The backup folder is gone',
+    message: 'It was moved or deleted. Choose a folder to carry on.',
+    remedy: 'chooseDirectory',
+  },
+  accessDenied: {
+    title: 'No access to the backup folder',
+    message: 'Choose the folder again to give Daystride access.',
+    remedy: 'chooseDirectory',
+  },
+  diskFull: {
+    title: 'No space for a backup',
+    message: 'Free up space on your phone or in the folder, then try again.',
+    remedy: 'retry',
+  },
+  unknown: {
+    title: 'The last backup didn’t finish',
+    message: 'Try again, or choose another folder.',
+    remedy: 'retry',
+  },
+};
+
+export const REMEDY_LABELS = { chooseDirectory: 'Choose folder', retry: 'Try again' };
+
+const RECENT_DAY_NAMES = ['today', 'yesterday'];
+const BYTES_PER_MEGABYTE = 1e6;
+const MIN_SHOWN_MEGABYTES = 0.1;
+
+/** Returns "today at 07:12" or "on 14 Jan at 07:12". */
+export function describeInstant(instant: number, { formatter, timeZone, today }: LocalFormat) {
+  const { date, minuteOfDay } = toLocalDateTime(instant, timeZone);
+  const dayText =
+    RECENT_DAY_NAMES[countDaysBetween(date, today)] ??
+    `on ${formatter.formatDate(date, 'dayMonthShort')}`;
+  return `${dayText} at ${formatter.formatTime(minuteOfDay)}`;
+}
+
+export function describeSnapshot(
+  { kind, createdAt }: SnapshotInfo,
+  { formatter, timeZone }: LocalFormat,
+): { title: string; subtitle?: string } {
+  const { date, minuteOfDay } = toLocalDateTime(createdAt, timeZone);
+  const time = `${formatter.formatRelativeDate(date, 'short')}, ${formatter.formatTime(minuteOfDay)}`;
+  return kind === 'backup'
+    ? { title: time }
+    : { title: kind === 'restore' ? 'Before a restore' : 'Before an app update', subtitle: time };
+}
+
+export function formatFileSize(sizeBytes: number, { formatNumber }: Formatter): string {
+  return `${formatNumber(Math.max(sizeBytes / BYTES_PER_MEGABYTE, MIN_SHOWN_MEGABYTES), 1)} MB`;
+}

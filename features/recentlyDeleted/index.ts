@@ -1,0 +1,1 @@
+export { RECENTLY_DELETED_SCREENS } from './routes';
