@@ -1,4 +1,4 @@
-import type { FilePicker, FileSharing, InputFile } from '@/shared/types/files';
+import type { CachedFile, FilePicker, FileSharing } from '@/shared/types/files';
 
 export interface SharedFile {
   name: string;
@@ -12,16 +12,17 @@ export interface MemoryFileSharing extends FileSharing {
 
 export interface MemoryFilePicker extends FilePicker {
   /** Sets the result of the next `pickFiles` call. */
-  setNextFiles(files: InputFile[]): void;
+  setNextFiles(files: CachedFile[]): void;
 }
 
-export function createInputFile(name: string, content: Blob | Uint8Array | string): InputFile {
+export function createInputFile(name: string, content: Blob | Uint8Array | string): CachedFile {
   const blob = new Blob([content as BlobPart]);
   return {
     sizeBytes: blob.size,
     readName: () => Promise.resolve(name),
     readBytes: async (offset, byteCount) =>
       new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
+    deleteCopy: () => undefined,
   };
 }
 
@@ -48,7 +49,7 @@ export function createMemoryFileSharing(onShare?: (file: SharedFile) => void): M
 }
 
 export function createMemoryFilePicker(): MemoryFilePicker {
-  let nextFiles: InputFile[] = [];
+  let nextFiles: CachedFile[] = [];
   return {
     setNextFiles(files) {
       nextFiles = files;

@@ -6,9 +6,15 @@ export interface InputFile {
   readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
+/** The app's own copy of a file, in the cache. */
+export interface CachedFile extends InputFile {
+  /** Call it when the file has been read. Never throws. */
+  deleteCopy(): void;
+}
+
 export interface FilePicker {
   /** Resolves to an empty array when the user cancels. */
-  pickFiles(options: { isMultiple: boolean }): Promise<InputFile[]>;
+  pickFiles(options: { isMultiple: boolean }): Promise<CachedFile[]>;
 }
 
 export interface OutputFile {

@@ -3,9 +3,17 @@ interface Sliceable<Slice> {
   slice(start: number, end: number): Slice;
 }
 
-/** Lets React render and handle touches. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+/** On Android a yield waits for the next frame, so a shorter limit would halve the throughput. */
+const MAX_BUSY_MS = 25;
+
+let lastYieldTime = -Infinity;
+
+/** Lets React render and handle touches, if the last yield was `MAX_BUSY_MS` or more ago. */
+export async function yieldToEventLoop(): Promise<void> {
+  if (performance.now() - lastYieldTime >= MAX_BUSY_MS) {
+    await new Promise((resolve) => setTimeout(resolve));
+    lastYieldTime = performance.now();
+  }
 }
 
 /** Passes `items` to `processSlice` in order, and yields to the event loop in between. */

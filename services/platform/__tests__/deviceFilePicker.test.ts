@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -5,6 +6,7 @@ import { deviceFilePicker } from '../deviceFilePicker';
 import { createDeviceFileSharing } from '../deviceFileSharing';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({}));
 
 async function createDocument(path, text) {
@@ -15,7 +17,8 @@ async function createDocument(path, text) {
 }
 
 function pickFiles(result) {
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result, canceled: result === null });
+  const assets = result && [result].flat().map(({ uri, name }) => ({ uri, name }));
+  getDocumentAsync.mockResolvedValue({ assets, canceled: result === null });
   return deviceFilePicker.pickFiles({ isMultiple: Array.isArray(result) });
 }
 
@@ -39,38 +42,37 @@ it('reads the name of the picked file', async () => {
   expect(await file.readName()).toBe('backup.json');
 });
 
-describe('a file whose URI ends in a document id', () => {
-  async function pickDocument(copy) {
-    const document = await createDocument('1234', 'content');
-    const [file] = await pickFiles(document);
-    jest.spyOn(document, 'copy').mockImplementation(copy);
-    return file;
-  }
+it('has the display name when the URI ends in a document id', async () => {
+  const { uri } = await createDocument('1234', 'content');
 
-  it('has the name that the system gives to its copy', async () => {
-    const file = await pickDocument(async (directory) => new File(directory, 'run.fit').create());
+  const [file] = await pickFiles({ uri, name: 'run.fit' });
 
-    expect(await file.readName()).toBe('run.fit');
-  });
+  expect(await file.readName()).toBe('run.fit');
+});
 
-  it('leaves no copy behind', async () => {
-    let copy;
-    const file = await pickDocument(async (directory) => {
-      copy = new File(directory, 'run.fit');
-      copy.create();
-    });
+it('reads the content that the file had when it was picked', async () => {
+  const [file] = await pickFiles(await createDocument('run.gpx', 'first'));
+  await createDocument('run.gpx', 'later');
 
-    await file.readName();
+  expect(await readText(file, 0, 9)).toBe('first');
+});
 
-    expect(copy.exists).toBe(false);
-  });
+it('fails only the file that cannot be copied', async () => {
+  const [missingFile, file] = await pickFiles([
+    new File(Paths.document, 'missing.gpx'),
+    await createDocument('run.gpx', 'first'),
+  ]);
 
-  it('has the id as its name if the copy fails', async () => {
-    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    const file = await pickDocument(() => Promise.reject(new Error('ENOSPC')));
+  await expect(missingFile.readBytes(0, 9)).rejects.toThrow('Cannot copy');
+  expect(await readText(file, 0, 9)).toBe('first');
+});
 
-    expect(await file.readName()).toBe('1234');
-  });
+it('cannot be read after deleteCopy', async () => {
+  const [file] = await pickFiles(await createDocument('run.gpx', 'first'));
+
+  file.deleteCopy();
+
+  await expect(file.readBytes(0, 9)).rejects.toThrow();
 });
 
 it('reads from an offset up to the end of the file', async () => {

@@ -1,4 +1,4 @@
-import { processSlices } from '../processSlices';
+import { processSlices, yieldToEventLoop } from '../processSlices';
 
 it('passes every item once, in order', async () => {
   const slices = [];
@@ -8,11 +8,29 @@ it('passes every item once, in order', async () => {
   expect(slices).toEqual([[1, 2], [3, 4], [5]]);
 });
 
-it('lets a waiting task run between two slices', async () => {
-  const events = [];
-  setTimeout(() => events.push('task'));
+describe('a waiting task', () => {
+  let time = 1e9;
+  afterEach(() => jest.restoreAllMocks());
 
-  await processSlices(['first', 'second'], 1, (slice) => events.push(...slice));
+  async function listEvents(sliceMs) {
+    time += 1000;
+    jest.spyOn(performance, 'now').mockImplementation(() => time);
+    await yieldToEventLoop();
+    const events = [];
+    const task = new Promise((resolve) => setTimeout(() => resolve(events.push('task'))));
+    await processSlices(['first', 'second'], 1, (slice) => {
+      time += sliceMs;
+      events.push(...slice);
+    });
+    await task;
+    return events;
+  }
 
-  expect(events).toEqual(['first', 'task', 'second']);
+  it('runs after a slice that took 25 ms', async () => {
+    expect(await listEvents(25)).toEqual(['first', 'task', 'second']);
+  });
+
+  it('does not delay slices that are quick', async () => {
+    expect(await listEvents(1)).toEqual(['first', 'second', 'task']);
+  });
 });
