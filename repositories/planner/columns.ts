@@ -10,6 +10,7 @@ import {
   type TaskActivity,
   type TaskTemplate,
 } from '@/shared/domain/planner/task';
+import type { TaskTime } from '@/shared/domain/planner/taskTime';
 
 import { TEMPLATE_FIELDS } from './tables';
 
@@ -24,7 +25,12 @@ export const IS_DAILY_RULE = `(rule IS 'daily' OR intervalDays IS 1 OR weekdays 
 
 export type ActivityRow = Pick<
   TemplateRecord,
-  'activityKind' | 'activityMeters' | 'activitySeconds' | 'activityWorkout' | 'activityCategoryId'
+  | 'activityKind'
+  | 'activityMeters'
+  | 'activitySeconds'
+  | 'activityWorkout'
+  | 'activityMinutes'
+  | 'activityCategoryId'
 >;
 
 /** A `RepeatRecord` as SQLite returns it, with `weekdays` as JSON text. */
@@ -48,7 +54,13 @@ export function toActivity(row: ActivityRow): TaskActivity | null {
       ...(row.activityWorkout !== null && { workout: row.activityWorkout }),
     };
   }
-  return row.activityKind === 'meditation' ? { kind: 'meditation' } : null;
+  return row.activityKind === 'meditation'
+    ? { kind: 'meditation', ...(row.activityMinutes !== null && { minutes: row.activityMinutes }) }
+    : null;
+}
+
+export function toTaskTime(json: string | null): TaskTime | null {
+  return json === null ? null : (JSON.parse(json) as TaskTime);
 }
 
 /** Returns the template's fields of `source`, without its other properties. */
@@ -70,6 +82,7 @@ export function toTemplateRecord(template: TaskTemplate): TemplateRecord {
     activityMeters: run?.distanceMeters ?? null,
     activitySeconds: run?.durationSeconds ?? null,
     activityWorkout: run?.workout ?? null,
+    activityMinutes: activity?.kind === 'meditation' ? (activity.minutes ?? null) : null,
     activityCategoryId: activity?.kind === 'training' ? activity.categoryId : null,
   };
 }

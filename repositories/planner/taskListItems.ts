@@ -10,7 +10,14 @@ import type { Workout } from '@/shared/domain/recording/workout';
 import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { Reader } from '../database';
-import { REPEAT_COLUMNS, toActivity, toRepeat, type ActivityRow, type RepeatRow } from './columns';
+import {
+  REPEAT_COLUMNS,
+  toActivity,
+  toRepeat,
+  toTaskTime,
+  type ActivityRow,
+  type RepeatRow,
+} from './columns';
 
 const PRIORITY_RANKS = PRIORITIES.map((priority, rank) => `WHEN '${priority}' THEN ${rank}`);
 
@@ -25,6 +32,7 @@ export type SummaryRow = Omit<ActivityRow, 'activityWorkout'> &
     priority: Priority;
     hasNotes: number;
     activityWorkout: string | null;
+    time: string | null;
     lifeAreaName: string | null;
     lifeAreaColor: string | null;
     categoryName: string | null;
@@ -41,7 +49,7 @@ export function getSummarySql(table: 'Task' | 'RepeatSeries') {
   return {
     columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
       ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
-      ${table}.activitySeconds, ${table}.activityWorkout,
+      ${table}.activitySeconds, ${table}.activityWorkout, ${table}.activityMinutes, ${table}.time,
       ${REPEAT_COLUMNS}, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
       ExerciseCategory.name AS categoryName`,
     joins: `LEFT JOIN LifeArea ON LifeArea.id = ${table}.lifeAreaId
@@ -62,6 +70,7 @@ export function toTaskSummary(row: SummaryRow): TaskSummary {
     repeat: row.rule === null ? null : toRepeat(row),
     lifeArea: name !== null && color !== null ? { name, color } : null,
     activity: toActivity({ ...row, activityWorkout }),
+    time: toTaskTime(row.time),
   };
 }
 

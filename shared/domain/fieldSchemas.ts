@@ -4,7 +4,7 @@ import { normalizeDigits } from '@/shared/utils/digits';
 import { UserError } from '@/shared/utils/errors';
 import { toNameKey, truncateText } from '@/shared/utils/text';
 
-import { isLocalDate } from './localDate';
+import { isLocalDate, MINUTES_PER_DAY } from './localDate';
 
 const MAX_INSTANT = Date.UTC(9999, 0, 1);
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
@@ -15,6 +15,13 @@ export const idSchema = v.pipe(v.string(), v.uuid());
 export const singletonIdSchema = v.literal(1);
 
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Choose a valid date.'));
+
+/** Minutes since local midnight. */
+export const minuteOfDaySchema = createIntegerSchema(
+  0,
+  MINUTES_PER_DAY - 1,
+  'Choose a valid time.',
+);
 
 /** Epoch milliseconds. */
 export const instantSchema = v.pipe(

@@ -17,6 +17,7 @@ export type Period = 'week' | 'month' | 'year';
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
 
 const DATE_FORMAT = 'YYYY-MM-DD';

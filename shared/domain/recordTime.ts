@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import type { Clock } from '@/shared/types/clock';
 
-import { createIntegerSchema, localDateSchema } from './fieldSchemas';
-import { MS_PER_DAY, MS_PER_MINUTE, type LocalDate } from './localDate';
+import { localDateSchema, minuteOfDaySchema } from './fieldSchemas';
+import { MS_PER_MINUTE, type LocalDate } from './localDate';
 import {
   applyUtcOffset,
   getUtcOffsetMinutes,
@@ -17,8 +17,6 @@ export interface RecordTime {
   instant: number;
   utcOffsetMinutes: number;
 }
-
-const LAST_MINUTE_OF_DAY = MS_PER_DAY / MS_PER_MINUTE - 1;
 
 /** Returns the reading of `storedTime`, or else the current time on `date`, at the latest today. */
 export function getInitialDateTime(
@@ -67,7 +65,7 @@ export function createPastDateTimeSchema(clock: Clock, storedTime: RecordTime | 
     v.pipe(
       v.object({
         date: localDateSchema,
-        minuteOfDay: createIntegerSchema(0, LAST_MINUTE_OF_DAY, 'Choose a valid time.'),
+        minuteOfDay: minuteOfDaySchema,
       }),
       v.check((dateTime) => getInstant(dateTime) >= 0, 'Choose a date after 1970.'),
       v.check(isPast, 'That’s in the future. Choose an earlier date or time.'),

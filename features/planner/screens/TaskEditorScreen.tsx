@@ -18,6 +18,7 @@ function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
         notes: '',
         priority: 'none',
         activity: null,
+        time: null,
         dueDate: dueDate === undefined ? today : dueDate,
         lifeAreaId: lifeAreaId ?? null,
         repeat: repeat ?? null,

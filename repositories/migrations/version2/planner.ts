@@ -13,6 +13,10 @@ const TEMPLATE_DEFINITION = `title TEXT NOT NULL CHECK (title <> ''),
   -- A JSON object.
   activityWorkout TEXT
     CHECK (activityWorkout IS NULL OR (activityKind IS 'run' AND coalesce(activityMeters, activitySeconds) IS NULL)),
+  activityMinutes INTEGER
+    CHECK (activityMinutes IS NULL OR (activityMinutes BETWEEN 1 AND 300 AND activityKind IS 'meditation')),
+  -- A JSON object: minuteOfDay and reminderLeadMinutes.
+  time TEXT,
   activityCategoryId TEXT REFERENCES ExerciseCategory (id)
     CHECK ((activityCategoryId IS NOT NULL) = (activityKind IS 'training'))`;
 

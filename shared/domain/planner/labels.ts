@@ -99,5 +99,8 @@ export function describeActivity(
   if (activity?.kind === 'run') {
     return describeRunGoal(getActivityGoal(activity), units, formatter);
   }
-  return activity?.kind === 'meditation' ? 'Meditation' : categoryName;
+  if (activity?.kind === 'meditation') {
+    return activity.minutes ? `${formatter.formatNumber(activity.minutes)} min` : 'Meditation';
+  }
+  return categoryName;
 }

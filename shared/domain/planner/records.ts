@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { idSchema, instantSchema, localDateSchema } from '../fieldSchemas';
+import { meditationMinutesSchema } from '../meditation/meditationTimer';
 import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
 import { workoutSchema } from '../recording/workout';
 import {
@@ -23,6 +24,7 @@ export const templateRecordSchema = v.object({
   activityMeters: v.nullable(targetMetersSchema),
   activitySeconds: v.optional(v.nullable(targetSecondsSchema), null),
   activityWorkout: v.optional(v.nullable(workoutSchema), null),
+  activityMinutes: v.optional(v.nullable(meditationMinutesSchema), null),
   activityCategoryId: v.nullable(idSchema),
 });
 

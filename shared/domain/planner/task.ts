@@ -10,11 +10,13 @@ import {
   localDateSchema,
 } from '../fieldSchemas';
 import type { LocalDate } from '../localDate';
+import { meditationMinutesSchema } from '../meditation/meditationTimer';
 import { toRunGoal, type RunGoal } from '../recording/runGoal';
 import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
 import { workoutSchema } from '../recording/workout';
 import { repeatSchema, type Repeat } from './repeat';
 import type { Series } from './series';
+import { taskTimeSchema, type TaskTime } from './taskTime';
 
 export const MAX_TITLE_LENGTH = 140;
 export const MAX_FOCUS_LENGTH = 120;
@@ -33,7 +35,7 @@ const taskActivitySchema = v.variant('kind', [
     durationSeconds: v.optional(targetSecondsSchema),
     workout: v.optional(workoutSchema),
   }),
-  v.object({ kind: v.literal('meditation') }),
+  v.object({ kind: v.literal('meditation'), minutes: v.optional(meditationMinutesSchema) }),
   v.object({ kind: v.literal('training'), categoryId: idSchema }),
 ]);
 
@@ -58,6 +60,7 @@ export const taskTemplateSchema = v.object({
   priority: v.optional(v.picklist(PRIORITIES), 'none'),
   lifeAreaId: v.optional(v.nullable(idSchema), null),
   activity: v.optional(v.nullable(taskActivitySchema), null),
+  time: v.optional(v.nullable(taskTimeSchema), null),
 });
 
 export const taskInputSchema = v.object({
@@ -121,6 +124,7 @@ export interface TaskSummary {
   repeat: Repeat | null;
   lifeArea: { name: string; color: string } | null;
   activity: TaskActivity | null;
+  time: TaskTime | null;
   /** The name of a training activity's category. */
   categoryName: string | null;
 }
@@ -152,6 +156,7 @@ export const taskFormSchema = v.object({
   priority: v.unwrap(taskInputSchema.entries.priority),
   lifeAreaId: v.unwrap(taskInputSchema.entries.lifeAreaId),
   activity: v.unwrap(taskInputSchema.entries.activity),
+  time: v.unwrap(taskInputSchema.entries.time),
   repeat: v.unwrap(taskInputSchema.entries.repeat),
   isEndDateRemoved: v.boolean(),
 });
