@@ -1,2 +1,3 @@
 export { TitleSuggestions } from './components/TitleSuggestions';
 export type { TitleSuggestion } from './parseTaskTitle';
+export { splitTaskLines } from './splitTaskLines';

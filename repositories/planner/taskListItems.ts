@@ -1,4 +1,5 @@
 import type { DateRange, LocalDate } from '@/shared/domain/localDate';
+import { getChecklistProgress, type ChecklistItem } from '@/shared/domain/planner/checklist';
 import {
   PRIORITIES,
   type DayProgress,
@@ -31,6 +32,8 @@ export type SummaryRow = Omit<ActivityRow, 'activityWorkout'> &
     title: string;
     priority: Priority;
     hasNotes: number;
+    checklist: string;
+    checkedItemIds: string;
     activityWorkout: string | null;
     time: string | null;
     lifeAreaName: string | null;
@@ -48,6 +51,7 @@ type TaskListRow = SummaryRow & {
 export function getSummarySql(table: 'Task' | 'RepeatSeries') {
   return {
     columns: `${table}.id, ${table}.title, ${table}.priority, ${table}.notes IS NOT NULL AS hasNotes,
+      ${table}.checklist, ${table === 'Task' ? 'Task.checkedItemIds' : `'[]'`} AS checkedItemIds,
       ${table}.activityKind, ${table}.activityMeters, ${table}.activityCategoryId,
       ${table}.activitySeconds, ${table}.activityWorkout, ${table}.activityMinutes, ${table}.time,
       ${REPEAT_COLUMNS}, LifeArea.name AS lifeAreaName, LifeArea.color AS lifeAreaColor,
@@ -67,6 +71,10 @@ export function toTaskSummary(row: SummaryRow): TaskSummary {
     priority,
     categoryName,
     hasNotes: row.hasNotes === 1,
+    checklistProgress: getChecklistProgress(
+      JSON.parse(row.checklist) as ChecklistItem[],
+      JSON.parse(row.checkedItemIds) as string[],
+    ),
     repeat: row.rule === null ? null : toRepeat(row),
     lifeArea: name !== null && color !== null ? { name, color } : null,
     activity: toActivity({ ...row, activityWorkout }),

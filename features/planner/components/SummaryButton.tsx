@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import { ColorChip } from '@/shared/components/ColorChip';
@@ -7,16 +7,32 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
-import { TEXT_STYLES } from '@/shared/constants/typography';
-import { describeActivity, describeRepeat, PRIORITY_LABELS } from '@/shared/domain/planner/labels';
-import type { TaskSummary } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
 
-const PRIORITY_COLORS = { high: 'danger', medium: 'warning', low: 'info' } as const;
+import { listRowDetails, type RowDetail, type RowSummary } from '../rowDetails';
+
+function Detail({
+  detail: { text, icon, dotColor, color = 'textSecondary' },
+}: {
+  detail: RowDetail;
+}) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.detail}>
+      {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+      {icon && <Icon name={icon} size={12} color={color} />}
+      {text !== '' && (
+        <Text variant="caption" color={color} numberOfLines={2} style={styles.detailText}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 type SummaryButtonProps = Omit<ComponentProps<typeof Touchable>, 'accessibilityLabel'> & {
-  summary: TaskSummary;
+  summary: RowSummary;
   isCompleted?: boolean;
   /** Text that follows the priority, such as a date. */
   detail?: string;
@@ -24,25 +40,15 @@ type SummaryButtonProps = Omit<ComponentProps<typeof Touchable>, 'accessibilityL
 
 /** The pressable part of a task or series row: title, priority, details and life area. */
 export function SummaryButton({ summary, isCompleted, detail, ...props }: SummaryButtonProps) {
-  const { colors } = useTheme();
   const { units } = useSettings();
   const { formatter } = useLocalContext();
-  // Markers stay on the first line of details that wrap.
-  const markerHeight = TEXT_STYLES.caption.lineHeight * useWindowDimensions().fontScale;
-  const markerStyle = [styles.marker, { height: markerHeight }];
-  const { title, priority, repeat, lifeArea, hasNotes } = summary;
-  const details = [
-    priority !== 'none' && PRIORITY_LABELS[priority],
-    detail,
-    repeat && describeRepeat(repeat, formatter),
-    describeActivity(summary, units, formatter),
-  ].filter(Boolean);
+  const { title, lifeArea } = summary;
+  const details = listRowDetails(summary, detail, units, formatter);
+  const spokenDetails = details.map(({ text, spokenText = text }) => spokenText);
   return (
     <Touchable
       {...props}
-      accessibilityLabel={[title, ...details, lifeArea?.name, hasNotes && 'Has notes']
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={[title, ...spokenDetails, lifeArea?.name].filter(Boolean).join(', ')}
       style={styles.button}
     >
       <View style={styles.text}>
@@ -54,27 +60,11 @@ export function SummaryButton({ summary, isCompleted, detail, ...props }: Summar
         >
           {title}
         </Text>
-        {(details.length > 0 || hasNotes) && (
-          <View style={styles.details}>
-            {priority !== 'none' && (
-              <View style={markerStyle}>
-                <View
-                  style={[styles.dot, { backgroundColor: colors[PRIORITY_COLORS[priority]] }]}
-                />
-              </View>
-            )}
-            {details.length > 0 && (
-              <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.detail}>
-                {details.join(' · ')}
-              </Text>
-            )}
-            {hasNotes && (
-              <View style={markerStyle}>
-                <Icon name="align-left" size={13} color="textSecondary" />
-              </View>
-            )}
-          </View>
-        )}
+        <View style={styles.details}>
+          {details.map((rowDetail, index) => (
+            <Detail key={index} detail={rowDetail} />
+          ))}
+        </View>
       </View>
       {lifeArea && (
         <View style={styles.chip}>
@@ -88,17 +78,17 @@ export function SummaryButton({ summary, isCompleted, detail, ...props }: Summar
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    minHeight: 60,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
   completedTitle: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', gap: 6, marginTop: 1 },
-  marker: { justifyContent: 'center' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  detail: { maxWidth: '100%', minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 5 },
   dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
-  detail: { flexShrink: 1 },
+  detailText: { flexShrink: 1 },
   chip: { maxWidth: '34%' },
 });

@@ -16,6 +16,7 @@ function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
       initialValues={{
         title: '',
         notes: '',
+        checklist: [],
         priority: 'none',
         activity: null,
         time: null,

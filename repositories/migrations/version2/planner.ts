@@ -4,6 +4,8 @@ import { defineDateColumn } from './columns';
 /** The fields that a series copies to each of its occurrences. */
 const TEMPLATE_DEFINITION = `title TEXT NOT NULL CHECK (title <> ''),
   notes TEXT,
+  -- JSON array of { id, text }.
+  checklist TEXT NOT NULL DEFAULT '[]',
   priority TEXT NOT NULL CHECK (priority IN ('high', 'medium', 'low', 'none')),
   lifeAreaId TEXT REFERENCES LifeArea (id) ON DELETE SET NULL,
   activityKind TEXT CHECK (activityKind IN ('run', 'meditation', 'training')),
@@ -74,6 +76,8 @@ const TASK_STEPS = rebuildTable({
     seriesId TEXT REFERENCES RepeatSeries (id),
     -- The date that the series generated this row for. It stays fixed when dueDate changes.
     ${defineDateColumn('occurrenceDate')},
+    -- JSON array of the ids of the ticked checklist items.
+    checkedItemIds TEXT NOT NULL DEFAULT '[]',
     completedAt INTEGER,
     createdAt INTEGER NOT NULL,
     deletedAt INTEGER,

@@ -37,6 +37,8 @@ export const taskRecordSchema = v.object({
   dueDate: v.nullable(localDateSchema),
   seriesId: v.nullable(idSchema),
   occurrenceDate: v.nullable(localDateSchema),
+  /** The ticked items of `checklist`. */
+  checkedItemIds: v.optional(v.array(idSchema), []),
   completedAt: v.nullable(instantSchema),
   createdAt: instantSchema,
   deletedAt: v.nullable(instantSchema),

@@ -14,6 +14,7 @@ import { meditationMinutesSchema } from '../meditation/meditationTimer';
 import { toRunGoal, type RunGoal } from '../recording/runGoal';
 import { targetMetersSchema, targetSecondsSchema } from '../recording/target';
 import { workoutSchema } from '../recording/workout';
+import { checklistSchema, type ChecklistProgress } from './checklist';
 import { repeatSchema, type Repeat } from './repeat';
 import type { Series } from './series';
 import { taskTimeSchema, type TaskTime } from './taskTime';
@@ -57,6 +58,7 @@ export const taskTemplateSchema = v.object({
     createRequiredTextSchema(MAX_TITLE_LENGTH, 'Give the task a title.'),
   ),
   notes: v.optional(createOptionalTextSchema(MAX_NOTES_LENGTH), null),
+  checklist: v.optional(checklistSchema, []),
   priority: v.optional(v.picklist(PRIORITIES), 'none'),
   lifeAreaId: v.optional(v.nullable(idSchema), null),
   activity: v.optional(v.nullable(taskActivitySchema), null),
@@ -121,6 +123,7 @@ export interface TaskSummary {
   title: string;
   priority: Priority;
   hasNotes: boolean;
+  checklistProgress: ChecklistProgress | null;
   repeat: Repeat | null;
   lifeArea: { name: string; color: string } | null;
   activity: TaskActivity | null;
@@ -153,6 +156,7 @@ export interface DayProgress {
 export const taskFormSchema = v.object({
   ...taskInputSchema.entries,
   notes: createTextSchema(MAX_NOTES_LENGTH),
+  checklist: checklistSchema,
   priority: v.unwrap(taskInputSchema.entries.priority),
   lifeAreaId: v.unwrap(taskInputSchema.entries.lifeAreaId),
   activity: v.unwrap(taskInputSchema.entries.activity),

@@ -27,6 +27,7 @@ import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import { useTaskWrites } from '../../hooks/useTaskWrites';
 import { ActivityRow } from './ActivityRow';
+import { ChecklistField } from './ChecklistField';
 import { DistanceField } from './DistanceField';
 import { DueDateRow } from './DueDateRow';
 import { LifeAreaRow } from './LifeAreaRow';
@@ -128,6 +129,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           />
         )}
       />
+      <ChecklistField control={control} taskId={subject?.task?.id ?? null} />
       {optionQueries.hasError && (
         <Banner
           tone="warning"
