@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 
-import { useAutosave, useFlushBeforeExit } from '../hooks/useAutosave';
+import { useAutosave } from '../hooks/useAutosave';
+import { useFlushBeforeExit } from '../hooks/useFlushBeforeExit';
 import { renderScreenHook } from './renderScreenHook';
 
 let services;

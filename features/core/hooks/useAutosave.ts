@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { logError } from '@/shared/utils/errors';
 
@@ -13,7 +12,7 @@ const MAX_WAIT_MS = 2000;
 
 type Save = () => Promise<unknown>;
 
-interface Autosave {
+export interface Autosave {
   /** `failed` lasts from a failed save until one succeeds. */
   status: 'saved' | 'failed';
   hasPendingSave: boolean;
@@ -87,31 +86,4 @@ export function useAutosave(): Autosave {
       setStatus('saved');
     },
   };
-}
-
-/** Holds an autosaving screen open after a failed save, until a retry works or the user discards. */
-export function useFlushBeforeExit(autosave: Autosave, isEnabled = true): void {
-  const navigation = useNavigation();
-
-  async function confirmExit() {
-    return (
-      (await autosave.flush()) ||
-      confirmDestructiveAction({
-        title: 'Your last changes aren’t saved',
-        message: 'Free up some space on your phone, then try again.',
-        confirmLabel: 'Leave without saving',
-        cancelLabel: 'Keep editing',
-      })
-    );
-  }
-
-  // iOS reverses a back swipe on a screen that prevents removal, so a saved screen does not.
-  usePreventRemove(isEnabled && autosave.hasPendingSave, ({ data }) => {
-    void confirmExit().then((isConfirmed) => {
-      if (isConfirmed) {
-        autosave.cancel();
-        navigation.dispatch(data.action);
-      }
-    });
-  });
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useLiveQuery, usePagedQuery } from '@/features/core';
+import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadLifeAreaOverview, loadLifeAreaTasks } from '@/repositories/direction/lifeAreaTasks';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -18,7 +18,6 @@ export function LifeAreaScreen({ route, navigation }: ScreenProps<'LifeArea'>) {
   const { today } = useLocalContext();
   const overview = useLiveQuery(loadLifeAreaOverview, lifeAreaId, today);
   const tasks = usePagedQuery(loadLifeAreaTasks, lifeAreaId);
-  const reloadAll = () => [overview, tasks].forEach((query) => query.retry());
 
   const isDeleted = overview.data === null;
   useEffect(() => {
@@ -31,7 +30,7 @@ export function LifeAreaScreen({ route, navigation }: ScreenProps<'LifeArea'>) {
     return (
       <StackScreen title={SCREEN_TITLE}>
         <QueryFallback
-          query={{ hasError: overview.hasError || tasks.hasError, retry: reloadAll }}
+          query={combineQueries([overview, tasks])}
         />
       </StackScreen>
     );
