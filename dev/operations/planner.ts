@@ -133,7 +133,7 @@ export const PLANNER_OPERATIONS: Operation[] = [
     async prepare(services) {
       const id = await addTask(services);
       await setTaskCompleted(services, id, true);
-      return () => reopenLinkedTasks(services, [{ id, title: TITLE }]);
+      return () => reopenLinkedTasks(services, [{ id }]);
     },
   },
   {

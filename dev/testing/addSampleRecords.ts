@@ -97,6 +97,11 @@ async function addSampleLog(context: RepositoryContext): Promise<void> {
   });
   const entry = { categoryId, dateTime, minutes: 20, count: 45, note: 'Push-ups' };
   await saveExerciseEntry(context, context.generateId(), entry);
+  await createTask(context, {
+    title: 'Sit',
+    dueDate: dateTime.date,
+    activity: { kind: 'meditation' },
+  });
   await saveMeditationSession(context, context.generateId(), { dateTime, minutes: 10, note: null });
   await startMeditationTimer(context);
   await saveMantra(context, 'One thing at a time.');

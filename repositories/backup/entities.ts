@@ -5,6 +5,7 @@ import { MANTRA_READ_TABLE, MANTRA_TABLE } from '../mantra/tables';
 import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/tables';
 import { NOTE_TABLE } from '../notes/tables';
 import { DAY_FOCUS_TABLE, TASK_MOVE_TABLE, TASK_TABLE } from '../planner/tables';
+import { TASK_LINK_TABLE } from '../planner/taskLinkTable';
 import { DELETED_RECORD_TABLE } from '../recentlyDeleted/tables';
 import { DELETED_RUN_TABLE, RUN_EFFORT_TABLE, RUN_SEGMENT_TABLE } from '../runs/tables';
 import { SETTINGS_TABLE } from '../settings';
@@ -25,6 +26,7 @@ export const ENTITIES = {
   ExerciseEntry: createEntity(EXERCISE_ENTRY_TABLE),
   RepeatSeries: SERIES_ENTITY,
   Task: createEntity(TASK_TABLE),
+  TaskLink: { ...createEntity(TASK_LINK_TABLE), sinceVersion: 2 },
   TaskMove: { ...createEntity(TASK_MOVE_TABLE), sinceVersion: 2 },
   DayFocus: createEntity(DAY_FOCUS_TABLE),
   MeditationSession: createEntity(MEDITATION_SESSION_TABLE),

@@ -1,5 +1,5 @@
 import { defineQuery } from '@/repositories/defineQuery';
-import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
+import { editLinkedRecord, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 import {
@@ -11,7 +11,6 @@ import {
   type MeditationTimer,
 } from '@/shared/domain/meditation/meditationSession';
 import { resolveRecordTime } from '@/shared/domain/recordTime';
-import { applyUtcOffset } from '@/shared/domain/timeZone';
 import type { Clock } from '@/shared/types/clock';
 import type { PageRequest } from '@/shared/types/page';
 
@@ -100,31 +99,29 @@ export function parseSessionInput(
   return { ...fields, startedAt: time.instant, utcOffsetMinutes: time.utcOffsetMinutes };
 }
 
-/** Stores a new session, and returns the linked task that it completes. */
-export async function insertSession(
+/** Creates or updates `session`. `taskId` is the task that it was started from. */
+export function storeSession(
+  context: RepositoryContext,
   transaction: Transaction,
   session: MeditationSession,
-  now: number,
+  taskId?: string | null,
 ): Promise<LinkedTask | null> {
-  await upsertRecord(transaction, MEDITATION_SESSION_TABLE, session);
-  const { date } = applyUtcOffset(session.startedAt, session.utcOffsetMinutes);
-  return completeLinkedTask(transaction, { kind: 'meditation', date }, now);
+  const key = { kind: 'meditation', id: session.id, taskId } as const;
+  return editLinkedRecord(context, transaction, key, () =>
+    upsertRecord(transaction, MEDITATION_SESSION_TABLE, session),
+  );
 }
 
-/** Creates or updates the session. Returns the linked task that a new session completes, if any. */
+/** Creates or updates the session, and returns the linked task that this affects. */
 export function saveMeditationSession(
-  { database, clock }: RepositoryContext,
+  context: RepositoryContext,
   sessionId: string,
   input: MeditationSessionInput,
 ): Promise<LinkedTask | null> {
-  return database.write(['meditation', 'tasks'], async (transaction) => {
+  return context.database.write(['meditation', 'tasks'], async (transaction) => {
     const storedSession = await selectSession(transaction, sessionId);
-    const session = { id: sessionId, ...parseSessionInput(clock, input, storedSession) };
-    if (!storedSession) {
-      return insertSession(transaction, session, clock.getTime());
-    }
-    await upsertRecord(transaction, MEDITATION_SESSION_TABLE, session);
-    return null;
+    const fields = parseSessionInput(context.clock, input, storedSession);
+    return storeSession(context, transaction, { id: sessionId, ...fields });
   });
 }
 
@@ -133,7 +130,7 @@ export function deleteMeditationSession(
   context: RepositoryContext,
   sessionId: string,
 ): Promise<string | null> {
-  return context.database.write(['meditation'], (transaction) =>
+  return context.database.write(['meditation', 'tasks'], (transaction) =>
     moveToRecentlyDeleted(context, transaction, 'MeditationSession', sessionId),
   );
 }

@@ -8,7 +8,7 @@ import {
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
-import { insertSession, parseSessionInput } from './sessions';
+import { parseSessionInput, storeSession } from './sessions';
 import { selectRecord } from '../records';
 import { MEDITATION_TIMER_TABLE } from './tables';
 
@@ -43,11 +43,8 @@ export function startMeditationTimer({ database, clock }: RepositoryContext): Pr
 }
 
 /** Replaces the timer by a session of the elapsed time. */
-export function stopMeditationTimer({
-  database,
-  clock,
-  generateId,
-}: RepositoryContext): Promise<StopResult> {
+export function stopMeditationTimer(context: RepositoryContext): Promise<StopResult> {
+  const { database, clock, generateId } = context;
   const now = clock.getTime();
   return database.write(['meditation', 'tasks'], async (transaction): Promise<StopResult> => {
     const timer = await selectTimer(transaction);
@@ -60,15 +57,20 @@ export function stopMeditationTimer({
     }
     await deleteTimer(transaction);
     const session = { ...timer, id: generateId(), minutes, note: null };
-    return { status: 'saved', minutes, linkedTask: await insertSession(transaction, session, now) };
+    return {
+      status: 'saved',
+      minutes,
+      linkedTask: await storeSession(context, transaction, session),
+    };
   });
 }
 
 /** Replaces the timer by a session whose real duration the user entered. */
 export function saveMeditationTimer(
-  { database, clock, generateId }: RepositoryContext,
+  context: RepositoryContext,
   input: MeditationSessionInput,
 ): Promise<LinkedTask | null> {
+  const { database, clock, generateId } = context;
   return database.write(['meditation', 'tasks'], async (transaction) => {
     const timer = await selectTimer(transaction);
     if (!timer) {
@@ -76,7 +78,7 @@ export function saveMeditationTimer(
     }
     const session = { id: generateId(), ...parseSessionInput(clock, input, timer) };
     await deleteTimer(transaction);
-    return insertSession(transaction, session, clock.getTime());
+    return storeSession(context, transaction, session);
   });
 }
 

@@ -9,6 +9,7 @@ import type { Reader, RepositoryContext, Transaction } from '../database';
 import { insertRecord } from '../records';
 import { selectForeignKeys, type ForeignKey } from './foreignKeys';
 import { DELETED_RECORD_TABLE } from './tables';
+import { updateTaskLinks } from './updateTaskLinks';
 
 type Summary = Pick<DeletedRecord, 'title' | 'date' | 'distanceMeters' | 'minutes'>;
 
@@ -77,7 +78,7 @@ async function selectContent(reader: Reader, rootName: DeletableEntityName, reco
  * id for `restoreDeletedRecord`, or to null if there is no such record.
  */
 export async function moveToRecentlyDeleted(
-  { clock, generateId }: RepositoryContext,
+  context: RepositoryContext,
   transaction: Transaction,
   entityName: DeletableEntityName,
   recordId: string,
@@ -89,15 +90,16 @@ export async function moveToRecentlyDeleted(
   if (!summary) {
     return null;
   }
-  const id = generateId();
+  const id = context.generateId();
   await insertRecord(transaction, DELETED_RECORD_TABLE, {
     ...EMPTY_SUMMARY,
     ...summary,
     id,
     entityName,
-    deletedAt: clock.getTime(),
+    deletedAt: context.clock.getTime(),
     content: await selectContent(transaction, entityName, recordId),
   });
   await transaction.run(`DELETE FROM ${entityName} WHERE id = ?`, [recordId]);
+  await updateTaskLinks(context, transaction, entityName, recordId);
   return id;
 }

@@ -17,6 +17,7 @@ import { selectRecord } from '../records';
 import { DELETED_RECORD_GROUPS } from './deletedRecords';
 import { selectForeignKeys, type ForeignKey } from './foreignKeys';
 import { DELETED_RECORD_TABLE } from './tables';
+import { updateTaskLinks } from './updateTaskLinks';
 
 type Fields = Record<string, unknown>;
 
@@ -126,6 +127,7 @@ export function restoreDeletedRecord(
       const recordId = await insertContent(context, transaction, deletedRecord);
       await transaction.run('DELETE FROM DeletedRecord WHERE id = ?', [deletionId]);
       await transaction.run('DELETE FROM DeletedRun WHERE id = ?', [recordId]);
+      await updateTaskLinks(context, transaction, deletedRecord.entityName, recordId);
     }
   });
 }

@@ -1,4 +1,4 @@
-import type { LinkedTask } from '@/repositories/planner/linkedTasks';
+import { updateTaskLink, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { MS_PER_DAY } from '@/shared/domain/localDate';
 import { filterPoints } from '@/shared/domain/runs/gpsFilter';
 import type { RunListItem, RunSource, RunTrack } from '@/shared/domain/runs/run';
@@ -8,7 +8,6 @@ import type { Reader, RepositoryContext, Transaction } from '../database';
 import { createRunTimeline, storeRunAnalysis } from './finalizeRun';
 import { insertRunPoints } from './runPoints';
 import { selectExistingRun, selectRun } from './runRows';
-import { completeRunTask } from './runWrites';
 
 /** `points` may be unfiltered. Each one belongs to one of `segments`. */
 export interface CompletedRun extends RunTrack {
@@ -67,11 +66,11 @@ async function insertTrack(transaction: Transaction, runKey: number, track: RunT
  * A file is also a duplicate if it overlaps a recorded run, as two exports of one activity do.
  */
 export function insertCompletedRun(
-  { database, clock, generateId }: RepositoryContext,
+  context: RepositoryContext,
   input: CompletedRun,
 ): Promise<InsertRunResult> {
-  return database.write(['runs', 'tasks'], async (transaction) => {
-    const runId = input.id ?? generateId();
+  return context.database.write(['runs', 'tasks'], async (transaction) => {
+    const runId = input.id ?? context.generateId();
     const conflict = await selectConflict(transaction, runId, input);
     if (conflict) {
       return { status: conflict };
@@ -98,7 +97,7 @@ export function insertCompletedRun(
     await insertTrack(transaction, runKey, track);
     await storeRunAnalysis(transaction, runKey, timeline);
     const run = await selectExistingRun(transaction, runId);
-    const linkedTask = isSaveable ? await completeRunTask(transaction, run, clock.getTime()) : null;
+    const linkedTask = await updateTaskLink(context, transaction, { kind: 'run', id: runId });
     return { status: 'inserted', run, linkedTask };
   });
 }

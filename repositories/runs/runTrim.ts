@@ -16,6 +16,7 @@ import { computeSpeeds, getTrimEndAt } from '@/shared/domain/runs/trim';
 import { UserError } from '@/shared/utils/errors';
 
 import type { RepositoryContext } from '../database';
+import { editLinkedRecord, type LinkedTask } from '../planner/linkedTasks';
 import { finalizeRun } from './finalizeRun';
 import { selectExistingRun, selectFullTrack, selectRun, selectSegments } from './runRows';
 
@@ -68,18 +69,20 @@ export function loadTrimPreview(
  * the rest back, and the recording's full moving time removes the trim.
  */
 export function trimRun(
-  { database }: RepositoryContext,
+  context: RepositoryContext,
   runId: string,
   movingSeconds: number,
-): Promise<void> {
-  return database.write(['runs'], async (transaction) => {
-    const { key } = await selectExistingRun(transaction, runId);
-    const segments = await selectSegments(transaction, key);
-    const trimEndAt =
-      movingSeconds < sumMovingSeconds(segments) ? getTrimEndAt(segments, movingSeconds) : null;
-    await transaction.run('UPDATE Run SET trimEndAt = ? WHERE key = ?', [trimEndAt, key]);
-    if (getUnsaveableReason(await finalizeRun(transaction, key))) {
-      throw new UserError(UNSAVEABLE_MESSAGE);
-    }
-  });
+): Promise<LinkedTask | null> {
+  return context.database.write(['runs', 'tasks'], (transaction) =>
+    editLinkedRecord(context, transaction, { kind: 'run', id: runId }, async () => {
+      const { key } = await selectExistingRun(transaction, runId);
+      const segments = await selectSegments(transaction, key);
+      const trimEndAt =
+        movingSeconds < sumMovingSeconds(segments) ? getTrimEndAt(segments, movingSeconds) : null;
+      await transaction.run('UPDATE Run SET trimEndAt = ? WHERE key = ?', [trimEndAt, key]);
+      if (getUnsaveableReason(await finalizeRun(transaction, key))) {
+        throw new UserError(UNSAVEABLE_MESSAGE);
+      }
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 import { defineQuery } from '@/repositories/defineQuery';
-import { completeLinkedTask, type LinkedTask } from '@/repositories/planner/linkedTasks';
+import { editLinkedRecord, type LinkedTask } from '@/repositories/planner/linkedTasks';
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { resolveRecordTime } from '@/shared/domain/recordTime';
@@ -89,12 +89,14 @@ async function upsertEntry(transaction: Transaction, entry: ExerciseEntry): Prom
   await upsertRecord(transaction, EXERCISE_ENTRY_TABLE, entry);
 }
 
-/** Creates or updates the entry. Returns the linked task that a new entry completes, if any. */
+/** Creates or updates the entry. `taskId` is the task that it was started from. */
 export function saveExerciseEntry(
-  { database, clock }: RepositoryContext,
+  context: RepositoryContext,
   entryId: string,
   input: ExerciseEntryInput,
+  taskId?: string | null,
 ): Promise<LinkedTask | null> {
+  const { database, clock } = context;
   return database.write(['training', 'tasks'], async (transaction) => {
     const storedEntry = await selectEntry(transaction, entryId);
     const { dateTime, ...fields } = parseInput(createEntryInputSchema(clock, storedEntry), input);
@@ -103,14 +105,8 @@ export function saveExerciseEntry(
       clock.getTimeZone(),
       getEntryTime(storedEntry),
     );
-    await upsertEntry(transaction, { ...fields, id: entryId, at: instant, utcOffsetMinutes });
-    if (storedEntry) {
-      return null;
-    }
-    return completeLinkedTask(
-      transaction,
-      { kind: 'training', date: dateTime.date, categoryId: fields.categoryId },
-      clock.getTime(),
+    return editLinkedRecord(context, transaction, { kind: 'training', id: entryId, taskId }, () =>
+      upsertEntry(transaction, { ...fields, id: entryId, at: instant, utcOffsetMinutes }),
     );
   });
 }
@@ -120,7 +116,7 @@ export function deleteExerciseEntry(
   context: RepositoryContext,
   entryId: string,
 ): Promise<string | null> {
-  return context.database.write(['training'], (transaction) =>
+  return context.database.write(['training', 'tasks'], (transaction) =>
     moveToRecentlyDeleted(context, transaction, 'ExerciseEntry', entryId),
   );
 }

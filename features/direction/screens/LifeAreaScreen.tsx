@@ -29,9 +29,7 @@ export function LifeAreaScreen({ route, navigation }: ScreenProps<'LifeArea'>) {
   if (!overview.data || !tasks.data) {
     return (
       <StackScreen title={SCREEN_TITLE}>
-        <QueryFallback
-          query={combineQueries([overview, tasks])}
-        />
+        <QueryFallback query={combineQueries([overview, tasks])} />
       </StackScreen>
     );
   }

@@ -1,6 +1,7 @@
 import type { MigrationStep, RecordUpgrade } from '../migrationStep';
 import { PLANNER_STEPS } from './planner';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
+import { TASK_LINK_STEPS } from './taskLinks';
 import { TRAINING_STEPS } from './training';
 
 /**
@@ -16,6 +17,7 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...PLANNER_STEPS,
   'DROP TABLE LifeAreaHandle',
   'DROP TABLE CategoryHandle',
+  ...TASK_LINK_STEPS,
   ...RECENTLY_DELETED_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

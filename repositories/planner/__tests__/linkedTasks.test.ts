@@ -1,10 +1,18 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadTask } from '@/dev/testing/plannerHelpers';
-import { saveExerciseCategory } from '@/repositories/training/categories';
+import { addCategory, addEntry, createEntryInput } from '@/dev/testing/trainingFixtures';
+import { saveMeditationSession } from '@/repositories/meditation/sessions';
+import { addUnsavedRun, createRun } from '@/repositories/runs/__tests__/runFixtures';
+import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
+import { trimRun } from '@/repositories/runs/runTrim';
+import { deleteRun } from '@/repositories/runs/runWrites';
+import { deleteExerciseEntry, saveExerciseEntry } from '@/repositories/training/entries';
 
-import { completeLinkedTask, reopenLinkedTasks } from '../linkedTasks';
-import { createTask, deleteTask } from '../tasks';
+import { acceptLinkedTask, reopenLinkedTasks, updateTaskLink } from '../linkedTasks';
+import { loadDayPlan } from '../plans';
+import { createTask, deleteTask, setTaskCompleted } from '../tasks';
 
+const YESTERDAY = '2027-01-10';
 const TODAY = '2027-01-11';
 const MEDITATION = { kind: 'meditation' };
 
@@ -13,105 +21,247 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-const createRun = (distanceMeters) => ({ kind: 'run', distanceMeters });
+const createRunActivity = (distanceMeters) => ({ kind: 'run', distanceMeters });
 
-const addTask = (title, activity, changes = {}) =>
-  createTask(services, { title, activity, dueDate: TODAY, ...changes });
-
-function saveActivity(activity, date = TODAY) {
-  return services.database.write(['tasks'], (transaction) =>
-    completeLinkedTask(transaction, { ...activity, date }, services.clock.getTime()),
-  );
+async function addTask(title, activity, changes = {}) {
+  return (await createTask(services, { title, activity, dueDate: TODAY, ...changes })).id;
 }
 
-async function addCategory(name) {
-  const id = services.generateId();
-  await saveExerciseCategory(services, { id, name, color: '#2C6C54' });
-  return { kind: 'training', categoryId: id };
+async function addTrainingTask(name, changes = {}) {
+  const categoryId = await addCategory(services, name);
+  return { categoryId, taskId: await addTask(name, { kind: 'training', categoryId }, changes) };
 }
 
-it('completes the task that is linked to the activity', async () => {
-  await addTask('Sit', MEDITATION);
+function meditate(date = TODAY) {
+  const input = { dateTime: { date, minuteOfDay: 0 }, minutes: 10, note: null };
+  return saveMeditationSession(services, services.generateId(), input);
+}
 
-  await saveActivity(MEDITATION);
+/** Saves a run at 5:00 per kilometre. */
+function addRun(meters, start?) {
+  const legs = [{ meters, seconds: Math.round(meters * 0.3) }];
+  return insertCompletedRun(services, createRun({ legs, start }));
+}
 
-  expect((await loadTask(services, TODAY)).isCompleted).toBe(true);
+async function addRunStartedFrom(taskId, meters) {
+  const { id } = await addUnsavedRun(services, {
+    legs: [{ meters, seconds: meters * 0.3 }],
+    start: '2027-01-09T07:00Z',
+  });
+  return services.database.write(['runs', 'tasks'], async (transaction) => {
+    await transaction.run(`UPDATE Run SET state = 'saved' WHERE id = ?`, [id]);
+    return updateTaskLink(services, transaction, { kind: 'run', id, taskId });
+  });
+}
+
+async function loadDoneTitles(date = TODAY) {
+  const { tasks } = await loadDayPlan(services, date);
+  return tasks.filter((task) => task.isCompleted).map((task) => task.title);
+}
+
+describe('a new record', () => {
+  it('completes the task that is linked to its activity', async () => {
+    await addTask('Sit', MEDITATION);
+
+    await meditate();
+
+    expect(await loadDoneTitles()).toEqual(['Sit']);
+  });
+
+  it('ignores a task with another activity or none', async () => {
+    await addTask('Run', createRunActivity(null));
+    await addTask('Shop', null);
+
+    expect(await meditate()).toBeNull();
+  });
+
+  it('ignores a task that is due on another date', async () => {
+    await addTask('Sit', MEDITATION, { dueDate: YESTERDAY });
+
+    expect(await meditate()).toBeNull();
+  });
+
+  it('ignores a deleted occurrence', async () => {
+    await addTask('Sit', MEDITATION, { repeat: { rule: 'daily' } });
+    await deleteTask(services, (await loadTask(services, TODAY)).id);
+
+    expect(await meditate()).toBeNull();
+  });
+
+  it('completes one task, in list order', async () => {
+    await addTask('Low', MEDITATION, { priority: 'low' });
+    await addTask('High', MEDITATION, { priority: 'high' });
+
+    const tasks = [await meditate(), await meditate()];
+
+    expect(tasks.map((task) => task.title)).toEqual(['High', 'Low']);
+  });
+
+  it('matches training by category', async () => {
+    await addTrainingTask('Strength');
+    const { categoryId } = await addTrainingTask('Yoga');
+
+    await addEntry(services, categoryId);
+
+    expect(await loadDoneTitles()).toEqual(['Yoga']);
+  });
+
+  it.each([
+    [3900, undefined],
+    [4980, 'offered'],
+    [4989, 'completed'],
+  ])('of %i m leaves a 5 km task %s', async (meters, expectedStatus) => {
+    await addTask('5 km', createRunActivity(5000));
+
+    expect((await addRun(meters)).linkedTask?.status).toBe(expectedStatus);
+  });
+
+  it('prefers the longest distance that the run reaches', async () => {
+    await addTask('Any', createRunActivity(null));
+    await addTask('5 km', createRunActivity(5000));
+    await addTask('10 km', createRunActivity(10_000));
+
+    await addRun(9000);
+
+    expect(await loadDoneTitles()).toEqual(['5 km']);
+  });
+
+  it('completes an occurrence that no screen has created, after midnight', async () => {
+    await addTask('Sit', MEDITATION, { repeat: { rule: 'daily' } });
+    services.clock.setTimeZone('Pacific/Auckland');
+    services.clock.setTime('2027-01-12T00:10:00+13:00');
+
+    await meditate('2027-01-12');
+
+    expect(await loadDoneTitles('2027-01-12')).toEqual(['Sit']);
+  });
+
+  it('creates no occurrence if it is dated far in the future', async () => {
+    await addTask('Run', createRunActivity(null), { repeat: { rule: 'daily' } });
+
+    expect((await addRun(1000, '2099-01-01T07:00Z')).linkedTask).toBeNull();
+  });
 });
 
-it('ignores a task with another activity or none', async () => {
-  await addTask('Run', createRun(null));
-  await addTask('Shop', null);
+describe('a record that was started from a task', () => {
+  it('completes that task and not an earlier one in the list', async () => {
+    const { categoryId } = await addTrainingTask('Morning');
+    const taskId = await addTask('Evening', { kind: 'training', categoryId });
 
-  expect(await saveActivity(MEDITATION)).toBeNull();
+    await saveExerciseEntry(services, services.generateId(), createEntryInput(categoryId), taskId);
+
+    expect(await loadDoneTitles()).toEqual(['Evening']);
+  });
+
+  it('completes that task on another day', async () => {
+    const taskId = await addTask('Run', createRunActivity(1000));
+
+    await addRunStartedFrom(taskId, 1000);
+
+    expect(await loadDoneTitles()).toEqual(['Run']);
+  });
+
+  it('is offered for that task if it falls short', async () => {
+    const taskId = await addTask('Run', createRunActivity(1100));
+
+    expect(await addRunStartedFrom(taskId, 1000)).toMatchObject({ id: taskId, status: 'offered' });
+  });
 });
 
-it('ignores a task that is due on another date', async () => {
-  await addTask('Sit', MEDITATION, { dueDate: '2027-01-10' });
+describe('a near miss', () => {
+  it.each([YESTERDAY, '2027-01-12'])('is offered for a run task of %s', async (dueDate) => {
+    await addTask('Long run', createRunActivity(1000), { dueDate });
 
-  expect(await saveActivity(MEDITATION)).toBeNull();
+    expect((await addRun(1000)).linkedTask).toMatchObject({ status: 'offered', dueDate });
+  });
+
+  it('completes the task only once it is accepted', async () => {
+    await addTask('Long run', createRunActivity(14_000));
+    const { linkedTask } = await addRun(13_700);
+    expect(await loadDoneTitles()).toEqual([]);
+
+    await acceptLinkedTask(services, linkedTask);
+
+    expect(await loadDoneTitles()).toEqual(['Long run']);
+  });
+
+  it('reopens the task when its run is deleted', async () => {
+    await addTask('Long run', createRunActivity(1100));
+    const { run, linkedTask } = await addRun(1000);
+    await acceptLinkedTask(services, linkedTask);
+
+    await deleteRun(services, run.id);
+
+    expect(await loadDoneTitles()).toEqual([]);
+  });
 });
 
-it('ignores a deleted occurrence', async () => {
-  await addTask('Sit', MEDITATION, { repeat: { rule: 'daily' } });
-  await deleteTask(services, (await loadTask(services, TODAY)).id);
+describe('a changed record', () => {
+  it('moves the check from Strength to Yoga', async () => {
+    const [strength, yoga] = [await addTrainingTask('Strength'), await addTrainingTask('Yoga')];
+    const entryId = await addEntry(services, strength.categoryId);
 
-  expect(await saveActivity(MEDITATION)).toBeNull();
+    await saveExerciseEntry(services, entryId, createEntryInput(yoga.categoryId));
+
+    expect(await loadDoneTitles()).toEqual(['Yoga']);
+  });
+
+  it('reopens its task when it moves to another day', async () => {
+    const { categoryId } = await addTrainingTask('Strength');
+    const entryId = await addEntry(services, categoryId);
+    const input = createEntryInput(categoryId, { dateTime: { date: YESTERDAY, minuteOfDay: 0 } });
+
+    expect(await saveExerciseEntry(services, entryId, input)).toMatchObject({ status: 'reopened' });
+  });
+
+  it('completes the shorter task after a trim', async () => {
+    await addTask('1 km', createRunActivity(1000));
+    await addTask('2 km', createRunActivity(2000));
+    const { run } = await addRun(2000);
+
+    await trimRun(services, run.id, 330);
+
+    expect(await loadDoneTitles()).toEqual(['1 km']);
+  });
+
+  it('does not check a task again after Undo', async () => {
+    const { categoryId, taskId } = await addTrainingTask('Strength');
+    const entryId = await addEntry(services, categoryId);
+    await reopenLinkedTasks(services, [{ id: taskId }]);
+
+    await saveExerciseEntry(services, entryId, createEntryInput(categoryId, { note: 'Tired' }));
+
+    expect(await loadDoneTitles()).toEqual([]);
+  });
 });
 
-it('completes one task per activity, in list order', async () => {
-  await addTask('Low', MEDITATION, { priority: 'low' });
-  await addTask('High', MEDITATION, { priority: 'high' });
+describe('a deleted record', () => {
+  it('reopens its task', async () => {
+    const { categoryId } = await addTrainingTask('Strength');
 
-  const tasks = [await saveActivity(MEDITATION), await saveActivity(MEDITATION)];
+    await deleteExerciseEntry(services, await addEntry(services, categoryId));
 
-  expect(tasks.map((task) => task.title)).toEqual(['High', 'Low']);
-});
+    expect(await loadDoneTitles()).toEqual([]);
+  });
 
-it('matches training by category', async () => {
-  const [strength, yoga] = [await addCategory('Strength'), await addCategory('Yoga')];
-  await addTask('Lift', strength);
-  await addTask('Flow', yoga);
+  it('leaves the task to another record of the day', async () => {
+    const { categoryId } = await addTrainingTask('Strength');
+    const entryId = await addEntry(services, categoryId);
+    await addEntry(services, categoryId);
 
-  expect((await saveActivity(yoga)).title).toBe('Flow');
-});
+    await deleteExerciseEntry(services, entryId);
 
-it.each([
-  [4994, undefined],
-  [4995, '5 km'],
-])('with a run of %i m and a 5 km task, completes %p', async (distanceMeters, expected) => {
-  await addTask('5 km', createRun(5000));
+    expect(await loadDoneTitles()).toEqual(['Strength']);
+  });
 
-  expect((await saveActivity(createRun(distanceMeters)))?.title).toBe(expected);
-});
+  it('leaves a task that the user then checked by hand', async () => {
+    const { categoryId, taskId } = await addTrainingTask('Strength');
+    const entryId = await addEntry(services, categoryId);
+    await setTaskCompleted(services, taskId, false);
+    await setTaskCompleted(services, taskId, true);
 
-it('prefers the longest distance that the run meets', async () => {
-  await addTask('Any', createRun(null));
-  await addTask('5 km', createRun(5000));
-  await addTask('10 km', createRun(10_000));
+    await deleteExerciseEntry(services, entryId);
 
-  expect((await saveActivity(createRun(6000))).title).toBe('5 km');
-});
-
-it('completes an occurrence that no screen has created, after midnight', async () => {
-  await addTask('Sit', MEDITATION, { repeat: { rule: 'daily' } });
-  services.clock.setTimeZone('Pacific/Auckland');
-  services.clock.setTime('2027-01-12T00:10:00+13:00');
-
-  await saveActivity(MEDITATION, '2027-01-12');
-
-  expect((await loadTask(services, '2027-01-12')).isCompleted).toBe(true);
-});
-
-it('creates no occurrence for an activity dated far in the future', async () => {
-  await addTask('Run', createRun(null), { repeat: { rule: 'daily' } });
-
-  expect(await saveActivity(createRun(5000), '2099-01-01')).toBeNull();
-});
-
-it('reopens a task on undo', async () => {
-  await addTask('Sit', MEDITATION);
-
-  await reopenLinkedTasks(services, [await saveActivity(MEDITATION)]);
-
-  expect((await loadTask(services, TODAY)).isCompleted).toBe(false);
+    expect(await loadDoneTitles()).toEqual(['Strength']);
+  });
 });

@@ -1,0 +1,56 @@
+import type { LocalDate } from '@/shared/domain/localDate';
+import type { TaskActivity } from '@/shared/domain/planner/task';
+import { reachesDistance } from '@/shared/domain/runs/distances';
+
+import type { ActivityRecord } from './activityRecords';
+import type { TaskLink } from './taskLinkTable';
+
+/** The smallest share of a task that a record must cover to be offered for it. */
+const NEAR_MISS_COVERAGE = 0.8;
+
+export interface ActivityTask {
+  id: string;
+  title: string;
+  dueDate: LocalDate | null;
+  isCompleted: boolean;
+  activity: TaskActivity | null;
+}
+
+/** Returns the share of `task` that `record` covers, from 0 for another activity to 1. */
+export function getCoverage({ activity }: ActivityTask, record: ActivityRecord): number {
+  if (activity?.kind !== record.kind) {
+    return 0;
+  }
+  if (activity.kind === 'training') {
+    return activity.categoryId === record.categoryId ? 1 : 0;
+  }
+  if (activity.kind === 'meditation') {
+    return activity.minutes ? Math.min(1, record.seconds / (activity.minutes * 60)) : 1;
+  }
+  if (activity.durationSeconds !== undefined) {
+    return Math.min(1, record.seconds / activity.durationSeconds);
+  }
+  if (activity.distanceMeters !== null) {
+    return reachesDistance(record.distanceMeters, activity.distanceMeters)
+      ? 1
+      : record.distanceMeters / activity.distanceMeters;
+  }
+  return 1;
+}
+
+/** Returns true if `record` completes `task` without the user having chosen that task. */
+export function matchesTask(task: ActivityTask, record: ActivityRecord): boolean {
+  return task.dueDate === record.date && getCoverage(task, record) === 1;
+}
+
+/** Returns true if `record` still is what it was when `link` was made, or better. */
+export function holdsLink(task: ActivityTask, record: ActivityRecord, link: TaskLink): boolean {
+  const isOnDate = record.date === link.recordDate || record.date === task.dueDate;
+  return isOnDate && getCoverage(task, record) >= link.coverage;
+}
+
+/** Only a run may be offered for a task of another day. */
+export function isNearMiss(task: ActivityTask, record: ActivityRecord): boolean {
+  const isOnDate = record.kind === 'run' || task.dueDate === record.date;
+  return isOnDate && getCoverage(task, record) >= NEAR_MISS_COVERAGE;
+}
