@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { parseInput } from '../../fieldSchemas';
 import { addDays, countDaysBetween, getWeekday, listDates } from '../../localDate';
 import { listNextDates, listOccurrenceDates, repeatSchema } from '../repeat';
+import { previewSchedule } from '../schedulePreview';
 
 const createSchedule = (repeat, startDate, endDate = null) => ({ repeat, startDate, endDate });
 
@@ -70,5 +71,17 @@ describe('repeatSchema', () => {
     expect(() => parseInput(repeatSchema, { rule: 'everyN', intervalDays })).toThrow(
       'Choose between 1 and 365 days.',
     );
+  });
+});
+
+describe('previewSchedule', () => {
+  it('lists three dates from the start of a new series', () => {
+    const input = { dueDate: '2027-01-21', repeat: { rule: 'weekly', weekdays: [1, 4, 6] } };
+
+    expect(previewSchedule(null, input, '2027-01-21').dates).toEqual([
+      '2027-01-21',
+      '2027-01-23',
+      '2027-01-25',
+    ]);
   });
 });
