@@ -122,13 +122,14 @@ test.describe('dates', () => {
     await expect(app.getControl('heading', 'Wednesday')).toBeVisible();
   });
 
-  test('an editor that is open at midnight keeps its date', async ({ app }) => {
+  test('an editor that is open at midnight keeps its date, and says so', async ({ app }) => {
     await openNewTask(app, 'Shop');
     await app.setTime(FRIDAY_MORNING);
 
     await saveEditor(app);
 
     expect(await app.selectRows('SELECT dueDate FROM Task')).toEqual([{ dueDate: '2027-01-21' }]);
+    await expect(app.getText('Saved for yesterday')).toBeVisible();
   });
 
   test('a swipe on the week strip shows the next week', async ({ app }) => {

@@ -60,6 +60,9 @@ const OPEN_TASKS: [number, DemoTask][] = [
   [0, { title: 'Call Mum', priority: 'low', area: 'Family' }],
   [1, { title: 'Send the proposal', priority: 'high', area: 'Work' }],
   [2, { title: 'Water the plants', repeat: { rule: 'everyN', intervalDays: 4 } }],
+  [3, { title: 'Dinner with the family', area: 'Family' }],
+  [11, { title: 'Pay rent', repeat: { rule: 'monthly', intervalMonths: 1, dayOfMonth: 1 } }],
+  [22, { title: 'Renew passport', priority: 'medium' }],
   [40, { title: 'Change the water filter', repeat: { rule: 'everyN', intervalDays: 90 } }],
 ];
 
@@ -80,7 +83,7 @@ async function addTasks(services: Services): Promise<void> {
   const lifeAreas = await loadLifeAreas(services);
   const startDate = addDays(today, -HISTORY_DAY_COUNT);
 
-  function addTask({ area, ...task }: DemoTask, dueDate: LocalDate) {
+  function addTask({ area, ...task }: DemoTask, dueDate: LocalDate | null) {
     const lifeAreaId = lifeAreas.find(({ name }) => name === area)?.id ?? null;
     return createTask(services, { ...task, lifeAreaId, dueDate });
   }
@@ -107,6 +110,7 @@ async function addTasks(services: Services): Promise<void> {
   for (const [dayOffset, task] of OPEN_TASKS) {
     await addTask(task, addDays(today, dayOffset));
   }
+  await addTask({ title: 'Learn Italian', area: 'Learning' }, null);
   await saveFocus(services, today, 'Finish the proposal before lunch');
 }
 

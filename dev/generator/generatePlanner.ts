@@ -15,11 +15,21 @@ const AREA_NAMES = 'Health Work Family Learning Money Home Friends Craft Travel 
 const SERIES_COUNT = 30;
 const TASKS_PER_DAY = 10;
 const COMPLETED_PERCENT = 85;
+const UNDATED_TASK_COUNT = 40;
+const FUTURE_TASK_COUNT = 60;
 
 function createRule({ random }: GeneratorContext, seriesIndex: number) {
-  const noOptions = { weekdays: '[]', intervalDays: null };
+  const noOptions = { weekdays: '[]', intervalDays: null, intervalMonths: null, dayOfMonth: null };
   if (seriesIndex < 4) {
     return { ...noOptions, rule: seriesIndex < 2 ? 'daily' : 'weekdays' };
+  }
+  if (seriesIndex >= 26) {
+    return {
+      ...noOptions,
+      rule: 'monthly',
+      intervalMonths: 1,
+      dayOfMonth: random.getInteger(1, 31),
+    };
   }
   return seriesIndex < 14
     ? { ...noOptions, rule: 'weekly', weekdays: `[${random.getInteger(1, 7)}]` }
@@ -73,6 +83,27 @@ export async function generatePlanner(context: GeneratorContext): Promise<void> 
       [dates.at(-1) ?? null, random.getInteger(0, 99), COMPLETED_PERCENT],
     ),
   );
+
+  await services.database.write(['tasks'], async (transaction) => {
+    const latestOpenIds = `SELECT id FROM Task
+      WHERE seriesId IS NULL AND completedAt IS NULL AND dueDate < ?1 AND rowid % 2 = 0
+      ORDER BY dueDate DESC LIMIT ?2`;
+    const today = dates.at(-1) ?? null;
+    await transaction.run(`UPDATE Task SET dueDate = NULL WHERE id IN (${latestOpenIds})`, [
+      today,
+      UNDATED_TASK_COUNT,
+    ]);
+    await transaction.run(
+      `UPDATE Task SET dueDate = date(?1, (1 + rowid % 90) || ' days') WHERE id IN (${latestOpenIds})`,
+      [today, FUTURE_TASK_COUNT],
+    );
+    // One single task in twenty was missed on the day before its due date.
+    await transaction.run(
+      `INSERT INTO TaskMove (date, taskId) SELECT date(dueDate, '-1 day'), id FROM Task
+       WHERE seriesId IS NULL AND dueDate <= ? AND rowid % 20 = 0`,
+      [today],
+    );
+  });
 
   const focusRows = spreadDates(context, 3000).map((date) => ({
     date,

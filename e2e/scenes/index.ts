@@ -5,6 +5,7 @@ import { FAILURE_SCENES } from './failure';
 import { MANTRA_SCENES } from './mantra';
 import { MEDITATION_SCENES } from './meditation';
 import { NOTE_SCENES } from './notes';
+import { PLAN_AHEAD_SCENES } from './planAhead';
 import { PLANNER_SCENES } from './planner';
 import { RECORDING_SCENES } from './recording';
 import { REVIEW_SCENES } from './review';
@@ -19,6 +20,7 @@ import { WATCH_SCENES } from './watch';
  */
 export const SCENES = Object.entries({
   ...PLANNER_SCENES,
+  ...PLAN_AHEAD_SCENES,
   ...RECORDING_SCENES,
   ...RUN_SCENES,
   ...ACTIVITY_FILE_SCENES,

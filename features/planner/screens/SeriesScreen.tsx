@@ -31,7 +31,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 40;
 function SeriesDetails({ overview, onEdit }: { overview: SeriesOverview; onEdit: () => void }) {
   const { formatter } = useLocalContext();
   const { summary, endDate, completionRate } = overview;
-  const { id, title, repeat, lifeArea, nextDate } = summary;
+  const { id, title, repeat, time, lifeArea, nextDate } = summary;
   const figureProps = { variant: 'display', style: styles.figure } as const;
   return (
     <ScrollContent>
@@ -43,7 +43,10 @@ function SeriesDetails({ overview, onEdit }: { overview: SeriesOverview; onEdit:
           {title}
         </Text>
         <View style={styles.details}>
-          <Text color="textSecondary">{repeat && describeRepeat(repeat, formatter)}</Text>
+          <Text color="textSecondary">
+            {repeat && describeRepeat(repeat, formatter)}
+            {time && ` at ${formatter.formatTime(time.minuteOfDay)}`}
+          </Text>
           {lifeArea && <ColorChip label={lifeArea.name} color={lifeArea.color} />}
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadEarlierRows, loadTask, loadTitles, setToday } from '@/dev/testing/plannerHelpers';
+import { readFixture } from '@/dev/testing/readFixture';
 import { editAllFuture, editThisOne, loadDueDates, loadTaskKey } from '@/dev/testing/seriesHelpers';
 
 import { moveTasksToToday } from '../earlierTasks';
@@ -36,15 +37,16 @@ async function loadTemplate(date) {
 }
 
 describe('a new rule', () => {
-  it('applies from today, before the first occurrence', async () => {
-    await addSeries(createWeekly(1, 3));
+  // Version 1 stored the first occurrence's date as startDate.
+  it.each([TODAY, MONDAY])('applies from today to a series that starts on %s', async (date) => {
+    await addSeries(createWeekly(1, 3), date);
 
     await editAllFuture(services, MONDAY, { repeat: createWeekly(1, 3, 4, 5) });
 
     expect(await loadDueDates(services, MONDAY)).toEqual(['01-21', '01-22', '01-25']);
   });
 
-  it('keeps the start of a series that has not begun', async () => {
+  it('keeps the start of a series that waits for a later week', async () => {
     await addSeries(createWeekly(1), '2027-02-01');
 
     await editAllFuture(services, '2027-02-01', { repeat: createWeekly(1, 3) });
@@ -306,5 +308,34 @@ describe('an end date', () => {
     await editAllFuture(services, key, { dueDate: NEXT_THURSDAY });
 
     expect(await loadDueDates(services, '2027-02-28')).toEqual(['01-28']);
+  });
+});
+
+// In this file "Water the plants" is daily from 11 January. The 11th is done, the 12th moved to
+// the 20th, the 13th is deleted, and the 14th has a note.
+describe('a series that version 1 stored', () => {
+  const TITLE = 'Water the plants';
+  const loadKey = async (date) => ({ taskId: (await loadTask(services, date, TITLE)).id });
+
+  beforeEach(async () => {
+    const databaseBytes = readFixture('database-v1-edited.sqlite');
+    services = await createTestServices({ time: '2027-01-11T10:00:00Z', databaseBytes });
+  });
+
+  it('keeps a field that differs from the template, as a one-off edit', async () => {
+    await editAllFuture(services, await loadKey('2027-01-11'), { notes: 'Half a can' });
+
+    const loadNotes = async (date) =>
+      (await loadEditorSubject(services, await loadKey(date))).template.notes;
+    expect([await loadNotes('2027-01-14'), await loadNotes('2027-01-15')]).toEqual([
+      'Feed them too',
+      'Half a can',
+    ]);
+  });
+
+  it.each(['2027-01-12', '2027-01-13'])('leaves %s empty after a new rule', async (date) => {
+    await editAllFuture(services, await loadKey('2027-01-15'), { repeat: WEEKDAYS });
+
+    expect(await loadTitles(services, date)).not.toContain(TITLE);
   });
 });

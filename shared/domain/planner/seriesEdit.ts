@@ -2,7 +2,7 @@ import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import type { LocalDate } from '../localDate';
 import { getEarlierDate, getLaterDate } from './dateOrder';
-import { findCycleDate, type Repeat, type Schedule } from './repeat';
+import { findCycleDate, findMatchingDate, type Repeat, type Schedule } from './repeat';
 import { moveRepeat } from './repeatFromDate';
 import {
   getEndDate,
@@ -83,15 +83,23 @@ function getFromDate({ subject, repeat, newDate, today }: Edit): LocalDate {
   return getLaterDate(dates.filter((date) => date !== null).reduce(getEarlierDate), today);
 }
 
+/** Returns `today`, or the start of a series that the user set to wait beyond its next match. */
+function getEarliestStartDate({ versions }: Series, today: LocalDate): LocalDate {
+  const waitingDates = versions.map(({ schedule }) =>
+    findMatchingDate({ ...schedule, startDate: today }, today) < schedule.startDate
+      ? schedule.startDate
+      : today,
+  );
+  return waitingDates.reduce(getEarlierDate);
+}
+
 /** A new interval counts from the latest occurrence up to today, or else from the edited one. */
 function getStartOfNewRule({ subject: { series, dueDate }, repeat, today }: Edit): LocalDate {
   const pastDates = series.occurrences.flatMap(({ status, dueDate: date }) =>
     status !== 'deleted' && date !== null && date <= today ? [date] : [],
   );
-  const firstDate = series.versions
-    .map(({ schedule }) => schedule.startDate)
-    .reduce(getEarlierDate);
-  return findCycleDate(repeat, pastDates.sort().at(-1) ?? dueDate, getLaterDate(firstDate, today));
+  const anchorDate = pastDates.sort().at(-1) ?? dueDate;
+  return findCycleDate(repeat, anchorDate, getEarliestStartDate(series, today));
 }
 
 /** Returns the schedule that replaces the future, or null if the date and the rule are unchanged. */

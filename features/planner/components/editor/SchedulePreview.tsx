@@ -14,6 +14,7 @@ import { repeatSchema } from '@/shared/domain/planner/repeat';
 import { previewSchedule } from '@/shared/domain/planner/schedulePreview';
 import type { EditorSubject, TaskFormValues } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import { formatDateInSentence } from '../../formatDateInSentence';
@@ -23,8 +24,9 @@ interface SchedulePreviewProps {
   subject: EditorSubject | null;
 }
 
-/** The next dates that saving would give, and the series' end date if it has one. */
+/** The next dates that saving would give, the series' end date, and a link to its page. */
 export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
+  const navigation = useStackNavigation();
   const { today, formatter } = useLocalContext();
   const [dueDate, repeat] = useWatch({ control, name: ['dueDate', 'repeat'] });
   const { value: isEndDateRemoved, onChange: setIsEndDateRemoved } = useController({
@@ -37,6 +39,7 @@ export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
   }
   const input = { dueDate, repeat: result.output, isEndDateRemoved };
   const preview = previewSchedule(subject, input, today);
+  const linkedSeries = subject?.task ? subject.series : null;
   const dateTexts = preview.dates.map((date) => formatDateInSentence(date, formatter));
   return (
     <View style={styles.preview}>
@@ -66,6 +69,16 @@ export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
                 onPress={() => setIsEndDateRemoved(!isEndDateRemoved)}
               />
             }
+          />
+        </RowGroup>
+      )}
+      {linkedSeries && (
+        <RowGroup>
+          <ListRow
+            title="Streak and breaks"
+            leading={<Tile icon="trending-up" color={PALETTE.green.light} />}
+            // A break can remove the occurrence, so its editor must not stay open below the page.
+            onPress={() => navigation.replace('Series', { seriesId: linkedSeries.id })}
           />
         </RowGroup>
       )}
