@@ -1,7 +1,7 @@
 import { computeEfforts } from '@/shared/domain/runs/efforts';
 import type { RunTotals, RunTrack } from '@/shared/domain/runs/run';
 import { createThumbnailPath } from '@/shared/domain/runs/thumbnail';
-import { createTimeline, type Timeline } from '@/shared/domain/runs/timeline';
+import { createTimeline, type Timeline, type TimelineSample } from '@/shared/domain/runs/timeline';
 import { trimTrack } from '@/shared/domain/runs/trim';
 
 import type { Transaction } from '../database';
@@ -12,7 +12,7 @@ import { selectFullTrack } from './runRows';
 export async function storeRunAnalysis(
   transaction: Transaction,
   runKey: number,
-  timeline: Timeline,
+  timeline: Timeline<TimelineSample>,
 ): Promise<void> {
   await transaction.run(
     'UPDATE Run SET distanceMeters = ?, movingSeconds = ?, thumbnailPath = ? WHERE key = ?',
@@ -35,7 +35,7 @@ export async function storeRunAnalysis(
 }
 
 /** A run without points, such as a treadmill run, has only the distance that was reported. */
-export function createRunTimeline(track: RunTrack, reportedMeters: number): Timeline {
+export function createRunTimeline(track: RunTrack, reportedMeters: number): Timeline<TimelineSample> {
   const timeline = createTimeline(track);
   return track.points.length > 0 ? timeline : { ...timeline, distanceMeters: reportedMeters };
 }

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
-import { getBestDistanceName } from '@/shared/domain/runs/efforts';
+import { getBestDistance } from '@/shared/domain/runs/efforts';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 /** The fastest stretch of each personal best distance within one run. */
@@ -21,7 +21,7 @@ export function EffortList({ efforts }: { efforts: readonly RankedEffort[] }) {
           {index > 0 && <Divider />}
           <View accessible style={styles.row}>
             <View style={styles.name}>
-              <Text weight="medium">{getBestDistanceName(distanceMeters)}</Text>
+              <Text weight="medium">{getBestDistance(distanceMeters).name}</Text>
               {isBest && (
                 <View style={styles.badge}>
                   <Icon name="award" size={12} color="accentText" />

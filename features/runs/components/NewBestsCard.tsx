@@ -15,7 +15,7 @@ import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { SPRING } from '@/shared/constants/motion';
 import { formatDuration } from '@/shared/domain/formatter';
-import { getBestDistanceName } from '@/shared/domain/runs/efforts';
+import { getBestDistance } from '@/shared/domain/runs/efforts';
 import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 
 const MEDAL_SIZE = 44;
@@ -76,7 +76,7 @@ export function NewBestsCard({ bests }: { bests: readonly RankedEffort[] }) {
         {bests.map((best) => (
           <Text key={best.distanceMeters} variant="detail" color="textSecondary">
             <Text variant="label">
-              {getBestDistanceName(best.distanceMeters)} in {formatDuration(best.seconds)}
+              {getBestDistance(best.distanceMeters).name} in {formatDuration(best.seconds)}
             </Text>
             {` · ${formatImprovement(best)}`}
           </Text>

@@ -7,7 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
-import { getBestDistanceName } from '@/shared/domain/runs/efforts';
+import { getBestDistance } from '@/shared/domain/runs/efforts';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
@@ -19,7 +19,7 @@ export function PersonalBestStrip({ bests }: { bests: readonly PersonalBest[] })
   const { formatter } = useLocalContext();
 
   function renderBest({ distanceMeters, seconds, date, runId }: PersonalBest) {
-    const name = getBestDistanceName(distanceMeters);
+    const name = getBestDistance(distanceMeters).name;
     const dateText = formatter.formatDate(date, 'dayMonthShort');
     return (
       <Touchable

@@ -1,17 +1,18 @@
+import { NAMED_DISTANCES, reachesDistance } from './distances';
 import {
-  coversDistance,
   interpolateSeconds,
   ROUNDING_TOLERANCE_METERS,
   type Progress,
   type Timeline,
 } from './timeline';
 
+/** `recordSeconds` is the world record. A faster stretch is a GPS fault or a ride. */
 export const BEST_DISTANCES = [
-  { meters: 1000, name: '1 km' },
-  { meters: 5000, name: '5 km' },
-  { meters: 10_000, name: '10 km' },
-  { meters: 21_097.5, name: 'Half marathon' },
-  { meters: 42_195, name: 'Marathon' },
+  { meters: 1000, name: '1 km', recordSeconds: 131.96 },
+  { meters: NAMED_DISTANCES.fiveK, name: '5 km', recordSeconds: 755.36 },
+  { meters: NAMED_DISTANCES.tenK, name: '10 km', recordSeconds: 1571 },
+  { meters: NAMED_DISTANCES.halfMarathon, name: 'Half marathon', recordSeconds: 3402 },
+  { meters: NAMED_DISTANCES.marathon, name: 'Marathon', recordSeconds: 7235 },
 ] as const;
 
 /** The fastest stretch of `distanceMeters` within one run. */
@@ -20,19 +21,23 @@ export interface Effort {
   seconds: number;
 }
 
-export function getBestDistanceName(distanceMeters: number): string {
+export function getBestDistance(distanceMeters: number): (typeof BEST_DISTANCES)[number] {
   const distance = BEST_DISTANCES.find(({ meters }) => meters === distanceMeters);
   if (!distance) {
     throw new RangeError(`distanceMeters must be in BEST_DISTANCES, received ${distanceMeters}`);
   }
-  return distance.name;
+  return distance;
+}
+
+export function isPossibleEffort({ distanceMeters, seconds }: Effort): boolean {
+  return seconds >= getBestDistance(distanceMeters).recordSeconds;
 }
 
 /**
  * Slides a window of `distanceMeters` along `samples`. The fastest stretch starts or ends at a
  * sample, and its other end is interpolated only if the samples inside it are fast enough.
  */
-function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
+export function findFastestSeconds(samples: readonly Progress[], distanceMeters: number): number {
   let fastestSeconds = Infinity;
   // The window starts between `start` and `afterStart`, and ends between `beforeEnd` and `end`.
   let start: Progress | undefined;
@@ -59,9 +64,16 @@ function findFastestSeconds(samples: readonly Progress[], distanceMeters: number
   return fastestSeconds;
 }
 
-/** Returns an effort for each of `BEST_DISTANCES` that the run covers. */
+/**
+ * Returns an effort for each of `BEST_DISTANCES` that the run reaches. The time of a run that is
+ * short by less than the tolerance is scaled to the full distance.
+ */
 export function computeEfforts({ samples, distanceMeters }: Timeline): Effort[] {
-  return BEST_DISTANCES.filter(({ meters }) => coversDistance(distanceMeters, meters))
-    .map(({ meters }) => ({ distanceMeters: meters, seconds: findFastestSeconds(samples, meters) }))
-    .filter(({ seconds }) => seconds > 0 && Number.isFinite(seconds));
+  return BEST_DISTANCES.filter(({ meters }) => reachesDistance(distanceMeters, meters))
+    .map(({ meters }) => {
+      const windowMeters = Math.min(meters, distanceMeters);
+      const seconds = (findFastestSeconds(samples, windowMeters) * meters) / windowMeters;
+      return { distanceMeters: meters, seconds };
+    })
+    .filter((effort) => Number.isFinite(effort.seconds) && isPossibleEffort(effort));
 }

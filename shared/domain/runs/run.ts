@@ -75,3 +75,11 @@ export interface RunTrack {
   segments: RunSegment[];
   points: RunPoint[];
 }
+
+/** Everything that a run's figures derive from. A reported total is a device's, or typed in. */
+export interface RunRecording extends RunTrack {
+  samples: RunSample[];
+  reportedMeters: number | null;
+  reportedGainMeters: number | null;
+  reportedHeartRateBpm: number | null;
+}

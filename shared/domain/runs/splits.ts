@@ -1,12 +1,13 @@
 import type { Units } from '@/shared/domain/settings';
 
+import { reachesDistance } from './distances';
 import { coversDistance, interpolateSeconds, type Progress, type Timeline } from './timeline';
 import { METERS_PER_UNIT } from './units';
 
 export interface Split {
   meters: number;
   seconds: number;
-  /** True for a last split that is shorter than a kilometer or mile. */
+  /** True for a last split that ends short of a whole unit by more than the tolerance. */
   isPartial: boolean;
 }
 
@@ -58,10 +59,11 @@ export function computeSplits(timeline: Timeline, units: Units): Split[] {
     previous = sample;
   }
   const meters = distanceMeters - lastSplit.count * unitMeters;
-  if (meters > 0) {
+  if (meters > 0 && samples.length > 0) {
     // movingSeconds is rounded, so it can precede the last boundary by under half a second.
     const seconds = Math.max(0, movingSeconds - lastSplit.endSeconds);
-    splits.push({ meters, seconds, isPartial: !coversDistance(meters, unitMeters) });
+    const isPartial = !reachesDistance(distanceMeters, getNextSplitMeters(lastSplit, units));
+    splits.push({ meters, seconds, isPartial });
   }
   return splits;
 }
@@ -71,7 +73,7 @@ export function getWholeSeconds(split: Omit<CompletedSplit, 'count'>): number {
   return Math.round(split.endSeconds) - Math.round(split.startSeconds);
 }
 
-export function roundSplits(splits: readonly Split[]): Split[] {
+export function roundSplits<Item extends Split>(splits: readonly Item[]): Item[] {
   let endSeconds = 0;
   return splits.map((split) => {
     const startSeconds = endSeconds;

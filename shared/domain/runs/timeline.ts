@@ -14,8 +14,8 @@ export interface TimelineSample extends Progress {
 }
 
 /** A run with its pauses removed. `meters` and `seconds` never decrease along `samples`. */
-export interface Timeline extends RunTotals {
-  samples: TimelineSample[];
+export interface Timeline<Sample extends Progress = Progress> extends RunTotals {
+  samples: Sample[];
 }
 
 /** Absorbs floating-point error, so that a route of exactly 5 km reaches 5 km. */
@@ -36,7 +36,8 @@ export function sumMovingSeconds(segments: readonly RunSegment[]): number {
   return roundToSeconds(movingMs);
 }
 
-export function createTimeline({ segments, points }: RunTrack): Timeline {
+/** Measures the distance between the positions of `points`. */
+export function createTimeline({ segments, points }: RunTrack): Timeline<TimelineSample> {
   const samples: TimelineSample[] = [];
   let meters = 0;
   let previousSegmentsMs = 0;

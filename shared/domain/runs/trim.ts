@@ -31,6 +31,15 @@ export function getTrimEndAt(
   return null;
 }
 
+/** Returns the moving time up to `instant`, unrounded. */
+export function getMovingSecondsAt(segments: readonly RunSegment[], instant: number): number {
+  const movingMs = segments.reduce(
+    (sum, { startedAt, endedAt }) => sum + Math.max(0, Math.min(endedAt, instant) - startedAt),
+    0,
+  );
+  return movingMs / MS_PER_SECOND;
+}
+
 /** Returns the distance that remains when a run is trimmed at `movingSeconds`. */
 export function getTrimmedMeters(samples: readonly Progress[], movingSeconds: number): number {
   return samples.findLast((sample) => sample.seconds <= movingSeconds)?.meters ?? 0;
