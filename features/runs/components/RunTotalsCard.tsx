@@ -45,9 +45,11 @@ export function RunTotalsCard({ summary }: { summary: RunTabSummary }) {
       <BarChart
         height={CHART_HEIGHT}
         accessibilityLabel={`Distance this week: ${dayTexts.join(', ') || 'no runs yet'}`}
+        formatValue={(value) => `${formatter.formatNumber(value, 1)} ${units}`}
         bars={summary.weekDays.map((day) => ({
           label: formatter.formatDate(day.date, 'weekdayNarrow'),
-          parts: [{ value: day.distanceMeters, color: colors.accentFill }],
+          name: formatter.formatDate(day.date, 'short'),
+          parts: [{ value: toUnitDistance(day.distanceMeters, units), color: colors.accentFill }],
         }))}
       />
     </Card>

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
+import { useScrubGesture } from '@/shared/hooks/useScrubGesture';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 const HANDLE_WIDTH = 18;
@@ -17,7 +13,6 @@ const MIN_BAR_HEIGHT = 3;
 // Faster than most people run, so that a drive stands out as full bars.
 const FULL_BAR_METERS_PER_SECOND = 6;
 const ACCESSIBILITY_STEP_COUNT = 20;
-const DRAG_THRESHOLD = 4;
 
 interface TrimSliderProps {
   /** Meters per second in equal intervals from 0 to `maxSeconds`. */
@@ -36,18 +31,9 @@ export function TrimSlider({ speeds, seconds, maxSeconds, onChange }: TrimSlider
   const fraction = seconds / maxSeconds;
   const stepSeconds = Math.ceil(maxSeconds / ACCESSIBILITY_STEP_COUNT);
 
-  function moveHandle({ x }: { x: number }) {
-    onChange(Math.round(((x - HANDLE_WIDTH / 2) / chartWidth) * maxSeconds));
-  }
-
-  // The figures and the route follow the handle through React state, so the callbacks run in JS.
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: moveHandle,
-  });
-  const tap = useTapGesture({ runOnJS: true, onActivate: moveHandle });
-  const gesture = useCompetingGestures(pan, tap);
+  const gesture = useScrubGesture((x) =>
+    onChange(Math.round(((x - HANDLE_WIDTH / 2) / chartWidth) * maxSeconds)),
+  );
 
   return (
     <GestureDetector gesture={gesture}>

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { Figure } from '@/shared/components/Figure';
+import { PeriodSelector } from '@/shared/components/periods/PeriodSelector';
+import { formatPeriodTitle } from '@/shared/components/periods/periodText';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';
 import { SPACING } from '@/shared/constants/layout';
-import type { Formatter } from '@/shared/domain/formatter';
 import type { Period } from '@/shared/domain/localDate';
 import type { TrainingTotals } from '@/shared/domain/training/trainingTotals';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { PeriodSelector } from './PeriodSelector';
 import { TrainingChart } from './TrainingChart';
 import { TrainingLegend } from './TrainingLegend';
 
@@ -19,16 +19,7 @@ export interface PeriodSelection {
   offset: number;
 }
 
-function formatPeriodTitle({ period, range }: TrainingTotals, formatter: Formatter): string {
-  switch (period) {
-    case 'week':
-      return formatter.formatDateRange(range);
-    case 'month':
-      return formatter.formatDate(range.startDate, 'monthYear');
-    case 'year':
-      return range.startDate.slice(0, 4);
-  }
-}
+const PERIODS: Period[] = ['week', 'month', 'year'];
 
 interface TrainingTotalsCardProps {
   totals: TrainingTotals;
@@ -44,6 +35,7 @@ export function TrainingTotalsCard({ totals, selection, onSelect }: TrainingTota
       <View style={styles.header}>
         <Figure variant="display" value={formatter.formatNumber(totals.minutes)} unit="min" />
         <PeriodSelector
+ periods={PERIODS}
           value={period}
           onChange={(value) => onSelect({ period: value, offset: 0 })}
         />
@@ -51,7 +43,7 @@ export function TrainingTotalsCard({ totals, selection, onSelect }: TrainingTota
       <View style={styles.stepper}>
         <PeriodStepper
           period={period}
-          title={formatPeriodTitle(totals, formatter)}
+          title={formatPeriodTitle(totals.period, totals.range, formatter)}
           hasNext={offset < 0}
           onStep={(periodCount) => onSelect({ period, offset: offset + periodCount })}
         />

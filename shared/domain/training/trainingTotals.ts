@@ -1,14 +1,11 @@
 import {
-  addPeriods,
   getPeriodRange,
-  listDates,
   type DateRange,
   type LocalDate,
   type Period,
 } from '../localDate';
+import { listBucketStartDates } from '../periods';
 import type { ExerciseCategory } from './exerciseCategory';
-
-const MONTHS_PER_YEAR = 12;
 
 interface CategoryTotal extends ExerciseCategory {
   minutes: number;
@@ -28,14 +25,6 @@ export interface TrainingTotals {
   categories: CategoryTotal[];
   /** Every bucket of `range`. `minutesByCategory` has the order of `categories`. */
   buckets: { startDate: LocalDate; minutesByCategory: number[] }[];
-}
-
-function listBucketStartDates(range: DateRange, period: Period): LocalDate[] {
-  return period === 'year'
-    ? Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
-        addPeriods(range.startDate, index, 'month'),
-      )
-    : listDates(range);
 }
 
 function sumByCategory(bucketTotals: readonly BucketTotal[]): CategoryTotal[] {

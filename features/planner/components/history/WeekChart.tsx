@@ -29,6 +29,7 @@ export function WeekChart({ date, progress }: { date: LocalDate; progress: DayPr
     const value = day ? Math.round((day.doneCount / day.totalCount) * FULL_PERCENT) : 0;
     return {
       label: formatter.formatDate(barDate, 'weekdayNarrow'),
+      name: formatter.formatDate(barDate, 'short'),
       parts: [{ value, color: colors.accentFill }],
     };
   });
@@ -43,6 +44,7 @@ export function WeekChart({ date, progress }: { date: LocalDate; progress: DayPr
       <BarChart
         bars={bars}
         height={CHART_HEIGHT}
+        formatValue={(percent) => `${formatter.formatNumber(percent)}%`}
         maxValue={FULL_PERCENT}
         accessibilityLabel={[`Weekly completion, ${summary}`, ...dayLabels].join('. ')}
       />

@@ -1,41 +1,38 @@
 import { View } from 'react-native';
 
-import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import type { Period } from '@/shared/domain/localDate';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
-const OPTIONS = [
-  { period: 'week', label: 'Week' },
-  { period: 'month', label: 'Month' },
-  { period: 'year', label: 'Year' },
-] as const;
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-interface PeriodSelectorProps {
-  value: Period;
-  onChange: (period: Period) => void;
+interface PillSelectorProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
-/** Quieter than a `SegmentedControl`, because it sits directly below one. */
-export function PeriodSelector({ value, onChange }: PeriodSelectorProps) {
+/** Quieter than a `SegmentedControl`, for choosing what a card shows. */
+export function PillSelector<Value extends string>(props: PillSelectorProps<Value>) {
+  const { accessibilityLabel, options, value, onChange } = props;
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Period" style={styles.row}>
-      {OPTIONS.map(({ period, label }) => (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
+      {options.map(({ value: option, label }) => (
         <Touchable
-          key={period}
+          key={option}
           role="radio"
-          aria-checked={period === value}
+          aria-checked={option === value}
           accessibilityLabel={label}
-          onPress={() => onChange(period)}
+          onPress={() => onChange(option)}
           style={styles.target}
         >
-          <View style={[styles.pill, period === value && styles.selected]}>
+          <View style={[styles.pill, option === value && styles.selected]}>
             <Text
               variant="caption"
               weight="semibold"
-              color={period === value ? 'accentText' : 'textSecondary'}
+              color={option === value ? 'accentText' : 'textSecondary'}
               maxFontSizeMultiplier={1.5}
             >
               {label}
