@@ -1,5 +1,5 @@
 import { createInputFile } from '@/dev/standIns/memoryFiles';
-import { loadRunDetail } from '@/repositories/runs/runDetail';
+import { loadRunTrack } from '@/repositories/runs/runRows';
 import { importRunFile } from '@/services/activityFiles/importRunFile';
 
 import type { TestServices } from './createTestServices';
@@ -16,7 +16,7 @@ export async function importContent(services: TestServices, content: Blob | Uint
       return {
         meters: Math.round(run.distanceMeters),
         seconds: run.movingSeconds,
-        segmentCount: (await loadRunDetail(services, run.id))?.segmentCount,
+        segmentCount: (await loadRunTrack(services, run.id)).segments.length,
         startedAt: new Date(run.startedAt).toISOString(),
         utcOffsetMinutes: run.utcOffsetMinutes,
       };

@@ -1,6 +1,8 @@
 export { RunFallback } from './components/RunFallback';
 export { RunOverview } from './components/RunOverview';
 export { RunRow } from './components/RunRow';
+export { RunSummaryPrompts } from './components/RunSummaryPrompts';
+export { WeeklyGoalProgress } from './components/WeeklyGoalProgress';
 export { RUN_SCREENS } from './routes';
 export { RunListScreen } from './screens/RunListScreen';
 export { formatRunFigures } from './runText';

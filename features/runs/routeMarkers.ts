@@ -1,4 +1,5 @@
 import type { RouteVertex } from '@/shared/domain/runs/routeShape';
+import { findFirstIndex } from '@/shared/domain/runs/series';
 import { getFraction } from '@/shared/domain/runs/timeline';
 
 export interface DistanceMarker extends RouteVertex {
@@ -9,25 +10,37 @@ export interface DistanceMarker extends RouteVertex {
 const MAX_MARKER_COUNT = 10;
 const MARKER_INTERVALS = [1, 2, 5, 10, 20, 50];
 
-/** Returns the part of `lines` that covers the first `meters` of the route. */
-export function sliceRoute(lines: readonly RouteVertex[][], meters: number): RouteVertex[][] {
-  const slicedLines: RouteVertex[][] = [];
-  for (const line of lines) {
-    const index = line.findIndex((vertex) => vertex.meters > meters);
-    if (index === -1) {
-      slicedLines.push(line);
-      continue;
-    }
-    const [from, to] = [line[index - 1], line[index]];
-    if (from && to) {
-      const fraction = getFraction(meters, from.meters, to.meters);
-      const x = from.x + fraction * (to.x - from.x);
-      const y = from.y + fraction * (to.y - from.y);
-      slicedLines.push([...line.slice(0, index), { x, y, meters }]);
-    }
-    break;
+/** Returns the position at `meters` on `line`, clamped to its ends. */
+function interpolateVertex(line: readonly RouteVertex[], meters: number): RouteVertex | undefined {
+  const index = findFirstIndex(line, (vertex) => vertex.meters >= meters);
+  const [from, to] = [line[index - 1], line[index]];
+  if (!from || !to) {
+    return from ?? to;
   }
-  return slicedLines;
+  const fraction = getFraction(meters, from.meters, to.meters);
+  return { x: from.x + fraction * (to.x - from.x), y: from.y + fraction * (to.y - from.y), meters };
+}
+
+/** Returns the position on the route that is nearest to `meters` from its start. */
+export function findVertex(lines: readonly RouteVertex[][], meters: number) {
+  const line = lines.findLast(([first]) => first && first.meters <= meters) ?? lines[0];
+  return line && interpolateVertex(line, meters);
+}
+
+/** Returns the part of `lines` between two distances from the start of the route. */
+export function sliceRoute(
+  lines: readonly RouteVertex[][],
+  startMeters: number,
+  endMeters: number,
+): RouteVertex[][] {
+  return lines.flatMap((line) => {
+    const [first, last] = [interpolateVertex(line, startMeters), interpolateVertex(line, endMeters)];
+    if (!first || !last || first.meters > endMeters || last.meters < startMeters) {
+      return [];
+    }
+    const innerVertices = line.filter(({ meters }) => meters > first.meters && meters < last.meters);
+    return [[first, ...innerVertices, last]];
+  });
 }
 
 /**
@@ -49,10 +62,7 @@ export function listDistanceMarkers(
   const interval = MARKER_INTERVALS.find((units) => units >= minInterval) ?? Math.ceil(minInterval);
   const markers: DistanceMarker[] = [];
   for (let unitCount = interval; unitCount < totalUnits; unitCount += interval) {
-    const vertex =
-      sliceRoute(lines, unitCount * unitMeters)
-        .at(-1)
-        ?.at(-1) ?? start;
+    const vertex = findVertex(lines, unitCount * unitMeters) ?? start;
     const hasSpace = [start, finish, ...markers].every(
       (other) => Math.hypot(other.x - vertex.x, other.y - vertex.y) >= minSpacing,
     );

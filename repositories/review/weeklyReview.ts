@@ -5,7 +5,7 @@ import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
 import { selectMeditationMinutes } from '@/repositories/meditation/sessions';
 import { selectDayProgress } from '@/repositories/planner/taskListItems';
-import { selectRunMeters } from '@/repositories/runs/runList';
+import { selectRunMeters } from '@/repositories/runs/runTotals';
 import { selectTrainingTotals } from '@/repositories/training/totals';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import {

@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
+import { isStorableAccuracy, isValidPosition } from '@/shared/domain/runs/pointBounds';
 import type { RunPoint } from '@/shared/domain/runs/run';
 
 // A point is stored as four 64-bit floats: t, lat, lon, and accuracyM or NaN for null. They are in
@@ -6,14 +6,9 @@ import type { RunPoint } from '@/shared/domain/runs/run';
 const VALUES_PER_POINT = 4;
 export const BYTES_PER_POINT = VALUES_PER_POINT * Float64Array.BYTES_PER_ELEMENT;
 
-// Each use of an import is a module lookup, which is slow in a function that runs for every point.
-const MAX_ACCURACY = MAX_ACCURACY_METERS;
-
 /** SQLite cannot check the values inside a BLOB. */
 function isStorable({ t, lat, lon, accuracyM }: RunPoint): boolean {
-  const isPositionValid = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-  const isAccuracyValid = accuracyM === null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY);
-  return Number.isSafeInteger(t) && isPositionValid && isAccuracyValid;
+  return Number.isSafeInteger(t) && isValidPosition(lat, lon) && isStorableAccuracy(accuracyM);
 }
 
 export function encodePoints(points: readonly RunPoint[]): Uint8Array {

@@ -1,22 +1,33 @@
-import { defineQuery } from '@/repositories/defineQuery';
+import {
+  addSplitDetails,
+  createProfile,
+  type DetailedSplit,
+  type ProfilePoint,
+} from '@/shared/domain/runs/profile';
 import { createRouteShape, type RouteShape } from '@/shared/domain/runs/routeShape';
 import type { Run } from '@/shared/domain/runs/run';
-import { computeSplits, type Split } from '@/shared/domain/runs/splits';
-import { createTimeline } from '@/shared/domain/runs/timeline';
+import { createTrimmedTimeline } from '@/shared/domain/runs/runTimeline';
+import { createSeries } from '@/shared/domain/runs/series';
+import { computeSplits } from '@/shared/domain/runs/splits';
 import { trimTrack } from '@/shared/domain/runs/trim';
 import type { Units } from '@/shared/domain/settings';
 
+import { defineQuery } from '../defineQuery';
 import { selectRankedEfforts, type RankedEffort } from './personalBests';
-import { selectFullTrack, selectRun } from './runRows';
+import { selectOverlappingRun } from './runOverlaps';
+import { selectRecording } from './runRecording';
+import { selectRun } from './runRows';
 
 export interface RunDetail {
   run: Run;
   isTrimmed: boolean;
-  segmentCount: number;
-  /** Null for a run without GPS points, which also has no splits and no efforts. */
+  /** Null for a run without GPS points. */
   route: RouteShape | null;
-  splits: Record<Units, Split[]>;
+  /** Empty for a run that has only totals, which also has no splits and no efforts. */
+  profile: ProfilePoint[];
+  splits: Record<Units, DetailedSplit[]>;
   efforts: RankedEffort[];
+  overlappingRun: Run | null;
 }
 
 /** Returns a finished or saved run with its analysis, or null if it does not exist. */
@@ -28,15 +39,22 @@ export const loadRunDetail = defineQuery(
       if (!run) {
         return null;
       }
-      const track = trimTrack(await selectFullTrack(reader, run.key), run.trimEndAt);
-      const timeline = createTimeline(track);
+      const recording = await selectRecording(reader, run);
+      const timeline = createTrimmedTimeline(recording, run.trimEndAt);
+      const { segments } = trimTrack(recording, run.trimEndAt);
+      const sensors = {
+        altitudes: createSeries(recording.samples, segments, 'altitudeMeters'),
+        heartRates: createSeries(recording.samples, segments, 'heartRateBpm'),
+      };
+      const getSplits = (units: Units) => addSplitDetails(computeSplits(timeline, units), sensors);
       return {
         run,
         isTrimmed: run.trimEndAt !== null,
-        segmentCount: track.segments.length,
-        route: createRouteShape(timeline.samples),
-        splits: { km: computeSplits(timeline, 'km'), mi: computeSplits(timeline, 'mi') },
-        efforts: await selectRankedEfforts(reader, run.key),
+        route: createRouteShape(timeline.routeSamples),
+        profile: createProfile(timeline, sensors),
+        splits: { km: getSplits('km'), mi: getSplits('mi') },
+        efforts: await selectRankedEfforts(reader, run),
+        overlappingRun: await selectOverlappingRun(reader, run.key),
       };
     }),
 );

@@ -1,7 +1,8 @@
-import { defineQuery } from '@/repositories/defineQuery';
 import {
+  addPeriods,
   getPeriodRange,
-  listDates,
+  MS_PER_DAY,
+  toEpochDay,
   type DateRange,
   type LocalDate,
 } from '@/shared/domain/localDate';
@@ -9,53 +10,65 @@ import type { RunListItem } from '@/shared/domain/runs/run';
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader } from '../database';
-import { RUN_LIST_COLUMNS } from './runRows';
+import { defineQuery } from '../defineQuery';
+import type { Row } from '../defineTable';
+import { OVERLAPPING_RUN_ID } from './runOverlaps';
+import { RUN_LIST_COLUMNS, selectActiveRun, selectRuns, toStoredRun } from './runRows';
+import { selectDistanceBuckets, selectRunMeters, type DistanceBucket } from './runTotals';
 
-interface DayDistance {
-  date: LocalDate;
-  distanceMeters: number;
+const CHART_WEEK_COUNT = 12;
+const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+export interface RunPageItem extends RunListItem {
+  /** True while the user has not chosen between this run and one that overlaps it. */
+  hasOverlap: boolean;
 }
 
 export interface RunTabSummary {
-  /** Monday to Sunday of the current week. */
-  weekDays: DayDistance[];
+  /** Twelve weeks, which end with the current one. */
+  weeks: DistanceBucket[];
   weekMeters: number;
   monthMeters: number;
   /** Finished runs that are neither saved nor discarded, newest first. */
   unsavedRuns: RunListItem[];
   hasActiveRun: boolean;
+  /** Changes when a run is added, whatever its date. */
+  lastRunKey: number | null;
 }
 
-/** Returns saved runs, newest first. */
+/** Returns the saved runs and walks within `dates`, or all of them, newest first. */
 export const loadRunPage = defineQuery(
   ['runs'],
-  ({ database }, { after, limit }: PageRequest<RunListItem>): Promise<RunListItem[]> =>
-    database.read((reader) =>
-      reader.getAll(
-        `SELECT ${RUN_LIST_COLUMNS} FROM Run
-       WHERE state = 'saved' AND (startedAt, id) < (?, ?)
-       ORDER BY startedAt DESC, id DESC LIMIT ?`,
-        [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
-      ),
-    ),
+  (
+    { database },
+    { after, limit }: PageRequest<RunPageItem>,
+    dates: DateRange | null = null,
+  ): Promise<RunPageItem[]> =>
+    database.read(async (reader) => {
+      const range = dates ?? ALL_DATES;
+      // A local date is within a day of the UTC date, which bounds the index on startedAt.
+      const rows = await reader.getAll<Row>(
+        `SELECT key, ${RUN_LIST_COLUMNS}, ${OVERLAPPING_RUN_ID} AS overlappingRunId FROM Run
+         WHERE state = 'saved' AND startedAt >= ? AND (startedAt, id) < (?, ?)
+           AND +date BETWEEN ? AND ?
+         ORDER BY startedAt DESC, id DESC LIMIT ?`,
+        [
+          (toEpochDay(range.startDate) - 1) * MS_PER_DAY,
+          after?.startedAt ?? (toEpochDay(range.endDate) + 2) * MS_PER_DAY,
+          after?.id ?? '',
+          range.startDate,
+          range.endDate,
+          limit,
+        ],
+      );
+      return rows.map((row) => ({ ...toStoredRun(row), hasOverlap: row.overlappingRunId !== null }));
+    }),
 );
 
-/** Returns the saved runs that started on `date`, oldest first. */
+/** Returns the saved runs and walks that started on `date`, oldest first. */
 export function selectDayRuns(reader: Reader, date: LocalDate): Promise<RunListItem[]> {
   // The unary plus keeps SQLite from choosing the index on startedAt for the order.
-  return reader.getAll(
-    `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'saved' AND date = ? ORDER BY +startedAt`,
-    [date],
-  );
-}
-
-/** Returns the total distance of the saved runs in `range`. */
-export async function selectRunMeters(reader: Reader, range: DateRange): Promise<number> {
-  const row = await reader.getFirst<{ meters: number }>(
-    `SELECT total(distanceMeters) AS meters FROM Run WHERE state = 'saved' AND date BETWEEN ? AND ?`,
-    [range.startDate, range.endDate],
-  );
-  return row?.meters ?? 0;
+  return selectRuns(reader, `WHERE state = 'saved' AND date = ? ORDER BY +startedAt`, [date]);
 }
 
 export const loadRunTabSummary = defineQuery(
@@ -63,25 +76,20 @@ export const loadRunTabSummary = defineQuery(
   ({ database }, today: LocalDate): Promise<RunTabSummary> =>
     database.read(async (reader) => {
       const week = getPeriodRange(today, 'week');
-      const runDays = await reader.getAll<DayDistance>(
-        `SELECT date, total(distanceMeters) AS distanceMeters FROM Run
-       WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
-        [week.startDate, week.endDate],
+      const startDates = Array.from({ length: CHART_WEEK_COUNT }, (_, index) =>
+        addPeriods(week.startDate, index + 1 - CHART_WEEK_COUNT, 'week'),
       );
-      const weekDays = listDates(week).map(
-        (date) => runDays.find((day) => day.date === date) ?? { date, distanceMeters: 0 },
-      );
-      const activeRun = await reader.getFirst(
-        `SELECT 1 FROM Run WHERE state IN ('recording', 'paused')`,
+      const weeks = await selectDistanceBuckets(reader, 'week', startDates, week.endDate);
+      const lastRun = await reader.getFirst<{ key: number | null }>(
+        'SELECT max(key) AS key FROM Run',
       );
       return {
-        weekDays,
-        weekMeters: weekDays.reduce((sum, day) => sum + day.distanceMeters, 0),
+        weeks,
+        weekMeters: weeks.at(-1)?.distanceMeters ?? 0,
         monthMeters: await selectRunMeters(reader, getPeriodRange(today, 'month')),
-        unsavedRuns: await reader.getAll<RunListItem>(
-          `SELECT ${RUN_LIST_COLUMNS} FROM Run WHERE state = 'finished' ORDER BY startedAt DESC`,
-        ),
-        hasActiveRun: activeRun !== null,
+        unsavedRuns: await selectRuns(reader, `WHERE state = 'finished' ORDER BY startedAt DESC`),
+        hasActiveRun: (await selectActiveRun(reader)) !== null,
+        lastRunKey: lastRun?.key ?? null,
       };
     }),
 );

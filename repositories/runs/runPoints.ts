@@ -1,12 +1,10 @@
-import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 import type { RunPoint } from '@/shared/domain/runs/run';
+import { getWindowStart } from '@/shared/domain/runs/sampleBlock';
 
 import type { Reader, Transaction } from '../database';
 
 import { BYTES_PER_POINT, decodePoints, encodePoints } from './pointBytes';
 
-/** Each fix rewrites the block of its window, which has up to 10 kB at one point a second. */
-const WINDOW_MS = 5 * MS_PER_MINUTE;
 const BLOCKS_PER_STATEMENT = 100;
 
 export const BLOCK_COLUMNS = 'runKey, segment, windowStart, pointBytes';
@@ -27,11 +25,12 @@ interface Block extends Pick<BlockRow, 'segment' | 'windowStart'> {
 
 export class DuplicatePointError extends Error {}
 
-/** Returns a run's points, ordered by segment and time. */
-export async function selectRunPoints(reader: Reader, runKey: number): Promise<RunPoint[]> {
+/** Returns a run's points in the windows from that of `fromTime`, ordered by segment and time. */
+export async function selectRunPoints(reader: Reader, runKey: number, fromTime = 0): Promise<RunPoint[]> {
   const rows = await reader.getAll<BlockRow>(
-    `SELECT ${BLOCK_COLUMNS} FROM RunPointBlock WHERE runKey = ? ORDER BY segment, windowStart`,
-    [runKey],
+    `SELECT ${BLOCK_COLUMNS} FROM RunPointBlock WHERE runKey = ? AND windowStart >= ?
+     ORDER BY segment, windowStart`,
+    [runKey, getWindowStart(fromTime)],
   );
   const points: RunPoint[] = [];
   for (const { pointBytes, segment } of rows) {
@@ -45,7 +44,7 @@ function groupIntoBlocks(points: readonly RunPoint[]): Block[] {
   let block: Block | undefined;
   for (const point of points) {
     const { segment } = point;
-    const windowStart = Math.floor(point.t / WINDOW_MS) * WINDOW_MS;
+    const windowStart = getWindowStart(point.t);
     if (block?.segment !== segment || block.windowStart !== windowStart) {
       const key = `${segment} ${windowStart}`;
       block = blocksByKey.get(key) ?? { segment, windowStart, points: [] };

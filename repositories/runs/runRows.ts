@@ -1,28 +1,56 @@
-import type { RunListItem, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+import type * as v from 'valibot';
+
+import type { RunListItem, RunSample, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 import { trimTrack } from '@/shared/domain/runs/trim';
+import type { SqlValue } from '@/shared/types/sqlConnection';
 import { UserError } from '@/shared/utils/errors';
 
-import type { Reader, RepositoryContext } from '../database';
+import type { Reader, RepositoryContext, Transaction } from '../database';
+import type { Row } from '../defineTable';
+import { updateRecords } from '../records';
 import { selectRunPoints } from './runPoints';
+import { selectRunSamples } from './runSamples';
 import { RUN_TABLE } from './tables';
 
 /** The columns of a `RunListItem`. */
 export const RUN_LIST_COLUMNS = `${RUN_TABLE.columns}, date`;
 
-export interface StoredRun extends RunListItem {
+type RunRecord = v.InferOutput<typeof RUN_TABLE.schema>;
+
+export interface StoredRun extends RunRecord, Pick<RunListItem, 'date'> {
   key: number;
-  trimEndAt: number | null;
 }
 
-export function selectRun(reader: Reader, runId: string): Promise<StoredRun | null> {
-  return reader.getFirst(`SELECT key, ${RUN_LIST_COLUMNS} FROM Run WHERE id = ?`, [runId]);
+/** `row` has `key` and `RUN_LIST_COLUMNS`. */
+export function toStoredRun(row: Row): StoredRun {
+  return { ...RUN_TABLE.toRecord(row), key: row.key as number, date: row.date as string };
+}
+
+/** `clauses` follows the table's name, as in `WHERE date = ?`. */
+export async function selectRuns(
+  reader: Reader,
+  clauses: string,
+  params?: SqlValue[],
+): Promise<StoredRun[]> {
+  const sql = `SELECT key, ${RUN_LIST_COLUMNS} FROM Run ${clauses}`;
+  return (await reader.getAll<Row>(sql, params)).map(toStoredRun);
+}
+
+export async function selectRun(reader: Reader, runId: string): Promise<StoredRun | null> {
+  return (await selectRuns(reader, 'WHERE id = ?', [runId]))[0] ?? null;
 }
 
 /** Returns the recording or paused run, or null. */
-export function selectActiveRun(reader: Reader): Promise<StoredRun | null> {
-  return reader.getFirst(
-    `SELECT key, ${RUN_LIST_COLUMNS} FROM Run WHERE state IN ('recording', 'paused')`,
-  );
+export async function selectActiveRun(reader: Reader): Promise<StoredRun | null> {
+  return (await selectRuns(reader, `WHERE state IN ('recording', 'paused')`))[0] ?? null;
+}
+
+export function updateRun(
+  transaction: Transaction,
+  runKey: number,
+  changes: Partial<RunRecord>,
+): Promise<void> {
+  return updateRecords(transaction, RUN_TABLE, changes, 'key = ?', [runKey]);
 }
 
 /** Like `selectRun`, but throws a `UserError` if the run does not exist. */
@@ -43,21 +71,20 @@ export function selectSegments(reader: Reader, runKey: number): Promise<RunSegme
   );
 }
 
-/** Returns everything recorded, including a trimmed end. */
-export async function selectFullTrack(reader: Reader, runKey: number): Promise<RunTrack> {
-  return {
-    segments: await selectSegments(reader, runKey),
-    points: await selectRunPoints(reader, runKey),
-  };
-}
-
-/** Returns a run with its segments and points, without a trimmed end. */
+/** Returns a run with its segments, points and samples, without a trimmed end. */
 export function loadRunTrack(
   { database }: RepositoryContext,
   runId: string,
-): Promise<RunTrack & { run: StoredRun }> {
+): Promise<RunTrack & { run: StoredRun; samples: RunSample[] }> {
   return database.read(async (reader) => {
     const run = await selectExistingRun(reader, runId);
-    return { run, ...trimTrack(await selectFullTrack(reader, run.key), run.trimEndAt) };
+    const segments = await selectSegments(reader, run.key);
+    const points = await selectRunPoints(reader, run.key);
+    const samples = await selectRunSamples(reader, run.key);
+    return {
+      run,
+      ...trimTrack({ segments, points }, run.trimEndAt),
+      samples: samples.filter(({ t }) => t <= (run.trimEndAt ?? Infinity)),
+    };
   });
 }

@@ -1,5 +1,6 @@
 import { createRouteShape, type RouteShape } from '@/shared/domain/runs/routeShape';
 import type { Run } from '@/shared/domain/runs/run';
+import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import {
   getUnsaveableReason,
   MIN_SAVEABLE_METERS,
@@ -8,7 +9,6 @@ import {
 } from '@/shared/domain/runs/saveable';
 import {
   coversDistance,
-  createTimeline,
   sumMovingSeconds,
   type Progress,
 } from '@/shared/domain/runs/timeline';
@@ -18,14 +18,15 @@ import { UserError } from '@/shared/utils/errors';
 import type { RepositoryContext } from '../database';
 import { editLinkedRecord, type LinkedTask } from '../planner/linkedTasks';
 import { finalizeRun } from './finalizeRun';
-import { selectExistingRun, selectFullTrack, selectRun, selectSegments } from './runRows';
+import { selectRecording } from './runRecording';
+import { selectExistingRun, selectRun, selectSegments, updateRun } from './runRows';
 
 const SPEED_INTERVAL_COUNT = 48;
 
 /** Everything except `run` describes the whole recording, including an end that is trimmed. */
 export interface TrimPreview {
   run: Run;
-  route: RouteShape;
+  route: RouteShape | null;
   samples: Progress[];
   speeds: number[];
   /** The shortest moving time that leaves a saveable run. */
@@ -33,16 +34,15 @@ export interface TrimPreview {
   maxSeconds: number;
 }
 
-/** Returns null if the run does not exist or has no route. */
+/** Returns null if the run does not exist or has only totals. */
 export function loadTrimPreview(
   { database }: RepositoryContext,
   runId: string,
 ): Promise<TrimPreview | null> {
   return database.read(async (reader) => {
     const run = await selectRun(reader, runId);
-    const timeline = run && createTimeline(await selectFullTrack(reader, run.key));
-    const route = timeline && createRouteShape(timeline.samples);
-    if (!run || !timeline || !route) {
+    const timeline = run && createRunTimeline(await selectRecording(reader, run));
+    if (!run || !timeline?.samples.length) {
       return null;
     }
     const { samples, movingSeconds: maxSeconds } = timeline;
@@ -55,7 +55,7 @@ export function loadTrimPreview(
     );
     return {
       run,
-      route,
+      route: createRouteShape(timeline.routeSamples),
       samples,
       speeds: computeSpeeds(timeline, SPEED_INTERVAL_COUNT),
       minSeconds: Math.min(minSeconds, maxSeconds),
@@ -79,7 +79,7 @@ export function trimRun(
       const segments = await selectSegments(transaction, key);
       const trimEndAt =
         movingSeconds < sumMovingSeconds(segments) ? getTrimEndAt(segments, movingSeconds) : null;
-      await transaction.run('UPDATE Run SET trimEndAt = ? WHERE key = ?', [trimEndAt, key]);
+      await updateRun(transaction, key, { trimEndAt });
       if (getUnsaveableReason(await finalizeRun(transaction, key))) {
         throw new UserError(UNSAVEABLE_MESSAGE);
       }

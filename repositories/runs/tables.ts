@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { idSchema } from '@/shared/domain/fieldSchemas';
 import { BEST_DISTANCES } from '@/shared/domain/runs/efforts';
 import { runSchema, runSegmentSchema } from '@/shared/domain/runs/runSchemas';
+import { sampleBlockSchema } from '@/shared/domain/runs/sampleBlock';
 
 import { defineTable } from '../defineTable';
 
@@ -32,6 +33,12 @@ export const RUN_SEGMENT_TABLE = defineTable({
   schema: runSegmentSchema,
   keyColumns: ['runKey', 'segment'],
   hasRowid: false,
+});
+
+export const RUN_SAMPLE_BLOCK_TABLE = defineTable({
+  name: 'RunSampleBlock',
+  schema: sampleBlockSchema,
+  keyColumns: ['runKey', 'windowStart'],
 });
 
 export const DELETED_RUN_TABLE = defineTable({

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '@/features/core';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -9,8 +10,9 @@ import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
 import { formatDuration } from '@/shared/domain/formatter';
 import type { RunTotals } from '@/shared/domain/runs/run';
-import { UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
+import { describeSaveableLimits } from '@/shared/domain/runs/saveable';
 import { ROUNDING_TOLERANCE_METERS } from '@/shared/domain/runs/timeline';
+import { SHORT_UNITS, toShortDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 interface ShortRunSummaryProps {
@@ -18,26 +20,30 @@ interface ShortRunSummaryProps {
   /** True if the run is only paused, and Back returns to it. */
   isResumable: boolean;
   onDiscard: () => void;
+  /** Given for a watch run that measured no distance. */
+  onTypeDistance?: () => void;
 }
 
-export function ShortRunSummary({ totals, isResumable, onDiscard }: ShortRunSummaryProps) {
+export function ShortRunSummary(props: ShortRunSummaryProps) {
+  const { totals, isResumable, onDiscard, onTypeDistance } = props;
+  const { units } = useSettings();
   const { formatter } = useLocalContext();
   // Rounding down keeps 99.6 m from reading as the 100 m that can be saved.
-  const meters = formatter.formatNumber(
-    Math.floor(totals.distanceMeters + ROUNDING_TOLERANCE_METERS),
+  const distance = formatter.formatNumber(
+    Math.floor(toShortDistance(totals.distanceMeters + ROUNDING_TOLERANCE_METERS, units)),
   );
   return (
     <StackScreen
       title="Run summary"
       footer={
-        <Button label="Discard" icon="trash-2" variant="danger" size="large" onPress={onDiscard} />
+<>{onTypeDistance && <Button label="Type the distance" icon="edit-3" size="large" onPress={onTypeDistance} />}<Button label="Discard" icon="trash-2" variant="danger" size="large" onPress={onDiscard} /></>
       }
     >
       <ScrollContent style={styles.content}>
         <View>
-          <EmptyState timeOfDay="evening" title="Too short to save" message={UNSAVEABLE_MESSAGE} />
+          <EmptyState timeOfDay="evening" title={onTypeDistance ? 'No distance recorded' : 'Too short to save'} message={onTypeDistance ? 'Your watch may have had no GPS, as on a treadmill. Type the distance to keep this run.' : describeSaveableLimits(units)} />
           <Card style={styles.figures}>
-            <Figure value={meters} unit="m" label="Distance" isCentered style={styles.figure} />
+            <Figure value={distance} unit={SHORT_UNITS[units]} label="Distance" isCentered style={styles.figure} />
             <Figure
               value={formatDuration(totals.movingSeconds)}
               label="Moving time"

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showLinkedTaskToast, useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
-import { RunFallback, RunOverview } from '@/features/runs';
+import { RunFallback, RunOverview, RunSummaryPrompts } from '@/features/runs';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { deleteRun, saveRun } from '@/repositories/runs/runWrites';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
-import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SPACING } from '@/shared/constants/layout';
 import { getLiveTotals } from '@/shared/domain/recording/activeRun';
-import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
+import { getUnsaveableReason, needsTypedDistance } from '@/shared/domain/runs/saveable';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import type { ScreenProps } from '@/shared/types/navigation';
 
@@ -67,11 +66,12 @@ function FinishedRunSummary({ runId }: { runId: string }) {
     return <RunFallback title="Run summary" query={query} />;
   }
   if (getUnsaveableReason(detail.run)) {
-    return <ShortRunSummary totals={detail.run} isResumable={false} onDiscard={handleDiscard} />;
+    return <ShortRunSummary totals={detail.run} isResumable={false} onDiscard={handleDiscard} onTypeDistance={needsTypedDistance(detail.run) ? () => navigation.navigate('TreadmillRunEditor', { runId }) : undefined} />;
   }
   return (
     <StackScreen
       title="Run summary"
+      isAboveRoute={detail.route !== null}
       actions={
         <IconButton
           icon="share"
@@ -92,19 +92,7 @@ function FinishedRunSummary({ runId }: { runId: string }) {
         </View>
       }
     >
-      <ScrollContent>
-        <RunOverview
-          detail={detail}
-          routeAction={
-            <Button
-              label="Forgot to stop? Trim the end"
-              icon="scissors"
-              variant="plain"
-              onPress={() => navigation.navigate('RunTrim', { runId })}
-            />
-          }
-        />
-      </ScrollContent>
+<RunOverview detail={detail}><RunSummaryPrompts detail={detail} /></RunOverview>
     </StackScreen>
   );
 }

@@ -10,12 +10,18 @@ import { formatDuration } from '@/shared/domain/formatter';
 import { getBestDistance } from '@/shared/domain/runs/efforts';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
+interface EffortListProps {
+  efforts: readonly RankedEffort[];
+  /** True if the user left the run out of the personal bests. */
+  isExcluded: boolean;
+}
+
 /** The fastest stretch of each personal best distance within one run. */
-export function EffortList({ efforts }: { efforts: readonly RankedEffort[] }) {
+export function EffortList({ efforts, isExcluded }: EffortListProps) {
   const styles = useStyles();
   return (
     <View>
-      <SectionHeader title="Fastest stretches" />
+      <SectionHeader title="Fastest stretches">{isExcluded && (<Text variant="caption" color="textSecondary">Left out of bests</Text>)}</SectionHeader>
       {efforts.map(({ distanceMeters, seconds, isBest }, index) => (
         <View key={distanceMeters}>
           {index > 0 && <Divider />}

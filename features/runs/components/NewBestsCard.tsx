@@ -18,19 +18,13 @@ import { formatDuration } from '@/shared/domain/formatter';
 import { getBestDistance } from '@/shared/domain/runs/efforts';
 import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 
+import { formatImprovement } from '../runText';
+
 const MEDAL_SIZE = 44;
 const BURST_SIZE = 72;
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 // Starts once the screen has slid into view.
 const ENTRANCE_DELAY_MS = 250;
-
-function formatImprovement({ seconds, otherBestSeconds }: RankedEffort): string {
-  if (otherBestSeconds === null) {
-    return 'your first';
-  }
-  const gainSeconds = Math.round(otherBestSeconds) - Math.round(seconds);
-  return gainSeconds > 0 ? `${formatDuration(gainSeconds)} faster` : 'by a split second';
-}
 
 /** Celebrates the personal bests that a run has just set. */
 export function NewBestsCard({ bests }: { bests: readonly RankedEffort[] }) {
@@ -78,7 +72,7 @@ export function NewBestsCard({ bests }: { bests: readonly RankedEffort[] }) {
             <Text variant="label">
               {getBestDistance(best.distanceMeters).name} in {formatDuration(best.seconds)}
             </Text>
-            {` · ${formatImprovement(best)}`}
+            {` · ${formatImprovement(best.seconds, best.otherBestSeconds)}`}
           </Text>
         ))}
       </View>

@@ -1,26 +1,35 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Figure } from '@/shared/components/Figure';
-import { SPACING } from '@/shared/constants/layout';
-import type { RunTotals } from '@/shared/domain/runs/run';
+import type { Run, RunTotals } from '@/shared/domain/runs/run';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { useRunFigures } from '../hooks/useRunFigures';
+import { getClimbFigure } from '../runText';
+import { FigureGrid, type GridFigure } from './FigureGrid';
 
-export function RunFigures({ run }: { run: RunTotals }) {
+interface RunFiguresProps {
+  run: RunTotals & Partial<Pick<Run, 'elevationGainMeters' | 'averageHeartRateBpm'>>;
+}
+
+export function RunFigures({ run }: RunFiguresProps) {
+  const { formatter } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
+  const { elevationGainMeters = null, averageHeartRateBpm = null } = run;
+  const figures: (GridFigure | false)[] = [
+    { label: 'Moving time', value: duration },
+    { label: 'Average pace', value: pace, unit: `/${units}` },
+    elevationGainMeters !== null && getClimbFigure(elevationGainMeters, units, formatter),
+    averageHeartRateBpm !== null && {
+      label: 'Heart rate',
+      value: formatter.formatNumber(averageHeartRateBpm),
+      unit: 'bpm',
+    },
+  ];
   return (
-    <View style={styles.figures}>
+    <View>
       <Figure variant="figure" value={distance} unit={units} />
-      <View style={styles.row}>
-        <Figure value={duration} label="Moving time" style={styles.column} />
-        <Figure value={pace} unit={`/${units}`} label="Average pace" style={styles.column} />
-      </View>
+      <FigureGrid figures={figures.filter((figure) => figure !== false)} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { gap: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.lg },
-  column: { flex: 1 },
-});

@@ -1,68 +1,93 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import type { RunDetail } from '@/repositories/runs/runDetail';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { ColorChip } from '@/shared/components/ColorChip';
+import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Text } from '@/shared/components/Text';
+import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
-import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { formatRunStart, SOURCE_NAMES } from '../runText';
+import { FEELING_NAMES, formatRunStart, SOURCE_NAMES } from '../runText';
 import { EffortList } from './EffortList';
+import { IndoorRunRows } from './IndoorRunRows';
 import { NewBestsCard } from './NewBestsCard';
-import { RouteMap } from './RouteMap';
+import { OverlapBanner } from './OverlapBanner';
+import { ProfileChart } from './ProfileChart';
+import { RouteHero } from './RouteHero';
 import { RunFigures } from './RunFigures';
 import { SplitBars } from './SplitBars';
 
-const MAP_HEIGHT = 220;
+/** A longer name does not fit the header of Run Detail. */
+const MAX_HEADER_NAME_LENGTH = 16;
 
 interface RunOverviewProps {
   detail: RunDetail;
-  /** Shown directly below the route, if the run has one. */
-  routeAction?: ReactNode;
+  /** Shown between the figures and the chart. */
+  children?: ReactNode;
 }
 
-/** A run's figures, route and splits. Until the run is saved, it also celebrates new bests. */
-export function RunOverview({ detail, routeAction }: RunOverviewProps) {
+/** The content of a run's page. Until the run is saved, it also celebrates new bests. */
+export function RunOverview({ detail, children }: RunOverviewProps) {
   const { units } = useSettings();
   const { formatter } = useLocalContext();
-  const { run, route, splits, efforts, isTrimmed } = detail;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { run, route, profile, splits, efforts, isTrimmed, overlappingRun } = detail;
   const isSaved = run.state === 'saved';
   const newBests = isSaved ? [] : efforts.filter((effort) => effort.isBest);
-  const captionParts = [
+  const isNameShown = run.name !== null && (!isSaved || run.name.length > MAX_HEADER_NAME_LENGTH);
+  const facts = [
     formatRunStart(run, formatter),
+    run.runType === 'walk' && 'Walk',
     SOURCE_NAMES[run.source],
     isTrimmed && 'Trimmed',
   ];
   return (
-    <View style={styles.overview}>
-      <View>
-        <Text variant="detail" color="textSecondary">
-          {captionParts.filter(Boolean).join(' · ')}
-        </Text>
-        <RunFigures run={run} />
-      </View>
-      {newBests.length > 0 && <NewBestsCard bests={newBests} />}
+    <ScrollContent style={styles.content}>
       {route && (
-        <View>
-          <RouteMap route={route} run={run} height={MAP_HEIGHT} />
-          {routeAction}
-        </View>
-      )}
-      {route && !getUnsaveableReason(run) && <SplitBars splits={splits[units]} units={units} />}
-      {efforts.length > 0 && <EffortList efforts={efforts} />}
-      {!route && isSaved && (
-        <EmptyState
-          icon="home"
-          timeOfDay="evening"
-          title="An indoor run"
-          message="It counts in your totals. Without GPS it has no route, splits or personal bests."
+        <RouteHero
+          route={route}
+          run={run}
+          profile={profile}
+          selectedMeters={selectedIndex === null ? undefined : profile[selectedIndex]?.meters}
         />
       )}
-    </View>
+      <View>
+        {isNameShown && <Text variant="heading">{run.name}</Text>}
+        <View style={styles.facts}>
+          <Text variant="detail" color="textSecondary" style={styles.factText}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          {isSaved && run.feeling !== null && (
+            <ColorChip
+              label={`Felt ${FEELING_NAMES[run.feeling].toLowerCase()}`}
+              color={PALETTE.green.light}
+            />
+          )}
+        </View>
+        <RunFigures run={run} />
+      </View>
+      {overlappingRun && <OverlapBanner run={run} otherRun={overlappingRun} />}
+      {newBests.length > 0 && <NewBestsCard bests={newBests} />}
+      {children}
+      {profile.length > 0 ? (
+        <ProfileChart profile={profile} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+      ) : (
+        <IndoorRunRows run={run} />
+      )}
+      {run.note !== null && <Text selectable>{run.note}</Text>}
+      {profile.length > 0 && <SplitBars splits={splits[units]} units={units} />}
+      {efforts.length > 0 && run.runType === 'run' && (
+        <EffortList efforts={efforts} isExcluded={run.isExcludedFromBests} />
+      )}
+    </ScrollContent>
   );
 }
 
-const styles = StyleSheet.create({ overview: { gap: SPACING.xl } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  factText: { flex: 1 },
+});

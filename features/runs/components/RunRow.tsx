@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Icon, type IconName } from '@/shared/components/Icon';
+import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
-import type { RunListItem, RunSource } from '@/shared/domain/runs/run';
+import type { RunListItem } from '@/shared/domain/runs/run';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -13,18 +13,13 @@ import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
 import { useRunFigures } from '../hooks/useRunFigures';
-import { formatRunStartTime, SOURCE_NAMES } from '../runText';
+import { formatRunStartTime, getRunTitle, SOURCE_NAMES } from '../runText';
 import { RouteLine } from './RouteLine';
 
-const SOURCE_ICONS: Record<RunSource, IconName> = {
-  phone: 'smartphone',
-  watch: 'watch',
-  file: 'download',
-  manual: 'edit-3',
-};
+const TILE_SIZE = 48;
 
 interface RunRowProps {
-  run: RunListItem;
+  run: RunListItem & { hasOverlap?: boolean };
   /** Shows the start time instead of the date, for a list of one day's runs. */
   isTimeShown?: boolean;
 }
@@ -37,51 +32,78 @@ export function RunRow({ run, isTimeShown = false }: RunRowProps) {
   const { formatter, today } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
   const isSaved = run.state === 'saved';
-  const title = `${distance} ${units}`;
+  const isWalk = run.runType === 'walk';
   const dateText = formatRecordDate(run.date, today, formatter, 'short');
   const startText = isTimeShown ? (formatRunStartTime(run, formatter) ?? 'Indoors') : dateText;
-  const status = isSaved ? SOURCE_NAMES[run.source] : 'Review';
+  const overlapText = run.hasOverlap === true && 'Recorded twice?';
+  const prompt = isSaved ? overlapText : 'Review';
+  const descriptions = [
+    `${distance} ${units}`,
+    run.name,
+    isWalk && 'Walk',
+    startText,
+    duration,
+    `${pace} /${units}`,
+    prompt || SOURCE_NAMES[run.source],
+  ];
+  const details = [startText, duration, isWalk ? 'Walk' : `${pace}\u00A0/${units}`];
   return (
     <Touchable
-      accessibilityLabel={`${title}, ${startText}, ${duration}, ${pace} /${units}, ${status}`}
+      accessibilityLabel={descriptions.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(isSaved ? 'RunDetail' : 'RunSummary', { runId: run.id })}
       style={styles.row}
     >
-      <View aria-hidden style={styles.thumbnail}>
+      <View aria-hidden style={[styles.thumbnail, isWalk && styles.walkThumbnail]}>
         {run.thumbnailPath === null ? (
-          <Icon name="activity" size={24} color="accentText" />
+          <Icon name="activity" size={22} color={isWalk ? 'textSecondary' : 'accentText'} />
         ) : (
-          <Svg width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE}>
-            <RouteLine d={run.thumbnailPath} stroke={colors.accentText} strokeWidth={2} />
+          <Svg
+            width={TILE_SIZE}
+            height={TILE_SIZE}
+            viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
+          >
+            <RouteLine
+              d={run.thumbnailPath}
+              stroke={isWalk ? colors.textSecondary : colors.accentText}
+              strokeWidth={2.2}
+            />
           </Svg>
         )}
       </View>
       <View style={styles.text}>
-        <Text variant="heading">{title}</Text>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.text}>
+            {getRunTitle(run)}
+          </Text>
+          <Text variant="subheading" isTabular>
+            {distance}
+            <Text variant="caption" color="textSecondary">{` ${units}`}</Text>
+          </Text>
+        </View>
         <Text variant="caption" color="textSecondary">
-          {startText} · {duration} · {pace}&nbsp;/{units}
+          {details.join(' · ')}
         </Text>
+        {prompt && (
+          <Text variant="caption" weight="semibold" color={isSaved ? 'warning' : 'accentText'}>
+            {prompt}
+          </Text>
+        )}
       </View>
-      {isSaved ? (
-        <Icon name={SOURCE_ICONS[run.source]} size={16} color="textSecondary" />
-      ) : (
-        <Text variant="label" color="accentText">
-          {status}
-        </Text>
-      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.input,
     backgroundColor: colors.accentSurface,
   },
+  walkThumbnail: { backgroundColor: colors.surfaceRaised },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   text: { flex: 1 },
 }));

@@ -4,10 +4,13 @@ import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
+import type { DetailedSplit } from '@/shared/domain/runs/profile';
 import { roundSplits, type Split } from '@/shared/domain/runs/splits';
 import {
   formatPace,
   MIN_PACE_DISTANCE_METERS,
+  SHORT_UNITS,
+  toShortDistance,
   toUnitDistance,
   UNIT_NAMES,
 } from '@/shared/domain/runs/units';
@@ -15,11 +18,13 @@ import type { Units } from '@/shared/domain/settings';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
-const LABEL_WIDTH = 34;
-const PACE_WIDTH = 48;
+const COLUMN_WIDTHS = { label: 30, pace: 46, climb: 50, heartRate: 56 };
+const MAX_FONT_SCALE = 1.4;
 const MIN_BAR_FRACTION = 0.04;
 // Paces within a run differ by a few percent, which a linear scale would hardly show.
 const BAR_EXPONENT = 3;
+/** A partial split never reads as a whole one. */
+const MAX_PARTIAL_DISTANCE = 0.99;
 
 function getSpeed({ meters, seconds }: Split): number {
   return meters / Math.max(1, seconds);
@@ -29,11 +34,11 @@ function hasPace(split: Split): boolean {
   return split.meters >= MIN_PACE_DISTANCE_METERS;
 }
 
-/** A longer bar is a faster split. */
-export function SplitBars({ splits, units }: { splits: readonly Split[]; units: Units }) {
+/** A longer bar is a faster split. Climb and heart rate have a column if the run has them. */
+export function SplitBars({ splits, units }: { splits: readonly DetailedSplit[]; units: Units }) {
   const styles = useStyles();
   const { formatter } = useLocalContext();
-  const fontScale = Math.min(2, useWindowDimensions().fontScale);
+  const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
   const roundedSplits = roundSplits(splits);
   const completeSplits = roundedSplits.filter((split) => !split.isPartial);
   const partialSplit = roundedSplits.find((split) => split.isPartial);
@@ -41,33 +46,66 @@ export function SplitBars({ splits, units }: { splits: readonly Split[]; units: 
     ...(completeSplits.length > 0 ? completeSplits : roundedSplits).map(getSpeed),
   );
   const fastestSplit = completeSplits.find((split) => getSpeed(split) === maxSpeed);
+  const hasClimb = splits.some((split) => split.altitudeChangeMeters !== null);
+  const hasHeartRate = splits.some((split) => split.averageHeartRateBpm !== null);
   const formatDistance = ({ meters }: Split) =>
-    formatter.formatNumber(toUnitDistance(meters, units), 2);
+    formatter.formatNumber(Math.min(MAX_PARTIAL_DISTANCE, toUnitDistance(meters, units)), 2);
   const formatRemainder = (split: Split) =>
-    hasPace(split) ? `${formatDistance(split)} ${units}` : `${Math.ceil(split.meters)} m`;
+    hasPace(split)
+      ? `${formatDistance(split)} ${units}`
+      : `${formatter.formatNumber(Math.ceil(toShortDistance(split.meters, units)))} ${SHORT_UNITS[units]}`;
 
-  function renderSplit(split: Split, index: number) {
+  function formatClimb(meters: number) {
+    const climb = Math.round(toShortDistance(meters, units));
+    const sign = climb === 0 ? '' : climb < 0 ? '−' : '+';
+    return `${sign}${formatter.formatNumber(Math.abs(climb))} ${SHORT_UNITS[units]}`;
+  }
+
+  function renderCell(column: 'label' | 'climb' | 'heartRate', text: string | null) {
+    return (
+      <Text
+        variant="caption"
+        color="textSecondary"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[column !== 'label' && styles.end, { minWidth: COLUMN_WIDTHS[column] * fontScale }]}
+      >
+        {text}
+      </Text>
+    );
+  }
+
+  function renderSplit(split: DetailedSplit, index: number) {
+    const { altitudeChangeMeters: climbMeters, averageHeartRateBpm: bpm } = split;
     const isFastest = split === fastestSplit && completeSplits.length > 1;
     const pace = formatPace(split.seconds, split.meters, units);
+    const climb = climbMeters === null ? null : formatClimb(climbMeters);
+    const heartRate = bpm === null ? null : `${formatter.formatNumber(bpm)} bpm`;
     const fraction = Math.min(1, getSpeed(split) / maxSpeed) ** BAR_EXPONENT;
     const name = split.isPartial
       ? `Last ${formatDistance(split)} ${units}`
       : `${UNIT_NAMES[units].singular} ${index + 1}`;
+    const descriptions = [name, `${pace} /${units}`, isFastest && 'fastest', climb, heartRate];
     return (
       <View
         key={index}
         accessible
         role="group"
-        aria-label={`${name}, ${pace} /${units}${isFastest ? ', fastest' : ''}`}
+        aria-label={descriptions.filter(Boolean).join(', ')}
         style={styles.row}
       >
+        {renderCell(
+          'label',
+          split.isPartial ? formatDistance(split) : formatter.formatNumber(index + 1),
+        )}
         <Text
-          variant="detail"
-          color="textSecondary"
+          variant="bodyStrong"
+          color={isFastest ? 'accentText' : 'text'}
           isTabular
-          style={{ minWidth: LABEL_WIDTH * fontScale }}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ minWidth: COLUMN_WIDTHS.pace * fontScale }}
         >
-          {split.isPartial ? formatDistance(split) : index + 1}
+          {pace}
         </Text>
         <View style={styles.track}>
           <View
@@ -78,14 +116,8 @@ export function SplitBars({ splits, units }: { splits: readonly Split[]; units: 
             ]}
           />
         </View>
-        <Text
-          variant="label"
-          color={isFastest ? 'accentText' : 'text'}
-          isTabular
-          style={[styles.pace, { minWidth: PACE_WIDTH * fontScale }]}
-        >
-          {pace}
-        </Text>
+        {hasClimb && renderCell('climb', climb)}
+        {hasHeartRate && renderCell('heartRate', heartRate)}
       </View>
     );
   }
@@ -108,10 +140,10 @@ export function SplitBars({ splits, units }: { splits: readonly Split[]; units: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  section: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  section: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   track: { flex: 1 },
-  bar: { height: 14, borderRadius: RADII.chip / 2, backgroundColor: colors.accentMuted },
+  bar: { height: 12, borderRadius: RADII.pill, backgroundColor: colors.accentMuted },
   fastestBar: { backgroundColor: colors.accentText },
-  pace: { textAlign: 'right' },
+  end: { textAlign: 'right' },
 }));

@@ -1,17 +1,15 @@
 import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
-import { deleteRun } from '@/repositories/runs/runWrites';
 import { shareRunGpx } from '@/services/activityFiles/shareRunGpx';
 import { Button } from '@/shared/components/Button';
 import { ActionMenu, type MenuAction } from '@/shared/components/overlays/ActionMenu';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
-import { showToast } from '@/shared/components/overlays/toastStore';
-import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { RunFallback } from '../components/RunFallback';
 import { RunOverview } from '../components/RunOverview';
+import { deleteRunWithToast } from '../deleteRunWithToast';
 import { getRunTitle } from '../runText';
 
 const EXPORT_FAILURE_MESSAGE = 'The GPX file couldn’t be shared. Try again.';
@@ -34,14 +32,19 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
         'It will no longer count in your totals or personal bests. It stays in Recently deleted for 30 days.',
       confirmLabel: 'Delete',
     });
-    if (isConfirmed && (await runExclusiveWrite(() => deleteRun(services, runId)))) {
+    if (isConfirmed && (await runExclusiveWrite(() => deleteRunWithToast(services, runId)))) {
       navigation.goBack();
-      showToast('Run deleted');
     }
   }
 
-  const routeActions: MenuAction[] = [
+  const actions: (MenuAction | false)[] = [
     {
+      label: 'Edit run',
+      subtitle: 'Name, note, how it felt, run or walk',
+      icon: 'edit-3',
+      onPress: () => navigation.navigate('RunEditor', { runId }),
+    },
+    detail.profile.length > 0 && {
       label: 'Trim the end',
       subtitle: detail.isTrimmed
         ? 'Move the end, or bring the whole run back'
@@ -49,28 +52,24 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
       icon: 'scissors',
       onPress: () => navigation.navigate('RunTrim', { runId }),
     },
-    {
+    detail.route !== null && {
       label: 'Export GPX',
       subtitle: 'A file with the exact route, for other apps',
       icon: 'upload',
       onPress: () =>
         void runExclusiveWrite(() => shareRunGpx(services, runId), EXPORT_FAILURE_MESSAGE),
     },
+    { label: 'Delete run', icon: 'trash-2', isDestructive: true, onPress: () => void confirmDelete() },
   ];
-  const deleteAction: MenuAction = {
-    label: 'Delete run',
-    icon: 'trash-2',
-    isDestructive: true,
-    onPress: () => void confirmDelete(),
-  };
 
   return (
     <StackScreen
       title={getRunTitle(detail.run)}
+      isAboveRoute={detail.route !== null}
       actions={
         <ActionMenu
           title="Run options"
-          actions={detail.route ? [...routeActions, deleteAction] : [deleteAction]}
+          actions={actions.filter((action) => action !== false)}
         />
       }
       footer={
@@ -82,9 +81,7 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
         />
       }
     >
-      <ScrollContent>
         <RunOverview detail={detail} />
-      </ScrollContent>
     </StackScreen>
   );
 }

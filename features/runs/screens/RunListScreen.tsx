@@ -1,18 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
-import { loadPersonalBests } from '@/repositories/runs/personalBests';
-import { loadRunPage, loadRunTabSummary } from '@/repositories/runs/runList';
+import { loadRunPage, loadRunTabSummary, type RunPageItem } from '@/repositories/runs/runList';
+import { BottomBar } from '@/shared/components/BottomBar';
+import { Button } from '@/shared/components/Button';
 import { Divider } from '@/shared/components/Divider';
+import { EmptyState } from '@/shared/components/EmptyState';
 import { ActionMenu } from '@/shared/components/overlays/ActionMenu';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { RecyclerList } from '@/shared/components/RecyclerList';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import type { RunListItem } from '@/shared/domain/runs/run';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { TabScreenProps } from '@/shared/types/navigation';
 
@@ -23,9 +24,42 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
   const { today, formatter } = useLocalContext();
   const runs = usePagedQuery(loadRunPage);
   const summary = useLiveQuery(loadRunTabSummary, today);
-  const bests = useLiveQuery(loadPersonalBests);
-  const listRef = useRef<FlashListRef<RunListItem>>(null);
+  const listRef = useRef<FlashListRef<RunPageItem>>(null);
   useScrollToTop(listRef);
+
+  const newestRunId = runs.data?.[0]?.id;
+  const lastRunKey = summary.data?.lastRunKey;
+  // A saved run and the totals that it changed are at the top.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestRunId, lastRunKey]);
+
+  const hasActiveRun = summary.data?.hasActiveRun ?? false;
+  const hasRuns = newestRunId !== undefined || (summary.data?.unsavedRuns.length ?? 0) > 0;
+  const startAction = {
+    label: hasActiveRun ? 'Return to your run' : 'Start a run',
+    icon: hasActiveRun ? 'activity' : 'play',
+    onPress: () =>
+      hasActiveRun ? navigation.navigate('LiveRun') : navigation.navigate('RunSetup', {}),
+  } as const;
+  const emptyState = (
+    <View style={styles.empty}>
+      <EmptyState
+        icon="activity"
+        title={hasActiveRun ? 'Your first run is under way' : 'No runs yet. Start one.'}
+        message="Your routes, splits and personal bests will gather here."
+        action={startAction}
+      />
+      {!hasActiveRun && (
+        <Button
+          label="Import past runs"
+          variant="plain"
+          icon="download"
+          onPress={() => navigation.navigate('RunImport')}
+        />
+      )}
+    </View>
+  );
 
   return (
     <View style={styles.screen}>
@@ -41,32 +75,39 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
             },
             {
               label: 'Import runs',
-              subtitle: 'GPX, TCX and FIT files from other devices',
+              subtitle: 'Files and archives from other apps and devices',
               icon: 'download',
               onPress: () => navigation.navigate('RunImport'),
             },
           ]}
         />
       </TabHeader>
-      {runs.data && summary.data && bests.data ? (
-        <RecyclerList
-          ref={listRef}
-          data={runs.data}
-          keyExtractor={(run) => run.id}
-          renderItem={({ item }) => <RunRow run={item} />}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={
-            <RunListHeader
-              summary={summary.data}
-              bests={bests.data}
-              hasSavedRuns={runs.data.length > 0}
-            />
-          }
-          onEndReached={runs.loadMore}
-          contentContainerStyle={styles.content}
-        />
+      {runs.data && summary.data ? (
+        <>
+          <RecyclerList
+            ref={listRef}
+            data={runs.data}
+            keyExtractor={(run) => run.id}
+            renderItem={({ item }) => <RunRow run={item} />}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={
+              hasRuns ? (
+                <RunListHeader summary={summary.data} hasSavedRuns={runs.data.length > 0} />
+              ) : (
+                emptyState
+              )
+            }
+            onEndReached={runs.loadMore}
+            contentContainerStyle={styles.content}
+          />
+          {hasRuns && (
+            <BottomBar style={styles.footer}>
+              <Button {...startAction} size="large" />
+            </BottomBar>
+          )}
+        </>
       ) : (
-        <QueryFallback query={combineQueries([runs, summary, bests])} />
+        <QueryFallback query={combineQueries([runs, summary])} />
       )}
     </View>
   );
@@ -74,5 +115,7 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+  empty: { alignItems: 'center', paddingTop: SPACING.lg },
+  footer: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
 });

@@ -1,15 +1,16 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { runWrite, useEditor, useQueryOnce, useServices } from '@/features/core';
+import { runWrite, showLinkedTaskToast, useEditor, useQueryOnce, useServices } from '@/features/core';
 import { loadTrimPreview, trimRun, type TrimPreview } from '@/repositories/runs/runTrim';
 import { Button } from '@/shared/components/Button';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import { Text } from '@/shared/components/Text';
-import { SPACING } from '@/shared/constants/layout';
+import { RADII, SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
 import { getTrimmedMeters } from '@/shared/domain/runs/trim';
+import { createThemedStyles } from '@/shared/hooks/useTheme';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { RouteMap } from '../components/RouteMap';
@@ -19,10 +20,11 @@ import { TrimSlider } from '../components/TrimSlider';
 import { TrimSteps } from '../components/TrimSteps';
 
 const TITLE = 'Trim the end';
-const MAP_HEIGHT_FRACTION = 0.28;
+const MAP_HEIGHT_FRACTION = 0.26;
 
 function TrimEditor({ preview }: { preview: TrimPreview }) {
   const { run, route, samples, speeds, minSeconds, maxSeconds } = preview;
+  const styles = useStyles();
   const services = useServices();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const form = useForm({ defaultValues: { seconds: run.movingSeconds } });
@@ -44,18 +46,19 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
     if (seconds === run.movingSeconds) {
       return;
     }
-    await trimRun(services, run.id, seconds);
+    const linkedTask = await trimRun(services, run.id, seconds);
     showToast(isTrimmed ? `Trimmed to ${formatDuration(seconds)}` : 'The whole run is back', {
       label: 'Undo',
       onPress: () => void runWrite(() => trimRun(services, run.id, run.movingSeconds)),
     });
+    showLinkedTaskToast(services, [linkedTask]);
   }
 
   const stepProps = { seconds, minSeconds, maxSeconds, onChange: setSeconds };
   return (
     <FormScreen title={TITLE} onSave={() => editor.save(saveTrim)}>
       <RunFigures run={trimmedRun} />
-      <RouteMap route={route} run={trimmedRun} height={mapHeight} />
+      {route && (<View style={styles.map}><RouteMap route={route} run={trimmedRun} height={mapHeight} /></View>)}
       <View style={styles.controls}>
         <TrimSlider
           speeds={speeds}
@@ -92,6 +95,7 @@ export function RunTrimScreen({ route }: ScreenProps<'RunTrim'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  map: { padding: SPACING.sm, borderRadius: RADII.card, backgroundColor: colors.routeGround },
   controls: { gap: SPACING.md },
-});
+}));

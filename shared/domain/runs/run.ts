@@ -5,7 +5,9 @@ export const RUN_MODES = ['open', 'target'] as const;
 export const RUN_STATES = ['recording', 'paused', 'finished', 'saved'] as const;
 
 export const RUN_TYPES = ['run', 'walk'] as const;
+export const RUN_FEELINGS = ['hard', 'okay', 'good', 'great'] as const;
 
+export type RunFeeling = (typeof RUN_FEELINGS)[number];
 export type RunType = (typeof RUN_TYPES)[number];
 export type RunSource = (typeof RUN_SOURCES)[number];
 export type RunMode = (typeof RUN_MODES)[number];
@@ -26,6 +28,14 @@ export interface Run {
   movingSeconds: number;
   distanceMeters: number;
   state: RunState;
+  name: string | null;
+  note: string | null;
+  feeling: RunFeeling | null;
+  /** A walk is in neither the running totals nor the personal bests. */
+  runType: RunType;
+  isExcludedFromBests: boolean;
+  elevationGainMeters: number | null;
+  averageHeartRateBpm: number | null;
 }
 
 export type RunTotals = Pick<Run, 'distanceMeters' | 'movingSeconds'>;

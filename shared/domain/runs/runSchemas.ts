@@ -1,12 +1,20 @@
 import * as v from 'valibot';
 
-import { idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
+import { createOptionalTextSchema, idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
 
 import { MAX_ACCURACY_METERS } from './gpsFilter';
 import { MAX_LATITUDE, MAX_LONGITUDE } from './pointBounds';
-import { RUN_MODES, RUN_SOURCES, RUN_STATES } from './run';
+import { RUN_FEELINGS, RUN_MODES, RUN_SOURCES, RUN_STATES, RUN_TYPES } from './run';
+
+export const MAX_RUN_NAME_LENGTH = 100;
+export const MAX_RUN_NOTE_LENGTH = 5000;
+
+export const runNameSchema = createOptionalTextSchema(MAX_RUN_NAME_LENGTH);
+export const runNoteSchema = createOptionalTextSchema(MAX_RUN_NOTE_LENGTH);
 
 const nonNegativeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+const optionalMetersSchema = v.optional(v.nullable(nonNegativeSchema), null);
+const optionalBpmSchema = v.optional(v.nullable(v.pipe(nonNegativeSchema, v.gtValue(0))), null);
 const segmentIndexSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** The stored columns of a run that cannot be derived from the others. */
@@ -23,6 +31,18 @@ export const runSchema = v.object({
   movingSeconds: v.pipe(nonNegativeSchema, v.safeInteger()),
   distanceMeters: nonNegativeSchema,
   state: v.picklist(RUN_STATES),
+  name: v.optional(runNameSchema, null),
+  note: v.optional(runNoteSchema, null),
+  feeling: v.optional(v.nullable(v.picklist(RUN_FEELINGS)), null),
+  runType: v.optional(v.picklist(RUN_TYPES), 'run'),
+  isExcludedFromBests: v.optional(v.boolean(), false),
+  /** True once the user has chosen to keep this run beside one that overlaps it. */
+  isOverlapKept: v.optional(v.boolean(), false),
+  elevationGainMeters: optionalMetersSchema,
+  averageHeartRateBpm: optionalBpmSchema,
+  reportedMeters: optionalMetersSchema,
+  reportedGainMeters: optionalMetersSchema,
+  reportedHeartRateBpm: optionalBpmSchema,
 });
 
 export const runSegmentSchema = v.object({

@@ -5,8 +5,9 @@ import type { LocalDate } from '../localDate';
 import type { Units } from '../settings';
 
 import { MAX_SPEED_METERS_PER_SECOND } from './gpsFilter';
-import { MIN_SAVEABLE_METERS, MIN_SAVEABLE_SECONDS } from './saveable';
-import { METERS_PER_UNIT } from './units';
+import type { Run } from './run';
+import { formatMinDistance, MIN_SAVEABLE_METERS, MIN_SAVEABLE_SECONDS } from './saveable';
+import { METERS_PER_UNIT, toUnitDistance } from './units';
 
 const MAX_DISTANCE_UNITS = 200;
 const MAX_SECONDS = 24 * 3600;
@@ -28,21 +29,41 @@ function parseDurationText({ hours, minutes, seconds }: DurationText): number {
   return Math.round(parsePart(hours) * 3600 + parsePart(minutes) * 60 + parsePart(seconds));
 }
 
+/** Returns empty text for a part that is zero. */
+export function toDurationText(totalSeconds: number): DurationText {
+  const formatPart = (value: number) => (value === 0 ? '' : String(value));
+  return {
+    hours: formatPart(Math.floor(totalSeconds / 3600)),
+    minutes: formatPart(Math.floor(totalSeconds / 60) % 60),
+    seconds: formatPart(totalSeconds % 60),
+  };
+}
+
+/** The form shows two decimals, so an unchanged `distance` must not round the stored one. */
+function toEditedMeters(distance: number, units: Units, editedRun: Run | null): number {
+  const isUnchanged =
+    editedRun !== null &&
+    Number(toUnitDistance(editedRun.distanceMeters, units).toFixed(2)) === distance;
+  return isUnchanged ? editedRun.distanceMeters : distance * METERS_PER_UNIT[units];
+}
+
 /** The output's `distance` is in meters and its `duration` in seconds. */
-export function createTreadmillRunSchema(units: Units, today: LocalDate) {
+export function createTreadmillRunSchema(units: Units, today: LocalDate, editedRun: Run | null = null) {
+  // After westward travel, a stored date can follow `today`.
+  const lastDate = editedRun && editedRun.date > today ? editedRun.date : today;
   return v.pipe(
     v.object({
       date: v.pipe(
         localDateSchema,
         v.minValue('1971-01-01', 'Choose a date after 1970.'),
-        v.maxValue(today, 'Choose today or an earlier day.'),
+        v.maxValue(lastDate, 'Choose today or an earlier day.'),
       ),
       distance: createNumberFieldSchema(
         v.pipe(
           v.number('Enter the distance as a number, such as 5 or 7.5.'),
           v.maxValue(MAX_DISTANCE_UNITS, `Enter ${MAX_DISTANCE_UNITS} ${units} or less.`),
-          v.transform((distance) => distance * METERS_PER_UNIT[units]),
-          v.minValue(MIN_SAVEABLE_METERS, `A run needs at least ${MIN_SAVEABLE_METERS} m.`),
+          v.transform((distance) => toEditedMeters(distance, units, editedRun)),
+          v.minValue(MIN_SAVEABLE_METERS, `A run needs at least ${formatMinDistance(units)}.`),
         ),
       ),
       duration: v.pipe(
@@ -58,7 +79,7 @@ export function createTreadmillRunSchema(units: Units, today: LocalDate) {
         ({ distance, duration }) => distance <= duration * MAX_SPEED_METERS_PER_SECOND,
         'That’s faster than anyone runs. Check the distance and the time.',
       ),
-      ['duration'],
+      ['distance'],
     ),
   );
 }

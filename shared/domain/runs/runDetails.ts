@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+import { localDateSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
+import { MS_PER_DAY, MS_PER_MINUTE, toEpochDay } from '@/shared/domain/localDate';
+import type { LocalDateTime } from '@/shared/domain/timeZone';
+
+import { RUN_FEELINGS, RUN_TYPES } from './run';
+import { runNameSchema, runNoteSchema } from './runSchemas';
+
+export type RunDetailsInput = v.InferInput<ReturnType<typeof createRunDetailsSchema>>;
+
+/**
+ * What the user can change about any run. A corrected local `start` becomes a UTC offset, so the
+ * recorded instants stay and the run's file is still recognized as a duplicate.
+ */
+export function createRunDetailsSchema(startedAt: number) {
+  const toUtcOffsetMinutes = ({ date, minuteOfDay }: LocalDateTime) =>
+    (toEpochDay(date) * MS_PER_DAY) / MS_PER_MINUTE +
+    minuteOfDay -
+    Math.floor(startedAt / MS_PER_MINUTE);
+  return v.object({
+    name: runNameSchema,
+    note: runNoteSchema,
+    feeling: v.nullable(v.picklist(RUN_FEELINGS)),
+    runType: v.picklist(RUN_TYPES),
+    isExcludedFromBests: v.boolean(),
+    start: v.pipe(
+      v.object({ date: localDateSchema, minuteOfDay: v.number() }),
+      v.transform(toUtcOffsetMinutes),
+      v.check(
+        (minutes) => v.is(utcOffsetMinutesSchema, minutes),
+        'No time zone is that far from the time in the file. Check the date.',
+      ),
+    ),
+  });
+}
