@@ -1,8 +1,14 @@
+import { createContext, use } from 'react';
+
+import { getTint } from '@/shared/constants/colors';
 import { RADII, TARGET_SIZE } from '@/shared/constants/layout';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** True within a header on `routeGround`, where every button is translucent white. */
+export const RouteGroundContext = createContext(false);
 
 interface IconButtonProps {
   icon: IconName;
@@ -20,14 +26,15 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps) {
   const styles = useStyles();
+  const isOnRoute = use(RouteGroundContext);
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, isOnRoute ? styles.onRoute : styles[variant]]}
     >
-      <Icon name={icon} color={variant === 'primary' ? 'onAccent' : 'text'} />
+      <Icon name={icon} color={isOnRoute || variant === 'primary' ? 'onAccent' : 'text'} />
     </Touchable>
   );
 }
@@ -43,4 +50,5 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.accentFill },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   plain: {},
+  onRoute: { backgroundColor: getTint(colors.onImage) },
 }));

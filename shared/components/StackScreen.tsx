@@ -1,18 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { useTheme } from '@/shared/hooks/useTheme';
 
 import { BottomBar } from './BottomBar';
-import { IconButton } from './IconButton';
+import { IconButton, RouteGroundContext } from './IconButton';
 import { Text } from './Text';
 
 interface StackScreenProps {
   title: string;
   /** Shows Close instead of Back. */
   isModal?: boolean;
+  /** Draws the header in white on `routeGround`, which the route below it continues. */
+  isAboveRoute?: boolean;
   /** Controls at the right of the header. */
   actions?: ReactNode;
   /** Controls that stay at the bottom of the screen. */
@@ -21,13 +25,20 @@ interface StackScreenProps {
   children: ReactNode;
 }
 
+/** A covered screen stays mounted, and must not set the style of the status bar. */
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 /** The frame of a screen above the tabs. Keeps its content inside the safe area. */
-export function StackScreen({ title, isModal, actions, footer, children }: StackScreenProps) {
+export function StackScreen(props: StackScreenProps) {
+  const { title, isModal, isAboveRoute = false, actions, footer, children } = props;
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+{isAboveRoute && <LightStatusBar />}<RouteGroundContext value={isAboveRoute}><View style={[styles.header, { paddingTop: insets.top + SPACING.sm }, isAboveRoute && { backgroundColor: colors.routeGround }]}>
         <View style={styles.side}>
           <IconButton
             icon={isModal ? 'x' : 'arrow-left'}
@@ -38,6 +49,7 @@ export function StackScreen({ title, isModal, actions, footer, children }: Stack
         <Text
           role="heading"
           variant="subheading"
+          color={isAboveRoute ? 'onImage' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.4}
@@ -46,7 +58,7 @@ export function StackScreen({ title, isModal, actions, footer, children }: Stack
           {title}
         </Text>
         <View style={[styles.side, styles.actions]}>{actions}</View>
-      </View>
+      </View></RouteGroundContext>
       <View style={styles.screen}>{children}</View>
       {footer ? <BottomBar style={styles.footer}>{footer}</BottomBar> : null}
     </View>
@@ -60,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: SPACING.sm,
+    paddingBottom: SPACING.sm,
   },
   side: { minWidth: TARGET_SIZE + SPACING.xxl, flexDirection: 'row', gap: SPACING.sm },
   actions: { justifyContent: 'flex-end' },

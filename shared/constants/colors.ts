@@ -25,6 +25,9 @@ const LIGHT_COLORS = {
   /** Text and its backing gradient over a photo. Equal in both schemes. */
   onImage: WHITE,
   imageScrim: '#050A08',
+  /** The gradient behind a route. Equal in both schemes. */
+  routeGround: '#18302A',
+  routeGroundEnd: '#1F4336',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -52,6 +55,19 @@ export const COLORS: Record<ColorScheme, Colors> = {
     toast: '#323239',
   },
 };
+
+/** A route's colours on `routeGround`, from its slowest pace to its fastest, darker to lighter. */
+export const ROUTE_PACE_COLORS = [
+  '#2FBF94',
+  '#3ECB8C',
+  '#52D683',
+  '#6EDE79',
+  '#8EE470',
+  '#AEE96A',
+  '#CBED68',
+  '#E4F06E',
+  '#FAF27C',
+] as const;
 
 /** Colours of life areas, categories and icon tiles. A record stores the `light` value. */
 export const PALETTE = {

@@ -16,7 +16,7 @@ function defineStyle(fontSize: number, lineHeight: number, weight: FontWeight) {
 
 export const TEXT_STYLES = {
   hero: { ...defineStyle(112, 124, 'bold'), letterSpacing: -3 },
-  figure: { ...defineStyle(56, 64, 'bold'), letterSpacing: -1.5 },
+  figure: { ...defineStyle(56, 64, 'bold'), letterSpacing: 0.5 },
   display: { ...defineStyle(34, 42, 'bold'), letterSpacing: -0.6 },
   title: defineStyle(24, 31, 'semibold'),
   heading: defineStyle(20, 27, 'semibold'),

@@ -8,6 +8,7 @@ export const settingsSchema = v.object({
   spokenSplits: v.boolean(),
   appearance: v.picklist(['system', 'light', 'dark']),
   lastExportAt: v.nullable(instantSchema),
+  weeklyGoalMeters: v.optional(v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0))), null),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -19,4 +20,5 @@ export const DEFAULT_SETTINGS: Settings = {
   spokenSplits: false,
   appearance: 'system',
   lastExportAt: null,
+  weeklyGoalMeters: null,
 };
