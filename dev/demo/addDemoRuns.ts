@@ -1,5 +1,6 @@
 import { createCompletedRun } from '@/dev/routes/createCompletedRun';
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
+import { createSyntheticSamples } from '@/dev/routes/createSyntheticSamples';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import type { Services } from '@/services/createServices';
 import { addDays } from '@/shared/domain/localDate';
@@ -27,6 +28,12 @@ const DEMO_RUNS: DemoRun[] = [
   [30, 428, 4860, 1612, 'file'],
 ];
 
+/** By `daysAgo`. */
+const DEMO_TEXTS: Record<number, { name: string; note?: string }> = {
+  5: { name: 'River loop', note: 'Left knee tight after 9 km. Lovely light on the water.' },
+  12: { name: 'Half marathon rehearsal along the canal' },
+};
+
 const SAMPLING_INTERVAL_SECONDS = 4;
 const MIN_PAUSED_RUN_METERS = 15_000;
 const PAUSE_MS = 150_000;
@@ -52,15 +59,15 @@ export async function addDemoRuns(services: Services): Promise<void> {
       intervalSeconds: SAMPLING_INTERVAL_SECONDS,
       seed: daysAgo,
     });
-    await insertCompletedRun(
-      services,
-      createCompletedRun(distanceMeters < MIN_PAUSED_RUN_METERS ? points : addPause(points), {
-        // An id that derives from the date makes a second load a duplicate.
-        id: `${date.replaceAll('-', '')}-0000-4000-8000-000000000000`,
-        source,
-        utcOffsetMinutes: getUtcOffsetMinutes(startedAt, timeZone),
-        ...(source === 'manual' && { points: [], distanceMeters }),
-      }),
-    );
+    const run = createCompletedRun(distanceMeters < MIN_PAUSED_RUN_METERS ? points : addPause(points), {
+      // An id that derives from the date makes a second load a duplicate.
+      id: `${date.replaceAll('-', '')}-0000-4000-8000-000000000000`,
+      source,
+      utcOffsetMinutes: getUtcOffsetMinutes(startedAt, timeZone),
+      ...(source === 'manual' && { points: [], distanceMeters }),
+      ...DEMO_TEXTS[daysAgo],
+    });
+    const hasSamples = source === 'file' || daysAgo in DEMO_TEXTS;
+    await insertCompletedRun(services, hasSamples ? { ...run, samples: createSyntheticSamples(run) } : run);
   }
 }

@@ -1,9 +1,12 @@
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
+import { createSyntheticSamples } from '@/dev/routes/createSyntheticSamples';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 
 import { pickTime, spreadDates, type GeneratorContext } from './generatorContext';
 
 const MARATHON_METERS = 42_300;
+/** One in this many runs, beginning with the marathon, has a name and a sports watch's samples. */
+const RUNS_PER_SAMPLED_RUN = 4;
 
 /** With these distances and paces, 1,500 runs have just over 2 million points. */
 const SAMPLE_INTERVAL_SECONDS = 1.8;
@@ -22,13 +25,15 @@ export async function generateRuns(context: GeneratorContext, sparsity: number):
       startedAt,
     });
     const endedAt = points.at(-1)?.t ?? startedAt;
+    const track = { segments: [{ segment: 0, startedAt, endedAt }], points };
+    const hasSamples = index % RUNS_PER_SAMPLED_RUN === 0;
     await insertCompletedRun(services, {
       source: random.pickItem(['phone', 'watch'] as const),
       startedAt,
       endedAt,
       utcOffsetMinutes,
-      segments: [{ segment: 0, startedAt, endedAt }],
-      points,
+      ...track,
+      ...(hasSamples && { name: `Park loop ${index + 1}`, samples: createSyntheticSamples(track) }),
     });
   }
 }
