@@ -15,7 +15,7 @@ import { deleteRun, saveRun } from '@/repositories/runs/runWrites';
 import { addDays, getPeriodRange, MS_PER_DAY } from '@/shared/domain/localDate';
 import { applyUtcOffset, getToday } from '@/shared/domain/timeZone';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 import { MARATHON_BUDGET_MS, RUN_SIZES, type RunSize } from './runSizes';
 
 const PROGRESS_PERIODS = ['week', 'month', 'year', 'allTime'] as const;
@@ -66,6 +66,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
     {
       name: `loadTrimPreview${nameSuffix}`,
       kind: 'read',
+      budgetMs: MARATHON_BUDGET_MS,
       async prepare(services) {
         const runId = await insertRun(services, distanceMeters);
         return () => loadTrimPreview(services, runId);
@@ -73,7 +74,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
     },
     {
       name: `trimRun${nameSuffix}`,
-      kind: 'write',
+      ...RARE_WRITE,
       async prepare(services) {
         const runId = await insertRun(services, distanceMeters);
         return () => trimRun(services, runId, trimSeconds);
@@ -100,7 +101,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
     },
     {
       name: `insertCompletedRun${nameSuffix}`,
-      kind: 'write',
+      ...RARE_WRITE,
       prepare(services) {
         const run = createRun(services, distanceMeters);
         return () => insertCompletedRun(services, run);
@@ -184,7 +185,6 @@ export const RUN_OPERATIONS: Operation[] = [
   },
   {
     name: 'mergeImportedRun',
-    kind: 'write',
     ...RARE_WRITE,
     async prepare(services) {
       const run = createRun(services, 2 * SHORT_RUN_METERS);

@@ -36,6 +36,17 @@ describe('loadRunPage', () => {
     expect([...firstPage, ...secondPage]).toEqual(await listRuns(services));
   });
 
+  it('lists the runs of a range by their local date', async () => {
+    const services = await createTestServices();
+    await addRuns(services, ['2026-12-31T12:00Z', '2027-01-05T07:00Z']);
+    await addSavedRun(services, { legs, start: '2027-01-01T00:30+13:00', utcOffsetMinutes: 780 });
+    const range = { startDate: '2027-01-01', endDate: '2027-01-04' };
+
+    const runs = await loadRunPage(services, { after: null, limit: 10 }, range);
+
+    expect(runs.map((run) => run.date)).toEqual(['2027-01-01']);
+  });
+
   it('shows a run from Tokyo at its own time in Los Angeles', async () => {
     const services = await createTestServices({
       time: '2027-06-08T12:00Z',
@@ -51,14 +62,14 @@ describe('loadRunPage', () => {
 });
 
 describe('loadRunTabSummary', () => {
-  it('totals the week from Monday to Sunday', async () => {
+  it('totals twelve weeks from Monday to Sunday', async () => {
     const services = await createTestServices();
     await addRuns(services, ['2027-01-03T23:50Z', '2027-01-04T00:10Z', '2027-01-10T07:00Z']);
 
-    const { weekDays } = await loadRunTabSummary(services, '2027-01-10');
+    const { weeks } = await loadRunTabSummary(services, '2027-01-10');
 
-    expect(weekDays.map((day) => Math.round(day.distanceMeters))).toEqual([
-      1000, 0, 0, 0, 0, 0, 1000,
+    expect(weeks.map((week) => Math.round(week.distanceMeters))).toEqual([
+      0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1000, 2000,
     ]);
   });
 
@@ -93,7 +104,7 @@ describe('the queries of the Run tab', () => {
     const results = Promise.all([
       listRuns(services),
       loadRunTabSummary(services, '2027-01-11'),
-      loadPersonalBests(services),
+      loadPersonalBests(services, null),
     ]);
 
     await expect(results).resolves.toHaveLength(3);

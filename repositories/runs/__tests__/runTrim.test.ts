@@ -65,7 +65,7 @@ describe('trimRun', () => {
     const services = await createTestServices();
     const { id } = await addSavedRun(services);
 
-    await expect(trimRun(services, id, 59)).rejects.toThrow('at least 100 m and 60 seconds');
+    await expect(trimRun(services, id, 59)).rejects.toThrow('too short to save');
     expect(await listRuns(services)).toMatchObject([{ movingSeconds: 1500 }]);
   });
 
@@ -74,7 +74,7 @@ describe('trimRun', () => {
     const { points } = createRun();
     const { id } = await addSavedRun(services, { points: points.slice(90) });
 
-    await expect(trimRun(services, id, 60)).rejects.toThrow('at least 100 m and 60 seconds');
+    await expect(trimRun(services, id, 60)).rejects.toThrow('too short to save');
   });
 });
 

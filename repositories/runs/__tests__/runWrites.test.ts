@@ -48,7 +48,7 @@ describe('saveRun', () => {
     });
 
     await expect(saveRun(services, id)).rejects.toThrow(
-      'A run needs at least 100 m and 60 seconds to be saved.',
+      'This run is too short to save.',
     );
   });
 });
