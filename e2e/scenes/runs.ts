@@ -1,4 +1,5 @@
 import {
+  addWeeklyRuns,
   choosePhoto,
   createPhoto,
   denyPhotos,
@@ -47,9 +48,10 @@ export const RUN_SCENES = {
     await app.tapDialogButton('Cancel');
     await app.tapButton('Back');
     await app.updateSettings({ units: 'mi' });
+    await app.tapButton('Personal bests');
     await app.tapButton(/^Best Half marathon/);
     await capture('longRunInMiles');
-    await app.getText('Half marathon').scrollIntoViewIfNeeded();
+    await app.getText('Fastest stretches').scrollIntoViewIfNeeded();
     await capture('fastestStretches');
   },
 

@@ -46,6 +46,18 @@ export async function addTreadmillRun(app, distance, minutes) {
   await app.tapButton('Save');
 }
 
+/** Stores two runs a week, without routes, for about three years before the demo data. */
+export function addWeeklyRuns(app) {
+  const lastStart = Date.parse('2026-12-19T07:00Z');
+  return runSql(
+    app,
+    `WITH RECURSIVE counter (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM counter WHERE n < 300)
+     INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
+     SELECT n, 'manual', 'open', ${lastStart} - n * 302400000, ${lastStart} - n * 302400000, 0, 'saved',
+       2000 + n * n % 7 * 500, 6000 + n * n % 7 * 1500 FROM counter`,
+  );
+}
+
 export function runSql(app, ...statements) {
   return app.page.evaluate(async (sqlTexts) => {
     const { database } = await globalThis.devTools.loadServices();
@@ -92,12 +104,12 @@ export function getPixel(png, x, y) {
   return [...png.data.subarray(offset, offset + 3)];
 }
 
-/** Counts the pixels of the overlay's white text and route within a rectangle. */
-export function countWhitePixels(png, [left, top, right, bottom]) {
+/** Counts the pixels of the overlay's text and route within a rectangle. */
+export function countBrightPixels(png, [left, top, right, bottom]) {
   let count = 0;
   for (let y = top; y < bottom; y += 1) {
     for (let x = left; x < right; x += 1) {
-      count += Number(getPixel(png, x, y).every((channel) => channel > 240));
+      count += Number(getPixel(png, x, y)[1] > 185);
     }
   }
   return count;

@@ -2,17 +2,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import type { RunDetail } from '@/repositories/runs/runDetail';
 import { COLORS } from '@/shared/constants/colors';
 import { FONTS, type FontWeight } from '@/shared/constants/typography';
-import { fitRoute, toPathData, type RouteShape } from '@/shared/domain/runs/routeShape';
-import type { Run } from '@/shared/domain/runs/run';
+import { fitRoute } from '@/shared/domain/runs/routeShape';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { useRunFigures } from '../hooks/useRunFigures';
+import { getClimbFigure } from '../runText';
 import { OVERLAY_HEIGHT } from '../shareLayout';
-import { RouteLine } from './RouteLine';
+import { PaceRoute } from './PaceRoute';
 
 const PADDING = 24;
+const FIGURE_GAP = 16;
 const SCRIM_OVERHANG = 130;
 const ROUTE_BOX = { width: 92, height: 92, padding: 3 };
 const { onImage, imageScrim } = COLORS.dark;
@@ -27,18 +29,26 @@ const SCRIM_COLORS = [
 ] as const;
 const SCRIM_LOCATIONS = [0, 0.12, 0.32, 0.5, 0.68, 0.88, 1] as const;
 
+/** The image omits a `route`, name or climb that is null. */
+export type ShareContent = Pick<RunDetail, 'run' | 'route' | 'profile'>;
+
 interface ShareOverlayProps {
-  run: Run;
-  /** Null omits the route. */
-  route: RouteShape | null;
+  content: ShareContent;
   /** Points per layout unit. */
   scale: number;
 }
 
 /** The statistics on the share image. The image is the same at every system text size. */
-export function ShareOverlay({ run, route, scale }: ShareOverlayProps) {
+export function ShareOverlay({ content: { run, route, profile }, scale }: ShareOverlayProps) {
   const { formatter } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
+  const climb = run.elevationGainMeters !== null && getClimbFigure(run.elevationGainMeters, units, formatter);
+  const figures = [
+    { label: 'Time', text: duration },
+    { label: 'Pace', text: `${pace} /${units}` },
+    ...(climb ? [{ label: climb.label, text: `${climb.value} ${climb.unit}` }] : []),
+  ];
+  const heading = run.name === null ? formatter.formatDate(run.date, 'long') : `${run.name} · ${formatter.formatDate(run.date, 'dayMonthShort')}`;
 
   function renderText(text: string, fontSize: number, weight: FontWeight) {
     const style = {
@@ -48,7 +58,7 @@ export function ShareOverlay({ run, route, scale }: ShareOverlayProps) {
       lineHeight: fontSize * scale * 1.2,
     };
     return (
-      <Text allowFontScaling={false} style={style}>
+      <Text allowFontScaling={false} numberOfLines={1} style={style}>
         {text}
       </Text>
     );
@@ -61,23 +71,21 @@ export function ShareOverlay({ run, route, scale }: ShareOverlayProps) {
         locations={SCRIM_LOCATIONS}
         style={[styles.scrim, { top: -SCRIM_OVERHANG * scale, bottom: -SCRIM_OVERHANG * scale }]}
       />
-      <View style={styles.column}>
+      <View style={[styles.column, styles.figures]}>
         <View>
-          {renderText(formatter.formatDate(run.date, 'long'), 13, 'medium')}
+          {renderText(heading, 13, 'medium')}
           <View style={[styles.row, { gap: 6 * scale }]}>
             {renderText(distance, 54, 'bold')}
             {renderText(units, 18, 'medium')}
           </View>
         </View>
-        <View style={[styles.row, { gap: PADDING * scale }]}>
-          <View>
-            {renderText(duration, 21, 'semibold')}
-            {renderText('Time', 13, 'regular')}
-          </View>
-          <View>
-            {renderText(`${pace} /${units}`, 21, 'semibold')}
-            {renderText('Pace', 13, 'regular')}
-          </View>
+        <View style={[styles.row, { gap: FIGURE_GAP * scale }]}>
+          {figures.map(({ label, text }) => (
+            <View key={label}>
+              {renderText(text, climb ? 18 : 21, 'semibold')}
+              {renderText(label, 13, 'regular')}
+            </View>
+          ))}
         </View>
       </View>
       <View style={[styles.column, styles.side]}>
@@ -87,11 +95,7 @@ export function ShareOverlay({ run, route, scale }: ShareOverlayProps) {
           viewBox={`0 0 ${ROUTE_BOX.width} ${ROUTE_BOX.height}`}
         >
           {route && (
-            <RouteLine
-              d={toPathData(fitRoute(route, ROUTE_BOX))}
-              stroke={onImage}
-              strokeWidth={2.5}
-            />
+            <PaceRoute lines={fitRoute(route, ROUTE_BOX)} profile={profile} strokeWidth={3} />
           )}
         </Svg>
         {renderText('Daystride', 13, 'semibold')}
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   overlay: { flexDirection: 'row', justifyContent: 'space-between' },
   scrim: { position: 'absolute', left: 0, right: 0 },
   column: { justifyContent: 'space-between' },
+  figures: { flex: 1 },
   side: { alignItems: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'baseline' },
 });

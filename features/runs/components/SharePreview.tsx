@@ -1,22 +1,15 @@
-import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Landscape } from '@/shared/components/Landscape';
 import { COLORS } from '@/shared/constants/colors';
 import { RADII } from '@/shared/constants/layout';
-import { SPRING } from '@/shared/constants/motion';
-import type { RouteShape } from '@/shared/domain/runs/routeShape';
-import type { Run } from '@/shared/domain/runs/run';
 import { ColorSchemeContext } from '@/shared/hooks/useTheme';
 
+import type { useOverlayPosition } from '../hooks/useOverlayPosition';
 import { useRunFigures } from '../hooks/useRunFigures';
 import { getRunTimeOfDay } from '../runText';
 import {
@@ -27,23 +20,19 @@ import {
   OVERLAY_HEIGHT,
   OVERLAY_TOPS,
   SHARE_IMAGE_PIXELS,
-  type OverlayPosition,
 } from '../shareLayout';
-import { ShareOverlay } from './ShareOverlay';
+import { ShareOverlay, type ShareContent } from './ShareOverlay';
 
 const DRAG_THRESHOLD = 4;
 /** A flick snaps to where the overlay would be after this time. */
 const MOMENTUM_SECONDS = 0.08;
-const SNAP_SPRING = { ...SPRING, overshootClamping: true };
 
 interface SharePreviewProps {
   /** Receives the view to capture. */
   canvasRef: Ref<ComponentRef<typeof View>>;
-  run: Run;
-  route: RouteShape | null;
+  content: ShareContent;
   width: number;
-  position: OverlayPosition;
-  onPositionChange: (position: OverlayPosition) => void;
+  overlay: ReturnType<typeof useOverlayPosition>;
   /** The photo, which covers the plain background. */
   children: ReactNode;
 }
@@ -53,16 +42,13 @@ interface SharePreviewProps {
  * canvas is laid out at the export's size in pixels and a parent scales it to `width`.
  */
 export function SharePreview(props: SharePreviewProps) {
-  const { canvasRef, run, route, width, position, onPositionChange, children } = props;
+  const { canvasRef, content, width, overlay, children } = props;
+  const { run, route } = content;
+  const { position, top: overlayTop, moveOverlay } = overlay;
   const { distance, duration, pace, units } = useRunFigures(run);
   const previewScale = width / CANVAS_WIDTH;
   const canvasScale = SHARE_IMAGE_PIXELS.width / PixelRatio.get() / CANVAS_WIDTH;
   const canvasSize = { width: CANVAS_WIDTH * canvasScale, height: CANVAS_HEIGHT * canvasScale };
-  const overlayTop = useSharedValue(OVERLAY_TOPS[position]);
-
-  useEffect(() => {
-    overlayTop.set(withSpring(OVERLAY_TOPS[position], SNAP_SPRING));
-  }, [overlayTop, position]);
 
   const pan = usePanGesture({
     activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
@@ -75,8 +61,7 @@ export function SharePreview(props: SharePreviewProps) {
       'worklet';
       const momentum = (velocityY * MOMENTUM_SECONDS) / previewScale;
       const nearestPosition = getNearestPosition(overlayTop.get() + momentum);
-      overlayTop.set(withSpring(OVERLAY_TOPS[nearestPosition], SNAP_SPRING));
-      scheduleOnRN(onPositionChange, nearestPosition);
+      scheduleOnRN(moveOverlay, nearestPosition);
     },
   });
   const overlayStyle = useAnimatedStyle(() => ({
@@ -86,13 +71,14 @@ export function SharePreview(props: SharePreviewProps) {
     top: OVERLAY_TOPS[position] * previewScale,
     height: OVERLAY_HEIGHT * previewScale,
   };
+  const extras = [route && 'route', run.name && 'name', run.elevationGainMeters !== null && 'climb'].filter((extra) => typeof extra === 'string');
   const summary = `${distance} ${units} in ${duration} at ${pace} /${units}`;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Share image: ${summary}${route ? ', with the route' : ''}`}
+      aria-label={`Share image: ${summary}${extras.map((extra) => `, with the ${extra}`).join('')}`}
       style={[styles.preview, { width, height: CANVAS_HEIGHT * previewScale }]}
     >
       <View style={[styles.scaler, { transform: [{ scale: previewScale / canvasScale }] }]}>
@@ -102,7 +88,7 @@ export function SharePreview(props: SharePreviewProps) {
           </ColorSchemeContext>
           {children}
           <Animated.View style={overlayStyle}>
-            <ShareOverlay run={run} route={route} scale={canvasScale} />
+            <ShareOverlay content={content} scale={canvasScale} />
           </Animated.View>
         </View>
       </View>

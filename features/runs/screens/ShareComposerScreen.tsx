@@ -14,18 +14,19 @@ import type { ScreenProps } from '@/shared/types/navigation';
 
 import { RunFallback } from '../components/RunFallback';
 import { SharePreview } from '../components/SharePreview';
+import { useOverlayPosition } from '../hooks/useOverlayPosition';
 import { useSharePhoto } from '../hooks/useSharePhoto';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   SHARE_IMAGE_PIXELS,
-  type OverlayPosition,
 } from '../shareLayout';
 
 const TITLE = 'Share image';
 const EXPORT_FAILURE_MESSAGE = 'The image couldn’t be shared. Try again.';
-/** Leaves the controls in view on a short phone. */
 const MAX_PREVIEW_HEIGHT_FRACTION = 0.515;
+/** The header, the footer and the two rows of controls, which stay in view on a short phone. */
+const RESERVED_HEIGHT = 296;
 
 const POSITION_OPTIONS = [
   { value: 'top', label: 'Top' },
@@ -38,23 +39,32 @@ const PHOTO_MESSAGES = {
   unreadable: 'That photo couldn’t be opened, so this uses the plain background. Try another.',
 };
 
-function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
+function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail }) {
   const { viewCapture, fileSharing } = useServices().adapters;
   const runExclusiveWrite = useExclusiveWrite();
   const window = useWindowDimensions();
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
-  const [position, setPosition] = useState<OverlayPosition>('bottom');
+  const overlay = useOverlayPosition();
+  const [isNameShown, setIsNameShown] = useState(false);
+  const [isClimbShown, setIsClimbShown] = useState(false);
   const [isRouteShown, setIsRouteShown] = useState(false);
   const { photo, pickPhoto, removePhoto, handleLoad, handleError } = useSharePhoto();
   const hasPhoto = 'uri' in photo;
+  const content = {
+    run: { ...run, name: isNameShown ? run.name : null, elevationGainMeters: isClimbShown ? run.elevationGainMeters : null },
+    route: isRouteShown ? route : null,
+    profile,
+  };
+  const maxPreviewHeight = Math.min(window.height * MAX_PREVIEW_HEIGHT_FRACTION, window.height - RESERVED_HEIGHT);
   const maxPreviewWidth = Math.min(
     window.width - 2 * SCREEN_GUTTER,
-    (window.height * MAX_PREVIEW_HEIGHT_FRACTION * CANVAS_WIDTH) / CANVAS_HEIGHT,
+    (maxPreviewHeight * CANVAS_WIDTH) / CANVAS_HEIGHT,
   );
   // A multiple of 4 gives the 4:5 preview whole-point edges, so no seam shows beside the photo.
   const previewWidth = 4 * Math.floor(maxPreviewWidth / 4);
 
   async function shareImage() {
+    await overlay.finishMove();
     if (!canvasRef.current) {
       throw new Error('canvasRef must be mounted before the capture');
     }
@@ -88,11 +98,9 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
       <ScrollContent style={styles.content}>
         <SharePreview
           canvasRef={canvasRef}
-          run={run}
-          route={isRouteShown ? route : null}
+          content={content}
           width={previewWidth}
-          position={position}
-          onPositionChange={setPosition}
+          overlay={overlay}
         >
           {hasPhoto && (
             <Image
@@ -110,8 +118,8 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
         <SegmentedControl
           accessibilityLabel="Position of the statistics"
           options={POSITION_OPTIONS}
-          value={position}
-          onChange={setPosition}
+          value={overlay.position}
+          onChange={overlay.moveOverlay}
         />
         <View style={styles.backgrounds}>
           <Button
@@ -136,6 +144,8 @@ function ShareComposer({ detail: { run, route } }: { detail: RunDetail }) {
             onChange={setIsRouteShown}
           />
         )}
+        {run.name !== null && <SwitchRow title="Show the name" isOn={isNameShown} onChange={setIsNameShown} />}
+        {run.elevationGainMeters !== null && <SwitchRow title="Show the climb" isOn={isClimbShown} onChange={setIsClimbShown} />}
       </ScrollContent>
     </StackScreen>
   );
