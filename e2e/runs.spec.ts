@@ -85,7 +85,9 @@ test.describe('Run tab', () => {
     await expect(app.getControl('group', 'This week, 7.5 km')).toBeVisible();
   });
 
-  test('edits a treadmill run, and clears the error once the time is corrected', async ({ app }) => {
+  test('edits a treadmill run, and clears the error once the time is corrected', async ({
+    app,
+  }) => {
     await app.openTab('Run');
     await addTreadmillRun(app, '5', '25');
     await app.tapButton(/^5\.00 km/);

@@ -59,15 +59,21 @@ export async function addDemoRuns(services: Services): Promise<void> {
       intervalSeconds: SAMPLING_INTERVAL_SECONDS,
       seed: daysAgo,
     });
-    const run = createCompletedRun(distanceMeters < MIN_PAUSED_RUN_METERS ? points : addPause(points), {
-      // An id that derives from the date makes a second load a duplicate.
-      id: `${date.replaceAll('-', '')}-0000-4000-8000-000000000000`,
-      source,
-      utcOffsetMinutes: getUtcOffsetMinutes(startedAt, timeZone),
-      ...(source === 'manual' && { points: [], distanceMeters }),
-      ...DEMO_TEXTS[daysAgo],
-    });
+    const run = createCompletedRun(
+      distanceMeters < MIN_PAUSED_RUN_METERS ? points : addPause(points),
+      {
+        // An id that derives from the date makes a second load a duplicate.
+        id: `${date.replaceAll('-', '')}-0000-4000-8000-000000000000`,
+        source,
+        utcOffsetMinutes: getUtcOffsetMinutes(startedAt, timeZone),
+        ...(source === 'manual' && { points: [], distanceMeters }),
+        ...DEMO_TEXTS[daysAgo],
+      },
+    );
     const hasSamples = source === 'file' || daysAgo in DEMO_TEXTS;
-    await insertCompletedRun(services, hasSamples ? { ...run, samples: createSyntheticSamples(run) } : run);
+    await insertCompletedRun(
+      services,
+      hasSamples ? { ...run, samples: createSyntheticSamples(run) } : run,
+    );
   }
 }

@@ -6,7 +6,12 @@ import { addTreadmillRun } from '@/repositories/runs/addTreadmillRun';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { loadPersonalBests } from '@/repositories/runs/personalBests';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
-import { loadRun, setRunFeeling, updateRunDetails, updateTypedRun } from '@/repositories/runs/runEdits';
+import {
+  loadRun,
+  setRunFeeling,
+  updateRunDetails,
+  updateTypedRun,
+} from '@/repositories/runs/runEdits';
 import { loadRunPage, loadRunTabSummary } from '@/repositories/runs/runList';
 import { keepOverlappingRuns } from '@/repositories/runs/runOverlaps';
 import { loadRunProgress } from '@/repositories/runs/runTotals';
@@ -57,7 +62,11 @@ function getPastDate({ clock }: TestServices) {
 }
 
 function createTreadmillInput({ clock }: TestServices) {
-  return { date: getToday(clock), distance: '5', duration: { hours: '', minutes: '30', seconds: '' } };
+  return {
+    date: getToday(clock),
+    distance: '5',
+    duration: { hours: '', minutes: '30', seconds: '' },
+  };
 }
 
 function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operation[] {
@@ -134,7 +143,8 @@ export const RUN_OPERATIONS: Operation[] = [
     name: 'loadPersonalBestsOfYear',
     kind: 'read',
     isBounded: false,
-    prepare: (services) => () => loadPersonalBests(services, getPeriodRange(getPastDate(services), 'year')),
+    prepare: (services) => () =>
+      loadPersonalBests(services, getPeriodRange(getPastDate(services), 'year')),
   },
   ...PROGRESS_PERIODS.map((period): Operation => ({
     name: `loadRunProgress (${period})`,
@@ -146,7 +156,11 @@ export const RUN_OPERATIONS: Operation[] = [
     name: 'loadRunPageOfMonth',
     kind: 'read',
     prepare: (services) => () =>
-      loadRunPage(services, { after: null, limit: PAGE_SIZE }, getPeriodRange(getPastDate(services), 'month')),
+      loadRunPage(
+        services,
+        { after: null, limit: PAGE_SIZE },
+        getPeriodRange(getPastDate(services), 'month'),
+      ),
   },
   {
     name: 'loadRun',
@@ -162,7 +176,14 @@ export const RUN_OPERATIONS: Operation[] = [
     async prepare(services) {
       const run = createRun(services, SHORT_RUN_METERS);
       await insertCompletedRun(services, run);
-      const input = { name: 'River loop', note: 'Windy', feeling: 'good', runType: 'walk', isExcludedFromBests: true, start: applyUtcOffset(run.startedAt, 60) } as const;
+      const input = {
+        name: 'River loop',
+        note: 'Windy',
+        feeling: 'good',
+        runType: 'walk',
+        isExcludedFromBests: true,
+        start: applyUtcOffset(run.startedAt, 60),
+      } as const;
       return () => updateRunDetails(services, run.id, input);
     },
   },
@@ -189,7 +210,9 @@ export const RUN_OPERATIONS: Operation[] = [
     async prepare(services) {
       const run = createRun(services, 2 * SHORT_RUN_METERS);
       // An earlier measurement left this run with its samples.
-      await services.database.write(['runs'], (transaction) => transaction.run('DELETE FROM Run WHERE startedAt = ?', [run.startedAt]));
+      await services.database.write(['runs'], (transaction) =>
+        transaction.run('DELETE FROM Run WHERE startedAt = ?', [run.startedAt]),
+      );
       await insertCompletedRun(services, { ...run, source: 'file', samples: [] });
       return () => insertCompletedRun(services, { ...run, id: undefined, source: 'file' });
     },

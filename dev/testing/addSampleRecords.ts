@@ -42,7 +42,9 @@ export async function addSampleRun(
     endedAt,
     utcOffsetMinutes: 60,
     segments: [{ segment: 0, startedAt, endedAt }],
-    points,
+    points: points.map((point, index) => ({ ...point, altitudeMeters: 20 + index })),
+    name: 'Río "loop"',
+    averageHeartRateBpm: 151,
   });
   return id;
 }

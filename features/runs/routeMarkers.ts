@@ -34,11 +34,16 @@ export function sliceRoute(
   endMeters: number,
 ): RouteVertex[][] {
   return lines.flatMap((line) => {
-    const [first, last] = [interpolateVertex(line, startMeters), interpolateVertex(line, endMeters)];
+    const [first, last] = [
+      interpolateVertex(line, startMeters),
+      interpolateVertex(line, endMeters),
+    ];
     if (!first || !last || first.meters > endMeters || last.meters < startMeters) {
       return [];
     }
-    const innerVertices = line.filter(({ meters }) => meters > first.meters && meters < last.meters);
+    const innerVertices = line.filter(
+      ({ meters }) => meters > first.meters && meters < last.meters,
+    );
     return [[first, ...innerVertices, last]];
   });
 }

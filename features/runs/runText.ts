@@ -1,6 +1,11 @@
 import { formatDuration, type Formatter } from '@/shared/domain/formatter';
 import type { Run, RunFeeling, RunSource, RunTotals } from '@/shared/domain/runs/run';
-import { formatPace, SHORT_UNITS, toShortDistance, toUnitDistance } from '@/shared/domain/runs/units';
+import {
+  formatPace,
+  SHORT_UNITS,
+  toShortDistance,
+  toUnitDistance,
+} from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 import { getTimeOfDay, type TimeOfDay } from '@/shared/domain/timeOfDay';
 import { applyUtcOffset } from '@/shared/domain/timeZone';

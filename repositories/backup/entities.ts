@@ -7,7 +7,12 @@ import { NOTE_TABLE } from '../notes/tables';
 import { DAY_FOCUS_TABLE, TASK_MOVE_TABLE, TASK_TABLE } from '../planner/tables';
 import { TASK_LINK_TABLE } from '../planner/taskLinkTable';
 import { DELETED_RECORD_TABLE } from '../recentlyDeleted/tables';
-import { DELETED_RUN_TABLE, RUN_EFFORT_TABLE, RUN_SEGMENT_TABLE } from '../runs/tables';
+import {
+  DELETED_RUN_TABLE,
+  RUN_EFFORT_TABLE,
+  RUN_SAMPLE_BLOCK_TABLE,
+  RUN_SEGMENT_TABLE,
+} from '../runs/tables';
 import { SETTINGS_TABLE } from '../settings';
 import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from '../training/tables';
 import { createEntity, createRunChildEntity, type Entity } from './entity';
@@ -39,6 +44,7 @@ export const ENTITIES = {
   Run: RUN_ENTITY,
   RunEffort: createRunChildEntity(RUN_EFFORT_TABLE),
   RunSegment: createRunChildEntity(RUN_SEGMENT_TABLE),
+  RunSampleBlock: { ...createRunChildEntity(RUN_SAMPLE_BLOCK_TABLE), sinceVersion: 2 },
   RunPoint: RUN_POINT_ENTITY,
 } satisfies Record<string, Entity>;
 

@@ -80,8 +80,9 @@ export function insertCompletedRun(
     const analysedRun = { key, source: input.source, trimEndAt: null };
     await storeRunAnalysis(transaction, analysedRun, recording, timeline);
     const run = await selectExistingRun(transaction, runId);
-    const linkedTask =
-input.isBulkImport ? null : await updateTaskLink(context, transaction, { kind: 'run', id: runId });
+    const linkedTask = input.isBulkImport
+      ? null
+      : await updateTaskLink(context, transaction, { kind: 'run', id: runId });
     const overlappingRun = await selectOverlappingRun(transaction, key);
     return { status: 'inserted', run, linkedTask, overlappingRun };
   });

@@ -98,7 +98,11 @@ export async function selectRankedEfforts(reader: Reader, run: StoredRun): Promi
         !other ||
         effort.seconds < other.seconds ||
         (effort.seconds === other.seconds && run.startedAt < other.startedAt);
-      return { ...effort, isBest: isCounted && isFastest, otherBestSeconds: other?.seconds ?? null };
+      return {
+        ...effort,
+        isBest: isCounted && isFastest,
+        otherBestSeconds: other?.seconds ?? null,
+      };
     }),
   );
 }

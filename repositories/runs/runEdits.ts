@@ -82,7 +82,13 @@ export function updateTypedRun(
       segments = [{ segment: 0, startedAt, endedAt }];
     }
     // The few fixes that a watch gets indoors are noise, which must not become a route or splits.
-    const recording = { ...storedRecording, segments, points: [], samples: [], reportedMeters: distance };
+    const recording = {
+      ...storedRecording,
+      segments,
+      points: [],
+      samples: [],
+      reportedMeters: distance,
+    };
     await storeRecording(transaction, run.key, recording, storedRecording);
     await finalizeRun(transaction, run.key);
   });

@@ -61,7 +61,10 @@ export const loadRunPage = defineQuery(
           limit,
         ],
       );
-      return rows.map((row) => ({ ...toStoredRun(row), hasOverlap: row.overlappingRunId !== null }));
+      return rows.map((row) => ({
+        ...toStoredRun(row),
+        hasOverlap: row.overlappingRunId !== null,
+      }));
     }),
 );
 

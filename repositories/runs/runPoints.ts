@@ -26,7 +26,11 @@ interface Block extends Pick<BlockRow, 'segment' | 'windowStart'> {
 export class DuplicatePointError extends Error {}
 
 /** Returns a run's points in the windows from that of `fromTime`, ordered by segment and time. */
-export async function selectRunPoints(reader: Reader, runKey: number, fromTime = 0): Promise<RunPoint[]> {
+export async function selectRunPoints(
+  reader: Reader,
+  runKey: number,
+  fromTime = 0,
+): Promise<RunPoint[]> {
   const rows = await reader.getAll<BlockRow>(
     `SELECT ${BLOCK_COLUMNS} FROM RunPointBlock WHERE runKey = ? AND windowStart >= ?
      ORDER BY segment, windowStart`,

@@ -1,8 +1,4 @@
-import {
-  getPeriodRange,
-  type DateRange,
-  type LocalDate,
-} from '@/shared/domain/localDate';
+import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 import { BUCKET_UNITS, listBucketStartDates, type TotalsPeriod } from '@/shared/domain/periods';
 import type { RunTotals } from '@/shared/domain/runs/run';
 
@@ -55,7 +51,8 @@ export async function selectDistanceBuckets(
     [startDates[0] ?? endDate, endDate],
   );
   return startDates.map(
-    (startDate) => rows.find((row) => row.startDate === startDate) ?? { startDate, distanceMeters: 0 },
+    (startDate) =>
+      rows.find((row) => row.startDate === startDate) ?? { startDate, distanceMeters: 0 },
   );
 }
 

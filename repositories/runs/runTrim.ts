@@ -7,11 +7,7 @@ import {
   MIN_SAVEABLE_SECONDS,
   UNSAVEABLE_MESSAGE,
 } from '@/shared/domain/runs/saveable';
-import {
-  coversDistance,
-  sumMovingSeconds,
-  type Progress,
-} from '@/shared/domain/runs/timeline';
+import { coversDistance, sumMovingSeconds, type Progress } from '@/shared/domain/runs/timeline';
 import { computeSpeeds, getTrimEndAt } from '@/shared/domain/runs/trim';
 import { UserError } from '@/shared/utils/errors';
 

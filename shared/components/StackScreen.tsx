@@ -38,27 +38,36 @@ export function StackScreen(props: StackScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-{isAboveRoute && <LightStatusBar />}<RouteGroundContext value={isAboveRoute}><View style={[styles.header, { paddingTop: insets.top + SPACING.sm }, isAboveRoute && { backgroundColor: colors.routeGround }]}>
-        <View style={styles.side}>
-          <IconButton
-            icon={isModal ? 'x' : 'arrow-left'}
-            accessibilityLabel={isModal ? 'Close' : 'Back'}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-          />
-        </View>
-        <Text
-          role="heading"
-          variant="subheading"
-          color={isAboveRoute ? 'onImage' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
+      {isAboveRoute && <LightStatusBar />}
+      <RouteGroundContext value={isAboveRoute}>
+        <View
+          style={[
+            styles.header,
+            { paddingTop: insets.top + SPACING.sm },
+            isAboveRoute && { backgroundColor: colors.routeGround },
+          ]}
         >
-          {title}
-        </Text>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
-      </View></RouteGroundContext>
+          <View style={styles.side}>
+            <IconButton
+              icon={isModal ? 'x' : 'arrow-left'}
+              accessibilityLabel={isModal ? 'Close' : 'Back'}
+              onPress={() => navigation.isFocused() && navigation.goBack()}
+            />
+          </View>
+          <Text
+            role="heading"
+            variant="subheading"
+            color={isAboveRoute ? 'onImage' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <View style={[styles.side, styles.actions]}>{actions}</View>
+        </View>
+      </RouteGroundContext>
       <View style={styles.screen}>{children}</View>
       {footer ? <BottomBar style={styles.footer}>{footer}</BottomBar> : null}
     </View>

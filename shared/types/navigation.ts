@@ -42,7 +42,12 @@ interface FeatureRoutes {
   RunDetail: { runId: string };
   RunTrim: { runId: string };
   ShareComposer: { runId: string };
-  TreadmillRunEditor: undefined;
+  RunEditor: { runId: string };
+  /** With a `runId`, edits a treadmill run or the distance of a watch run without GPS. */
+  TreadmillRunEditor: { runId: string } | undefined;
+  RunProgress: undefined;
+  PersonalBests: undefined;
+  WeeklyGoalEditor: undefined;
 
   RunImport: undefined;
 

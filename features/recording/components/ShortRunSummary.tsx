@@ -36,14 +36,39 @@ export function ShortRunSummary(props: ShortRunSummaryProps) {
     <StackScreen
       title="Run summary"
       footer={
-<>{onTypeDistance && <Button label="Type the distance" icon="edit-3" size="large" onPress={onTypeDistance} />}<Button label="Discard" icon="trash-2" variant="danger" size="large" onPress={onDiscard} /></>
+        <>
+          {onTypeDistance && (
+            <Button label="Type the distance" icon="edit-3" size="large" onPress={onTypeDistance} />
+          )}
+          <Button
+            label="Discard"
+            icon="trash-2"
+            variant="danger"
+            size="large"
+            onPress={onDiscard}
+          />
+        </>
       }
     >
       <ScrollContent style={styles.content}>
         <View>
-          <EmptyState timeOfDay="evening" title={onTypeDistance ? 'No distance recorded' : 'Too short to save'} message={onTypeDistance ? 'Your watch may have had no GPS, as on a treadmill. Type the distance to keep this run.' : describeSaveableLimits(units)} />
+          <EmptyState
+            timeOfDay="evening"
+            title={onTypeDistance ? 'No distance recorded' : 'Too short to save'}
+            message={
+              onTypeDistance
+                ? 'Your watch may have had no GPS, as on a treadmill. Type the distance to keep this run.'
+                : describeSaveableLimits(units)
+            }
+          />
           <Card style={styles.figures}>
-            <Figure value={distance} unit={SHORT_UNITS[units]} label="Distance" isCentered style={styles.figure} />
+            <Figure
+              value={distance}
+              unit={SHORT_UNITS[units]}
+              label="Distance"
+              isCentered
+              style={styles.figure}
+            />
             <Figure
               value={formatDuration(totals.movingSeconds)}
               label="Moving time"

@@ -66,7 +66,18 @@ function FinishedRunSummary({ runId }: { runId: string }) {
     return <RunFallback title="Run summary" query={query} />;
   }
   if (getUnsaveableReason(detail.run)) {
-    return <ShortRunSummary totals={detail.run} isResumable={false} onDiscard={handleDiscard} onTypeDistance={needsTypedDistance(detail.run) ? () => navigation.navigate('TreadmillRunEditor', { runId }) : undefined} />;
+    return (
+      <ShortRunSummary
+        totals={detail.run}
+        isResumable={false}
+        onDiscard={handleDiscard}
+        onTypeDistance={
+          needsTypedDistance(detail.run)
+            ? () => navigation.navigate('TreadmillRunEditor', { runId })
+            : undefined
+        }
+      />
+    );
   }
   return (
     <StackScreen
@@ -92,7 +103,9 @@ function FinishedRunSummary({ runId }: { runId: string }) {
         </View>
       }
     >
-<RunOverview detail={detail}><RunSummaryPrompts detail={detail} /></RunOverview>
+      <RunOverview detail={detail}>
+        <RunSummaryPrompts detail={detail} />
+      </RunOverview>
     </StackScreen>
   );
 }

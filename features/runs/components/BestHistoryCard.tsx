@@ -103,6 +103,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   trend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
-  earlierRow: { minHeight: TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  earlierRow: {
+    minHeight: TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   text: { flex: 1 },
 });

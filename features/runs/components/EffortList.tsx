@@ -21,7 +21,13 @@ export function EffortList({ efforts, isExcluded }: EffortListProps) {
   const styles = useStyles();
   return (
     <View>
-      <SectionHeader title="Fastest stretches">{isExcluded && (<Text variant="caption" color="textSecondary">Left out of bests</Text>)}</SectionHeader>
+      <SectionHeader title="Fastest stretches">
+        {isExcluded && (
+          <Text variant="caption" color="textSecondary">
+            Left out of bests
+          </Text>
+        )}
+      </SectionHeader>
       {efforts.map(({ distanceMeters, seconds, isBest }, index) => (
         <View key={distanceMeters}>
           {index > 0 && <Divider />}

@@ -45,7 +45,8 @@ export function ProfileChart({ profile, selectedIndex, onSelect }: ProfileChartP
   function describePoint(index: number) {
     const distance = toUnitDistance(profile[index]?.meters ?? 0, units);
     const value = metric.values[index] ?? null;
-    const valueText = value === null ? 'not measured' : `${metric.formatValue(value)} ${metric.unit}`;
+    const valueText =
+      value === null ? 'not measured' : `${metric.formatValue(value)} ${metric.unit}`;
     return `${formatter.formatNumber(distance, 1)} ${units} · ${valueText}`;
   }
 

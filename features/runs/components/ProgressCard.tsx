@@ -27,13 +27,19 @@ export function ProgressCard({ progress }: { progress: RunProgress }) {
     { label: 'Runs', value: formatter.formatNumber(runCount) },
     movingSeconds < MIN_ROUNDED_SECONDS
       ? { label: 'Time', value: formatDuration(movingSeconds) }
-      : { label: 'Time', value: formatter.formatNumber(movingSeconds / SECONDS_PER_HOUR), unit: 'h' },
+      : {
+          label: 'Time',
+          value: formatter.formatNumber(movingSeconds / SECONDS_PER_HOUR),
+          unit: 'h',
+        },
     {
       label: 'Average pace',
       value: formatPace(movingSeconds, distanceMeters, units),
       unit: `/${units}`,
     },
-    ...(elevationGainMeters === null ? [] : [getClimbFigure(elevationGainMeters, units, formatter)]),
+    ...(elevationGainMeters === null
+      ? []
+      : [getClimbFigure(elevationGainMeters, units, formatter)]),
   ];
   return (
     <Card style={styles.card}>
@@ -47,7 +53,9 @@ export function ProgressCard({ progress }: { progress: RunProgress }) {
         period={progress.period}
         buckets={progress.buckets.map((bucket) => ({
           startDate: bucket.startDate,
-          parts: [{ value: toUnitDistance(bucket.distanceMeters, units), color: colors.accentFill }],
+          parts: [
+            { value: toUnitDistance(bucket.distanceMeters, units), color: colors.accentFill },
+          ],
         }))}
         formatValue={(distance) => formatTotalDistance(distance, units, formatter)}
       />

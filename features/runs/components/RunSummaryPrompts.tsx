@@ -22,7 +22,9 @@ export function RunSummaryPrompts({ detail: { run, profile } }: { detail: RunDet
       />
       <View style={styles.links}>
         <Button
-          label={run.name === null && run.note === null ? 'Add a name or note' : 'Edit name or note'}
+          label={
+            run.name === null && run.note === null ? 'Add a name or note' : 'Edit name or note'
+          }
           icon="edit-3"
           variant="plain"
           onPress={() => navigation.navigate('RunEditor', { runId })}

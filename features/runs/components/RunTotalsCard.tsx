@@ -45,7 +45,10 @@ export function RunTotalsCard({ summary }: { summary: RunTabSummary }) {
     const color = weeksAgo === 0 ? colors.accentFill : colors.accentMuted;
     return {
       label: weeksAgo === 0 ? 'Now' : monthLabel,
-      name: formatter.formatDateRange({ startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) }),
+      name: formatter.formatDateRange({
+        startDate,
+        endDate: addDays(startDate, DAYS_PER_WEEK - 1),
+      }),
       parts: [{ value: toUnitDistance(distanceMeters, units), color }],
     };
   });
@@ -58,7 +61,13 @@ export function RunTotalsCard({ summary }: { summary: RunTabSummary }) {
         style={styles.totals}
       >
         {totals.map((total) => (
-          <Figure key={total.label} {...total} variant="display" unit={units} style={styles.total} />
+          <Figure
+            key={total.label}
+            {...total}
+            variant="display"
+            unit={units}
+            style={styles.total}
+          />
         ))}
         <Icon name="chevron-right" size={18} color="textSecondary" />
       </Touchable>

@@ -42,13 +42,17 @@ interface ShareOverlayProps {
 export function ShareOverlay({ content: { run, route, profile }, scale }: ShareOverlayProps) {
   const { formatter } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
-  const climb = run.elevationGainMeters !== null && getClimbFigure(run.elevationGainMeters, units, formatter);
+  const climb =
+    run.elevationGainMeters !== null && getClimbFigure(run.elevationGainMeters, units, formatter);
   const figures = [
     { label: 'Time', text: duration },
     { label: 'Pace', text: `${pace} /${units}` },
     ...(climb ? [{ label: climb.label, text: `${climb.value} ${climb.unit}` }] : []),
   ];
-  const heading = run.name === null ? formatter.formatDate(run.date, 'long') : `${run.name} · ${formatter.formatDate(run.date, 'dayMonthShort')}`;
+  const heading =
+    run.name === null
+      ? formatter.formatDate(run.date, 'long')
+      : `${run.name} · ${formatter.formatDate(run.date, 'dayMonthShort')}`;
 
   function renderText(text: string, fontSize: number, weight: FontWeight) {
     const style = {

@@ -71,7 +71,11 @@ export function SharePreview(props: SharePreviewProps) {
     top: OVERLAY_TOPS[position] * previewScale,
     height: OVERLAY_HEIGHT * previewScale,
   };
-  const extras = [route && 'route', run.name && 'name', run.elevationGainMeters !== null && 'climb'].filter((extra) => typeof extra === 'string');
+  const extras = [
+    route && 'route',
+    run.name && 'name',
+    run.elevationGainMeters !== null && 'climb',
+  ].filter((extra) => typeof extra === 'string');
   const summary = `${distance} ${units} in ${duration} at ${pace} /${units}`;
 
   return (

@@ -59,7 +59,12 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
       onPress: () =>
         void runExclusiveWrite(() => shareRunGpx(services, runId), EXPORT_FAILURE_MESSAGE),
     },
-    { label: 'Delete run', icon: 'trash-2', isDestructive: true, onPress: () => void confirmDelete() },
+    {
+      label: 'Delete run',
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: () => void confirmDelete(),
+    },
   ];
 
   return (
@@ -67,10 +72,7 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
       title={getRunTitle(detail.run)}
       isAboveRoute={detail.route !== null}
       actions={
-        <ActionMenu
-          title="Run options"
-          actions={actions.filter((action) => action !== false)}
-        />
+        <ActionMenu title="Run options" actions={actions.filter((action) => action !== false)} />
       }
       footer={
         <Button
@@ -81,7 +83,7 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
         />
       }
     >
-        <RunOverview detail={detail} />
+      <RunOverview detail={detail} />
     </StackScreen>
   );
 }

@@ -48,10 +48,7 @@ function RunEditor({ run }: { run: Run }) {
   }
 
   return (
-    <FormScreen
-      title={TITLE}
-      onSave={() => editor.save(saveDetails)}
-    >
+    <FormScreen title={TITLE} onSave={() => editor.save(saveDetails)}>
       <FormTextField
         control={control}
         name="name"

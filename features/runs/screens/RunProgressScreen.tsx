@@ -34,7 +34,10 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
   const selection = usePeriodSelection<TotalsPeriod>('week');
   const { period, date } = selection;
   const progress = useLiveQuery(loadRunProgress, period, date);
-  const runs = usePagedQuery(loadRunPage, period === 'allTime' ? null : getPeriodRange(date, period));
+  const runs = usePagedQuery(
+    loadRunPage,
+    period === 'allTime' ? null : getPeriodRange(date, period),
+  );
   const goalText =
     weeklyGoalMeters === null
       ? 'None'

@@ -1,7 +1,13 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
-import { runWrite, showLinkedTaskToast, useEditor, useQueryOnce, useServices } from '@/features/core';
+import {
+  runWrite,
+  showLinkedTaskToast,
+  useEditor,
+  useQueryOnce,
+  useServices,
+} from '@/features/core';
 import { loadTrimPreview, trimRun, type TrimPreview } from '@/repositories/runs/runTrim';
 import { Button } from '@/shared/components/Button';
 import { FormScreen } from '@/shared/components/FormScreen';
@@ -58,7 +64,11 @@ function TrimEditor({ preview }: { preview: TrimPreview }) {
   return (
     <FormScreen title={TITLE} onSave={() => editor.save(saveTrim)}>
       <RunFigures run={trimmedRun} />
-      {route && (<View style={styles.map}><RouteMap route={route} run={trimmedRun} height={mapHeight} /></View>)}
+      {route && (
+        <View style={styles.map}>
+          <RouteMap route={route} run={trimmedRun} height={mapHeight} />
+        </View>
+      )}
       <View style={styles.controls}>
         <TrimSlider
           speeds={speeds}

@@ -16,11 +16,7 @@ import { RunFallback } from '../components/RunFallback';
 import { SharePreview } from '../components/SharePreview';
 import { useOverlayPosition } from '../hooks/useOverlayPosition';
 import { useSharePhoto } from '../hooks/useSharePhoto';
-import {
-  CANVAS_HEIGHT,
-  CANVAS_WIDTH,
-  SHARE_IMAGE_PIXELS,
-} from '../shareLayout';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, SHARE_IMAGE_PIXELS } from '../shareLayout';
 
 const TITLE = 'Share image';
 const EXPORT_FAILURE_MESSAGE = 'The image couldn’t be shared. Try again.';
@@ -51,11 +47,18 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
   const { photo, pickPhoto, removePhoto, handleLoad, handleError } = useSharePhoto();
   const hasPhoto = 'uri' in photo;
   const content = {
-    run: { ...run, name: isNameShown ? run.name : null, elevationGainMeters: isClimbShown ? run.elevationGainMeters : null },
+    run: {
+      ...run,
+      name: isNameShown ? run.name : null,
+      elevationGainMeters: isClimbShown ? run.elevationGainMeters : null,
+    },
     route: isRouteShown ? route : null,
     profile,
   };
-  const maxPreviewHeight = Math.min(window.height * MAX_PREVIEW_HEIGHT_FRACTION, window.height - RESERVED_HEIGHT);
+  const maxPreviewHeight = Math.min(
+    window.height * MAX_PREVIEW_HEIGHT_FRACTION,
+    window.height - RESERVED_HEIGHT,
+  );
   const maxPreviewWidth = Math.min(
     window.width - 2 * SCREEN_GUTTER,
     (maxPreviewHeight * CANVAS_WIDTH) / CANVAS_HEIGHT,
@@ -144,8 +147,12 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
             onChange={setIsRouteShown}
           />
         )}
-        {run.name !== null && <SwitchRow title="Show the name" isOn={isNameShown} onChange={setIsNameShown} />}
-        {run.elevationGainMeters !== null && <SwitchRow title="Show the climb" isOn={isClimbShown} onChange={setIsClimbShown} />}
+        {run.name !== null && (
+          <SwitchRow title="Show the name" isOn={isNameShown} onChange={setIsNameShown} />
+        )}
+        {run.elevationGainMeters !== null && (
+          <SwitchRow title="Show the climb" isOn={isClimbShown} onChange={setIsClimbShown} />
+        )}
       </ScrollContent>
     </StackScreen>
   );

@@ -31,7 +31,10 @@ export function WeeklyGoalEditorScreen() {
     updateSettings(services, { weeklyGoalMeters: meters });
 
   return (
-    <FormScreen title="Weekly goal" onSave={() => editor.save(({ distance }) => storeGoal(distance))}>
+    <FormScreen
+      title="Weekly goal"
+      onSave={() => editor.save(({ distance }) => storeGoal(distance))}
+    >
       <FormTextField
         control={form.control}
         name="distance"

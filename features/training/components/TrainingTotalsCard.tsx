@@ -35,7 +35,7 @@ export function TrainingTotalsCard({ totals, selection, onSelect }: TrainingTota
       <View style={styles.header}>
         <Figure variant="display" value={formatter.formatNumber(totals.minutes)} unit="min" />
         <PeriodSelector
- periods={PERIODS}
+          periods={PERIODS}
           value={period}
           onChange={(value) => onSelect({ period: value, offset: 0 })}
         />

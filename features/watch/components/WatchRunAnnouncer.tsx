@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { runWrite, showLinkedTaskToast, useServices, useSettings } from '@/features/core';
 import { formatRunFigures } from '@/features/runs';
 import { deleteRun } from '@/repositories/runs/runWrites';
-import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
+import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { Run } from '@/shared/domain/runs/run';
-import { UNSAVEABLE_MESSAGE } from '@/shared/domain/runs/saveable';
+import { describeSaveableLimits, needsTypedDistance } from '@/shared/domain/runs/saveable';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -46,14 +46,21 @@ export function WatchRunAnnouncer() {
 
   async function offerDiscard(run: Run) {
     const { distance, duration } = formatRunFigures(run, units, formatter);
-    const isConfirmed = await confirmDestructiveAction({
+    const typeChoices = [{ value: 'type', label: 'No GPS? Type the distance' }] as const;
+    const choice = await showDialog({
       title: 'Discard?',
-      message: `Your watch sent a run of ${distance} ${units} in ${duration}. ${UNSAVEABLE_MESSAGE}`,
-      confirmLabel: 'Discard',
+      message: `Your watch sent a run of ${distance} ${units} in ${duration}. ${describeSaveableLimits(units)}`,
+      choices: [
+        ...(needsTypedDistance(run) ? typeChoices : []),
+        { value: 'discard', label: 'Discard', variant: 'danger' },
+      ],
       cancelLabel: 'Not now',
     });
-    if (isConfirmed) {
+    if (choice === 'discard') {
       await runWrite(() => deleteRun(services, run.id));
+    } else if (choice === 'type') {
+      navigation.navigate('RunSummary', { runId: run.id });
+      navigation.navigate('TreadmillRunEditor', { runId: run.id });
     }
   }
 

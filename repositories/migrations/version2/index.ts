@@ -2,6 +2,7 @@ import type { MigrationStep, RecordUpgrade } from '../migrationStep';
 import { PLANNER_STEPS } from './planner';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
 import { TASK_LINK_STEPS } from './taskLinks';
+import { RUN_STEPS } from './runs';
 import { TRAINING_STEPS } from './training';
 
 /**
@@ -17,6 +18,7 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...PLANNER_STEPS,
   'DROP TABLE LifeAreaHandle',
   'DROP TABLE CategoryHandle',
+  ...RUN_STEPS,
   ...TASK_LINK_STEPS,
   ...RECENTLY_DELETED_STEPS,
   ...VERSION_2_RECORD_UPGRADES,

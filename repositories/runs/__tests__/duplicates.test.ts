@@ -61,7 +61,10 @@ describe('a file of a stored run', () => {
     const services = await createTestServices();
     const storedRun = await addSavedRun(services, { source: 'file' });
     const edits = { name: 'Mine', feeling: 'good', runType: 'walk', isExcludedFromBests: true };
-    await editRun(services, storedRun, { ...edits, start: { date: '2027-01-11', minuteOfDay: 540 } });
+    await editRun(services, storedRun, {
+      ...edits,
+      start: { date: '2027-01-11', minuteOfDay: 540 },
+    });
     await trimRun(services, storedRun.id, 1000);
 
     const { run } = await insertCompletedRun(services, WATCH_FILE);

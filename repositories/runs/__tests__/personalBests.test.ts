@@ -10,7 +10,9 @@ const FAST_KILOMETER = { legs: [{ meters: 1000, seconds: 240 }] };
 
 async function listBestSeconds(services, range = null) {
   const bests = await loadPersonalBests(services, range);
-  return Object.fromEntries(bests.map(({ best }) => [best.distanceMeters, Math.round(best.seconds)]));
+  return Object.fromEntries(
+    bests.map(({ best }) => [best.distanceMeters, Math.round(best.seconds)]),
+  );
 }
 
 describe('loadPersonalBests', () => {
@@ -50,19 +52,24 @@ describe('loadPersonalBests', () => {
     expect(await listBestSeconds(services)).toEqual({ 1000: 300, 5000: 1500 });
   });
 
-  it.each([{ runType: 'walk' }, { isExcludedFromBests: true }])('leaves out a run with %j', async (changes) => {
-    const services = await createTestServices();
-    const run = await addSavedRun(services);
+  it.each([{ runType: 'walk' }, { isExcludedFromBests: true }])(
+    'leaves out a run with %j',
+    async (changes) => {
+      const services = await createTestServices();
+      const run = await addSavedRun(services);
 
-    await editRun(services, run, changes);
+      await editRun(services, run, changes);
 
-    expect(await listBestSeconds(services)).toEqual({});
-  });
+      expect(await listBestSeconds(services)).toEqual({});
+    },
+  );
 
   it('hides a stored effort that is faster than the world record', async () => {
     const services = await createTestServices();
     await addSavedRun(services);
-    await services.adapters.connection.execAsync('UPDATE RunEffort SET seconds = 85 WHERE distanceMeters = 1000');
+    await services.adapters.connection.execAsync(
+      'UPDATE RunEffort SET seconds = 85 WHERE distanceMeters = 1000',
+    );
 
     expect(await listBestSeconds(services)).toEqual({ 5000: 1500 });
   });
@@ -79,13 +86,26 @@ describe('loadPersonalBests', () => {
 
   it('lists the runs that were a best on their day, whatever the order of import', async () => {
     const services = await createTestServices();
-    for (const [day, seconds] of [[4, 250], [1, 300], [3, 290], [2, 280], [5, 260]]) {
-      await addSavedRun(services, { legs: [{ meters: 1000, seconds }], start: `2027-01-0${day}T07:00Z` });
+    for (const [day, seconds] of [
+      [4, 250],
+      [1, 300],
+      [3, 290],
+      [2, 280],
+      [5, 260],
+    ]) {
+      await addSavedRun(services, {
+        legs: [{ meters: 1000, seconds }],
+        start: `2027-01-0${day}T07:00Z`,
+      });
     }
 
     const [{ best, earlierBests }] = await loadPersonalBests(services, null);
 
-    expect([best, ...earlierBests].map(({ date }) => date)).toEqual(['2027-01-04', '2027-01-02', '2027-01-01']);
+    expect([best, ...earlierBests].map(({ date }) => date)).toEqual([
+      '2027-01-04',
+      '2027-01-02',
+      '2027-01-01',
+    ]);
   });
 });
 

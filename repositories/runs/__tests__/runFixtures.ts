@@ -34,12 +34,22 @@ export function listRuns(services) {
 
 export function editRun(services, run, changes) {
   const start = applyUtcOffset(run.startedAt, run.utcOffsetMinutes);
-  return updateRunDetails(services, run.id, { ...run, start, ...changes });
+  return updateRunDetails(services, run.id, {
+    ...run,
+    name: run.name ?? '',
+    note: run.note ?? '',
+    start,
+    ...changes,
+  });
 }
 
 /** Adds a sample to each point of `run`, with the values that `getValues(seconds)` returns. */
 export function addSamples(run, getValues) {
   const emptyValues = { distanceMeters: null, altitudeMeters: null, heartRateBpm: null };
-  const samples = run.points.map(({ t }) => ({ t, ...emptyValues, ...getValues((t - run.startedAt) / 1000) }));
+  const samples = run.points.map(({ t }) => ({
+    t,
+    ...emptyValues,
+    ...getValues((t - run.startedAt) / 1000),
+  }));
   return { ...run, samples };
 }

@@ -47,9 +47,7 @@ describe('saveRun', () => {
       legs: [{ meters: 40, seconds: 70 }],
     });
 
-    await expect(saveRun(services, id)).rejects.toThrow(
-      'This run is too short to save.',
-    );
+    await expect(saveRun(services, id)).rejects.toThrow('This run is too short to save.');
   });
 });
 

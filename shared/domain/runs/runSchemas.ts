@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 
-import { createOptionalTextSchema, idSchema, instantSchema, utcOffsetMinutesSchema } from '@/shared/domain/fieldSchemas';
+import {
+  createOptionalTextSchema,
+  idSchema,
+  instantSchema,
+  utcOffsetMinutesSchema,
+} from '@/shared/domain/fieldSchemas';
 
 import { MAX_ACCURACY_METERS } from './gpsFilter';
 import { MAX_LATITUDE, MAX_LONGITUDE } from './pointBounds';
@@ -8,9 +13,6 @@ import { RUN_FEELINGS, RUN_MODES, RUN_SOURCES, RUN_STATES, RUN_TYPES } from './r
 
 export const MAX_RUN_NAME_LENGTH = 100;
 export const MAX_RUN_NOTE_LENGTH = 5000;
-
-export const runNameSchema = createOptionalTextSchema(MAX_RUN_NAME_LENGTH);
-export const runNoteSchema = createOptionalTextSchema(MAX_RUN_NOTE_LENGTH);
 
 const nonNegativeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 const optionalMetersSchema = v.optional(v.nullable(nonNegativeSchema), null);
@@ -31,8 +33,8 @@ export const runSchema = v.object({
   movingSeconds: v.pipe(nonNegativeSchema, v.safeInteger()),
   distanceMeters: nonNegativeSchema,
   state: v.picklist(RUN_STATES),
-  name: v.optional(runNameSchema, null),
-  note: v.optional(runNoteSchema, null),
+  name: v.optional(createOptionalTextSchema(MAX_RUN_NAME_LENGTH), null),
+  note: v.optional(createOptionalTextSchema(MAX_RUN_NOTE_LENGTH), null),
   feeling: v.optional(v.nullable(v.picklist(RUN_FEELINGS)), null),
   runType: v.optional(v.picklist(RUN_TYPES), 'run'),
   isExcludedFromBests: v.optional(v.boolean(), false),

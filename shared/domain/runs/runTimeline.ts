@@ -84,7 +84,12 @@ export function createRunTimeline(recording: RunRecording): RunTimeline {
   const { movingSeconds } = route;
   const measuredSamples = hasDeviceSamples ? deviceSamples : route.samples;
   const samples = fitToDistance(measuredSamples, distanceMeters, movingSeconds);
-  return { samples, routeSamples: alignRoute(route.samples, samples), distanceMeters, movingSeconds };
+  return {
+    samples,
+    routeSamples: alignRoute(route.samples, samples),
+    distanceMeters,
+    movingSeconds,
+  };
 }
 
 /** Returns the timeline up to and including the instant `trimEndAt`, or all of it if null. */

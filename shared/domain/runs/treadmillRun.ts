@@ -48,7 +48,11 @@ function toEditedMeters(distance: number, units: Units, editedRun: Run | null): 
 }
 
 /** The output's `distance` is in meters and its `duration` in seconds. */
-export function createTreadmillRunSchema(units: Units, today: LocalDate, editedRun: Run | null = null) {
+export function createTreadmillRunSchema(
+  units: Units,
+  today: LocalDate,
+  editedRun: Run | null = null,
+) {
   // After westward travel, a stored date can follow `today`.
   const lastDate = editedRun && editedRun.date > today ? editedRun.date : today;
   return v.pipe(

@@ -1,9 +1,4 @@
-import {
-  getPeriodRange,
-  type DateRange,
-  type LocalDate,
-  type Period,
-} from '../localDate';
+import { getPeriodRange, type DateRange, type LocalDate, type Period } from '../localDate';
 import { listBucketStartDates } from '../periods';
 import type { ExerciseCategory } from './exerciseCategory';
 

@@ -37,7 +37,10 @@ describe('computeElevationGain', () => {
   });
 
   it('finds no climb in up to 3 m of noise on a flat course', () => {
-    const noiseArbitrary = fc.array(fc.integer({ min: -3, max: 3 }), { minLength: 300, maxLength: 300 });
+    const noiseArbitrary = fc.array(fc.integer({ min: -3, max: 3 }), {
+      minLength: 300,
+      maxLength: 300,
+    });
     fc.assert(
       fc.property(noiseArbitrary, (noise) => {
         const altitudes = createAltitudes(300, (seconds) => 100 + noise[seconds]);

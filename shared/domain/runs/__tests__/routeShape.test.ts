@@ -97,7 +97,7 @@ describe('createThumbnailPath', () => {
 
 describe('sliceRoute', () => {
   it('ends between two vertices', () => {
-    expect(sliceRoute(fitStraightRoute(1000), 250)[0].at(-1).y).toBeCloseTo(160, 1);
+    expect(sliceRoute(fitStraightRoute(1000), 0, 250)[0].at(-1).y).toBeCloseTo(160, 1);
   });
 });
 

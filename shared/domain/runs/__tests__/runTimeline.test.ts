@@ -26,7 +26,9 @@ describe('createRunTimeline with a reported distance', () => {
   it('never runs backwards', () => {
     fc.assert(
       fc.property(timelineArbitrary, ({ samples }) => {
-        const steps = samples.slice(1).map((sample, index) => sample.meters - samples[index].meters);
+        const steps = samples
+          .slice(1)
+          .map((sample, index) => sample.meters - samples[index].meters);
 
         expect(Math.min(...steps)).toBeGreaterThan(-1e-6);
       }),
