@@ -110,7 +110,7 @@ test.describe('a typed title', () => {
     await app.openTab('Today');
     await openNewTask(app, 'Run 5 km on Saturday !high #health');
 
-    await app.tapButton('Apply Sat 23 Jan, High, Health, 5 km');
+    await app.tapButton('Apply all');
     await saveEditor(app);
 
     await app.tapButton('View');

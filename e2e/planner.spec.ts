@@ -218,7 +218,7 @@ test.describe('the editor', () => {
     await app.tapButton('Delete task');
     await app.tapDialogButton('Delete');
 
-    await expect(app.getButton(/^Add (a|your first) task$/)).toBeVisible();
+    await expect(app.getText('A clear day')).toBeVisible();
     await expectTitles(app, []);
   });
 

@@ -12,7 +12,7 @@ import { getToday, toInstant } from '@/shared/domain/timeZone';
 import { createRandom } from './random';
 import { runInOneTransaction } from './runInOneTransaction';
 
-type DemoTask = Omit<TaskInput, 'dueDate'> & { area?: string };
+type DemoTask = Omit<TaskInput, 'dueDate'> & { area?: string; items?: string[] };
 
 const HISTORY_DAY_COUNT = 27;
 const COMPLETION_MINUTE = 18 * 60;
@@ -47,7 +47,16 @@ const PAST_FOCUSES = [
 /** Open tasks, each with its due date as days from today. */
 const OPEN_TASKS: [number, DemoTask][] = [
   [-2, { title: 'Book dentist', priority: 'low', area: 'Health' }],
-  [0, { title: 'Write the proposal', priority: 'high', area: 'Work', notes: 'Two pages at most.' }],
+  [
+    0,
+    {
+      title: 'Write the proposal',
+      priority: 'high',
+      area: 'Work',
+      notes: 'Two pages at most.',
+      items: ['Outline', 'Budget', 'Read it aloud'],
+    },
+  ],
   [
     0,
     {
@@ -83,9 +92,10 @@ async function addTasks(services: Services): Promise<void> {
   const lifeAreas = await loadLifeAreas(services);
   const startDate = addDays(today, -HISTORY_DAY_COUNT);
 
-  function addTask({ area, ...task }: DemoTask, dueDate: LocalDate | null) {
+  function addTask({ area, items = [], ...task }: DemoTask, dueDate: LocalDate | null) {
     const lifeAreaId = lifeAreas.find(({ name }) => name === area)?.id ?? null;
-    return createTask(services, { ...task, lifeAreaId, dueDate });
+    const checklist = items.map((text) => ({ id: services.generateId(), text }));
+    return createTask(services, { ...task, checklist, lifeAreaId, dueDate });
   }
 
   for (const series of SERIES) {

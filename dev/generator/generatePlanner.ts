@@ -17,6 +17,15 @@ const TASKS_PER_DAY = 10;
 const COMPLETED_PERCENT = 85;
 const UNDATED_TASK_COUNT = 40;
 const FUTURE_TASK_COUNT = 60;
+/** One in this many tasks and series has a checklist. */
+const CHECKLIST_INTERVAL = 20;
+
+function createChecklist({ services, random }: GeneratorContext) {
+  return Array.from({ length: 4 }, () => ({
+    id: services.generateId(),
+    text: createSentence(random, 2),
+  }));
+}
 
 function createRule({ random }: GeneratorContext, seriesIndex: number) {
   const noOptions = { weekdays: '[]', intervalDays: null, intervalMonths: null, dayOfMonth: null };
@@ -47,6 +56,7 @@ export async function generatePlanner(context: GeneratorContext): Promise<void> 
     id: services.generateId(),
     title: createSentence(random, random.getInteger(2, 6)),
     notes: random.getFraction() < 0.2 ? createSentence(random, 20) : null,
+    checklist: JSON.stringify(sortIndex % CHECKLIST_INTERVAL === 0 ? createChecklist(context) : []),
     priority: random.pickItem(PRIORITIES),
     lifeAreaId: random.getFraction() < 0.8 ? random.pickItem(lifeAreas).id : null,
     sortIndex,

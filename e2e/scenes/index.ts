@@ -7,6 +7,7 @@ import { MEDITATION_SCENES } from './meditation';
 import { NOTE_SCENES } from './notes';
 import { PLAN_AHEAD_SCENES } from './planAhead';
 import { PLANNER_SCENES } from './planner';
+import { QUICK_ADD_SCENES } from './quickAdd';
 import { RECORDING_SCENES } from './recording';
 import { REVIEW_SCENES } from './review';
 import { RUN_SCENES } from './runs';
@@ -21,6 +22,7 @@ import { WATCH_SCENES } from './watch';
 export const SCENES = Object.entries({
   ...PLANNER_SCENES,
   ...PLAN_AHEAD_SCENES,
+  ...QUICK_ADD_SCENES,
   ...RECORDING_SCENES,
   ...RUN_SCENES,
   ...ACTIVITY_FILE_SCENES,

@@ -59,9 +59,9 @@ export const PLANNER_SCENES = {
   async visitTaskEditor(app, capture) {
     await app.loadDemoData();
     await openNewTask(app, 'Run 5 km every Mon and Thu !high #health');
-    await expect(app.getButton(/^Apply/)).toBeVisible();
+    await expect(app.getButton('Apply all')).toBeVisible();
     await capture('suggestions');
-    await app.tapButton(/^Apply/);
+    await app.tapButton('Apply all');
     await expect(app.getField('Distance in km')).toHaveValue('5');
     await capture('weekly');
     for (const [stateName, rowName] of [

@@ -2,12 +2,27 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 
+/** Chromium takes a tap this soon after a swipe as the end of a fling, and sends no click. */
+const FLING_TIMEOUT_MS = 400;
+
 export const LONGEST_TITLE =
   'Ask the council about the recycling collection, then write to our neighbour with the new dates and pin a copy on the noticeboard in the hall';
 
-/** Opens the editor from Today, whether its list is empty or not, and types `title`. */
+/** Types `text` into Today's quick add field, and presses Return. */
+export async function quickAddTask(app: AppDriver, text: string) {
+  await app.getField('Add a task').fill(text);
+  await app.getField('Add a task').press('Enter');
+}
+
+/** Reveals the actions of a task's row. */
+export async function swipeTask(app: AppDriver, title: string) {
+  await app.performGesture(getTaskButton(app, title), { deltaX: -140 });
+  await app.page.waitForTimeout(FLING_TIMEOUT_MS);
+}
+
+/** Opens the editor from Today, and types `title`. */
 export async function openNewTask(app: AppDriver, title: string) {
-  await app.tapButton(/^Add (a|your first) task$/);
+  await app.tapButton('New task');
   await app.getField('Title').fill(title);
 }
 

@@ -19,6 +19,16 @@ export interface RowDetail {
   color?: ColorName;
 }
 
+function getTimeDetail({ time }: RowSummary, formatter: Formatter): RowDetail | null {
+  if (!time) {
+    return null;
+  }
+  const text = formatter.formatTime(time.minuteOfDay);
+  return time.reminderLeadMinutes === null
+    ? { text, icon: 'clock' }
+    : { text, spokenText: `${text} with a reminder`, icon: 'bell', color: 'accentText' };
+}
+
 function getRepeatDetail({ repeat, streakCount }: RowSummary, formatter: Formatter) {
   if (!repeat) {
     return null;
@@ -59,6 +69,7 @@ export function listRowDetails(
       ? null
       : { text: PRIORITY_LABELS[priority], dotColor: PRIORITY_COLORS[priority] },
     extraText ? { text: extraText } : null,
+    getTimeDetail(summary, formatter),
     getRepeatDetail(summary, formatter),
     activityText ? { text: activityText } : null,
     getChecklistDetail(summary, formatter),

@@ -1,60 +1,103 @@
-import { parse, type ParsedResult } from 'chrono-node/en';
+import { parse } from 'chrono-node/en';
 
-import { fromEpochDay, MS_PER_DAY, type LocalDate } from '@/shared/domain/localDate';
+import {
+  addDays,
+  addPeriods,
+  fromEpochDay,
+  getWeekday,
+  MS_PER_DAY,
+  type LocalDate,
+  type Period,
+} from '@/shared/domain/localDate';
+import { findMatchingDate, LAST_DAY_OF_MONTH } from '@/shared/domain/planner/repeat';
 
-import { removeWords, type TitleMatch } from './titleMatch';
+import { COUNT, MONTH, ORDINAL, parseCount, parseWeekday, WEEKDAY } from './calendarWords';
+import { isModifier, isSubject } from './phraseContext';
+import { createPhrasePattern, matchPattern, type TitleMatch } from './titleMatch';
 
-// A task has no time, so a clock time stays in the title and chrono must not consume it.
-const CLOCK_TIME =
-  /\b(?:at )?\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\bat \d{1,2}(?:[:.]\d\d)?\b|\b\d{1,2}:\d\d\b/gi;
+const DAY = `(?:${ORDINAL}|\\d{1,2})`;
+const CALENDAR_DATE = `(?:(?:the )?${DAY}(?: of)? ${MONTH}|${MONTH} ${DAY})(?:,? \\d{4})?`;
 
-/** Text that chrono reads as a date, but that titles mostly use in another sense. */
-const AMBIGUOUS_TEXT = [
-  /^(?:sun|sat|wed|now)\W*$/i,
-  // A duration, such as "for 2 weeks" or "in 5 minutes".
-  /^for\b|\b(?:sec|second|min|minute|h|hr|hour)s?$|\dm$/i,
-  // A fraction or a score, or a date whose day and month could be either way round.
-  /^(?:on )?\d{1,2}[/.-]\d/,
-  /\b(?:last|past|ago|yesterday)\b/i,
-];
+// chrono reads the numbers around a date as its time, so it receives only a phrase of this grammar.
+// A numeric date is not part of it, because its day and month could be either way round.
+const DATE_PHRASE = [
+  `(?:${WEEKDAY},? )?${CALENDAR_DATE}`,
+  '\\d{4}-\\d\\d-\\d\\d',
+  `(?:this |next )?${WEEKDAY}(?<!days)(?: next week)?`,
+  `in ${COUNT} (?:day|week|month|year)s?`,
+  `(?<=(?:on|by|due) )the ${ORDINAL}`,
+  'today|tonight|(?:the )?day after tomorrow|tomorrow|next week|next month|some ?day',
+].join('|');
 
-const PREPOSITION_SUFFIX = /\b(?:on|by|due|due on|due by|for|from|starting) $/i;
-/** After these words, the date is the task's subject or limit instead of its day. */
-const SUBJECT_SUFFIX = /\b(?:about|after|before|black|every|good|of|other|since|until) $/i;
+const PREPOSITION = 'due on|due by|due|on|by|for';
+const DUE_DATE = createPhrasePattern(`(?:(?:${PREPOSITION}) )?(${DATE_PHRASE})`);
+const START_DATE = createPhrasePattern(
+  `(?:(?:starting on|starting|from|${PREPOSITION}) )?(${DATE_PHRASE})`,
+);
 
-function isDueDate(result: ParsedResult, title: string): boolean {
-  const { index, text, start, end } = result;
-  const isPossessive = /^['’]s\b/.test(title.slice(index + text.length));
-  return (
-    !end &&
-    (start.isCertain('day') || start.isCertain('weekday') || /^next week$/i.test(text)) &&
-    !isPossessive &&
-    !SUBJECT_SUFFIX.test(title.slice(0, index)) &&
-    !AMBIGUOUS_TEXT.some((pattern) => pattern.test(text))
-  );
-}
+const RELATIVE_DATE = new RegExp(`^(?:in (${COUNT})|next) (day|week|month|year)`, 'i');
+const DAY_OF_MONTH = new RegExp(`^the (${ORDINAL})$`, 'i');
+const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY}`, 'i');
+/** Without a preposition these are ordinary words. */
+const AMBIGUOUS_WEEKDAY = /^(?:sat|sun|wed)$/i;
 
-function toLocalDate({ start }: ParsedResult): LocalDate {
-  const getPart = (name: 'year' | 'month' | 'day') => Number(start.get(name));
-  return fromEpochDay(Date.UTC(getPart('year'), getPart('month') - 1, getPart('day')) / MS_PER_DAY);
-}
-
-export function matchDueDate(title: string, today: LocalDate): TitleMatch<LocalDate> | undefined {
-  const maskedTitle = title.replace(CLOCK_TIME, (time) => '§'.repeat(time.length));
+function parseWithChrono(phrase: string, today: LocalDate): LocalDate | undefined {
   const reference = { instant: new Date(`${today}T08:00:00Z`), timezone: 0 };
-  const result = parse(maskedTitle, reference, { forwardDate: true }).find(
-    (candidate) => isDueDate(candidate, title) && toLocalDate(candidate) >= today,
-  );
-  if (!result) {
+  const results = parse(phrase, reference, { forwardDate: true });
+  const start = results[0]?.start;
+  if (!start || !phrase.endsWith(results[0]?.text ?? '')) {
     return undefined;
   }
-  const prefixLength = PREPOSITION_SUFFIX.exec(title.slice(0, result.index))?.[0].length ?? 0;
-  return {
-    value: toLocalDate(result),
-    remainingTitle: removeWords(
-      title,
-      result.index - prefixLength,
-      result.text.length + prefixLength,
-    ),
-  };
+  const getPart = (name: 'year' | 'month' | 'day') => Number(start.get(name));
+  const date = fromEpochDay(
+    Date.UTC(getPart('year'), getPart('month') - 1, getPart('day')) / MS_PER_DAY,
+  );
+  const contradictsWeekday =
+    LEADING_WEEKDAY.test(phrase) && parseWeekday(phrase) !== getWeekday(date);
+  return date < today || contradictsWeekday ? undefined : date;
+}
+
+function findDayOfMonth(dayOfMonth: number, today: LocalDate): LocalDate | undefined {
+  if (dayOfMonth < 1 || dayOfMonth > LAST_DAY_OF_MONTH) {
+    return undefined;
+  }
+  const repeat = { rule: 'monthly', intervalMonths: 1, dayOfMonth } as const;
+  return findMatchingDate({ repeat, startDate: today, endDate: null }, today);
+}
+
+/** Returns null for Someday, and undefined if `phrase` names no date from `today` on. */
+function parseDate(phrase: string, today: LocalDate): LocalDate | null | undefined {
+  if (/^some ?day$/i.test(phrase)) {
+    return null;
+  }
+  if (/day after tomorrow$/i.test(phrase)) {
+    return addDays(today, 2);
+  }
+  const [, countText = '1', unit] = RELATIVE_DATE.exec(phrase.toLowerCase()) ?? [];
+  if (unit) {
+    const count = parseCount(countText);
+    return unit === 'day' ? addDays(today, count) : addPeriods(today, count, unit as Period);
+  }
+  const [, ordinal] = DAY_OF_MONTH.exec(phrase) ?? [];
+  return ordinal ? findDayOfMonth(parseInt(ordinal), today) : parseWithChrono(phrase, today);
+}
+
+/** Matches a due date, or the start of a repeating task. A null value is Someday. */
+export function matchDueDate(
+  title: string,
+  today: LocalDate,
+  isRepeating: boolean,
+): TitleMatch<LocalDate | null> | undefined {
+  const pattern = isRepeating ? START_DATE : DUE_DATE;
+  return matchPattern(title, pattern, ([text, phrase = ''], surroundings) => {
+    if (
+      isSubject(text, surroundings) ||
+      isModifier(text, surroundings) ||
+      AMBIGUOUS_WEEKDAY.test(text)
+    ) {
+      return undefined;
+    }
+    const date = parseDate(phrase, today);
+    return date === null && isRepeating ? undefined : date;
+  });
 }

@@ -1,86 +1,91 @@
-import { getWeekday, type LocalDate } from '@/shared/domain/localDate';
-import type { Repeat } from '@/shared/domain/planner/repeat';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { MAX_TITLE_LENGTH, type Priority, type TaskActivity } from '@/shared/domain/planner/task';
-import { toNameKey } from '@/shared/utils/text';
+import { normalizeDigits } from '@/shared/utils/digits';
 
-import { matchActivity, type NamedRecord } from './matchActivity';
+import { matchActivity } from './matchActivity';
 import { matchDueDate } from './matchDueDate';
-import { matchRepeat } from './matchRepeat';
-import { matchPattern, type TitleMatch } from './titleMatch';
+import { matchRepeat, type TypedRepeat } from './matchRepeat';
+import { matchLifeArea, matchNewLifeArea, matchPriority, type NamedRecord } from './matchTags';
+import { matchTime } from './matchTime';
+import { hasUnreadDay, isPartlyRead } from './phraseContext';
+import { getSurroundings, maskMatch, removeMatches, type TitleMatch } from './titleMatch';
 
-export interface TitleSuggestion {
-  /** The title without the recognised words. */
-  title: string;
-  dueDate?: LocalDate;
-  repeat?: Repeat;
-  priority?: Priority;
-  lifeAreaId?: string;
-  activity?: TaskActivity;
+interface ScheduleDetails {
+  /** A null value is Someday. */
+  dueDate?: TitleMatch<LocalDate | null>;
+  repeat?: TitleMatch<TypedRepeat>;
+  /** The value is a minute of the day. */
+  time?: TitleMatch<number>;
 }
 
-interface TitleContext {
+export interface TitleDetails extends ScheduleDetails {
+  priority?: TitleMatch<Priority>;
+  lifeAreaId?: TitleMatch<string>;
+  activity?: TitleMatch<TaskActivity>;
+}
+
+export type DetailKind = keyof TitleDetails;
+
+export interface ParsedTitle {
+  /** The typed text with single spaces. The offsets of `details` refer to it. */
+  text: string;
+  details: TitleDetails;
+  /** The name that a `#tag` gives, if no life area has it. */
+  newLifeAreaName?: string;
+}
+
+export interface TitleContext {
   today: LocalDate;
-  /** The form's date, which gives "weekly" its weekday. Defaults to `today`. */
-  dueDate?: LocalDate;
   lifeAreas: readonly NamedRecord[];
   categories: readonly NamedRecord[];
-  /** An activity's name stays in the title, so a task that has one is offered only a distance. */
-  hasActivity: boolean;
 }
 
 // Pasted text of this length cannot become a valid title, so it is not worth parsing.
 const MAX_PARSED_LENGTH = 2 * MAX_TITLE_LENGTH;
 
-const PRIORITIES_BY_TAG: Record<string, Priority> = {
-  high: 'high',
-  medium: 'medium',
-  med: 'medium',
-  low: 'low',
-};
+const DETAIL_KINDS = ['dueDate', 'repeat', 'time', 'priority', 'lifeAreaId', 'activity'] as const;
 
-function matchPriority(title: string): TitleMatch<Priority> | undefined {
-  const pattern = /(?:^|\s)!(high|medium|med|low)\b/gi;
-  return matchPattern(title, pattern, ([, tag = '']) => PRIORITIES_BY_TAG[tag.toLowerCase()]);
+/** Returns the kinds that `details` has, in display order. */
+export function listDetailKinds(details: TitleDetails): DetailKind[] {
+  return DETAIL_KINDS.filter((kind) => details[kind]);
 }
 
-/** Ignores spaces and punctuation, so that "#side-projects" names the area "Side projects". */
-function toTagKey(name: string): string {
-  return toNameKey(name).replace(/[\s_&'’,.;!?-]/g, '');
-}
+/** A date, a repeat and a time qualify each other, so one that is partly read voids them all. */
+function matchSchedule(title: string, today: LocalDate): ScheduleDetails {
+  const time = matchTime(title);
+  const titleWithoutTime = maskMatch(title, time);
+  // The repeat precedes the date, so that "every Monday" is not also read as a date.
+  const repeat = matchRepeat(titleWithoutTime, today);
+  const titleWithoutRepeat = maskMatch(titleWithoutTime, repeat);
+  const dueDate = matchDueDate(titleWithoutRepeat, today, repeat !== undefined);
+  const unreadText = maskMatch(titleWithoutRepeat, dueDate);
 
-function matchLifeArea(title: string, lifeAreas: readonly NamedRecord[]) {
-  return matchPattern(
-    title,
-    /(?:^|\s)#(\S+)/g,
-    ([, tag = '']) => lifeAreas.find(({ name }) => toTagKey(name) === toTagKey(tag))?.id,
-  );
-}
-
-/** Returns what `typedTitle` says about its task, or null if it says nothing or nothing else. */
-export function parseTaskTitle(typedTitle: string, context: TitleContext): TitleSuggestion | null {
-  if (typedTitle.length > MAX_PARSED_LENGTH) {
-    return null;
+  const matches = [time, repeat, dueDate];
+  if (matches.some((match) => match && isPartlyRead(getSurroundings(unreadText, match)))) {
+    return {};
   }
-  let title = typedTitle.trim().replace(/\s+/g, ' ');
-  function consumeMatch<Value>(match: TitleMatch<Value> | undefined): Value | undefined {
-    title = match?.remainingTitle ?? title;
-    return match?.value;
+  return !dueDate && !repeat && hasUnreadDay(unreadText) ? {} : { dueDate, repeat, time };
+}
+
+/** Returns what `typedTitle` says about its task. A title that says nothing else has no details. */
+export function parseTaskTitle(typedTitle: string, context: TitleContext): ParsedTitle {
+  const text = typedTitle.trim().replace(/\s+/g, ' ');
+  if (text.length > MAX_PARSED_LENGTH) {
+    return { text, details: {} };
   }
+  const priority = matchPriority(text);
+  const lifeAreaId = matchLifeArea(text, context.lifeAreas);
+  const newLifeArea = lifeAreaId ? undefined : matchNewLifeArea(text);
+  // One UTF-16 unit at a time, so that the offsets stay those of `text`.
+  const asciiDigitText = text.split('').map(normalizeDigits).join('');
+  const untaggedText = [priority, lifeAreaId, newLifeArea].reduce(maskMatch, asciiDigitText);
+  const { dueDate, repeat, time } = matchSchedule(untaggedText, context.today);
+  const unreadText = [dueDate, repeat, time].reduce(maskMatch, untaggedText);
+  const activity = matchActivity(unreadText, context.categories);
 
-  // Each step reads what the earlier ones left: "every Monday" must not also be read as a date.
-  const priority = consumeMatch(matchPriority(title));
-  const lifeAreaId = consumeMatch(matchLifeArea(title, context.lifeAreas));
-  const typedRepeat = consumeMatch(matchRepeat(title));
-  const dueDate = consumeMatch(matchDueDate(title, context.today));
-  const activityMatch = matchActivity(title, context.categories);
-  const isActivityApplied = context.hasActivity && activityMatch?.remainingTitle === title;
-  const activity = isActivityApplied ? undefined : consumeMatch(activityMatch);
-
-  const startDate = dueDate ?? context.dueDate ?? context.today;
-  const repeat: Repeat | undefined =
-    typedRepeat?.rule === 'weekly'
-      ? { rule: 'weekly', weekdays: typedRepeat.weekdays ?? [getWeekday(startDate)] }
-      : typedRepeat;
-  const fields = { dueDate, repeat, priority, lifeAreaId, activity };
-  return title !== '' && Object.values(fields).some(Boolean) ? { title, ...fields } : null;
+  const details = { dueDate, repeat, time, priority, lifeAreaId, activity };
+  const matches = Object.values(details).filter((match) => match !== undefined);
+  return removeMatches(text, matches) === ''
+    ? { text, details: {} }
+    : { text, details, newLifeAreaName: newLifeArea?.value };
 }

@@ -34,6 +34,28 @@ interface SortableListProps<Item> {
   scrollRef: AnimatedRef<Animated.ScrollView>;
 }
 
+interface SortableRowProps<Item> extends Pick<SortableListProps<Item>, 'renderRow'> {
+  item: Item;
+  index: number;
+  itemCount: number;
+  onMove: (item: Item, toIndex: number) => Promise<void>;
+}
+
+/** A component of its own, so that a change to one item renders no other row. */
+function SortableRow<Item>({ item, index, itemCount, renderRow, onMove }: SortableRowProps<Item>) {
+  const moveActions = [
+    { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
+    { name: 'moveDown', label: 'Move down', toIndex: index + 1 },
+  ]
+    .filter(({ toIndex }) => toIndex >= 0 && toIndex < itemCount)
+    .map(({ name, label, toIndex }) => ({
+      name,
+      label,
+      onPerform: () => void onMove(item, toIndex),
+    }));
+  return renderRow(item, moveActions, index);
+}
+
 /** Rows that a long press and drag reorders. */
 export function SortableList<Item extends { id: string }>({
   items,
@@ -45,37 +67,30 @@ export function SortableList<Item extends { id: string }>({
   const isFocused = useIsFocused();
   // The grid keeps a dropped order by itself, so a failed write remounts it with the stored one.
   const [failureCount, setFailureCount] = useState(0);
-  const isSortable = items.length > 1;
+  const itemCount = items.length;
+  const isSortable = itemCount > 1;
 
-  async function moveItem(fromIndex: number, toIndex: number) {
-    const item = items[fromIndex];
-    if (!item || fromIndex === toIndex) {
-      return;
-    }
+  async function moveItem(item: Item, toIndex: number) {
     if (await onMove(item, toIndex)) {
-      AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${items.length}`);
+      AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${itemCount}`);
     } else {
       setFailureCount((count) => count + 1);
     }
-  }
-
-  function listMoveActions(index: number): AccessibilityAction[] {
-    return [
-      { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
-      { name: 'moveDown', label: 'Move down', toIndex: index + 1 },
-    ]
-      .filter(({ toIndex }) => toIndex >= 0 && toIndex < items.length)
-      .map(({ toIndex, ...action }) => ({
-        ...action,
-        onPerform: () => void moveItem(index, toIndex),
-      }));
   }
 
   return (
     <Sortable.Grid
       key={failureCount}
       data={items}
-      renderItem={({ item, index }) => renderRow(item, listMoveActions(index), index)}
+      renderItem={({ item, index }) => (
+        <SortableRow
+          item={item}
+          index={index}
+          itemCount={itemCount}
+          renderRow={renderRow}
+          onMove={moveItem}
+        />
+      )}
       sortEnabled={isSortable}
       scrollableRef={scrollRef}
       // Auto-scroll runs a callback on every frame, even without a drag.
@@ -89,7 +104,12 @@ export function SortableList<Item extends { id: string }>({
       itemEntering={null}
       itemExiting={null}
       onDragStart={onDragStart}
-      onDragEnd={({ fromIndex, toIndex }) => void moveItem(fromIndex, toIndex)}
+      onDragEnd={({ fromIndex, toIndex }) => {
+        const item = items[fromIndex];
+        if (item && fromIndex !== toIndex) {
+          void moveItem(item, toIndex);
+        }
+      }}
     />
   );
 }

@@ -38,7 +38,11 @@ it.each([
 ])('offers the row "%s" only the moves within its priority', async (name, expected) => {
   const { accessibilityActions } = (await findRow(name)).props;
 
-  expect(accessibilityActions.map((action) => action.label)).toEqual(expected);
+  expect(accessibilityActions.map((action) => action.label)).toEqual([
+    ...expected,
+    'Tomorrow',
+    'Pick a day',
+  ]);
 });
 
 it.each([

@@ -5,6 +5,7 @@ import { runWrite, useServices } from '@/features/core';
 import { setTaskCompleted } from '@/repositories/planner/tasks';
 import type { AccessibilityAction } from '@/shared/components/accessibilityActions';
 import { getSortableButtonProps } from '@/shared/components/SortableList';
+import type { SwipeAction } from '@/shared/components/SwipeableRow';
 import { formatDueDate } from '@/shared/domain/planner/labels';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -23,6 +24,12 @@ interface TaskRowProps {
   onMoveToToday?: (task: TaskListItem) => void;
   /** Given by a `SortableList`. */
   moveActions?: readonly AccessibilityAction[];
+  /** Given by a `SwipeableTaskRow`. */
+  swipeActions?: readonly SwipeAction[];
+}
+
+function toAccessibilityAction({ label, onPress }: SwipeAction): AccessibilityAction {
+  return { name: label, label, onPerform: () => void onPress() };
 }
 
 /** A task that can be checked off, started and opened in the editor. */
@@ -31,6 +38,7 @@ export const TaskRow = memo(function TaskRow({
   showsDate,
   onMoveToToday,
   moveActions = [],
+  swipeActions = [],
 }: TaskRowProps) {
   const services = useServices();
   const navigation = useStackNavigation();
@@ -57,7 +65,7 @@ export const TaskRow = memo(function TaskRow({
         onChange={(isChecked) => void setCompleted(isChecked)}
       />
       <SummaryButton
-        {...getSortableButtonProps(moveActions)}
+        {...getSortableButtonProps(moveActions, swipeActions.map(toAccessibilityAction))}
         summary={task}
         isCompleted={isCompleted}
         detail={showsDate ? formatDueDate(dueDate, formatter) : undefined}

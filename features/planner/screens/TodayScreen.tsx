@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { BackupStatusLine } from '@/features/backup';
 import { useLiveQuery } from '@/features/core';
 import { MantraCard, useMantraStatus } from '@/features/mantra';
 import { EARLIER_PAGE_SIZE, loadDayPlan } from '@/repositories/planner/plans';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { useToastClearance } from '@/shared/components/overlays/toastStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -14,79 +17,95 @@ import type { TabScreenProps } from '@/shared/types/navigation';
 
 import { DayTasks } from '../components/today/DayTasks';
 import { EarlierSection } from '../components/today/EarlierSection';
+import { FirstTaskPrompt } from '../components/today/FirstTaskPrompt';
 import { FocusField } from '../components/today/FocusField';
+import { QuickAdd } from '../components/today/QuickAdd';
 import { StatusBarBackdrop } from '../components/today/StatusBarBackdrop';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { WeekStrip } from '../components/today/WeekStrip';
+import { useRevealListEnd } from '../hooks/useRevealListEnd';
 import { useSelectedDate } from '../hooks/useSelectedDate';
 
 export function TodayScreen(props: TabScreenProps<'Today'>) {
-  const { navigation } = props;
   const { today } = useLocalContext();
   const { selectedDate, selectDate } = useSelectedDate(props);
   const [earlierLimit, setEarlierLimit] = useState(EARLIER_PAGE_SIZE);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { requestReveal, handleViewportLayout, handleListLayout } = useRevealListEnd(scrollRef);
+  const toastClearance = useToastClearance();
   const query = useLiveQuery(loadDayPlan, selectedDate, today, earlierLimit);
   const mantraQuery = useMantraStatus();
   // The mantra card is above the tasks, and would shift them if it appeared later.
   const plan = mantraQuery.data || mantraQuery.hasError ? query.data : undefined;
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Animated.ScrollView
         ref={scrollRef}
-        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        onLayout={handleViewportLayout}
+        contentContainerStyle={[styles.content, toastClearance]}
       >
         <TodayHeader date={selectedDate} onSelectDate={selectDate} />
-        <WeekStrip date={selectedDate} progress={plan?.weekProgress} onSelectDate={selectDate} />
+        <WeekStrip
+          date={selectedDate}
+          progress={plan?.weekProgress}
+          plannedDates={plan?.plannedDates}
+          onSelectDate={selectDate}
+        />
         {plan ? (
-          <View style={styles.content}>
-            <FocusField date={plan.date} focus={plan.focus} />
-            {plan.date === today && <MantraCard query={mantraQuery} />}
-            {plan.hasMissingOccurrences && (
-              <Banner
-                tone="warning"
-                icon="alert-triangle"
-                message="Some repeating tasks are missing. Free up some space on your phone."
-              >
-                <Button label="Try again" variant="neutral" onPress={query.retry} />
-              </Banner>
-            )}
-            <DayTasks
-              key={plan.date}
-              date={plan.date}
-              tasks={plan.tasks}
-              movedTasks={plan.movedTasks}
-              hasAnyTask={plan.hasAnyTask}
-              isCompact={plan.earlierTasks.length > 0}
-              scrollRef={scrollRef}
-            />
-            <EarlierSection
-              tasks={plan.earlierTasks}
-              hasMore={plan.hasMoreEarlierTasks}
-              onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
-            />
-            {plan.hasAnyTask && (
-              <Button
-                label="Repeating tasks"
-                icon="repeat"
-                variant="plain"
-                onPress={() => navigation.navigate('PlanAhead', { segment: 'repeating' })}
+          <>
+            <View style={[styles.section, styles.intentions]}>
+              <FocusField date={plan.date} focus={plan.focus} />
+              {plan.date === today && <MantraCard query={mantraQuery} />}
+              {plan.hasMissingOccurrences && (
+                <Banner
+                  tone="warning"
+                  icon="alert-triangle"
+                  message="Some repeating tasks are missing. Free up some space on your phone."
+                >
+                  <Button label="Try again" variant="neutral" onPress={query.retry} />
+                </Banner>
+              )}
+            </View>
+            <View style={styles.section} onLayout={handleListLayout}>
+              {plan.hasAnyTask ? (
+                <DayTasks
+                  key={plan.date}
+                  date={plan.date}
+                  tasks={plan.tasks}
+                  movedTasks={plan.movedTasks}
+                  hasEarlierTasks={plan.earlierTasks.length > 0}
+                  scrollRef={scrollRef}
+                />
+              ) : (
+                <FirstTaskPrompt date={plan.date} />
+              )}
+            </View>
+            <View style={[styles.section, styles.footer]}>
+              <BackupStatusLine />
+              <EarlierSection
+                tasks={plan.earlierTasks}
+                hasMore={plan.hasMoreEarlierTasks}
+                onShowMore={() => setEarlierLimit(earlierLimit + EARLIER_PAGE_SIZE)}
               />
-            )}
-          </View>
+            </View>
+          </>
         ) : (
           <QueryFallback query={query} />
         )}
       </Animated.ScrollView>
+      <QuickAdd date={selectedDate} onAppend={requestReveal} />
       <StatusBarBackdrop scrollRef={scrollRef} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
+  content: { paddingBottom: SPACING.md },
+  section: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md },
+  intentions: { gap: SPACING.sm, paddingTop: SPACING.lg },
 });

@@ -1,52 +1,183 @@
 import fc from 'fast-check';
 
-import { parseTaskTitle } from '../parseTaskTitle';
+import { createTaskTime } from '@/shared/domain/planner/taskTime';
+import { createIntervalWorkout } from '@/shared/domain/recording/workout';
 
+import { applyTitleDetails } from '../applyTitleDetails';
+import { listDetailKinds, parseTaskTitle } from '../parseTaskTitle';
+
+/** A Thursday. */
+const TODAY = '2027-01-21';
 const CONTEXT = {
-  // A Thursday.
-  today: '2027-01-21',
+  today: TODAY,
   lifeAreas: [
     { id: 'health', name: 'Health' },
     { id: 'projects', name: 'Side projects' },
     { id: 'family', name: 'Семья' },
   ],
   categories: [{ id: 'yoga', name: 'Yoga' }],
-  hasActivity: false,
 };
 
+const DAILY = { rule: 'daily' };
+const WEEKDAYS = { rule: 'weekdays' };
 const createWeekly = (...weekdays) => ({ rule: 'weekly', weekdays });
 const createInterval = (intervalDays) => ({ rule: 'everyN', intervalDays });
-const createRun = (distanceMeters) => ({ kind: 'run', distanceMeters });
+const createMonthly = (dayOfMonth, intervalMonths = 1) => ({
+  rule: 'monthly',
+  intervalMonths,
+  dayOfMonth,
+});
+const createNthWeekday = (weekOfMonth, weekday) => ({
+  rule: 'monthlyWeekday',
+  intervalMonths: 1,
+  weekOfMonth,
+  weekday,
+});
+const createRun = (distanceMeters, fields = {}) => ({ kind: 'run', distanceMeters, ...fields });
+const createTime = (hour, minute = 0) => createTaskTime(hour * 60 + minute);
 
-describe('parseTaskTitle', () => {
+/** Returns the title and fields after every detail is applied. */
+function readTitle(typedTitle, defaultDate = TODAY) {
+  const parsedTitle = parseTaskTitle(typedTitle, CONTEXT);
+  return applyTitleDetails(parsedTitle, listDetailKinds(parsedTitle.details), defaultDate);
+}
+
+describe('a typed date', () => {
   it.each([
-    ['Call the bank tomorrow !high', 'Call the bank', { dueDate: '2027-01-22', priority: 'high' }],
-    ['Pay rent today', 'Pay rent', { dueDate: '2027-01-21' }],
-    ['Bins out tonight', 'Bins out', { dueDate: '2027-01-21' }],
-    ['Dentist on 3 March', 'Dentist', { dueDate: '2027-03-03' }],
-    ['Renew passport Jan 5', 'Renew passport', { dueDate: '2028-01-05' }],
-    ['File taxes by Friday', 'File taxes', { dueDate: '2027-01-22' }],
-    ['Market on Sun', 'Market', { dueDate: '2027-01-24' }],
-    ['Team lunch Thursday', 'Team lunch', { dueDate: '2027-01-21' }],
-    ['Review next Monday', 'Review', { dueDate: '2027-01-25' }],
-    ['Chase the invoice in 3 days', 'Chase the invoice', { dueDate: '2027-01-24' }],
-    ['Book the MOT next week', 'Book the MOT', { dueDate: '2027-01-28' }],
-    ['Submit 2027-02-01', 'Submit', { dueDate: '2027-02-01' }],
-    ['Tomorrow: call May', 'call May', { dueDate: '2027-01-22' }],
-    ['Call the vet tomorrow at 3pm', 'Call the vet at 3pm', { dueDate: '2027-01-22' }],
-    ['Buy sun cream on Saturday', 'Buy sun cream', { dueDate: '2027-01-23' }],
-    ['Gym every Mon and Thu', 'Gym', { repeat: createWeekly(1, 4) }],
-    ['Swim every fri, mon & wed', 'Swim', { repeat: createWeekly(1, 3, 5) }],
-    ['Choir on Tuesdays', 'Choir', { repeat: createWeekly(2) }],
-    ['Bake every weekend', 'Bake', { repeat: createWeekly(6, 7) }],
-    ['Plan meals weekly', 'Plan meals', { repeat: createWeekly(4) }],
-    ['Hoover every week from Sunday', 'Hoover', { repeat: createWeekly(7), dueDate: '2027-01-24' }],
-    ['Stretch every day', 'Stretch', { repeat: { rule: 'daily' } }],
-    ['Floss daily !low', 'Floss', { repeat: { rule: 'daily' }, priority: 'low' }],
-    ['Stand-up every weekday', 'Stand-up', { repeat: { rule: 'weekdays' } }],
-    ['Water plants every 3 days', 'Water plants', { repeat: createInterval(3) }],
-    ['Change sheets every other week', 'Change sheets', { repeat: createInterval(14) }],
+    ['Pay invoice 14 on Friday', 'Pay invoice 14', '2027-01-22'],
+    ['Tomorrow 10 push ups', '10 push ups', '2027-01-22'],
+    ['Dentist in a month', 'Dentist', '2027-02-21'],
+    ['Learn Italian someday', 'Learn Italian', null],
+    ['Pay rent today', 'Pay rent', '2027-01-21'],
+    ['Bins out tonight', 'Bins out', '2027-01-21'],
+    ['Dentist on 3 March', 'Dentist', '2027-03-03'],
+    ['Dentist on the 3rd of March', 'Dentist', '2027-03-03'],
+    ['Dentist Wed 3 March', 'Dentist', '2027-03-03'],
+    ['Renew passport Jan 5', 'Renew passport', '2028-01-05'],
+    ['File taxes by Friday', 'File taxes', '2027-01-22'],
+    ['Market on Sun', 'Market', '2027-01-24'],
+    ['Team lunch Thursday', 'Team lunch', '2027-01-21'],
+    ['Review next Monday', 'Review', '2027-01-25'],
+    ['Review Friday next week', 'Review', '2027-01-29'],
+    ['Chase the invoice in 3 days', 'Chase the invoice', '2027-01-24'],
+    ['Book the MOT next week', 'Book the MOT', '2027-01-28'],
+    ['Submit 2027-02-01', 'Submit', '2027-02-01'],
+    ['Send the form by the 5th', 'Send the form', '2027-02-05'],
+    ['Pack the day after tomorrow', 'Pack', '2027-01-23'],
+    ['Tomorrow: call May', 'call May', '2027-01-22'],
+    ['Call May tomorrow about the flat', 'Call May about the flat', '2027-01-22'],
+    ['Call the vet tomorrow at 3', 'Call the vet at 3', '2027-01-22'],
+    ['Buy sun cream on Saturday', 'Buy sun cream', '2027-01-23'],
+    ['Check in on Monday', 'Check in', '2027-01-25'],
+    ['Call flat ٧ in ٣ days', 'Call flat ٧', '2027-01-24'],
+    ['Movie night on Friday', 'Movie night', '2027-01-22'],
+    ['Print the Monday agenda tomorrow', 'Print the Monday agenda', '2027-01-22'],
+  ])('reads "%s"', (typedTitle, title, dueDate) => {
+    expect(readTitle(typedTitle)).toEqual({ title, dueDate });
+  });
+});
+
+describe('a typed repeat', () => {
+  it.each([
+    ['Standup every Mon-Fri', 'Standup', WEEKDAYS, TODAY],
+    ['Standup every Monday to Friday', 'Standup', WEEKDAYS, TODAY],
+    ['Gym Mon/Wed/Fri', 'Gym', createWeekly(1, 3, 5), '2027-01-22'],
+    ['Gym every day except Sunday', 'Gym', createWeekly(1, 2, 3, 4, 5, 6), TODAY],
+    ['Pay rent on the 1st every month', 'Pay rent', createMonthly(1), '2027-02-01'],
+    ['Book club every first Monday', 'Book club', createNthWeekday(1, 1), '2027-02-01'],
+    ['Bins every other Friday', 'Bins', createInterval(14), '2027-01-22'],
+    [
+      'Birthday 3 March every year',
+      'Birthday',
+      { rule: 'yearly', month: 3, dayOfMonth: 3 },
+      '2027-03-03',
+    ],
+    ['Gym every Mon and Thu', 'Gym', createWeekly(1, 4), TODAY],
+    ['Gym Mon and Thu every week', 'Gym', createWeekly(1, 4), TODAY],
+    ['Swim every fri, mon & wed', 'Swim', createWeekly(1, 3, 5), '2027-01-22'],
+    ['Shift every Fri-Mon', 'Shift', createWeekly(1, 5, 6, 7), '2027-01-22'],
+    ['Choir on Tuesdays', 'Choir', createWeekly(2), '2027-01-26'],
+    ['Bake every weekend', 'Bake', createWeekly(6, 7), '2027-01-23'],
+    ['Plan meals weekly', 'Plan meals', createWeekly(4), TODAY],
+    ['Hoover every week from Sunday', 'Hoover', createWeekly(7), '2027-01-24'],
+    ['Stretch every day', 'Stretch', DAILY, TODAY],
+    ['Plan my day daily except weekends', 'Plan my day', WEEKDAYS, TODAY],
+    ['Stand-up every weekday', 'Stand-up', WEEKDAYS, TODAY],
+    ['Water plants every 3 days', 'Water plants', createInterval(3), TODAY],
+    ['Change sheets every other week', 'Change sheets', createInterval(14), TODAY],
+    ['Payroll every 4 weeks on Monday', 'Payroll', createInterval(28), '2027-01-25'],
+    ['Budget monthly', 'Budget', createMonthly(21), TODAY],
+    ['VAT every 3 months on the 7th', 'VAT', createMonthly(7, 3), '2027-02-07'],
+    ['Invoice on the last day of every month', 'Invoice', createMonthly(31), '2027-01-31'],
+    ['Quiz every last Friday of the month', 'Quiz', createNthWeekday(5, 5), '2027-01-29'],
+  ])('reads "%s"', (typedTitle, title, repeat, dueDate) => {
+    expect(readTitle(typedTitle)).toEqual({ title, repeat, dueDate });
+  });
+
+  it('repeats "weekly" on the weekday of the default date', () => {
+    expect(readTitle('Bake weekly', '2027-01-23').repeat).toEqual(createWeekly(6));
+  });
+});
+
+describe('a typed time', () => {
+  it.each([
+    ['Dentist 14:30', 'Dentist', { time: createTime(14, 30) }],
+    ['Call Mum at 6pm', 'Call Mum', { time: createTime(18) }],
+    ['Call Mum at 6:15 p.m.', 'Call Mum', { time: createTime(18, 15) }],
+    ['Pills 12am', 'Pills', { time: createTime(0) }],
+    ['Lunch at noon', 'Lunch', { time: createTime(12) }],
+    ['Flight 05:40', 'Flight', { time: createTime(5, 40) }],
+    ['Vet tomorrow 9am', 'Vet', { time: createTime(9), dueDate: '2027-01-22' }],
+    ['9am tomorrow vet', 'vet', { time: createTime(9), dueDate: '2027-01-22' }],
+    ['Vet tomorrow morning at 9:15', 'Vet', { time: createTime(9, 15), dueDate: '2027-01-22' }],
+    ['Dinner tonight at 7:30', 'Dinner', { time: createTime(19, 30), dueDate: TODAY }],
+    ['Dentist Thursday 14:30', 'Dentist', { time: createTime(14, 30), dueDate: TODAY }],
+    [
+      'Pay rent on the 1st every month 9am',
+      'Pay rent',
+      { time: createTime(9), repeat: createMonthly(1), dueDate: '2027-02-01' },
+    ],
+  ])('reads "%s"', (typedTitle, title, fields) => {
+    expect(readTitle(typedTitle)).toEqual({ title, ...fields });
+  });
+});
+
+describe('a typed activity', () => {
+  it.each([
+    ['Easy 7,5k run', 'Easy run', createRun(7500)],
+    ['Jog 3 miles', 'Jog', createRun(4828)],
+    ['Run 5K', 'Run', createRun(5000)],
+    ['Run 3.1 mi', 'Run', createRun(5000)],
+    ['Run 13.1 miles', 'Run', createRun(21_098)],
+    ['Run a half marathon', 'Run a half marathon', createRun(21_098)],
+    ['Marathon', 'Marathon', createRun(42_195)],
+    ['Morning run', 'Morning run', createRun(null)],
+    ['Easy run 40 min', 'Easy run', createRun(null, { durationSeconds: 2400 })],
+    ['Long run for 1.5 hours', 'Long run', createRun(null, { durationSeconds: 5400 })],
+    [
+      'Intervals 6x800m',
+      'Intervals',
+      createRun(null, { workout: createIntervalWorkout(6, { kind: 'distance', meters: 800 }) }),
+    ],
+    [
+      'Hill repeats 8 × 90 s',
+      'Hill repeats',
+      createRun(null, { workout: createIntervalWorkout(8, { kind: 'time', seconds: 90 }) }),
+    ],
+    ['Meditate', 'Meditate', { kind: 'meditation' }],
+    ['Meditate 10 min', 'Meditate', { kind: 'meditation', minutes: 10 }],
+    ['Meditate for 10 minutes', 'Meditate', { kind: 'meditation', minutes: 10 }],
+    ['Yoga class', 'Yoga class', { kind: 'training', categoryId: 'yoga' }],
+    ['Yoga 30 min', 'Yoga 30 min', { kind: 'training', categoryId: 'yoga' }],
+  ])('reads "%s"', (typedTitle, title, activity) => {
+    expect(readTitle(typedTitle)).toEqual({ title, activity });
+  });
+});
+
+describe('a typed tag', () => {
+  it.each([
     ['!MED Reply to the landlord', 'Reply to the landlord', { priority: 'medium' }],
+    ['Floss daily !low', 'Floss', { repeat: DAILY, dueDate: TODAY, priority: 'low' }],
     ['Ship it #side-projects', 'Ship it', { lifeAreaId: 'projects' }],
     ['Позвонить маме #семья', 'Позвонить маме', { lifeAreaId: 'family' }],
     [
@@ -54,71 +185,157 @@ describe('parseTaskTitle', () => {
       'Run',
       { dueDate: '2027-01-23', lifeAreaId: 'health', activity: createRun(5000) },
     ],
-    ['Easy 7,5k run', 'Easy run', { activity: createRun(7500) }],
-    ['Jog 3 miles', 'Jog', { activity: createRun(4828) }],
-    ['Morning run tomorrow', 'Morning run', { dueDate: '2027-01-22', activity: createRun(null) }],
-    ['Meditate for 10 minutes', 'Meditate for 10 minutes', { activity: { kind: 'meditation' } }],
-    ['Yoga class', 'Yoga class', { activity: { kind: 'training', categoryId: 'yoga' } }],
+    ['Weed tomorrow #garden', 'Weed #garden', { dueDate: '2027-01-22' }],
   ])('reads "%s"', (typedTitle, title, fields) => {
-    expect(parseTaskTitle(typedTitle, CONTEXT)).toEqual({ title, ...fields });
+    expect(readTitle(typedTitle)).toEqual({ title, ...fields });
   });
 
   it.each([
-    'Call May',
-    'Buy sun cream',
-    'Email April about the march',
-    'Study for the SAT',
-    'Run errands',
-    'School run',
-    'Drive 5 km to the depot',
-    'Run 500 km',
-    'Buy a yoga mat',
-    'Order a meditation cushion',
-    'Daily report template',
-    'Prepare Friday’s meeting',
-    'Black Friday shopping list',
-    'Notes from last Monday',
-    'Add 1/2 cup of flour',
-    'Read for 30 minutes',
-    'Rent a van for 2 days',
-    'Call at 5pm',
-    'Do it now',
-    'Fix bug #42',
-    'Aim high!',
-    'Service the car every 400 days',
-    'Book club every other Monday',
-    'tomorrow',
-    '',
-  ])('suggests nothing for "%s"', (typedTitle) => {
-    expect(parseTaskTitle(typedTitle, CONTEXT)).toBeNull();
+    ['Weed #back-garden', 'Back garden'],
+    ['Stretch #health', undefined],
+    ['Fix bug #42', undefined],
+  ])('offers for "%s" the new life area %s', (typedTitle, expectedName) => {
+    expect(parseTaskTitle(typedTitle, CONTEXT).newLifeAreaName).toBe(expectedName);
   });
+});
 
-  it('suggests no activity for a task that has one', () => {
-    expect(parseTaskTitle('Run', { ...CONTEXT, hasActivity: true })).toBeNull();
+it.each([
+  'Gym 3 times a week',
+  'Watch Saturday Night Live',
+  'Prepare slides for Monday meeting',
+  'Prepare slides for Monday meeting at 9am',
+  'Call May',
+  'Buy sun cream',
+  'Email April about the march',
+  'Study for the SAT',
+  'Run errands',
+  'School run',
+  'Drive 5 km to the depot',
+  'Run 500 km',
+  'Meditate 900 min',
+  'Buy 6x800m cable',
+  'Marathon training',
+  'Buy a yoga mat',
+  'Order a meditation cushion',
+  'Daily report template',
+  'Prepare Friday’s meeting',
+  'Black Friday shopping list',
+  'Notes from last Monday',
+  'Add 1/2 cup of flour',
+  'Read for 30 minutes',
+  'Rent a van for 2 days',
+  'Do it now',
+  'Fix bug #42',
+  'Aim high!',
+  'Read John 3:16',
+  'Aim for 5k in 22:30',
+  'Book the 9am flight',
+  'Meet on the 3rd floor',
+  'tomorrow',
+  '',
+])('leaves "%s" unchanged', (typedTitle) => {
+  expect(readTitle(typedTitle)).toEqual({ title: typedTitle });
+});
+
+it.each([
+  'Service the car every 400 days',
+  'Gym every day except holidays',
+  'Gym every day until Friday',
+  'Antibiotics every day for 7 days',
+  'Pills twice daily',
+  'Pills every day at 8am and 8pm',
+  'Swim every other Mon and Thu',
+  'Pay on the 1st and 15th every month',
+  'Pay on the 32nd every month',
+  'Club every fifth Monday',
+  'Swim every week from March',
+  'Call Sam Monday or Tuesday',
+  'Trip 3-5 March',
+  'Trip Friday to Sunday',
+  'Move the dentist from Monday to Friday',
+  'Party 2 weeks from Friday',
+  'Party on Monday 22 January',
+  'Party on 30 February',
+  'Party 30 February every year',
+  'Party on 5 January 2020',
+  'Party 5/2 at 7pm',
+  'Workshop 9am to 5pm',
+  'Workshop 14:00-15:00',
+  'Call Sam tomorrow morning',
+])('sets nothing for the partly understood "%s"', (typedTitle) => {
+  expect(readTitle(typedTitle)).toEqual({ title: typedTitle });
+});
+
+it('keeps the words of a detail that is not applied, and reads them as nothing else', () => {
+  const parsedTitle = parseTaskTitle('Gym every Monday !high', CONTEXT);
+
+  expect(applyTitleDetails(parsedTitle, ['priority'], TODAY)).toEqual({
+    title: 'Gym every Monday',
+    priority: 'high',
   });
+});
 
-  it('suggests a distance for a task that has an activity', () => {
-    expect(parseTaskTitle('Run 5 km', { ...CONTEXT, hasActivity: true })).toEqual({
-      title: 'Run',
-      activity: createRun(5000),
-    });
-  });
+describe('for any title', () => {
+  const PHRASES = (
+    'every|every other|Mon|Friday|Mon/Wed|Mon-Fri|tomorrow|someday|on|by|in|at|for|the|a|except|' +
+    'daily|every day|every month|weekly|1st|3 March|10|14|9am|14:30|!high|#health|#new|run|' +
+    'Meditate|5 km|10 min|6x800m|days|morning|,|:|-'
+  ).split('|');
+  const FILLERS = ['invoice', 'Sam', '42b', 'café', 'маме', '🎉'];
+  const titleArbitrary = fc
+    .array(fc.oneof(fc.constantFrom(...PHRASES), fc.constantFrom(...FILLERS)), { maxLength: 7 })
+    .map((phrases) => phrases.join(' '));
+  const kindsArbitrary = fc.subarray([
+    'dueDate',
+    'repeat',
+    'time',
+    'priority',
+    'lifeAreaId',
+    'activity',
+  ]);
+  const listWords = (text) => (text.match(/[^\s,:-]+/g) ?? []).sort();
 
-  it('repeats "weekly" on the weekday of the date in the form', () => {
-    expect(parseTaskTitle('Bake weekly', { ...CONTEXT, dueDate: '2027-01-23' }).repeat).toEqual(
-      createWeekly(6),
-    );
-  });
-
-  it('never suggests an empty title', () => {
-    const wordArbitrary = fc.oneof(
-      fc.constantFrom('every', 'Mon', 'tomorrow', '!high', '#health', 'run', '5 km', 'on', ','),
-      fc.string({ maxLength: 4 }),
-    );
+  it('each word is in the title or in exactly one applied detail', () => {
     fc.assert(
-      fc.property(fc.array(wordArbitrary), (words) => {
-        expect(parseTaskTitle(words.join(' '), CONTEXT)?.title).not.toBe('');
+      fc.property(titleArbitrary, kindsArbitrary, (typedTitle, kinds) => {
+        const parsedTitle = parseTaskTitle(typedTitle, CONTEXT);
+        const { title } = applyTitleDetails(parsedTitle, kinds, TODAY);
+        const detailTexts = kinds.map((kind) => parsedTitle.details[kind]?.text ?? '');
+
+        expect(listWords([title, ...detailTexts].join(' '))).toEqual(listWords(typedTitle));
       }),
+      { numRuns: 2000 },
+    );
+  });
+
+  it('no detail takes an ordinary word', () => {
+    fc.assert(
+      fc.property(titleArbitrary, (typedTitle) => {
+        const listFillers = (text) => listWords(text).filter((word) => FILLERS.includes(word));
+
+        expect(listFillers(readTitle(typedTitle).title)).toEqual(listFillers(typedTitle));
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  it('a number beside a relative date stays in the title', () => {
+    const dateArbitrary = fc.constantFrom('tomorrow', 'on Friday', 'next Monday', 'in 3 days');
+    fc.assert(
+      fc.property(dateArbitrary, fc.nat(2400), fc.boolean(), (date, number, isDateFirst) => {
+        const typedTitle = isDateFirst ? `Pay ${date} ${number}` : `Pay ${number} ${date}`;
+
+        expect(readTitle(typedTitle).title).toBe(`Pay ${number}`);
+      }),
+    );
+  });
+
+  it('the title is empty only if nothing was typed', () => {
+    fc.assert(
+      fc.property(fc.oneof(titleArbitrary, fc.string()), (typedTitle) => {
+        expect(readTitle(typedTitle).title === '').toBe(typedTitle.trim() === '');
+      }),
+      { numRuns: 1000 },
     );
   });
 });

@@ -1,94 +1,93 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/shared/components/Icon';
-import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
-import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import type { Formatter } from '@/shared/domain/formatter';
-import type { LocalDate } from '@/shared/domain/localDate';
-import { describeActivity, describeRepeat, PRIORITY_LABELS } from '@/shared/domain/planner/labels';
-import type { Units } from '@/shared/domain/settings';
+import { Button } from '@/shared/components/Button';
+import { SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import { createThemedStyles } from '@/shared/hooks/useTheme';
+import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
-import type { NamedRecord } from '../matchActivity';
-import { parseTaskTitle, type TitleSuggestion } from '../parseTaskTitle';
+import { applyTitleDetails, type TitleFields } from '../applyTitleDetails';
+import type { NamedRecord } from '../matchTags';
+import { listDetailKinds, parseTaskTitle, type DetailKind } from '../parseTaskTitle';
+import { DetailChips } from './DetailChips';
 
 interface TitleSuggestionsProps {
-  title: string;
-  dueDate: LocalDate;
+  /** The form's values. */
+  values: TitleFields;
   lifeAreas: readonly NamedRecord[];
   categories: readonly NamedRecord[];
-  units: Units;
-  hasActivity: boolean;
-  onApply: (suggestion: TitleSuggestion) => void;
+  onChange: (changes: Partial<TitleFields>) => void;
 }
 
-function listChips(
-  { dueDate, repeat, priority, lifeAreaId, activity }: TitleSuggestion,
-  { lifeAreas, categories, units }: TitleSuggestionsProps,
-  formatter: Formatter,
-) {
-  const categoryId = activity?.kind === 'training' ? activity.categoryId : null;
-  const categoryName = categories.find(({ id }) => id === categoryId)?.name ?? null;
-  const chips: { icon: IconName; label: string | null | undefined }[] = [
-    { icon: 'calendar', label: dueDate && formatter.formatRelativeDate(dueDate, 'short') },
-    { icon: 'repeat', label: repeat && describeRepeat(repeat, formatter) },
-    { icon: 'flag', label: priority && PRIORITY_LABELS[priority] },
-    { icon: 'compass', label: lifeAreas.find(({ id }) => id === lifeAreaId)?.name },
-    {
-      icon: 'activity',
-      label: activity && describeActivity({ activity, categoryName }, units, formatter),
-    },
-  ];
-  return chips.filter((chip) => chip.label);
+interface Selection {
+  /** The form's values before any of `kinds` was applied. */
+  typedValues: TitleFields;
+  kinds: DetailKind[];
+  /** The title that `kinds` left. */
+  title: string;
 }
 
-/** Shows what a typed title says about its task. The form changes only when the user taps it. */
-export function TitleSuggestions(props: TitleSuggestionsProps) {
-  const { title, dueDate, lifeAreas, categories, hasActivity, onApply } = props;
-  const styles = useStyles();
-  const { today, formatter } = useLocalContext();
-  const suggestion = parseTaskTitle(title, { today, dueDate, lifeAreas, categories, hasActivity });
-  if (!suggestion) {
+/** What the editor's title says about its task. The form changes only when the user taps a chip. */
+export function TitleSuggestions({
+  values,
+  lifeAreas,
+  categories,
+  onChange,
+}: TitleSuggestionsProps) {
+  const { today } = useLocalContext();
+  const [lastSelection, setLastSelection] = useState<Selection>();
+  // Typing in the title ends a selection, and its details stay in the form.
+  const selection =
+    lastSelection?.title === values.title && lastSelection.kinds.length > 0
+      ? lastSelection
+      : { typedValues: values, kinds: [] as DetailKind[] };
+  const { typedValues } = selection;
+  const context = { today, lifeAreas, categories };
+  const parsedTitle = parseTaskTitle(typedValues.title, context);
+  const getFields = (kinds: DetailKind[]) =>
+    applyTitleDetails(parsedTitle, kinds, typedValues.dueDate ?? today);
+  // An activity's name stays in the title, so a task that has one is offered only a length.
+  const isActivityKnown = typedValues.activity && parsedTitle.details.activity?.text === '';
+  const kinds = listDetailKinds(parsedTitle.details).filter(
+    (kind) => kind !== 'activity' || !isActivityKnown,
+  );
+
+  function selectKinds(nextKinds: DetailKind[]) {
+    const previousFields = getFields(selection.kinds);
+    const nextFields = getFields(nextKinds);
+    const nextValues = { ...typedValues, ...nextFields };
+    const changedNames = (Object.keys(nextValues) as (keyof TitleFields)[]).filter(
+      (name) => !isDeepEqual(previousFields[name], nextFields[name]),
+    );
+    setLastSelection({ typedValues, kinds: nextKinds, title: nextFields.title });
+    onChange(Object.fromEntries(changedNames.map((name) => [name, nextValues[name]])));
+  }
+
+  function toggleKind(kind: DetailKind) {
+    const otherKinds = selection.kinds.filter((other) => other !== kind);
+    selectKinds(selection.kinds.includes(kind) ? otherKinds : [...otherKinds, kind]);
+  }
+
+  if (kinds.length === 0 && parsedTitle.newLifeAreaName === undefined) {
     return null;
   }
-  const chips = listChips(suggestion, props, formatter);
   return (
-    <Touchable
-      accessibilityLabel={`Apply ${chips.map((chip) => chip.label).join(', ')}`}
-      onPress={() => onApply(suggestion)}
-      style={styles.row}
-    >
-      <View style={styles.chips}>
-        {chips.map(({ icon, label }) => (
-          <View key={icon} style={styles.chip}>
-            <Icon name={icon} size={14} color="accentText" />
-            <Text variant="label" color="accentText" numberOfLines={1} style={styles.label}>
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <Text variant="bodyStrong" color="accentText">
-        Apply
-      </Text>
-    </Touchable>
+    <View style={styles.chips}>
+      <DetailChips
+        kinds={kinds}
+        appliedKinds={selection.kinds}
+        fields={getFields(kinds)}
+        context={context}
+        newLifeAreaName={parsedTitle.newLifeAreaName}
+        onPress={toggleKind}
+      />
+      {kinds.length - selection.kinds.length > 1 && (
+        <Button label="Apply all" variant="plain" onPress={() => selectKinds(kinds)} />
+      )}
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { minHeight: TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accentSurface,
-  },
-  label: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.xs },
+});

@@ -1,9 +1,9 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { combineQueries, useEditor, useLiveQuery, useSettings } from '@/features/core';
-import { TitleSuggestions, type TitleSuggestion } from '@/features/taskTitle';
+import { combineQueries, useEditor, useLiveQuery } from '@/features/core';
+import { TitleSuggestions, type TitleFields as SuggestedFields } from '@/features/taskTitle';
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 import { loadExerciseCategories } from '@/repositories/training/categories';
 import { Banner } from '@/shared/components/Banner';
@@ -37,14 +37,6 @@ import { SchedulePreview } from './SchedulePreview';
 import { TitleFields } from './TitleFields';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
-const SUGGESTED_FIELDS = [
-  'title',
-  'dueDate',
-  'repeat',
-  'priority',
-  'lifeAreaId',
-  'activity',
-] as const;
 
 interface TaskFormProps {
   /** Null for a new task. */
@@ -53,7 +45,6 @@ interface TaskFormProps {
 }
 
 export function TaskForm({ subject, initialValues }: TaskFormProps) {
-  const { units } = useSettings();
   const { today } = useLocalContext();
   const lifeAreaQuery = useLiveQuery(loadLifeAreas);
   const categoryQuery = useLiveQuery(loadExerciseCategories);
@@ -70,17 +61,18 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const lifeAreaId = useController({ control, name: 'lifeAreaId' }).field;
   const { ref: repeatRef, ...repeat } = useController({ control, name: 'repeat' }).field;
   const { ref: activityRef, ...activity } = useController({ control, name: 'activity' }).field;
+  const time = useWatch({ control, name: 'time' });
   // The number fields hold their own text, so applying a suggestion remounts them.
   const [suggestionCount, setSuggestionCount] = useState(0);
   const isSeriesOnly = subject?.task === null;
   const scheduleDate = dueDate.value ?? today;
 
-  function applySuggestion(suggestion: TitleSuggestion) {
-    for (const name of SUGGESTED_FIELDS) {
-      const value = suggestion[name];
-      if (value !== undefined) {
-        form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
-      }
+  function applySuggestion(changes: Partial<SuggestedFields>) {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name as keyof SuggestedFields, value, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
     setSuggestionCount(suggestionCount + 1);
   }
@@ -119,13 +111,18 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
         isNew={subject === null}
         renderSuggestions={(title) => (
           <TitleSuggestions
-            title={title}
-            dueDate={scheduleDate}
+            values={{
+              title,
+              dueDate: dueDate.value,
+              repeat: repeat.value,
+              time,
+              priority: priority.value,
+              lifeAreaId: lifeAreaId.value,
+              activity: activity.value,
+            }}
             lifeAreas={lifeAreas}
             categories={categories}
-            units={units}
-            hasActivity={activity.value !== null}
-            onApply={applySuggestion}
+            onChange={applySuggestion}
           />
         )}
       />

@@ -3,8 +3,8 @@ import { loadUndatedTasks } from '@/repositories/planner/upcoming';
 import { Divider } from '@/shared/components/Divider';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { TaskRow } from '../TaskRow';
 import { PlanList, type SegmentProps } from './PlanList';
+import { PlanTaskRow } from './PlanTaskRow';
 
 export function SomedayList({ onAddTask }: SegmentProps) {
   const { today } = useLocalContext();
@@ -12,7 +12,7 @@ export function SomedayList({ onAddTask }: SegmentProps) {
     <PlanList
       query={useLiveQuery(loadUndatedTasks, today)}
       keyExtractor={(task) => task.id}
-      renderItem={({ item }) => <TaskRow task={item} />}
+      renderItem={({ item }) => <PlanTaskRow task={item} />}
       ItemSeparatorComponent={Divider}
       emptyState={{
         icon: 'cloud',

@@ -15,8 +15,8 @@ import {
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { SeriesRow } from '../SeriesRow';
-import { TaskRow } from '../TaskRow';
 import { PlanList, type SegmentProps } from './PlanList';
+import { PlanTaskRow } from './PlanTaskRow';
 
 function Heading({ heading: { kind, date, dailyCount } }: { heading: UpcomingHeading }) {
   const { today, formatter } = useLocalContext();
@@ -45,7 +45,7 @@ function Heading({ heading: { kind, date, dailyCount } }: { heading: UpcomingHea
 function EntryRow({ entry }: { entry: UpcomingEntry }) {
   const { today, formatter } = useLocalContext();
   return entry.kind === 'task' ? (
-    <TaskRow
+    <PlanTaskRow
       task={entry.task}
       showsDate={countDaysBetween(today, entry.date) > UPCOMING_DAY_COUNT}
     />

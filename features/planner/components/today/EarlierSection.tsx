@@ -11,11 +11,11 @@ import { Button } from '@/shared/components/Button';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import { SectionHeader } from '@/shared/components/SectionHeader';
-import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { TaskList } from '../TaskList';
+import { SwipeableTaskRow } from '../SwipeableTaskRow';
 
 interface EarlierSectionProps {
   tasks: TaskListItem[];
@@ -79,7 +79,17 @@ export function EarlierSection({ tasks, hasMore, onShowMore }: EarlierSectionPro
           )}
         </SectionHeader>
       </View>
-      <TaskList tasks={tasks} showsDate onMoveToToday={moveOne} />
+      <View style={styles.rows}>
+        {tasks.map((task) => (
+          <SwipeableTaskRow
+            key={task.id}
+            task={task}
+            showsDate
+            hasDivider
+            onMoveToToday={moveOne}
+          />
+        ))}
+      </View>
       {hasMore && <Button label="Show older tasks" variant="plain" onPress={onShowMore} />}
     </View>
   );
@@ -87,5 +97,6 @@ export function EarlierSection({ tasks, hasMore, onShowMore }: EarlierSectionPro
 
 const styles = StyleSheet.create({
   header: { minHeight: TARGET_SIZE, justifyContent: 'center' },
+  rows: { marginHorizontal: -SCREEN_GUTTER },
   moveAll: { flexShrink: 1, marginRight: -SPACING.lg },
 });

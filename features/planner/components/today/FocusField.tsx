@@ -67,7 +67,7 @@ export function FocusField({ date, focus }: { date: LocalDate; focus: string | n
           </Text>
         )}
       </SectionHeader>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.inputRow]}>
         <TextInput
           ref={inputRef}
           accessibilityLabel={label}
@@ -106,6 +106,8 @@ export function FocusField({ date, focus }: { date: LocalDate; focus: string | n
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // The input's 44 pt target extends beyond its text, over the label and the gap below.
+  inputRow: { marginVertical: -6 },
   input: { flex: 1, minHeight: TARGET_SIZE, paddingVertical: SPACING.sm },
   placeholder: { fontFamily: FONTS.regular },
   icon: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },

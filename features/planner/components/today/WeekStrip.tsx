@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getAccessibilityActionProps } from '@/shared/components/accessibilityActions';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { RADII, SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { PAN_ACTIVATION_POINTS, SPRING } from '@/shared/constants/motion';
 import {
   addDays,
@@ -23,28 +24,56 @@ import { describeDay } from '../../describeProgress';
 import { ProgressRing } from './ProgressRing';
 
 const CIRCLE_SIZE = 38;
+const MARK_SIZE = 4;
+const BORDER_WIDTH = 1;
+const MIN_STRIP_WIDTH = DAYS_PER_WEEK * TARGET_SIZE + 2 * BORDER_WIDTH;
 const SWIPE_DISTANCE = 48;
 
 interface WeekDayProps {
   date: LocalDate;
   progress: DayProgress | undefined;
+  isPlanned: boolean;
   isSelected: boolean;
   onSelectDate: (date: LocalDate) => void;
 }
 
-const WeekDay = memo(function WeekDay({ date, progress, isSelected, onSelectDate }: WeekDayProps) {
+const WeekDay = memo(function WeekDay({
+  date,
+  progress,
+  isPlanned,
+  isSelected,
+  onSelectDate,
+}: WeekDayProps) {
   const styles = useStyles();
   const { today, formatter } = useLocalContext();
   const isToday = date === today;
+  const weekActions = [
+    {
+      name: 'previousWeek',
+      label: 'Previous week',
+      onPerform: () => onSelectDate(addDays(date, -DAYS_PER_WEEK)),
+    },
+    {
+      name: 'nextWeek',
+      label: 'Next week',
+      onPerform: () => onSelectDate(addDays(date, DAYS_PER_WEEK)),
+    },
+  ];
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={describeDay(date, progress, formatter)}
+      accessibilityLabel={describeDay(date, progress, formatter, isPlanned)}
+      {...getAccessibilityActionProps(weekActions)}
       onPress={() => onSelectDate(date)}
       style={styles.day}
     >
-      <Text variant="small" weight={isToday ? 'bold' : 'medium'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="small"
+        weight={isToday ? 'bold' : 'medium'}
+        color={isToday ? 'accentText' : 'textSecondary'}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatter.formatDate(date, 'weekdayNarrow')}
       </Text>
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
@@ -60,6 +89,7 @@ const WeekDay = memo(function WeekDay({ date, progress, isSelected, onSelectDate
           {Number(date.slice(-2))}
         </Text>
       </View>
+      <View style={[styles.mark, isPlanned && styles.plannedMark]} />
     </Touchable>
   );
 });
@@ -67,12 +97,19 @@ const WeekDay = memo(function WeekDay({ date, progress, isSelected, onSelectDate
 interface WeekStripProps {
   date: LocalDate;
   progress: readonly DayProgress[] | undefined;
+  /** The future days that have more than daily tasks. */
+  plannedDates: readonly LocalDate[] | undefined;
   onSelectDate: (date: LocalDate) => void;
 }
 
-/** The week of `date`. A horizontal swipe does what the header's week buttons do. */
-export function WeekStrip({ date, progress, onSelectDate }: WeekStripProps) {
+/** The week of `date`. A horizontal swipe changes the week. */
+export function WeekStrip({ date, progress, plannedDates, onSelectDate }: WeekStripProps) {
   const styles = useStyles();
+  // On a narrow screen the margins give way to seven full-size targets.
+  const marginHorizontal = Math.min(
+    SCREEN_GUTTER,
+    (useWindowDimensions().width - MIN_STRIP_WIDTH) / 2,
+  );
   const offsetX = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const stepWeek = (weekCount: number) => onSelectDate(addDays(date, weekCount * DAYS_PER_WEEK));
@@ -94,26 +131,37 @@ export function WeekStrip({ date, progress, onSelectDate }: WeekStripProps) {
     },
   });
   return (
-    <GestureDetector gesture={swipe}>
-      <Animated.View role="radiogroup" aria-label="Day" style={[styles.strip, dragStyle]}>
-        {listDates(getPeriodRange(date, 'week')).map((weekDate) => (
-          <WeekDay
-            key={weekDate}
-            date={weekDate}
-            progress={progress?.find((day) => day.date === weekDate)}
-            isSelected={weekDate === date}
-            onSelectDate={onSelectDate}
-          />
-        ))}
-      </Animated.View>
-    </GestureDetector>
+    <View style={[styles.card, { marginHorizontal }]}>
+      <GestureDetector gesture={swipe}>
+        <Animated.View role="radiogroup" aria-label="Day" style={[styles.strip, dragStyle]}>
+          {listDates(getPeriodRange(date, 'week')).map((weekDate) => (
+            <WeekDay
+              key={weekDate}
+              date={weekDate}
+              progress={progress?.find((day) => day.date === weekDate)}
+              isPlanned={plannedDates?.includes(weekDate) ?? false}
+              isSelected={weekDate === date}
+              onSelectDate={onSelectDate}
+            />
+          ))}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Seven 44 pt targets and this padding fill a 320 pt screen.
-  strip: { flexDirection: 'row', paddingHorizontal: 6 },
-  day: { flex: 1, minHeight: TARGET_SIZE, alignItems: 'center', gap: SPACING.xs },
+  card: {
+    overflow: 'hidden',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  strip: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: RADII.pill },
+  plannedMark: { backgroundColor: colors.textSecondary },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -1,0 +1,40 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { runWrite, useServices } from '@/features/core';
+import { createTasks } from '@/repositories/planner/tasks';
+import { showToast } from '@/shared/components/overlays/toastStore';
+import type { LocalDate } from '@/shared/domain/localDate';
+import type { TaskInput } from '@/shared/domain/planner/task';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { describeAddedTasks } from '../describeAddedTasks';
+
+/** Returns the write of quick add, which says where a task went unless it is on `selectedDate`. */
+export function useQuickAddWrite(selectedDate: LocalDate) {
+  const services = useServices();
+  const navigation = useStackNavigation();
+  const { formatter } = useLocalContext();
+
+  function openDay(date: LocalDate | null) {
+    if (date) {
+      navigation.popTo('Tabs', { screen: 'Today', params: { date } });
+    } else {
+      navigation.navigate('PlanAhead', { segment: 'someday' });
+    }
+  }
+
+  async function addTasks(tasks: TaskInput[]) {
+    const dueDates = (await createTasks(services, tasks)).map(({ dueDate }) => dueDate);
+    const message = describeAddedTasks(dueDates, selectedDate, formatter);
+    const otherDate = dueDates.find((date) => date !== selectedDate);
+    services.adapters.haptics.playFeedback('light');
+    if (otherDate === undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showToast(message, { label: 'View', onPress: () => openDay(otherDate) });
+    }
+  }
+
+  return (tasks: TaskInput[]) => runWrite(() => addTasks(tasks));
+}
