@@ -16,6 +16,8 @@ export const TABLE_GROUPS = [
   'meditation',
   'mantra',
   'notes',
+  'review',
+  'drafts',
   'settings',
   'recentlyDeleted',
 ] as const;

@@ -1,7 +1,7 @@
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import type { RepositoryContext } from '@/repositories/database';
 import { saveLifeArea } from '@/repositories/direction/lifeAreas';
-import { saveMission } from '@/repositories/direction/mission';
+import { saveMission, saveMissionDraft } from '@/repositories/direction/mission';
 import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
@@ -14,6 +14,8 @@ import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { updateSettings } from '@/repositories/settings';
 import { saveExerciseCategory } from '@/repositories/training/categories';
+import { finishReview } from '@/repositories/review/lastReview';
+import { saveEntryDraft } from '@/repositories/training/entryDrafts';
 import { saveExerciseEntry } from '@/repositories/training/entries';
 import { PALETTE } from '@/shared/constants/colors';
 import { addDays, MS_PER_DAY } from '@/shared/domain/localDate';
@@ -65,6 +67,8 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
   const area = { name: 'Health', color: PALETTE.green.light, description: 'Half marathon in May' };
   await saveLifeArea(context, lifeAreaId, area);
   await saveMission(context, 'Do careful work.\nBe there for the people I love.');
+  await saveMissionDraft(context, 'Do careful work. '.repeat(120));
+  await finishReview(context);
   await saveFocus(context, dueDate, 'Finish the proposal');
   const oats = await createTask(context, {
     title: 'Buy oats',
@@ -98,7 +102,21 @@ async function addSampleLog(context: RepositoryContext): Promise<void> {
     color: PALETTE.blue.light,
   });
   const entry = { categoryId, dateTime, minutes: 20, count: 45, note: 'Push-ups' };
-  await saveExerciseEntry(context, context.generateId(), entry);
+  await saveExerciseEntry(context, context.generateId(), {
+    ...entry,
+    exercises: [
+      {
+        name: 'Push-up',
+        weightUnit: 'lb',
+        sets: [
+          { reps: 20, weight: 12.5 },
+          { reps: 25, weight: null },
+        ],
+      },
+    ],
+  });
+  const fields = { categoryId, dateTime, minutes: '4', count: '', note: '', exercises: [] };
+  await saveEntryDraft(context, { id: context.generateId(), taskId: null, fields });
   await createTask(context, {
     title: 'Sit',
     dueDate: dateTime.date,

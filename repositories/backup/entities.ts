@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 
-import { LIFE_AREA_TABLE, MISSION_TABLE } from '../direction/tables';
+import { LIFE_AREA_TABLE, MISSION_DRAFT_TABLE, MISSION_TABLE } from '../direction/tables';
 import { MANTRA_READ_TABLE, MANTRA_TABLE } from '../mantra/tables';
 import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/tables';
 import { NOTE_TABLE } from '../notes/tables';
@@ -13,8 +13,14 @@ import {
   RUN_SAMPLE_BLOCK_TABLE,
   RUN_SEGMENT_TABLE,
 } from '../runs/tables';
+import { LAST_REVIEW_TABLE } from '../review/lastReview';
 import { SETTINGS_TABLE } from '../settings';
-import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from '../training/tables';
+import {
+  ENTRY_DRAFT_TABLE,
+  ENTRY_EXERCISE_TABLE,
+  EXERCISE_CATEGORY_TABLE,
+  EXERCISE_ENTRY_TABLE,
+} from '../training/tables';
 import { createEntity, createRunChildEntity, type Entity } from './entity';
 import { RUN_ENTITY, RUN_POINT_ENTITY } from './runEntities';
 import { SERIES_ENTITY } from './seriesEntity';
@@ -26,9 +32,13 @@ import { SERIES_ENTITY } from './seriesEntity';
 export const ENTITIES = {
   Settings: createEntity(SETTINGS_TABLE),
   Mission: createEntity(MISSION_TABLE),
+  MissionDraft: { ...createEntity(MISSION_DRAFT_TABLE), sinceVersion: 2 },
+  LastReview: { ...createEntity(LAST_REVIEW_TABLE), sinceVersion: 2 },
   LifeArea: createEntity(LIFE_AREA_TABLE),
   ExerciseCategory: createEntity(EXERCISE_CATEGORY_TABLE),
   ExerciseEntry: createEntity(EXERCISE_ENTRY_TABLE),
+  EntryExercise: { ...createEntity(ENTRY_EXERCISE_TABLE), sinceVersion: 2 },
+  EntryDraft: { ...createEntity(ENTRY_DRAFT_TABLE), sinceVersion: 2 },
   RepeatSeries: SERIES_ENTITY,
   Task: createEntity(TASK_TABLE),
   TaskLink: { ...createEntity(TASK_LINK_TABLE), sinceVersion: 2 },

@@ -6,6 +6,7 @@ const RECORD_LABELS: Partial<Record<string, string>> = {
   LifeArea: 'life area',
   ExerciseCategory: 'training category',
   ExerciseEntry: 'training entry',
+  EntryExercise: 'training exercise',
   RepeatSeries: 'repeating task',
   Task: 'task',
   DayFocus: 'day’s focus',

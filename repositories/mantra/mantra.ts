@@ -113,6 +113,13 @@ export function saveMantra({ database, clock }: RepositoryContext, text: string)
   });
 }
 
+/** Keeps the read days, which a later mantra continues. */
+export function deleteMantra({ database }: RepositoryContext): Promise<void> {
+  return database.write(['mantra'], async (transaction) => {
+    await transaction.run('DELETE FROM Mantra');
+  });
+}
+
 /** Records a read on the current local date. A second call on that date changes nothing. */
 export function markMantraRead({ database, clock }: RepositoryContext): Promise<void> {
   const params = [getToday(clock), clock.getTime()];

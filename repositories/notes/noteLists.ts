@@ -3,15 +3,28 @@ import { defineQuery } from '@/repositories/defineQuery';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 import type { PageRequest } from '@/shared/types/page';
+import type { SqlValue } from '@/shared/types/sqlConnection';
 
-const ITEM_COLUMNS = 'id, substr(title, 1, 200) AS title, excerpt, updatedAt';
+const ITEM_COLUMNS = 'id, substr(title, 1, 200) AS title, excerpt, updatedAt, isPinned';
 
 // Removing accents shifts offsets, so the excerpt has a wide margin on both sides of the term.
 const MATCH_EXCERPT = `substr(body, max(1, instr(searchText, ?4 ->> 0) - 200), 400)`;
 
+async function selectItems(
+  reader: Reader,
+  sql: string,
+  params: SqlValue[],
+): Promise<NoteListItem[]> {
+  const rows = await reader.getAll<Omit<NoteListItem, 'isPinned'> & { isPinned: number }>(
+    sql,
+    params,
+  );
+  return rows.map((row) => ({ ...row, isPinned: row.isPinned === 1 }));
+}
+
 /**
- * Returns a page of the notes that contain every one of `terms`, newest edit first. `terms` comes
- * from `parseSearchTerms`; with none, every note matches.
+ * Returns a page of the notes that contain every one of `terms`, the pinned ones first and then
+ * by latest edit. `terms` comes from `parseSearchTerms`; with none, every note matches.
  */
 export const searchNotes = defineQuery(
   ['notes'],
@@ -21,17 +34,19 @@ export const searchNotes = defineQuery(
     terms: readonly string[],
   ): Promise<NoteListItem[]> =>
     database.read((reader) =>
-      reader.getAll<NoteListItem>(
+      selectItems(
+        reader,
         `SELECT ${ITEM_COLUMNS}, CASE WHEN ?4 <> '[]' THEN ${MATCH_EXCERPT} END AS matchExcerpt
        FROM Note
-       WHERE (updatedAt, id) < (?1, ?2)
+       WHERE (isPinned, updatedAt, id) < (?5, ?1, ?2)
          AND NOT EXISTS (SELECT 1 FROM json_each(?4) WHERE instr(searchText, value) = 0)
-       ORDER BY updatedAt DESC, id DESC LIMIT ?3`,
+       ORDER BY isPinned DESC, updatedAt DESC, id DESC LIMIT ?3`,
         [
           after?.updatedAt ?? Number.MAX_SAFE_INTEGER,
           after?.id ?? '',
           limit,
           JSON.stringify(terms),
+          Number(after?.isPinned ?? true),
         ],
       ),
     ),
@@ -46,7 +61,8 @@ export const loadHasNotes = defineQuery(['notes'], ({ database }): Promise<boole
 
 /** Returns the notes that were started on `date`, oldest first. */
 export function selectDayNotes(reader: Reader, date: LocalDate): Promise<NoteListItem[]> {
-  return reader.getAll<NoteListItem>(
+  return selectItems(
+    reader,
     `SELECT ${ITEM_COLUMNS}, NULL AS matchExcerpt FROM Note WHERE date = ? ORDER BY createdAt`,
     [date],
   );

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskActivity } from '@/shared/domain/planner/task';
+import type { RunType } from '@/shared/domain/runs/run';
 
 import type { Reader } from '../database';
 
@@ -14,10 +15,12 @@ export interface ActivityRecord extends ActivityKey {
   seconds: number;
   distanceMeters: number;
   categoryId: string | null;
+  runType?: RunType;
 }
 
 const RECORD_QUERIES: Record<ActivityKey['kind'], string> = {
-  run: `SELECT id, date, movingSeconds AS seconds, distanceMeters, NULL AS categoryId
+  run: `SELECT id, date, movingSeconds AS seconds, distanceMeters, NULL AS categoryId,
+      runType
     FROM Run WHERE state = 'saved'`,
   training: `SELECT id, date, minutes * 60 AS seconds, 0 AS distanceMeters, categoryId
     FROM ExerciseEntry`,

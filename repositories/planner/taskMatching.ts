@@ -16,6 +16,18 @@ export interface ActivityTask {
   activity: TaskActivity | null;
 }
 
+function getRunCoverage(
+  { distanceMeters, durationSeconds }: Extract<TaskActivity, { kind: 'run' }>,
+  record: ActivityRecord,
+): number {
+  if (durationSeconds !== undefined) {
+    return Math.min(1, record.seconds / durationSeconds);
+  }
+  return distanceMeters === null || reachesDistance(record.distanceMeters, distanceMeters)
+    ? 1
+    : record.distanceMeters / distanceMeters;
+}
+
 /** Returns the share of `task` that `record` covers, from 0 for another activity to 1. */
 export function getCoverage({ activity }: ActivityTask, record: ActivityRecord): number {
   if (activity?.kind !== record.kind) {
@@ -27,15 +39,11 @@ export function getCoverage({ activity }: ActivityTask, record: ActivityRecord):
   if (activity.kind === 'meditation') {
     return activity.minutes ? Math.min(1, record.seconds / (activity.minutes * 60)) : 1;
   }
-  if (activity.durationSeconds !== undefined) {
-    return Math.min(1, record.seconds / activity.durationSeconds);
-  }
-  if (activity.distanceMeters !== null) {
-    return reachesDistance(record.distanceMeters, activity.distanceMeters)
-      ? 1
-      : record.distanceMeters / activity.distanceMeters;
-  }
-  return 1;
+  // A walk is at best a near miss for a run, so the user decides.
+  return Math.min(
+    getRunCoverage(activity, record),
+    record.runType === 'walk' ? NEAR_MISS_COVERAGE : 1,
+  );
 }
 
 /** Returns true if `record` completes `task` without the user having chosen that task. */

@@ -3,6 +3,7 @@ import { parseInput } from '@/shared/domain/fieldSchemas';
 import {
   createUniqueCategorySchema,
   type ExerciseCategory,
+  type ExerciseCategoryInput,
 } from '@/shared/domain/training/exerciseCategory';
 import { UserError } from '@/shared/utils/errors';
 
@@ -46,7 +47,7 @@ export const loadCategoryUsage = defineQuery(
 /** Creates the category, or renames and recolours the one with this id. */
 export function saveExerciseCategory(
   { database }: RepositoryContext,
-  category: ExerciseCategory,
+  category: ExerciseCategoryInput,
 ): Promise<void> {
   return database.write(['training'], async (transaction) => {
     const categories = await selectExerciseCategories(transaction);

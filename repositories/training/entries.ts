@@ -3,9 +3,11 @@ import { editLinkedRecord, type LinkedTask } from '@/repositories/planner/linked
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { resolveRecordTime } from '@/shared/domain/recordTime';
+import { sumReps, type Exercise } from '@/shared/domain/training/exercise';
 import {
   createEntryInputSchema,
   getEntryTime,
+  type EntryDraft,
   type ExerciseEntry,
   type ExerciseEntryInput,
   type ExerciseEntryItem,
@@ -16,6 +18,8 @@ import { UserError } from '@/shared/utils/errors';
 import type { Reader, RepositoryContext, Transaction } from '../database';
 import { moveToRecentlyDeleted } from '../recentlyDeleted/moveToRecentlyDeleted';
 import { hasRecord, upsertRecord } from '../records';
+import { selectEntryDrafts } from './entryDrafts';
+import { replaceEntryExercises, selectEntryExercises } from './exercises';
 import { EXERCISE_CATEGORY_TABLE, EXERCISE_ENTRY_TABLE } from './tables';
 
 /** CROSS JOIN makes ExerciseEntry the outer table, so that its date index provides the order. */
@@ -23,19 +27,21 @@ export const ENTRIES_WITH_CATEGORY =
   'ExerciseEntry CROSS JOIN ExerciseCategory ON ExerciseCategory.id = categoryId';
 
 const SELECT_ITEMS = `
-  SELECT ExerciseEntry.*, name AS categoryName, color AS categoryColor
+  SELECT ExerciseEntry.*, name AS categoryName, color AS categoryColor, icon AS categoryIcon,
+    (SELECT group_concat(name, ', ')
+     FROM (SELECT name FROM EntryExercise WHERE entryId = ExerciseEntry.id ORDER BY sortIndex)
+    ) AS exerciseNames
   FROM ${ENTRIES_WITH_CATEGORY}`;
 
-const FIRST_PAGE_CURSOR = { date: '9999-12-31', at: 0, id: '' };
-
-/** Returns a page of entries, newest first. */
+/** Returns a page of the entries up to `endDate`, newest first. */
 export const loadExerciseEntries = defineQuery(
   ['training'],
   (
     { database },
     { after, limit }: PageRequest<ExerciseEntryItem>,
+    endDate: LocalDate = '9999-12-31',
   ): Promise<ExerciseEntryItem[]> => {
-    const { date, at, id } = after ?? FIRST_PAGE_CURSOR;
+    const { date, at, id } = after ?? { date: endDate, at: Number.MAX_SAFE_INTEGER, id: '' };
     return database.read((reader) =>
       reader.getAll(
         `${SELECT_ITEMS} WHERE (date, at, ExerciseEntry.id) < (?, ?, ?)
@@ -59,6 +65,8 @@ function selectEntry(reader: Reader, entryId: string): Promise<ExerciseEntryItem
 
 interface EntryEditorData {
   entry: ExerciseEntry | null;
+  exercises: Exercise[];
+  drafts: EntryDraft[];
   /** The category of the entry that was added last, or else the first category. */
   defaultCategoryId: string | null;
 }
@@ -77,16 +85,25 @@ export function loadEntryEditorData(
     );
     return {
       entry: entryId === null ? null : await selectEntry(reader, entryId),
+      exercises: entryId === null ? [] : await selectEntryExercises(reader, entryId),
+      drafts: await selectEntryDrafts(reader),
       defaultCategoryId: row?.categoryId ?? null,
     };
   });
 }
 
-async function upsertEntry(transaction: Transaction, entry: ExerciseEntry): Promise<void> {
+async function upsertEntry(
+  transaction: Transaction,
+  entry: ExerciseEntry,
+  exercises: readonly Exercise[],
+): Promise<void> {
   if (!(await hasRecord(transaction, EXERCISE_CATEGORY_TABLE, entry.categoryId))) {
     throw new UserError('This entry’s category has been deleted.');
   }
-  await upsertRecord(transaction, EXERCISE_ENTRY_TABLE, entry);
+  const count = exercises.length > 0 ? sumReps(exercises) : entry.count;
+  await upsertRecord(transaction, EXERCISE_ENTRY_TABLE, { ...entry, count });
+  await replaceEntryExercises(transaction, entry, exercises);
+  await transaction.run('DELETE FROM EntryDraft WHERE id = ?', [entry.id]);
 }
 
 /** Creates or updates the entry. `taskId` is the task that it was started from. */
@@ -97,16 +114,23 @@ export function saveExerciseEntry(
   taskId?: string | null,
 ): Promise<LinkedTask | null> {
   const { database, clock } = context;
-  return database.write(['training', 'tasks'], async (transaction) => {
+  return database.write(['training', 'tasks', 'drafts'], async (transaction) => {
     const storedEntry = await selectEntry(transaction, entryId);
-    const { dateTime, ...fields } = parseInput(createEntryInputSchema(clock, storedEntry), input);
+    const { dateTime, exercises, ...fields } = parseInput(
+      createEntryInputSchema(clock, storedEntry),
+      input,
+    );
     const { instant, utcOffsetMinutes } = resolveRecordTime(
       dateTime,
       clock.getTimeZone(),
       getEntryTime(storedEntry),
     );
     return editLinkedRecord(context, transaction, { kind: 'training', id: entryId, taskId }, () =>
-      upsertEntry(transaction, { ...fields, id: entryId, at: instant, utcOffsetMinutes }),
+      upsertEntry(
+        transaction,
+        { ...fields, id: entryId, at: instant, utcOffsetMinutes },
+        exercises,
+      ),
     );
   });
 }

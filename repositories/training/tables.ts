@@ -1,6 +1,11 @@
 import { toNameKey } from '@/shared/utils/text';
+import {
+  exerciseRecordSchema,
+  getBestKilograms,
+  getBestSet,
+} from '@/shared/domain/training/exercise';
 import { exerciseCategorySchema } from '@/shared/domain/training/exerciseCategory';
-import { exerciseEntrySchema } from '@/shared/domain/training/exerciseEntry';
+import { entryDraftSchema, exerciseEntrySchema } from '@/shared/domain/training/exerciseEntry';
 
 import { defineTable } from '../defineTable';
 
@@ -14,3 +19,16 @@ export const EXERCISE_ENTRY_TABLE = defineTable({
   name: 'ExerciseEntry',
   schema: exerciseEntrySchema,
 });
+
+export const ENTRY_EXERCISE_TABLE = defineTable({
+  name: 'EntryExercise',
+  schema: exerciseRecordSchema,
+  keyColumns: ['entryId', 'sortIndex'],
+  deriveColumns: (exercise) => ({
+    nameKey: toNameKey(exercise.name),
+    bestKilograms: getBestKilograms(exercise),
+    bestReps: getBestSet(exercise.sets).reps,
+  }),
+});
+
+export const ENTRY_DRAFT_TABLE = defineTable({ name: 'EntryDraft', schema: entryDraftSchema });

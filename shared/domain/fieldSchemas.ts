@@ -41,11 +41,12 @@ export const utcOffsetMinutesSchema = v.pipe(
 export const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/, 'Choose a colour.'));
 
 /** Removes what SQLite's drivers cannot read back: NUL, and surrogates that are not in a pair. */
-export const storableTextSchema = v.pipe(
+export const untrimmedTextSchema = v.pipe(
   v.string(),
   v.transform((text) => text.replace(/[\0\uD800-\uDFFF]/gu, '')),
-  v.trim(),
 );
+
+export const storableTextSchema = v.pipe(untrimmedTextSchema, v.trim());
 
 /** Trimmed text of at most `maxLength` user-perceived characters; it may be empty. */
 export function createTextSchema(maxLength: number) {

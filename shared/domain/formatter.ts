@@ -44,6 +44,8 @@ export interface Formatter {
   formatDateRange: (range: DateRange) => string;
   formatTime: (minuteOfDay: number) => string;
   formatNumber: (value: number, fractionDigits?: number) => string;
+  /** Up to three decimals and no group separator, so that `parseDecimal` reads it back. */
+  formatDecimal: (value: number) => string;
   /** Returns "1 day" or "1,200 days". */
   formatCount: (count: number, singular: string, plural?: string) => string;
 }
@@ -63,6 +65,7 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
   // Constructing an Intl format is slow on Hermes, so each one is built once, at its first use.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
   const numberFormats = new Map<number, Intl.NumberFormat>();
+  let decimalFormat: Intl.NumberFormat | undefined;
 
   function formatUtc(instant: number, cacheKey: string, options: Intl.DateTimeFormatOptions) {
     const format =
@@ -100,8 +103,14 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
     return format.format(value);
   }
 
+  function formatDecimal(value: number) {
+    decimalFormat ??= new Intl.NumberFormat(languageTag, { useGrouping: false });
+    return decimalFormat.format(value);
+  }
+
   return {
     formatDate,
+    formatDecimal,
     formatTime,
     formatNumber,
     formatRelativeDate: (date, style) =>

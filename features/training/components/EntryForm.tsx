@@ -43,6 +43,7 @@ export function EntryForm({ entry, categories, defaultCategoryId, defaultDate }:
     minutes: String(entry?.minutes ?? ''),
     count: String(entry?.count ?? ''),
     note: entry?.note ?? '',
+    exercises: [],
   }));
   const form = useForm({
     resolver: valibotResolver(createEntryFormSchema(clock, entry)),

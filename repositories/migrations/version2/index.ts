@@ -1,4 +1,6 @@
 import type { MigrationStep, RecordUpgrade } from '../migrationStep';
+import { DIRECTION_STEPS } from './direction';
+import { NOTE_STEPS } from './notes';
 import { PLANNER_STEPS } from './planner';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
 import { TASK_LINK_STEPS } from './taskLinks';
@@ -20,6 +22,8 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   'DROP TABLE CategoryHandle',
   ...RUN_STEPS,
   ...TASK_LINK_STEPS,
+  ...DIRECTION_STEPS,
+  ...NOTE_STEPS,
   ...RECENTLY_DELETED_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

@@ -61,7 +61,7 @@ describe('saveExerciseCategory', () => {
     await saveExerciseCategory(services, { id, name: 'Yoga', color: '#6D28D9' });
 
     expect(await loadExerciseCategories(services)).toEqual([
-      { id, name: 'Yoga', color: '#6D28D9' },
+      { id, name: 'Yoga', color: '#6D28D9', icon: null },
     ]);
   });
 });

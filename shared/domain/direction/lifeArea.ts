@@ -8,6 +8,7 @@ import {
   idSchema,
 } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
+import { recordIconSchema } from '@/shared/domain/recordIcon';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_DESCRIPTION_LENGTH = 500;
@@ -16,6 +17,7 @@ const MAX_DESCRIPTION_LENGTH = 500;
 const lifeAreaInputSchema = v.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Give this life area a name.'),
   color: colorSchema,
+  icon: recordIconSchema,
   description: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
 });
 
@@ -25,7 +27,7 @@ export const lifeAreaSchema = v.object({
   sortIndex: v.pipe(v.number(), v.safeInteger()),
 });
 
-export type LifeAreaInput = v.InferOutput<typeof lifeAreaInputSchema>;
+export type LifeAreaInput = v.InferInput<typeof lifeAreaInputSchema>;
 export type LifeArea = v.InferOutput<typeof lifeAreaSchema>;
 
 export interface LifeAreaProgress extends LifeArea {

@@ -11,6 +11,7 @@ export interface NoteListItem {
   /** In a search result, the part of the body around the first term. */
   matchExcerpt: string | null;
   updatedAt: number;
+  isPinned: boolean;
 }
 
 interface NotePreview {

@@ -5,6 +5,9 @@ export interface TextSpan {
   isMatch: boolean;
 }
 
+// A character with its marks, which normalization can compose. The last two are half-width kana marks.
+const CHARACTER_PATTERN = /[^](?:\p{M}|\uFF9E|\uFF9F)*/gu;
+
 // Normalization is a native call on Hermes, so each distinct character is converted once.
 const searchTextByCharacter = new Map<string, string>();
 
@@ -19,7 +22,7 @@ export function splitAtMatches(text: string, terms: readonly string[]): TextSpan
   if (terms.length === 0) {
     return [{ text, isMatch: false }];
   }
-  const characters = Array.from(text);
+  const characters = text.match(CHARACTER_PATTERN) ?? [];
   const searchText = characters.map(convertCharacter).join('');
   const isMatchAtOffset = new Array<boolean>(searchText.length).fill(false);
   for (const term of terms) {
@@ -33,9 +36,9 @@ export function splitAtMatches(text: string, terms: readonly string[]): TextSpan
   const spans: TextSpan[] = [];
   let endOffset = 0;
   for (const character of characters) {
-    // A combining accent has no search text, so it takes the state of its base character.
+    const startOffset = endOffset;
     endOffset += convertCharacter(character).length;
-    const isMatch = isMatchAtOffset[endOffset - 1] ?? false;
+    const isMatch = isMatchAtOffset.slice(startOffset, endOffset).includes(true);
     const lastSpan = spans.at(-1);
     if (lastSpan?.isMatch === isMatch) {
       lastSpan.text += character;

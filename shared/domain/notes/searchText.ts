@@ -1,10 +1,18 @@
 import type { NoteContent } from './note';
 
-// Combining diacritics, then the Arabic madda, hamza and dagger alif, then the emoji variation
-// selector. Other combining marks, such as Indic vowel signs, are letters and stay. The first
-// lookahead only saves time: it rejects Latin letters before the slow property tests.
-const ACCENT_PATTERN =
-  /(?=[^\0-\u02FF])(?:(?=\p{Mn})\p{Diacritic}|[\u0653-\u0655]|\u0670|\uFE0F)/gu;
+/**
+ * The marks that people leave out when they type. Every other mark changes the word and stays, such
+ * as a kana's voicing mark, a Thai tone mark or an Indic vowel sign.
+ */
+const OPTIONAL_MARKS = [
+  '[\\u0300-\\u036F]', // Latin, Greek and Cyrillic accents
+  '[\\u0591-\\u05BD]|\\u05BF|\\u05C1|\\u05C2|\\u05C7', // Hebrew points
+  '[\\u064B-\\u065F]|\\u0670|\\u0640', // Arabic vowel marks, hamza and tatweel
+  '\\u093C', // Devanagari nukta
+  '\\uFE0F', // Emoji variation selector
+];
+
+const ACCENT_PATTERN = new RegExp(OPTIONAL_MARKS.join('|'), 'g');
 
 /** Characters that Unicode does not decompose, and the plain ones that people type for them. */
 const REPLACEMENTS: Record<string, string> = {
@@ -16,6 +24,10 @@ const REPLACEMENTS: Record<string, string> = {
   Œ: 'OE',
   '‘': "'",
   '’': "'",
+  '\u02BB': "'",
+  '\u02BC': "'",
+  '′': "'",
+  '„': '"',
   '“': '"',
   '”': '"',
 };

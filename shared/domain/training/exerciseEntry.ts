@@ -10,11 +10,19 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  localDateSchema,
   parseDecimal,
   utcOffsetMinutesSchema,
 } from '../fieldSchemas';
 import type { LocalDate } from '../localDate';
+import type { RecordIcon } from '../recordIcon';
 import { createPastDateTimeSchema } from '../recordTime';
+import {
+  exerciseFieldsSchema,
+  exerciseFormSchema,
+  exerciseSchema,
+  MAX_EXERCISE_COUNT,
+} from './exercise';
 
 const MAX_NOTE_LENGTH = 1000;
 const CATEGORY_MESSAGE = 'Choose a category.';
@@ -37,6 +45,9 @@ export interface ExerciseEntryItem extends ExerciseEntry {
   date: LocalDate;
   categoryName: string;
   categoryColor: string;
+  categoryIcon: RecordIcon | null;
+  /** Joined by commas. Null for an entry without exercises. */
+  exerciseNames: string | null;
 }
 
 export function getEntryTime(entry: ExerciseEntry | null) {
@@ -48,10 +59,12 @@ export function createEntryInputSchema(clock: Clock, storedEntry: ExerciseEntry 
   return v.object({
     ...v.pick(exerciseEntrySchema, ['categoryId', 'minutes', 'count', 'note']).entries,
     dateTime: createPastDateTimeSchema(clock, getEntryTime(storedEntry)),
+    /** With exercises, the sum of their reps replaces `count`. */
+    exercises: v.optional(v.pipe(v.array(exerciseSchema), v.maxLength(MAX_EXERCISE_COUNT)), []),
   });
 }
 
-export type ExerciseEntryInput = v.InferOutput<ReturnType<typeof createEntryInputSchema>>;
+export type ExerciseEntryInput = v.InferInput<ReturnType<typeof createEntryInputSchema>>;
 
 /** Returns null for blank text. Ignores a thousands separator, so that "1,000" is not read as 1. */
 function parseCount(text: string): number | null {
@@ -69,5 +82,28 @@ export function createEntryFormSchema(clock: Clock, storedEntry: ExerciseEntry |
     minutes: createNumberFieldSchema(entries.minutes),
     count: v.pipe(v.string(), v.transform(parseCount), entries.count),
     note: createTextSchema(MAX_NOTE_LENGTH),
+    exercises: v.array(exerciseFormSchema),
   });
 }
+
+/** The form's fields as typed, which need not be valid. */
+const entryFieldsSchema = v.object({
+  categoryId: v.string(),
+  dateTime: v.object({ date: localDateSchema, minuteOfDay: v.number() }),
+  minutes: v.string(),
+  count: v.string(),
+  note: v.string(),
+  exercises: v.array(exerciseFieldsSchema),
+});
+
+export type EntryFields = v.InferOutput<typeof entryFieldsSchema>;
+
+export const entryDraftSchema = v.object({
+  /** The id that the entry has, or will have. */
+  id: idSchema,
+  /** The task that the entry was started from. */
+  taskId: v.nullable(idSchema),
+  fields: entryFieldsSchema,
+});
+
+export type EntryDraft = v.InferOutput<typeof entryDraftSchema>;

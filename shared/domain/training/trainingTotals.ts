@@ -2,7 +2,7 @@ import { getPeriodRange, type DateRange, type LocalDate, type Period } from '../
 import { listBucketStartDates } from '../periods';
 import type { ExerciseCategory } from './exerciseCategory';
 
-interface CategoryTotal extends ExerciseCategory {
+interface CategoryTotal extends Omit<ExerciseCategory, 'icon'> {
   minutes: number;
   count: number;
 }
