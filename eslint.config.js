@@ -11,6 +11,7 @@ const COLOR_LITERAL = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
 const COLOR_MESSAGE = 'Use a token from shared/constants instead of a colour literal.';
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_MESSAGE = 'Production code must not access the network.';
+const PUSH_API = '/PushToken|subscribe(To|From)Topic|AutoServerRegistration/i';
 const VIEW = 'JSXOpeningElement[name.name="View"]';
 const NATIVE_VIEW_PROP =
   '/^(pointerEvents|accessibilityElementsHidden|importantForAccessibility|onAccessibilityEscape|aria-live)$/';
@@ -65,6 +66,7 @@ module.exports = defineConfig([
         { selector: `Literal[value=${COLOR_LITERAL}]`, message: COLOR_MESSAGE },
         { selector: `TemplateElement[value.raw=${COLOR_LITERAL}]`, message: COLOR_MESSAGE },
         { selector: 'BinaryExpression > Literal[value="web"]', message: PREVIEW_MESSAGE },
+        { selector: `Identifier[name=${PUSH_API}]`, message: NETWORK_MESSAGE },
         { selector: FLATTENED_VIEW, message: FLATTENED_VIEW_MESSAGE },
       ],
     },

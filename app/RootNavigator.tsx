@@ -2,7 +2,9 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 
+import { MeditationAnnouncer } from '@/features/meditation';
 import { RunRecoveryPrompt } from '@/features/recording';
+import { NotificationResponder } from '@/features/reminders';
 import { WatchRunAnnouncer } from '@/features/watch';
 import { DialogHost } from '@/shared/components/overlays/DialogHost';
 import { useSheetStore } from '@/shared/components/overlays/sheetStore';
@@ -60,6 +62,8 @@ export function RootNavigator() {
       </BottomSheetModalProvider>
       <RunRecoveryPrompt />
       <WatchRunAnnouncer />
+      <MeditationAnnouncer />
+      <NotificationResponder />
       <ToastHost />
       <DialogHost />
     </>

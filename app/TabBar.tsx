@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
+import { MeditationBar } from '@/features/meditation';
 import { ActiveRunBar } from '@/features/recording';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Icon, type IconName } from '@/shared/components/Icon';
@@ -56,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <>
       <BottomBar>
         <ActiveRunBar />
+        <MeditationBar />
         <View role="tablist" style={styles.bar}>
           {state.routes.map((route, index) => (
             <TabButton

@@ -7,6 +7,7 @@ import { NOTE_SCREENS } from '@/features/notes';
 import { PLANNER_SCREENS } from '@/features/planner';
 import { RECENTLY_DELETED_SCREENS } from '@/features/recentlyDeleted';
 import { RECORDING_SCREENS } from '@/features/recording';
+import { REMINDER_SCREENS } from '@/features/reminders';
 import { REVIEW_SCREENS } from '@/features/review';
 import { RUN_SCREENS } from '@/features/runs';
 import { SETTINGS_SCREENS } from '@/features/settings';
@@ -26,6 +27,7 @@ export const SCREENS: ScreenRegistry = {
   ...REVIEW_SCREENS,
   ...NOTE_SCREENS,
   ...SETTINGS_SCREENS,
+  ...REMINDER_SCREENS,
   ...BACKUP_SCREENS,
   ...RECENTLY_DELETED_SCREENS,
 };

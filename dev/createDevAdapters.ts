@@ -15,6 +15,8 @@ import { createFaultInjector } from './standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from './standIns/memoryCues';
 import { createMemoryFileSharing } from './standIns/memoryFiles';
 import { createMemoryLocation } from './standIns/memoryLocation';
+import { createMemoryMeditationAudio } from './standIns/memoryMeditationAudio';
+import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMemoryWatchInbox } from './standIns/memoryWatchInbox';
 import { persistStore } from './standIns/persistStore';
 import { createRouteReplay } from './standIns/routeReplay';
@@ -27,6 +29,7 @@ function createBrowserAdapters() {
     generateId: randomUUID,
     getLocale: getDeviceLocale,
     cues: createMemoryCues(),
+    meditationAudio: createMemoryMeditationAudio(),
     keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },
     systemAppearance: { setAppearance: () => undefined },
@@ -50,6 +53,8 @@ export function createDevAdapters() {
   persistStore('daystride.clock', clock.state);
   const location = createMemoryLocation('undetermined');
   persistStore('daystride.location', location.state);
+  const notifications = createMemoryNotifications(clock);
+  persistStore('daystride.notifications', notifications.state);
 
   const platformAdapters =
     Platform.OS === 'web' ? createBrowserAdapters() : createDeviceAdapters(DATABASE_NAME);
@@ -58,6 +63,7 @@ export function createDevAdapters() {
     openConnection: async () => faults.wrapConnection(await platformAdapters.openConnection()),
     clock,
     location,
+    notifications,
     watchInbox: createMemoryWatchInbox(),
   } satisfies Adapters;
   return { ...adapters, faults, routeReplay: createRouteReplay(location, clock) };

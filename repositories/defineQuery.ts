@@ -1,4 +1,4 @@
-import type { RepositoryContext, TableGroup } from './database';
+import type { Database, RepositoryContext, TableGroup } from './database';
 
 export type QueryFunction<Args extends unknown[], Data> = (
   context: RepositoryContext,
@@ -16,4 +16,17 @@ export function defineQuery<Args extends unknown[], Data>(
   load: QueryFunction<Args, Data>,
 ): Query<Args, Data> {
   return Object.assign(load, { tableGroups });
+}
+
+/** Calls `listener` after each commit that can change the result of `query`. */
+export function subscribeToQuery(
+  { revisions }: Database,
+  query: { tableGroups: readonly TableGroup[] },
+  listener: () => void,
+): void {
+  revisions.subscribe((current, previous) => {
+    if (query.tableGroups.some((group) => current[group] !== previous[group])) {
+      listener();
+    }
+  });
 }

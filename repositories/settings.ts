@@ -12,7 +12,7 @@ export const SETTINGS_TABLE = defineTable({
   deriveColumns: () => ({ id: 1 }),
 });
 
-async function selectSettings(reader: Reader): Promise<Settings> {
+export async function selectSettings(reader: Reader): Promise<Settings> {
   return (await selectRecord(reader, SETTINGS_TABLE, 1)) ?? DEFAULT_SETTINGS;
 }
 

@@ -7,13 +7,17 @@ import { logError } from '@/shared/utils/errors';
 import { startBackupService, type BackupService } from './backup/automatic/startBackupService';
 import { migrateWithRollbackSnapshot } from './backup/snapshots/rollbackSnapshots';
 import { prepareSnapshotStore } from './backup/snapshots/temporaryFiles';
+import { startMeditationPlayer, type MeditationPlayer } from './meditation/startMeditationPlayer';
 import { startRecordExpiry } from './recentlyDeleted/startRecordExpiry';
+import { startReminders, type Reminders } from './reminders/startReminders';
 import { startWatchReceiver, type WatchReceiver } from './watch/startWatchReceiver';
 
 export interface Services extends RepositoryContext {
   adapters: Adapters;
   backups: BackupService;
+  meditationPlayer: MeditationPlayer;
   recorder: Recorder;
+  reminders: Reminders;
   watchReceiver: WatchReceiver;
 }
 
@@ -37,9 +41,13 @@ export async function createServices(
   // The share sheet may read a file after `shareFile` resolves, so deletion waits for this launch.
   adapters.fileSharing.deleteCachedFiles().catch(logError);
 
+  const meditationPlayer = startMeditationPlayer(context, adapters.meditationAudio);
+  await meditationPlayer.synchronize().catch(logError);
+  const reminders = startReminders(context, adapters);
+
   await startRecordExpiry(context);
   const backups = await startBackupService(context, adapters);
   const watchReceiver = startWatchReceiver(context, adapters.watchInbox);
 
-  return { ...context, adapters, backups, recorder, watchReceiver };
+  return { ...context, adapters, backups, meditationPlayer, recorder, reminders, watchReceiver };
 }

@@ -33,6 +33,11 @@ async function recordOneKilometer(services) {
   await runNorth(services, { toMeters: 1000, seconds: 300 });
 }
 
+async function startTimer(services) {
+  await startMeditationTimer(services);
+  return {};
+}
+
 /** A case names one `text` or input `value` that shows only after the screen has loaded. */
 const TAB_CASES = {
   Today: { text: 'Call Mum' },
@@ -91,7 +96,9 @@ const ROUTE_CASES = {
     }),
     value: 'Body scan',
   },
-  MeditationTimerEditor: { prepare: startMeditationTimer, text: 'How long did you meditate?' },
+  Meditation: { prepare: startTimer, text: 'Slow is smooth, smooth is fast.' },
+  MeditationTimerEditor: { prepare: startTimer, text: 'How long did you meditate?' },
+  ReminderSettings: { text: 'Morning summary' },
   MantraEditor: { value: 'Slow is smooth, smooth is fast.' },
   MissionEditor: { value: /^Do careful work/ },
   LifeArea: { prepare: selectHealthParams, text: 'Evening run' },

@@ -5,6 +5,7 @@ import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
 import { LocationSection } from './LocationSection';
 import type { SectionProps } from './MenuSection';
+import { NotificationSection } from './NotificationSection';
 import { WatchSection } from './WatchSection';
 
 export function DevMenu(props: SectionProps) {
@@ -14,6 +15,7 @@ export function DevMenu(props: SectionProps) {
       <ClockSection {...props} />
       <LocationSection {...props} />
       <WatchSection {...props} />
+      <NotificationSection {...props} />
       <Button label="Done" onPress={props.onClose} />
     </Dialog>
   );

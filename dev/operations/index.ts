@@ -8,6 +8,7 @@ import type { Operation } from './operation';
 import { PLANNER_OPERATIONS } from './planner';
 import { RECENTLY_DELETED_OPERATIONS } from './recentlyDeleted';
 import { RECORDING_OPERATIONS } from './recording';
+import { REMINDER_OPERATIONS } from './reminders';
 import { REVIEW_OPERATIONS } from './review';
 import { RUN_OPERATIONS } from './runs';
 import { STARTUP_OPERATIONS } from './startup';
@@ -23,6 +24,7 @@ export const OPERATIONS: Operation[] = [
   ...PLANNER_OPERATIONS,
   ...RECENTLY_DELETED_OPERATIONS,
   ...RECORDING_OPERATIONS,
+  ...REMINDER_OPERATIONS,
   ...REVIEW_OPERATIONS,
   ...ACTIVITY_FILE_OPERATIONS,
   ...RUN_OPERATIONS,

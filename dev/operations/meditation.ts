@@ -9,7 +9,9 @@ import {
 import {
   discardMeditationTimer,
   loadMeditationTimer,
+  saveEndedMeditationTimer,
   saveMeditationTimer,
+  setMeditationPaused,
   startMeditationTimer,
   stopMeditationTimer,
 } from '@/repositories/meditation/timer';
@@ -38,6 +40,7 @@ function createInput({ clock }: TestServices) {
 function createTimerOperation(
   name: string,
   write: (services: TestServices) => Promise<unknown>,
+  plannedMinutes: number | null = null,
 ): Operation {
   return {
     name,
@@ -46,7 +49,7 @@ function createTimerOperation(
       const startedAt = services.clock.getTime() - 20 * MS_PER_MINUTE;
       const clock = { ...services.clock, getTime: () => startedAt };
       await discardMeditationTimer(services);
-      await startMeditationTimer({ ...services, clock });
+      await startMeditationTimer({ ...services, clock }, { plannedMinutes });
       return () => write(services);
     },
   };
@@ -117,6 +120,8 @@ export const MEDITATION_OPERATIONS: Operation[] = [
     },
   },
   createTimerOperation('stopMeditationTimer', stopMeditationTimer),
+  createTimerOperation('saveEndedMeditationTimer', saveEndedMeditationTimer, 15),
+  createTimerOperation('pauseMeditationTimer', (services) => setMeditationPaused(services, true)),
   createTimerOperation('discardMeditationTimer', discardMeditationTimer),
   createTimerOperation('saveMeditationTimer', (services) =>
     saveMeditationTimer(services, createInput(services)),

@@ -6,6 +6,8 @@ import { createFaultInjector } from '@/dev/standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from '@/dev/standIns/memoryCues';
 import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
 import { createMemoryLocation } from '@/dev/standIns/memoryLocation';
+import { createMemoryMeditationAudio } from '@/dev/standIns/memoryMeditationAudio';
+import { createMemoryNotifications } from '@/dev/standIns/memoryNotifications';
 import { createMemoryWatchInbox } from '@/dev/standIns/memoryWatchInbox';
 import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
 import type { Adapters } from '@/shared/types/adapters';
@@ -24,16 +26,19 @@ export async function createTestAdapters(options: TestOptions = {}) {
   const connection = await openSqlJsConnection(databaseBytes);
   const faults = createFaultInjector();
   const anchorTime = new Date(time).getTime();
+  const clock = createAdjustableClock({ anchorTime, anchorSystemTime: 0, rate: 0, timeZone });
 
   const adapters = {
     ...createSqlJsStorage(connection),
     openConnection: () => Promise.resolve(faults.wrapConnection(connection)),
-    clock: createAdjustableClock({ anchorTime, anchorSystemTime: 0, rate: 0, timeZone }),
+    clock,
     generateId: (): string => randomUUID(),
     getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true }),
     location: createMemoryLocation('always'),
     watchInbox: createMemoryWatchInbox(),
     cues: createMemoryCues(),
+    meditationAudio: createMemoryMeditationAudio(),
+    notifications: createMemoryNotifications(clock),
     keepAwake: createMemoryKeepAwake(),
     haptics: { playFeedback: () => undefined },
     systemAppearance: { setAppearance: () => undefined },

@@ -9,6 +9,7 @@ import { PLAN_AHEAD_SCENES } from './planAhead';
 import { PLANNER_SCENES } from './planner';
 import { QUICK_ADD_SCENES } from './quickAdd';
 import { RECORDING_SCENES } from './recording';
+import { REMINDER_SCENES } from './reminders';
 import { REVIEW_SCENES } from './review';
 import { RUN_SCENES } from './runs';
 import { SETTINGS_SCENES } from './settings';
@@ -35,5 +36,6 @@ export const SCENES = Object.entries({
   ...NOTE_SCENES,
   ...SETTINGS_SCENES,
   ...BACKUP_SCENES,
+  ...REMINDER_SCENES,
   ...FAILURE_SCENES,
 });

@@ -46,9 +46,11 @@ describe.each(['default', 'with-watch-apps'])('the %s build', (buildName) => {
         'ACCESS_FINE_LOCATION',
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_LOCATION',
+        'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
         'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
       ]);
     });

@@ -1,4 +1,5 @@
-import { roundTimerDuration } from '@/shared/domain/meditation/meditationSession';
+import { MS_PER_MINUTE } from '@/shared/domain/localDate';
+import { MAX_MEDITATION_MINUTES } from '@/shared/domain/meditation/meditationTimer';
 
 import type { Transaction } from '../database';
 
@@ -7,7 +8,7 @@ export async function deleteStaleTimer(transaction: Transaction, now: number): P
   const timer = await transaction.getFirst<{ startedAt: number }>(
     'SELECT startedAt FROM MeditationTimer',
   );
-  if (timer && roundTimerDuration(now - timer.startedAt) === 'tooLong') {
+  if (timer && now - timer.startedAt > MAX_MEDITATION_MINUTES * MS_PER_MINUTE) {
     await transaction.run('DELETE FROM MeditationTimer');
   }
 }

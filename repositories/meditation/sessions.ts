@@ -8,7 +8,7 @@ import {
   type MeditationSession,
   type MeditationSessionInput,
   type MeditationSessionItem,
-  type MeditationTimer,
+  type MeditationStart,
 } from '@/shared/domain/meditation/meditationSession';
 import { resolveRecordTime } from '@/shared/domain/recordTime';
 import type { Clock } from '@/shared/types/clock';
@@ -92,7 +92,7 @@ export const loadMeditationTotals = defineQuery(
 export function parseSessionInput(
   clock: Clock,
   input: MeditationSessionInput,
-  storedRecord: MeditationTimer | null,
+  storedRecord: MeditationStart | null,
 ): Omit<MeditationSession, 'id'> {
   const { dateTime, ...fields } = parseInput(createSessionInputSchema(clock, storedRecord), input);
   const time = resolveRecordTime(dateTime, clock.getTimeZone(), getStartTime(storedRecord));

@@ -1,7 +1,5 @@
-import {
-  meditationSessionSchema,
-  meditationTimerSchema,
-} from '@/shared/domain/meditation/meditationSession';
+import { meditationSessionSchema } from '@/shared/domain/meditation/meditationSession';
+import { meditationTimerSchema } from '@/shared/domain/meditation/meditationTimer';
 
 import { defineTable } from '../defineTable';
 

@@ -17,7 +17,7 @@ const IS_PENDING = `startDate <= ?1
  * Replaces the first group of the series' UUID by the date's digits. An occurrence therefore has
  * one id in every backup, whenever its row was created.
  */
-function getOccurrenceId(seriesId: string, date: LocalDate): string {
+export function getOccurrenceId(seriesId: string, date: LocalDate): string {
   const digits = date.replaceAll('-', '');
   return digits + seriesId.slice(digits.length);
 }

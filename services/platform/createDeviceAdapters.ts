@@ -12,6 +12,8 @@ import { deviceHaptics } from './deviceHaptics';
 import { deviceKeepAwake } from './deviceKeepAwake';
 import { getDeviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
+import { createDeviceMeditationAudio } from './deviceMeditationAudio';
+import { createDeviceNotifications } from './deviceNotifications';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { DeviceTimePicker } from './DeviceTimePicker';
 import { deviceViewCapture } from './deviceViewCapture';
@@ -26,6 +28,8 @@ export function createDeviceAdapters(databaseName: string): Adapters {
     location: deviceLocation,
     watchInbox: deviceWatchInbox,
     cues: createDeviceCues(),
+    meditationAudio: createDeviceMeditationAudio(),
+    notifications: createDeviceNotifications(),
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     systemAppearance: deviceAppearance,

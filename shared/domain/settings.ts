@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 
-import { instantSchema } from './fieldSchemas';
+import { instantSchema, minuteOfDaySchema } from './fieldSchemas';
+import { meditationMinutesSchema } from './meditation/meditationTimer';
+
+/** Null for a reminder that is off. */
+const reminderMinuteSchema = v.optional(v.nullable(minuteOfDaySchema), null);
 
 export const settingsSchema = v.object({
   units: v.picklist(['km', 'mi']),
@@ -8,6 +12,14 @@ export const settingsSchema = v.object({
   spokenSplits: v.boolean(),
   appearance: v.picklist(['system', 'light', 'dark']),
   lastExportAt: v.nullable(instantSchema),
+  morningSummaryMinute: reminderMinuteSchema,
+  mantraReminderMinute: reminderMinuteSchema,
+  reviewReminderMinute: reminderMinuteSchema,
+  hideTaskTitles: v.optional(v.boolean(), false),
+  /** Null for an open session. */
+  meditationMinutes: v.optional(v.nullable(meditationMinutesSchema), null),
+  bellIntervalMinutes: v.optional(v.nullable(meditationMinutesSchema), null),
+  ambientSound: v.optional(v.boolean(), false),
   weeklyGoalMeters: v.optional(v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0))), null),
 });
 
@@ -20,5 +32,12 @@ export const DEFAULT_SETTINGS: Settings = {
   spokenSplits: false,
   appearance: 'system',
   lastExportAt: null,
+  morningSummaryMinute: null,
+  mantraReminderMinute: null,
+  reviewReminderMinute: null,
+  hideTaskTitles: false,
+  meditationMinutes: null,
+  bellIntervalMinutes: null,
+  ambientSound: false,
   weeklyGoalMeters: null,
 };

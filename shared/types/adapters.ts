@@ -9,6 +9,8 @@ import type { CuePlayer, KeepAwake } from './cues';
 import type { FilePicker, FileSharing } from './files';
 import type { PhotoPicker, ViewCapture } from './images';
 import type { LocationSource } from './location';
+import type { MeditationAudio } from './meditationAudio';
+import type { NotificationCenter } from './notifications';
 import type { TimePickerProps } from './timePicker';
 import type { WatchInbox } from './watch';
 
@@ -29,6 +31,8 @@ export interface Adapters extends StorageAdapters {
   location: LocationSource;
   watchInbox: WatchInbox;
   cues: CuePlayer;
+  meditationAudio: MeditationAudio;
+  notifications: NotificationCenter;
   keepAwake: KeepAwake;
   haptics: Haptics;
   systemAppearance: SystemAppearance;

@@ -7,6 +7,7 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { LocalDate } from '@/shared/domain/localDate';
+import type { TimerOptions } from '@/shared/domain/meditation/meditationTimer';
 import type { Repeat } from '@/shared/domain/planner/repeat';
 
 type LogSegment = 'training' | 'meditation' | 'mantra';
@@ -55,9 +56,11 @@ interface FeatureRoutes {
   ExerciseCategories: undefined;
   /** Creates the category with this id if none exists, so the caller can select it afterwards. */
   ExerciseCategoryEditor: { categoryId: string };
+  /** The session in progress. */
+  Meditation: undefined;
   MeditationSessionEditor: { sessionId?: string };
-  /** Asks for the real duration of a timer that was left running. */
-  MeditationTimerEditor: undefined;
+  /** Asks for the real duration of a timer that was left running, then starts `nextTimer`. */
+  MeditationTimerEditor: { nextTimer?: TimerOptions };
   MantraEditor: undefined;
 
   MissionEditor: undefined;
@@ -70,6 +73,7 @@ interface FeatureRoutes {
   WeeklyReview: undefined;
 
   Settings: undefined;
+  ReminderSettings: undefined;
   Backups: undefined;
   Export: undefined;
   /** Opens a stored snapshot, or asks for a file. */

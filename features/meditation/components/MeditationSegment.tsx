@@ -12,9 +12,9 @@ import { Text } from '@/shared/components/Text';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
+import { DurationPicker } from './DurationPicker';
 import { MeditationSessionRow } from './MeditationSessionRow';
-import { TimerButton } from './TimerButton';
-import { TimerDial } from './TimerDial';
+import { TimerCard } from './TimerCard';
 
 function TotalFigure({ label, minutes }: { label: string; minutes: number }) {
   const { formatter } = useLocalContext();
@@ -52,8 +52,8 @@ export function MeditationSegment() {
       ListEmptyComponent={EmptySessionList}
       ListHeaderComponent={
         <View style={styles.header}>
-          <TimerDial timer={timer} />
-          <TimerButton isRunning={timer !== null} />
+          <TimerCard timer={timer} />
+          {!timer && <DurationPicker />}
           <View style={styles.totals}>
             <TotalFigure label="This week" minutes={totals.weekMinutes} />
             <TotalFigure label="This month" minutes={totals.monthMinutes} />
@@ -71,7 +71,7 @@ export function MeditationSegment() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
-  header: { gap: SPACING.xl, paddingTop: SPACING.md },
+  header: { gap: SPACING.lg, paddingTop: SPACING.sm },
   totals: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
   total: { flexGrow: 1, flexShrink: 1 },
   empty: { gap: SPACING.xs, paddingTop: SPACING.md },

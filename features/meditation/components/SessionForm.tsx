@@ -14,7 +14,7 @@ import {
   getStartTime,
   type MeditationSession,
   type MeditationSessionInput,
-  type MeditationTimer,
+  type MeditationStart,
 } from '@/shared/domain/meditation/meditationSession';
 import { getInitialDateTime } from '@/shared/domain/recordTime';
 
@@ -23,7 +23,7 @@ const PRESET_MINUTES = [5, 10, 15, 20, 30];
 interface SessionFormProps {
   title: string;
   /** The session being edited, the timer being saved, or null for a new session. */
-  storedRecord: (MeditationTimer & Partial<MeditationSession>) | null;
+  storedRecord: (MeditationStart & Partial<MeditationSession>) | null;
   onSave: (input: MeditationSessionInput) => Promise<LinkedTask | null>;
   /** The form closes when `onPress` resolves, unless it resolves to `'stay'`. */
   deleteAction?: { label: string; onPress: () => Promise<'stay' | undefined> | Promise<void> };

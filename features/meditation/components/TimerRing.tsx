@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -9,40 +9,44 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { RADII } from '@/shared/constants/layout';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
-import { useTheme } from '@/shared/hooks/useTheme';
+import { getTint } from '@/shared/constants/colors';
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
+
+import { NIGHT_COLORS } from './NightSky';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const MAX_SIZE = 232;
-/** Keeps the button below the ring in view on a small phone. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.33;
-const STROKE_WIDTH = 6;
-const DISC_FRACTION = 0.72;
+const MAX_SIZE = 260;
+/** Leaves room for the mantra on a small phone. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+const STROKE_WIDTH = 4;
+const DISC_FRACTION = 0.78;
 const BREATH_PERIOD_MS = 10_000;
 const BREATH_SCALE = 0.14;
 
 interface TimerRingProps {
-  /** Updated every second; the ring interpolates between updates. Null while stopped. */
-  elapsedMs: number | null;
+  /** Updated every second; the ring interpolates between updates. */
+  elapsedMs: number;
+  /** The time in which the ring fills. */
+  periodMs: number;
+  isRunning: boolean;
   children: ReactNode;
 }
 
-/** A ring that sweeps once a minute, around a disc that swells at the pace of slow breathing. */
-export function TimerRing({ elapsedMs, children }: TimerRingProps) {
-  const { colors } = useTheme();
+/** A ring that fills with time, around a disc that swells at the pace of slow breathing. */
+export function TimerRing({ elapsedMs, periodMs, isRunning, children }: TimerRingProps) {
+  const gradientId = useId();
   const isMotionReduced = useReducedMotion();
   const size = Math.min(MAX_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const animatedMs = useSharedValue(elapsedMs ?? 0);
+  const animatedMs = useSharedValue(elapsedMs);
 
   useEffect(() => {
-    if (elapsedMs === null || isMotionReduced) {
-      animatedMs.set(elapsedMs ?? 0);
+    if (!isRunning || isMotionReduced) {
+      animatedMs.set(elapsedMs);
       return;
     }
     animatedMs.set(
@@ -51,10 +55,11 @@ export function TimerRing({ elapsedMs, children }: TimerRingProps) {
         withTiming(elapsedMs + MS_PER_SECOND, { duration: MS_PER_SECOND, easing: Easing.linear }),
       ),
     );
-  }, [animatedMs, elapsedMs, isMotionReduced]);
+  }, [animatedMs, elapsedMs, isRunning, isMotionReduced]);
 
+  const completedMs = periodMs * Math.max(0, Math.ceil(elapsedMs / periodMs) - 1);
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - (animatedMs.get() % MS_PER_MINUTE) / MS_PER_MINUTE),
+    strokeDashoffset: circumference * Math.max(0, 1 - (animatedMs.get() - completedMs) / periodMs),
   }));
   const discStyle = useAnimatedStyle(() => {
     const phase = Math.sin((Math.PI * animatedMs.get()) / BREATH_PERIOD_MS) ** 2;
@@ -67,25 +72,27 @@ export function TimerRing({ elapsedMs, children }: TimerRingProps) {
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.arc}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.border} />
-          {elapsedMs !== null && (
-            <AnimatedCircle
-              {...circle}
-              stroke={colors.accentText}
-              strokeLinecap="round"
-              strokeDasharray={[circumference, circumference]}
-              animatedProps={arcProps}
-            />
-          )}
+          <Circle {...circle} stroke={getTint(NIGHT_COLORS.sun)} />
+          <AnimatedCircle
+            {...circle}
+            stroke={NIGHT_COLORS.sun}
+            strokeLinecap="round"
+            strokeDasharray={[circumference, circumference]}
+            animatedProps={arcProps}
+          />
         </Svg>
       </View>
-      <Animated.View
-        style={[
-          styles.disc,
-          { width: discSize, height: discSize, backgroundColor: colors.accentSurface },
-          discStyle,
-        ]}
-      />
+      <Animated.View aria-hidden style={[styles.disc, discStyle]}>
+        <Svg width={discSize} height={discSize}>
+          <Defs>
+            <RadialGradient id={gradientId}>
+              <Stop offset="0" stopColor={NIGHT_COLORS.sun} stopOpacity={0.2} />
+              <Stop offset="1" stopColor={NIGHT_COLORS.sun} stopOpacity={0.06} />
+            </RadialGradient>
+          </Defs>
+          <Circle cx="50%" cy="50%" r={discSize / 2} fill={`url(#${gradientId})`} />
+        </Svg>
+      </Animated.View>
       <View style={{ width: discSize }}>{children}</View>
     </View>
   );
@@ -95,5 +102,5 @@ const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at three o'clock.
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  disc: { position: 'absolute', borderRadius: RADII.pill },
+  disc: { position: 'absolute' },
 });

@@ -1,5 +1,4 @@
-import { runWrite, useServices } from '@/features/core';
-import { startMeditationTimer } from '@/repositories/meditation/timer';
+import { useStartMeditation } from '@/features/meditation';
 import type { TaskActivity } from '@/shared/domain/planner/task';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
@@ -7,30 +6,26 @@ import { RowAction } from './RowAction';
 
 /** Opens Run Setup, the meditation timer or the training form for a task's activity. */
 export function StartActivityButton({
+  taskId,
   title,
   activity,
 }: {
+  taskId: string;
   title: string;
   activity: TaskActivity;
 }) {
-  const services = useServices();
+  const startMeditation = useStartMeditation();
   const navigation = useStackNavigation();
 
-  async function startActivity() {
+  function startActivity() {
     if (activity.kind === 'run') {
       navigation.navigate('RunSetup', { targetMeters: activity.distanceMeters ?? undefined });
     } else if (activity.kind === 'training') {
       navigation.navigate('ExerciseEntryEditor', { categoryId: activity.categoryId });
-    } else if (await runWrite(() => startMeditationTimer(services))) {
-      navigation.popTo('Tabs', { screen: 'Log', params: { segment: 'meditation' } });
+    } else {
+      startMeditation({ minutes: activity.minutes, taskId });
     }
   }
 
-  return (
-    <RowAction
-      icon="play"
-      accessibilityLabel={`Start ${title}`}
-      onPress={() => void startActivity()}
-    />
-  );
+  return <RowAction icon="play" accessibilityLabel={`Start ${title}`} onPress={startActivity} />;
 }

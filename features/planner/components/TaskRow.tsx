@@ -72,7 +72,7 @@ export const TaskRow = memo(function TaskRow({
         onPress={() => navigation.navigate('TaskEditor', { taskId: id })}
       />
       {!isCompleted && activity && dueDate === today && (
-        <StartActivityButton title={title} activity={activity} />
+        <StartActivityButton taskId={id} title={title} activity={activity} />
       )}
       {!isCompleted && onMoveToToday && (
         <RowAction

@@ -1,10 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { runWrite, useServices } from '@/features/core';
+import { requestReminderAccess } from '@/features/reminders';
 import { createTasks } from '@/repositories/planner/tasks';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskInput } from '@/shared/domain/planner/task';
+import { hasReminder } from '@/shared/domain/planner/taskTime';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
@@ -33,6 +35,9 @@ export function useQuickAddWrite(selectedDate: LocalDate) {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
       showToast(message, { label: 'View', onPress: () => openDay(otherDate) });
+    }
+    if (tasks.some(({ time }) => hasReminder(time))) {
+      void requestReminderAccess(services);
     }
   }
 

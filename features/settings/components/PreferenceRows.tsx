@@ -1,4 +1,5 @@
 import { runWrite, useServices, useSettings } from '@/features/core';
+import { ReminderSettingsRow } from '@/features/reminders';
 import { updateSettings } from '@/repositories/settings';
 import { Icon } from '@/shared/components/Icon';
 import { RowGroup } from '@/shared/components/RowGroup';
@@ -59,6 +60,7 @@ export function PreferenceRows() {
         isDisabled={!settings.voiceCues}
         onChange={(spokenSplits) => saveChanges({ spokenSplits })}
       />
+      <ReminderSettingsRow />
       <OptionRow
         title="Appearance"
         leading={<Tile icon="moon" color={PALETTE.violet.light} />}

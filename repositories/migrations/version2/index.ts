@@ -1,8 +1,10 @@
 import type { MigrationStep, RecordUpgrade } from '../migrationStep';
 import { DIRECTION_STEPS } from './direction';
 import { NOTE_STEPS } from './notes';
+import { MEDITATION_STEPS } from './meditation';
 import { PLANNER_STEPS } from './planner';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
+import { REMINDER_STEPS } from './reminders';
 import { TASK_LINK_STEPS } from './taskLinks';
 import { RUN_STEPS } from './runs';
 import { TRAINING_STEPS } from './training';
@@ -25,5 +27,7 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...DIRECTION_STEPS,
   ...NOTE_STEPS,
   ...RECENTLY_DELETED_STEPS,
+  ...MEDITATION_STEPS,
+  ...REMINDER_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

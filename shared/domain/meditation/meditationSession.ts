@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import type { Clock } from '@/shared/types/clock';
 
 import {
-  createIntegerSchema,
   createNumberFieldSchema,
   createOptionalTextSchema,
   createTextSchema,
@@ -11,38 +10,36 @@ import {
   instantSchema,
   utcOffsetMinutesSchema,
 } from '../fieldSchemas';
-import { MS_PER_MINUTE, type LocalDate } from '../localDate';
+import type { LocalDate } from '../localDate';
 import { createPastDateTimeSchema } from '../recordTime';
+import { meditationMinutesSchema } from './meditationTimer';
 
-const MAX_MINUTES = 300;
 const MAX_NOTE_LENGTH = 1000;
-
-export const meditationTimerSchema = v.object({
-  startedAt: instantSchema,
-  utcOffsetMinutes: utcOffsetMinutesSchema,
-});
 
 export const meditationSessionSchema = v.object({
   id: idSchema,
-  ...meditationTimerSchema.entries,
-  minutes: createIntegerSchema(1, MAX_MINUTES, `Enter whole minutes, from 1 to ${MAX_MINUTES}.`),
+  startedAt: instantSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+  minutes: meditationMinutesSchema,
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 
-export type MeditationTimer = v.InferOutput<typeof meditationTimerSchema>;
 export type MeditationSession = v.InferOutput<typeof meditationSessionSchema>;
+
+/** What a session and the timer have in common. */
+export type MeditationStart = Pick<MeditationSession, 'startedAt' | 'utcOffsetMinutes'>;
 
 export interface MeditationSessionItem extends MeditationSession {
   date: LocalDate;
 }
 
 /** Returns the start of a session or of the timer. */
-export function getStartTime(record: MeditationTimer | null) {
+export function getStartTime(record: MeditationStart | null) {
   return record && { instant: record.startedAt, utcOffsetMinutes: record.utcOffsetMinutes };
 }
 
 /** `storedRecord` is the session being edited, the timer being saved, or null. */
-export function createSessionInputSchema(clock: Clock, storedRecord: MeditationTimer | null) {
+export function createSessionInputSchema(clock: Clock, storedRecord: MeditationStart | null) {
   return v.object({
     ...v.pick(meditationSessionSchema, ['minutes', 'note']).entries,
     dateTime: createPastDateTimeSchema(clock, getStartTime(storedRecord)),
@@ -52,20 +49,11 @@ export function createSessionInputSchema(clock: Clock, storedRecord: MeditationT
 export type MeditationSessionInput = v.InferOutput<ReturnType<typeof createSessionInputSchema>>;
 
 /** Parses the form's text fields to a `MeditationSessionInput`. */
-export function createSessionFormSchema(clock: Clock, storedRecord: MeditationTimer | null) {
+export function createSessionFormSchema(clock: Clock, storedRecord: MeditationStart | null) {
   const { entries } = createSessionInputSchema(clock, storedRecord);
   return v.object({
     ...entries,
     minutes: createNumberFieldSchema(entries.minutes),
     note: createTextSchema(MAX_NOTE_LENGTH),
   });
-}
-
-/** Rounds a timer's duration to the nearest minute, or returns why a session cannot have it. */
-export function roundTimerDuration(elapsedMs: number): number | 'tooShort' | 'tooLong' {
-  if (elapsedMs < MS_PER_MINUTE) {
-    return 'tooShort';
-  }
-  const minutes = Math.round(elapsedMs / MS_PER_MINUTE);
-  return minutes > MAX_MINUTES ? 'tooLong' : minutes;
 }

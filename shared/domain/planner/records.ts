@@ -40,6 +40,8 @@ export const taskRecordSchema = v.object({
   /** The ticked items of `checklist`. */
   checkedItemIds: v.optional(v.array(idSchema), []),
   completedAt: v.nullable(instantSchema),
+  /** When a snoozed reminder fires again. */
+  snoozedUntil: v.optional(v.nullable(instantSchema), null),
   createdAt: instantSchema,
   deletedAt: v.nullable(instantSchema),
 });

@@ -22,3 +22,7 @@ export type TaskTime = v.InferOutput<typeof taskTimeSchema>;
 export function createTaskTime(minuteOfDay: number): TaskTime {
   return { minuteOfDay, reminderLeadMinutes: 0 };
 }
+
+export function hasReminder(time: TaskTime | null | undefined): boolean {
+  return typeof time?.reminderLeadMinutes === 'number';
+}

@@ -7,7 +7,7 @@ import { OptionSheet } from '@/shared/components/overlays/OptionSheet';
 import { Tile } from '@/shared/components/Tile';
 import { SPACING } from '@/shared/constants/layout';
 
-interface PickerRowProps<Value extends string | null> {
+interface PickerRowProps<Value extends string | number | null> {
   title: string;
   icon: IconName;
   color: string;
@@ -19,7 +19,7 @@ interface PickerRowProps<Value extends string | null> {
 }
 
 /** A form row that shows its selected option and opens a sheet to change it. */
-export function PickerRow<Value extends string | null>({
+export function PickerRow<Value extends string | number | null>({
   title,
   icon,
   color,

@@ -1,8 +1,9 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { combineQueries, useEditor, useLiveQuery } from '@/features/core';
+import { ReminderAccessBanner } from '@/features/reminders';
 import { TitleSuggestions, type TitleFields as SuggestedFields } from '@/features/taskTitle';
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 import { loadExerciseCategories } from '@/repositories/training/categories';
@@ -22,6 +23,7 @@ import {
   type EditorSubject,
   type TaskFormValues,
 } from '@/shared/domain/planner/task';
+import { hasReminder } from '@/shared/domain/planner/taskTime';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
@@ -31,9 +33,11 @@ import { ChecklistField } from './ChecklistField';
 import { DistanceField } from './DistanceField';
 import { DueDateRow } from './DueDateRow';
 import { LifeAreaRow } from './LifeAreaRow';
+import { MeditationMinutesField } from './MeditationMinutesField';
 import { RepeatDetails } from './RepeatDetails';
 import { RepeatRow } from './RepeatRow';
 import { SchedulePreview } from './SchedulePreview';
+import { TimeRows } from './TimeRows';
 import { TitleFields } from './TitleFields';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
@@ -59,9 +63,9 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const priority = useController({ control, name: 'priority' }).field;
   const dueDate = useController({ control, name: 'dueDate' }).field;
   const lifeAreaId = useController({ control, name: 'lifeAreaId' }).field;
+  const { field: time, fieldState: timeState } = useController({ control, name: 'time' });
   const { ref: repeatRef, ...repeat } = useController({ control, name: 'repeat' }).field;
   const { ref: activityRef, ...activity } = useController({ control, name: 'activity' }).field;
-  const time = useWatch({ control, name: 'time' });
   // The number fields hold their own text, so applying a suggestion remounts them.
   const [suggestionCount, setSuggestionCount] = useState(0);
   const isSeriesOnly = subject?.task === null;
@@ -115,7 +119,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
               title,
               dueDate: dueDate.value,
               repeat: repeat.value,
-              time,
+              time: time.value,
               priority: priority.value,
               lifeAreaId: lifeAreaId.value,
               activity: activity.value,
@@ -151,6 +155,9 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           isDateRequired={repeat.value !== null}
           onChange={changeDueDate}
         />
+        {dueDate.value !== null && (
+          <TimeRows value={time.value} isEdited={timeState.isDirty} onChange={time.onChange} />
+        )}
         <LifeAreaRow
           lifeAreas={lifeAreas}
           value={lifeAreaId.value}
@@ -163,6 +170,7 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           onChange={changeRule}
         />
       </RowGroup>
+      {dueDate.value !== null && hasReminder(time.value) && <ReminderAccessBanner />}
       {repeat.value && (
         <RepeatDetails
           key={`repeat${suggestionCount}`}
@@ -183,6 +191,15 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           distanceMeters={activity.value.distanceMeters}
           isInvalid={errors.activity !== undefined}
           onChange={(distanceMeters) => activity.onChange({ kind: 'run', distanceMeters })}
+        />
+      )}
+      {activity.value?.kind === 'meditation' && (
+        <MeditationMinutesField
+          key={`minutes${suggestionCount}`}
+          ref={activityRef}
+          minutes={activity.value.minutes}
+          isInvalid={errors.activity !== undefined}
+          onChange={activity.onChange}
         />
       )}
       {subject && (

@@ -1,0 +1,100 @@
+import { getTaskCheckbox, pickOption, saveEditor } from './support/planner';
+import {
+  getNotificationState,
+  listPendingNotifications,
+  openReminderSettings,
+  openTimedTask,
+  setNotificationState,
+} from './support/reminders';
+import { expect, test } from './support/test';
+
+/** Adds a task, lets its reminder arrive, and returns that reminder's target. */
+async function receiveReminder(app) {
+  await openTimedTask(app, 'Dentist', '14:30');
+  await saveEditor(app);
+  await expect.poll(() => listPendingNotifications(app)).toEqual(['14:30 Dentist']);
+  await app.setTime('2027-01-21T14:30:01Z');
+  return (await getNotificationState(app)).delivered[0].target;
+}
+
+async function launchFromNotification(app, action, target) {
+  await setNotificationState(app, { launchResponse: { action, target } });
+  await app.restart();
+}
+
+test('the first reminder asks for permission, and reminds the chosen while before', async ({
+  app,
+}) => {
+  expect((await getNotificationState(app)).promptCount).toBe(0);
+
+  await openTimedTask(app, 'Dentist', '14:30');
+  await pickOption(app, 'Reminder', '30 min before');
+  await saveEditor(app);
+
+  await expect.poll(() => listPendingNotifications(app)).toEqual(['14:00 Dentist']);
+  expect((await getNotificationState(app)).promptCount).toBe(1);
+});
+
+test('Done checks the task off from a cold start, and twice is the same as once', async ({
+  app,
+}) => {
+  const target = await receiveReminder(app);
+
+  await launchFromNotification(app, 'done', target);
+  await expect(getTaskCheckbox(app, 'Dentist')).toBeChecked();
+  await launchFromNotification(app, 'done', target);
+
+  await expect(app.getText('Checked off “Dentist”')).toBeVisible();
+  await expect(getTaskCheckbox(app, 'Dentist')).toBeChecked();
+});
+
+test('Snooze from a cold start reminds again in ten minutes', async ({ app }) => {
+  await launchFromNotification(app, 'snooze', await receiveReminder(app));
+
+  await expect(app.getText('Snoozed “Dentist” for 10 minutes')).toBeVisible();
+  await expect.poll(() => listPendingNotifications(app)).toEqual(['14:40 Dentist']);
+});
+
+test('a notification opens its task once, from a cold start', async ({ app, page }) => {
+  const target = await receiveReminder(app);
+
+  await launchFromNotification(app, 'open', target);
+  await expect(app.getField('Title')).toHaveValue('Dentist');
+  await page.evaluate(
+    (value) => globalThis.devTools.adapters.notifications.respond({ target: value }, 'open'),
+    target,
+  );
+  await app.tapButton('Close');
+
+  await expect(getTaskCheckbox(app, 'Dentist')).toBeVisible();
+});
+
+test('the weekly reminder opens the review from a cold start', async ({ app }) => {
+  await launchFromNotification(app, 'open', { kind: 'review' });
+
+  await expect(app.getControl('heading', /review/i).first()).toBeVisible();
+});
+
+test('after a refusal, the editor and Settings say so and lead to the system setting', async ({
+  app,
+}) => {
+  await setNotificationState(app, { promptResult: 'denied' });
+  await openTimedTask(app, 'Dentist', '14:30');
+  await expect(app.getText('Reminders won’t arrive')).toBeVisible();
+  await saveEditor(app);
+
+  await openReminderSettings(app);
+  await app.tapButton('Open settings');
+
+  await expect
+    .poll(async () => (await getNotificationState(app)).openedSettings)
+    .toEqual(['denied']);
+});
+
+test('the morning summary is sent once it is turned on', async ({ app }) => {
+  await openReminderSettings(app);
+
+  await app.getControl('switch', 'Morning summary').tap();
+
+  await expect.poll(async () => (await listPendingNotifications(app))[0]).toBe('08:00 A clear day');
+});

@@ -1,0 +1,76 @@
+import { showLinkedTaskToast, useExclusiveWrite, useServices, useSettings } from '@/features/core';
+import {
+  discardMeditationTimer,
+  startMeditationTimer,
+  stopMeditationTimer,
+} from '@/repositories/meditation/timer';
+import { showDialog } from '@/shared/components/overlays/dialogStore';
+import { showToast } from '@/shared/components/overlays/toastStore';
+import type { MeditationTimer, TimerOptions } from '@/shared/domain/meditation/meditationTimer';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+import { describeTimerStart } from '../describeTimerStart';
+
+interface StartOptions {
+  /** Defaults to the duration that was last chosen on Calm. */
+  minutes?: number;
+  taskId?: string;
+}
+
+/** Returns a function that starts a session and opens it. It first settles an earlier timer. */
+export function useStartMeditation(): (options?: StartOptions) => void {
+  const services = useServices();
+  const navigation = useStackNavigation();
+  const { meditationMinutes } = useSettings();
+  const { today, formatter } = useLocalContext();
+  const runExclusiveWrite = useExclusiveWrite();
+
+  async function replaceTimer(nextTimer: TimerOptions) {
+    const result = await stopMeditationTimer(services);
+    if (result.status === 'tooLong') {
+      navigation.navigate('Meditation');
+      navigation.navigate('MeditationTimerEditor', { nextTimer });
+      return;
+    }
+    if (result.status === 'saved') {
+      showToast(`Earlier session saved: ${formatter.formatCount(result.minutes, 'minute')}`);
+      showLinkedTaskToast(services, [result.linkedTask]);
+    } else {
+      await discardMeditationTimer(services);
+    }
+    await startTimer(nextTimer);
+  }
+
+  async function settleTimer(runningTimer: MeditationTimer, nextTimer: TimerOptions) {
+    const choice = await showDialog({
+      title: 'Finish your last session first?',
+      message: `Its timer has been on since ${describeTimerStart(runningTimer, today, formatter)}.`,
+      choices: [
+        { value: 'replace', label: 'Finish it and start' },
+        { value: 'open', label: 'Go back to it', variant: 'tonal' },
+      ],
+    });
+    if (choice === 'replace') {
+      await replaceTimer(nextTimer);
+    } else if (choice === 'open') {
+      navigation.navigate('Meditation');
+    }
+  }
+
+  async function startTimer(options: TimerOptions) {
+    const runningTimer = await startMeditationTimer(services, options);
+    const isSameTask = options.taskId !== null && options.taskId === runningTimer?.taskId;
+    if (runningTimer && !isSameTask) {
+      await settleTimer(runningTimer, options);
+    } else {
+      services.adapters.haptics.playFeedback('light');
+      navigation.navigate('Meditation');
+    }
+  }
+
+  return (options) => {
+    const plannedMinutes = options?.minutes ?? meditationMinutes;
+    void runExclusiveWrite(() => startTimer({ plannedMinutes, taskId: options?.taskId ?? null }));
+  };
+}

@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's id of a bundled asset. */
+  const assetId: number;
+  export default assetId;
+}

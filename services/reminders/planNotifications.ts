@@ -1,0 +1,178 @@
+import type { Formatter } from '@/shared/domain/formatter';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getPeriodRange,
+  MINUTES_PER_DAY,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toEpochDay,
+  type LocalDate,
+} from '@/shared/domain/localDate';
+import {
+  LOOKAHEAD_COUNT,
+  MAX_PENDING_COUNT,
+  type ReminderData,
+} from '@/shared/domain/reminders/reminderData';
+import { toInstant, toLocalDateTime, type LocalDateTime } from '@/shared/domain/timeZone';
+import type { LocalNotification } from '@/shared/types/notifications';
+
+import {
+  describeDay,
+  describeTask,
+  LAST_REMINDER_TEXT,
+  MANTRA_CONTENT,
+  MEDITATION_CONTENT,
+  REVIEW_CONTENT,
+  type NotificationContent,
+} from './notificationText';
+
+/** Leaves time to cancel the notification when the end bell plays. */
+const BELL_FALLBACK_DELAY_MS = 6000;
+const MAX_DAYLIGHT_SAVING_MINUTES = 120;
+
+export interface NotificationPlan {
+  /** In order of `fireAt`, which is in the future. */
+  pending: LocalNotification[];
+  /** Came due in the last day and still apply, so they may be on screen or arrive late. */
+  dueIds: string[];
+}
+
+export interface PlanContext {
+  now: number;
+  timeZone: string;
+  formatter: Formatter;
+}
+
+/** A notification that is due `leadMinutes` before a wall clock time. */
+interface Reminder {
+  dateTime: LocalDateTime;
+  leadMinutes: number;
+  getContent: (fireDate: LocalDate) => NotificationContent;
+}
+
+function listTaskReminders(data: ReminderData, formatter: Formatter): Reminder[] {
+  return data.tasks.flatMap((task) => {
+    const { dueDate, time } = task;
+    if (!time || time.reminderLeadMinutes === null) {
+      return [];
+    }
+    // "1 day before" keeps the time of day, also across a daylight saving change.
+    const date = addDays(dueDate, -Math.floor(time.reminderLeadMinutes / MINUTES_PER_DAY));
+    return {
+      dateTime: { date, minuteOfDay: time.minuteOfDay },
+      leadMinutes: time.reminderLeadMinutes % MINUTES_PER_DAY,
+      getContent: (fireDate) => describeTask(task, fireDate, data, formatter),
+    };
+  });
+}
+
+/** Returns no reminders for a null `minuteOfDay`, which is a setting that is off. */
+function repeatReminder(
+  minuteOfDay: number | null,
+  { startDate, intervalDays }: { startDate: LocalDate; intervalDays: number },
+  getContent: Reminder['getContent'],
+): Reminder[] {
+  return minuteOfDay === null
+    ? []
+    : Array.from({ length: LOOKAHEAD_COUNT }, (_, index) => ({
+        dateTime: { date: addDays(startDate, index * intervalDays), minuteOfDay },
+        leadMinutes: 0,
+        getContent,
+      }));
+}
+
+function listReminders(data: ReminderData, today: LocalDate, formatter: Formatter): Reminder[] {
+  const { settings, hasMantra, isMantraReadToday } = data;
+  return [
+    ...listTaskReminders(data, formatter),
+    ...repeatReminder(
+      settings.morningSummaryMinute,
+      { startDate: today, intervalDays: 1 },
+      (date) => describeDay(date, data, formatter),
+    ),
+    ...repeatReminder(
+      hasMantra ? settings.mantraReminderMinute : null,
+      { startDate: isMantraReadToday ? addDays(today, 1) : today, intervalDays: 1 },
+      () => MANTRA_CONTENT,
+    ),
+    ...repeatReminder(
+      settings.reviewReminderMinute,
+      { startDate: getPeriodRange(today, 'week').endDate, intervalDays: DAYS_PER_WEEK },
+      () => REVIEW_CONTENT,
+    ),
+  ];
+}
+
+function toEpochMinute({ date, minuteOfDay }: LocalDateTime): number {
+  return toEpochDay(date) * MINUTES_PER_DAY + minuteOfDay;
+}
+
+/** Drops the reminders that cannot fit, since converting a time through `Intl` is slow on Hermes. */
+function selectEarliest(reminders: Reminder[], now: LocalDateTime): Reminder[] {
+  const nowMinute = toEpochMinute(now);
+  const entries = reminders
+    .map((reminder) => ({
+      reminder,
+      minute: toEpochMinute(reminder.dateTime) - reminder.leadMinutes,
+    }))
+    .sort((a, b) => a.minute - b.minute);
+  const maybeDueCount = entries.filter(
+    ({ minute }) => minute <= nowMinute + MAX_DAYLIGHT_SAVING_MINUTES,
+  ).length;
+  return entries.slice(0, maybeDueCount + MAX_PENDING_COUNT + 1).map(({ reminder }) => reminder);
+}
+
+/** The id changes with the time, so a notification for an outdated time is never kept. */
+function createNotification(
+  content: NotificationContent,
+  fireAt: number,
+  wallClockTime: LocalDateTime | null,
+): LocalNotification {
+  const { target } = content;
+  const subject = target.kind === 'task' ? target.taskId : target.kind;
+  return { ...content, id: `${subject}@${fireAt}`, fireAt, wallClockTime };
+}
+
+function listNotifications(data: ReminderData, context: PlanContext): LocalNotification[] {
+  const { now, timeZone, formatter } = context;
+  const localNow = toLocalDateTime(now, timeZone);
+  const reminders = selectEarliest(listReminders(data, localNow.date, formatter), localNow);
+  const notifications = reminders.map(({ dateTime, leadMinutes, getContent }) => {
+    const fireAt = toInstant(dateTime, timeZone) - leadMinutes * MS_PER_MINUTE;
+    const wallClockTime = toLocalDateTime(fireAt, timeZone);
+    return createNotification(getContent(wallClockTime.date), fireAt, wallClockTime);
+  });
+  for (const task of data.tasks) {
+    if (task.snoozedUntil !== null) {
+      const { date } = toLocalDateTime(task.snoozedUntil, timeZone);
+      const content = describeTask(task, date, data, formatter);
+      notifications.push(createNotification(content, task.snoozedUntil, null));
+    }
+  }
+  if (data.meditationEndTime !== null) {
+    const fireAt = data.meditationEndTime + BELL_FALLBACK_DELAY_MS;
+    notifications.push(createNotification(MEDITATION_CONTENT, fireAt, null));
+  }
+  return notifications.sort((a, b) => a.fireAt - b.fireAt);
+}
+
+/** Returns the notifications that the system should hold at `context.now`. */
+export function planNotifications(data: ReminderData, context: PlanContext): NotificationPlan {
+  const { now } = context;
+  const notifications = listNotifications(data, context);
+  const upcoming = notifications.filter(({ fireAt }) => fireAt > now);
+  const runsOut = upcoming.length > MAX_PENDING_COUNT;
+  return {
+    pending: upcoming
+      .slice(0, MAX_PENDING_COUNT)
+      .map((notification, index) =>
+        runsOut && index === MAX_PENDING_COUNT - 1
+          ? { ...notification, body: `${notification.body}\n${LAST_REMINDER_TEXT}` }
+          : notification,
+      ),
+    dueIds: notifications
+      .filter(({ fireAt }) => fireAt <= now && fireAt > now - MS_PER_DAY)
+      .map(({ id }) => id),
+  };
+}
