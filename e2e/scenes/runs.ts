@@ -21,6 +21,7 @@ export const RUN_SCENES = {
     await app.openTab('Run');
     await capture('empty');
     await app.loadDemoData();
+    await addWeeklyRuns(app);
     await app.getButton(/^8\.20 km/).waitFor();
     await capture('filled');
     await app.tapButton('Add runs');
@@ -32,7 +33,7 @@ export const RUN_SCENES = {
     await app.tapButton(FIVE_KILOMETER_ROW);
     await capture('newBests');
     await app.restart();
-    await app.injectFault('RunEffort');
+    await app.injectFault('overlappingRunId');
     await app.openTab('Run');
     await capture('error');
   },
@@ -47,12 +48,63 @@ export const RUN_SCENES = {
     await capture('delete');
     await app.tapDialogButton('Cancel');
     await app.tapButton('Back');
+    await app.tapButton(/^12\.04 km/);
+    await app.performGesture(app.getControl('slider', /^Pace over/), { deltaX: 50 });
+    await capture('chart');
+    await app.selectOption('Elevation');
+    await app.getText('Fastest stretches').scrollIntoViewIfNeeded();
+    await capture('splits');
+    await app.tapButton('Back');
     await app.updateSettings({ units: 'mi' });
     await app.tapButton('Personal bests');
     await app.tapButton(/^Best Half marathon/);
     await capture('longRunInMiles');
     await app.getText('Fastest stretches').scrollIntoViewIfNeeded();
     await capture('fastestStretches');
+  },
+
+  async visitRunEditor(app, capture) {
+    await openSampleRun(app);
+    await runSql(
+      app,
+      `UPDATE Run SET source = 'file', feeling = 'good'`,
+      `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
+       SELECT 'other', 'watch', mode, startedAt, endedAt, 0, state, 1601, 5180 FROM Run`,
+    );
+    await app.getButton('Keep both').waitFor();
+    await capture('overlap');
+    await selectMenuAction(app, 'Run options', 'Edit run');
+    await capture('form');
+    await app.restart();
+    await runSql(app, `UPDATE Run SET state = 'finished', distanceMeters = 0 WHERE id = 'other'`);
+    await app.openTab('Run');
+    await app.tapButton(/Review$/);
+    await capture('watchWithoutGps');
+    await app.tapButton('Type the distance');
+    await capture('typedDistance');
+  },
+
+  async visitRunProgress(app, capture) {
+    await openRunTab(app);
+    await addWeeklyRuns(app);
+    await app.tapButton(/^Progress/);
+    await app.selectOption('Month');
+    await capture('month');
+    await app.selectOption('All time');
+    await app.getControl('img', /^Distance: 2024/).tap();
+    await capture('allTime');
+    await app.tapButton('Weekly goal, None');
+    await app.getField('Distance a week (km)').fill('30');
+    await capture('goalForm');
+    await app.tapButton('Save');
+    await app.tapButton('Back');
+    await capture('goal');
+    await app.tapButton('Personal bests');
+    await capture('bests');
+    await app.selectOption('Year');
+    await app.tapButton('Previous year');
+    await app.tapButton('Previous year');
+    await capture('noBests');
   },
 
   async visitRunTrim(app, capture) {
@@ -85,10 +137,13 @@ export const RUN_SCENES = {
 
   async visitShareComposer(app, capture) {
     await openSampleRun(app);
+    await runSql(app, `UPDATE Run SET name = 'Park and back', elevationGainMeters = 148`);
     await app.tapButton('Share image');
     await capture('plain');
     await choosePhoto(app, createPhoto(getBrightPhotoColor));
     await app.getControl('switch', 'Show the route').tap();
+    await app.getControl('switch', 'Show the name').tap();
+    await app.getControl('switch', 'Show the climb').tap();
     await app.selectOption('Middle');
     await capture('photo');
     await denyPhotos(app);
