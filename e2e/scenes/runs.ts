@@ -35,6 +35,7 @@ export const RUN_SCENES = {
     await app.restart();
     await app.injectFault('overlappingRunId');
     await app.openTab('Run');
+    await app.getButton('Try again').waitFor();
     await capture('error');
   },
 

@@ -12,7 +12,7 @@ export interface PaceRange {
 }
 
 /** A narrower range would show the small changes of a steady run as large ones. */
-const MIN_RANGE_SECONDS_PER_KM = 30;
+const MIN_RANGE_SECONDS_PER_KM = 45;
 
 /** Returns the range of the paces without `outlierFraction` of them at each end, such as stops. */
 export function getPaceRange(profile: readonly ProfilePoint[], outlierFraction: number): PaceRange {

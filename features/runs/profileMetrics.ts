@@ -22,10 +22,11 @@ export interface ProfileMetric {
 
 const PACE_OUTLIER_FRACTION = 0.03;
 const RANGE_PADDING_FRACTION = 0.15;
+const MIN_PACE_RANGE_SECONDS_PER_KM = 60;
 const MIN_ELEVATION_RANGE_METERS = 30;
 const MIN_HEART_RATE_RANGE_BPM = 20;
 
-function padRange(min: number, max: number, minSpan = 0): [number, number] {
+function padRange(min: number, max: number, minSpan: number): [number, number] {
   const span = Math.max(minSpan, max - min);
   const padding = (span - (max - min)) / 2 + RANGE_PADDING_FRACTION * span;
   return [min - padding, max + padding];
@@ -44,7 +45,11 @@ export function listProfileMetrics(
 ): [ProfileMetric, ...ProfileMetric[]] {
   const kmPerUnit = METERS_PER_UNIT[units] / METERS_PER_UNIT.km;
   const { fastest, slowest } = getPaceRange(profile, PACE_OUTLIER_FRACTION);
-  const [topPace, bottomPace] = padRange(fastest * kmPerUnit, slowest * kmPerUnit);
+  const [topPace, bottomPace] = padRange(
+    fastest * kmPerUnit,
+    slowest * kmPerUnit,
+    MIN_PACE_RANGE_SECONDS_PER_KM * kmPerUnit,
+  );
   const altitudes = profile.map(({ altitudeMeters }) =>
     altitudeMeters === null ? null : toShortDistance(altitudeMeters, units),
   );

@@ -6,7 +6,6 @@ import { RunFallback, RunOverview, RunSummaryPrompts } from '@/features/runs';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { deleteRun, saveRun } from '@/repositories/runs/runWrites';
 import { Button } from '@/shared/components/Button';
-import { IconButton } from '@/shared/components/IconButton';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -83,13 +82,6 @@ function FinishedRunSummary({ runId }: { runId: string }) {
     <StackScreen
       title="Run summary"
       isAboveRoute={detail.route !== null}
-      actions={
-        <IconButton
-          icon="share"
-          accessibilityLabel="Share image"
-          onPress={() => navigation.navigate('ShareComposer', { runId })}
-        />
-      }
       footer={
         <View style={styles.actions}>
           <Button label="Discard" variant="neutral" size="large" onPress={handleDiscard} />

@@ -47,7 +47,7 @@ export function OverlapBanner({ run, otherRun }: { run: Run; otherRun: Run }) {
       tone="warning"
       icon="copy"
       title="Recorded twice?"
-      message={`You have another run at this time: ${describeRun(otherRun)}. Both count in your totals.`}
+      message={`You have another run at this time: ${describeRun(otherRun)}.`}
     >
       <View style={styles.actions}>
         <Button label="Remove one" onPress={() => void chooseRunToRemove()} />

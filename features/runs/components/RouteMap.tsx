@@ -49,7 +49,7 @@ function RouteMarks({ lines, unitMeters }: { lines: RouteVertex[][]; unitMeters:
       ))}
       {listDistanceMarkers(lines, unitMeters, 3 * MARKER_RADIUS).map(({ x, y, unitCount }) => (
         <G key={unitCount} transform={`translate(${x} ${y})`}>
-          <Circle r={MARKER_RADIUS} fill={routeGround} />
+          <Circle r={MARKER_RADIUS} fill={routeGround} stroke={onImage} strokeOpacity={0.45} />
           <SvgText
             dy={MARKER_FONT_SIZE * 0.35}
             fill={onImage}

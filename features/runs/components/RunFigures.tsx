@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/shared/components/Figure';
 import type { Run, RunTotals } from '@/shared/domain/runs/run';
@@ -10,9 +11,11 @@ import { FigureGrid, type GridFigure } from './FigureGrid';
 
 interface RunFiguresProps {
   run: RunTotals & Partial<Pick<Run, 'elevationGainMeters' | 'averageHeartRateBpm'>>;
+  /** A control beside the distance. */
+  children?: ReactNode;
 }
 
-export function RunFigures({ run }: RunFiguresProps) {
+export function RunFigures({ run, children }: RunFiguresProps) {
   const { formatter } = useLocalContext();
   const { distance, duration, pace, units } = useRunFigures(run);
   const { elevationGainMeters = null, averageHeartRateBpm = null } = run;
@@ -28,8 +31,16 @@ export function RunFigures({ run }: RunFiguresProps) {
   ];
   return (
     <View>
-      <Figure variant="figure" value={distance} unit={units} />
+      <View style={styles.row}>
+        <Figure variant="figure" value={distance} unit={units} style={styles.distance} />
+        {children}
+      </View>
       <FigureGrid figures={figures.filter((figure) => figure !== false)} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  distance: { flex: 1 },
+});

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/features/core';
 import type { RunDetail } from '@/repositories/runs/runDetail';
 import { ColorChip } from '@/shared/components/ColorChip';
+import { IconButton } from '@/shared/components/IconButton';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Text } from '@/shared/components/Text';
 import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { FEELING_NAMES, formatRunStart, SOURCE_NAMES } from '../runText';
 import { EffortList } from './EffortList';
@@ -21,7 +23,7 @@ import { RunFigures } from './RunFigures';
 import { SplitBars } from './SplitBars';
 
 /** A longer name does not fit the header of Run Detail. */
-const MAX_HEADER_NAME_LENGTH = 16;
+const MAX_HEADER_NAME_LENGTH = 18;
 
 interface RunOverviewProps {
   detail: RunDetail;
@@ -31,6 +33,7 @@ interface RunOverviewProps {
 
 /** The content of a run's page. Until the run is saved, it also celebrates new bests. */
 export function RunOverview({ detail, children }: RunOverviewProps) {
+  const navigation = useStackNavigation();
   const { units } = useSettings();
   const { formatter } = useLocalContext();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -67,7 +70,14 @@ export function RunOverview({ detail, children }: RunOverviewProps) {
             />
           )}
         </View>
-        <RunFigures run={run} />
+        <RunFigures run={run}>
+          <IconButton
+            icon="share"
+            variant={isSaved ? 'primary' : 'outlined'}
+            accessibilityLabel="Share image"
+            onPress={() => navigation.navigate('ShareComposer', { runId: run.id })}
+          />
+        </RunFigures>
       </View>
       {overlappingRun && <OverlapBanner run={run} otherRun={overlappingRun} />}
       {newBests.length > 0 && <NewBestsCard bests={newBests} />}

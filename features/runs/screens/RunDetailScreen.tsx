@@ -1,7 +1,6 @@
 import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { shareRunGpx } from '@/services/activityFiles/shareRunGpx';
-import { Button } from '@/shared/components/Button';
 import { ActionMenu, type MenuAction } from '@/shared/components/overlays/ActionMenu';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -73,14 +72,6 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
       isAboveRoute={detail.route !== null}
       actions={
         <ActionMenu title="Run options" actions={actions.filter((action) => action !== false)} />
-      }
-      footer={
-        <Button
-          label="Share image"
-          icon="share"
-          size="large"
-          onPress={() => navigation.navigate('ShareComposer', { runId })}
-        />
       }
     >
       <RunOverview detail={detail} />

@@ -1,3 +1,4 @@
+import type { Transaction } from '../../database';
 import type { MigrationStep } from '../migrationStep';
 
 const RUN_COLUMNS = [
@@ -25,3 +26,13 @@ export const RUN_STEPS: MigrationStep[] = [
   ) STRICT`,
   'ALTER TABLE Settings ADD COLUMN weeklyGoalMeters REAL CHECK (weeklyGoalMeters > 0)',
 ];
+
+/** Version 1 gave no effort to a GPS run that is short of a best distance within the tolerance. */
+export async function addToleratedEfforts(transaction: Transaction): Promise<void> {
+  await transaction.run(
+    `INSERT OR IGNORE INTO RunEffort (runKey, distanceMeters, seconds)
+     SELECT Run.key, value, movingSeconds * value / distanceMeters
+     FROM Run, json_each('[1000, 5000, 10000, 21097.5, 42195]')
+     WHERE thumbnailPath IS NOT NULL AND distanceMeters BETWEEN value - max(5, 0.0025 * value) AND value`,
+  );
+}

@@ -1,5 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 
+import { upgradeRecords } from '../../backup/upgradeRecords';
 import { loadPersonalBests } from '../personalBests';
 import { loadRunDetail } from '../runDetail';
 import { trimRun } from '../runTrim';
@@ -72,6 +73,18 @@ describe('loadPersonalBests', () => {
     );
 
     expect(await listBestSeconds(services)).toEqual({ 5000: 1500 });
+  });
+
+  it('has a 5 km best for a version 1 run of 4,996 m', async () => {
+    const services = await createTestServices();
+    await addSavedRun(services, { legs: [{ meters: 4996, seconds: 1249 }] });
+    await services.adapters.connection.execAsync(
+      'DELETE FROM RunEffort WHERE distanceMeters = 5000',
+    );
+
+    await services.database.write(['runs'], (transaction) => upgradeRecords(transaction, 1));
+
+    expect(await listBestSeconds(services)).toEqual({ 1000: 250, 5000: 1250 });
   });
 
   it('takes only the runs within a range', async () => {
