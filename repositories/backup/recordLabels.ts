@@ -18,6 +18,7 @@ const RECORD_LABELS: Partial<Record<string, string>> = {
   Run: 'run',
   RunEffort: 'fastest stretch of a run',
   RunSegment: 'part of a run',
+  RunSampleBlock: 'set of a run’s measurements',
   RunPoint: 'GPS point',
   DeletedRecord: 'recently deleted item',
 } satisfies Partial<Record<EntityName, string>>;

@@ -18,7 +18,7 @@ const EMPTY_SUMMARY: Summary = { title: null, date: null, distanceMeters: null, 
 const SUMMARY_COLUMNS: Record<DeletableEntityName, string> = {
   Note: "substr(iif(title = '', excerpt, title), 1, 200) AS title, date",
   Task: 'title, dueDate AS date',
-  Run: 'date, distanceMeters',
+  Run: 'name AS title, date, distanceMeters',
   ExerciseEntry:
     '(SELECT name FROM ExerciseCategory WHERE id = categoryId) AS title, date, minutes',
   MeditationSession: 'date, minutes',
