@@ -6,14 +6,14 @@ import { PLANNER_STEPS } from './planner';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
 import { REMINDER_STEPS } from './reminders';
 import { TASK_LINK_STEPS } from './taskLinks';
-import { RUN_STEPS } from './runs';
+import { addToleratedEfforts, RUN_STEPS } from './runs';
 import { TRAINING_STEPS } from './training';
 
 /**
  * Fill in what version 2 derives from version 1 records. They run on the version 2 schema, at the
  * end of the migration and after the restore of a version 1 backup.
  */
-export const VERSION_2_RECORD_UPGRADES: RecordUpgrade[] = [];
+export const VERSION_2_RECORD_UPGRADES: RecordUpgrade[] = [addToleratedEfforts];
 
 export const VERSION_2_STEPS: MigrationStep[] = [
   'DROP TRIGGER CreateLifeAreaHandle',
