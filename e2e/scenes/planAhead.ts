@@ -52,6 +52,7 @@ export const PLAN_AHEAD_SCENES = {
     await app.tapButton('Delete task');
     await app.tapDialogButton('All future');
     await selectDay(app, '22 January');
+    await expect(getTaskCheckbox(app, 'Send the proposal')).toBeVisible();
     await getTaskButton(app, 'Stretch').tap();
     await app.getButton('Remove end date').scrollIntoViewIfNeeded();
     await capture('editor');

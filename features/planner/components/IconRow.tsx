@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/shared/components/Icon';
-import { SPACING } from '@/shared/constants/layout';
+import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 
 import { SummaryButton } from './SummaryButton';
 
@@ -22,5 +22,5 @@ export function IconRow({ icon, ...buttonProps }: IconRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  icon: { width: SPACING.xxl, marginRight: SPACING.md, alignItems: 'center' },
+  icon: { width: SPACING.xxl, marginRight: (TARGET_SIZE - SPACING.xxl) / 2, alignItems: 'center' },
 });

@@ -177,13 +177,15 @@ export function listOccurrenceDates(
   range: DateRange,
   maxCount = Infinity,
 ): LocalDate[] {
-  const firstDate = getLaterDate(schedule.skipUntil ?? range.startDate, range.startDate);
   const lastDate = getEarlierDate(schedule.endDate ?? range.endDate, range.endDate);
   const dates: LocalDate[] = [];
-  let date = findMatchingDate(schedule, firstDate);
-  while (date <= lastDate && dates.length < maxCount) {
-    dates.push(date);
-    date = findMatchingDate(schedule, addDays(date, 1));
+  let fromDate = getLaterDate(schedule.skipUntil ?? range.startDate, range.startDate);
+  while (fromDate <= lastDate && dates.length < maxCount) {
+    const date = findMatchingDate(schedule, fromDate);
+    if (date <= lastDate) {
+      dates.push(date);
+    }
+    fromDate = addDays(date, 1);
   }
   return dates;
 }

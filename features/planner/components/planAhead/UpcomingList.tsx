@@ -30,7 +30,7 @@ function Heading({ heading: { kind, date, dailyCount } }: { heading: UpcomingHea
       <Text role="heading" variant="title" weight="bold" style={styles.dayName}>
         {formatter.formatNumber(Number(date.slice(-2)))}
         <Text variant="bodyStrong" style={styles.weekday}>
-          {` ${formatter.formatRelativeDate(date, 'weekday')}`}
+          {`  ${formatter.formatRelativeDate(date, 'weekday')}`}
         </Text>
       </Text>
       {dailyCount > 0 && (

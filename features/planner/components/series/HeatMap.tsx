@@ -12,7 +12,7 @@ import {
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
-const CELL_RADIUS = 5;
+const CELL_RADIUS = 4;
 const LABEL_WIDTH = 18;
 const MONTH_LABEL_WIDTH = 48;
 
