@@ -6,6 +6,7 @@ import { MEDITATION_SCREENS } from '@/features/meditation';
 import { NOTE_SCREENS } from '@/features/notes';
 import { PLANNER_SCREENS } from '@/features/planner';
 import { RECENTLY_DELETED_SCREENS } from '@/features/recentlyDeleted';
+import { RACE_PLAN_SCREENS } from '@/features/racePlan';
 import { RECORDING_SCREENS } from '@/features/recording';
 import { REMINDER_SCREENS } from '@/features/reminders';
 import { REVIEW_SCREENS } from '@/features/review';
@@ -19,6 +20,7 @@ export const SCREENS: ScreenRegistry = {
   ...PLANNER_SCREENS,
   ...RECORDING_SCREENS,
   ...RUN_SCREENS,
+  ...RACE_PLAN_SCREENS,
   ...ACTIVITY_FILE_SCREENS,
   ...TRAINING_SCREENS,
   ...MEDITATION_SCREENS,

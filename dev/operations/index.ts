@@ -7,6 +7,7 @@ import { NOTE_OPERATIONS } from './notes';
 import type { Operation } from './operation';
 import { PLANNER_OPERATIONS } from './planner';
 import { RECENTLY_DELETED_OPERATIONS } from './recentlyDeleted';
+import { RACE_PLAN_OPERATIONS } from './racePlan';
 import { RECORDING_OPERATIONS } from './recording';
 import { REMINDER_OPERATIONS } from './reminders';
 import { REVIEW_OPERATIONS } from './review';
@@ -23,6 +24,7 @@ export const OPERATIONS: Operation[] = [
   ...NOTE_OPERATIONS,
   ...PLANNER_OPERATIONS,
   ...RECENTLY_DELETED_OPERATIONS,
+  ...RACE_PLAN_OPERATIONS,
   ...RECORDING_OPERATIONS,
   ...REMINDER_OPERATIONS,
   ...REVIEW_OPERATIONS,

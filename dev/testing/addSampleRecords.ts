@@ -21,6 +21,8 @@ import { PALETTE } from '@/shared/constants/colors';
 import { addDays, MS_PER_DAY } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
+import { addSampleRacePlan } from './racePlanRecords';
+
 interface SampleRunOptions {
   startedAt: number;
   distanceMeters: number;
@@ -133,6 +135,7 @@ export async function addSampleRecords(context: RepositoryContext): Promise<void
   await updateSettings(context, { units: 'mi', spokenSplits: true });
   await addSamplePlan(context);
   await addSampleLog(context);
+  await addSampleRacePlan(context);
   await saveNote(context, context.generateId(), {
     title: 'Café',
     body: 'Утро 🏃‍♀️\nC:\\soup, [100%]',

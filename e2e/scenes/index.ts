@@ -8,6 +8,7 @@ import { NOTE_SCENES } from './notes';
 import { PLAN_AHEAD_SCENES } from './planAhead';
 import { PLANNER_SCENES } from './planner';
 import { QUICK_ADD_SCENES } from './quickAdd';
+import { RACE_PLAN_SCENES } from './racePlan';
 import { RECORDING_SCENES } from './recording';
 import { REMINDER_SCENES } from './reminders';
 import { REVIEW_SCENES } from './review';
@@ -24,6 +25,7 @@ export const SCENES = Object.entries({
   ...PLANNER_SCENES,
   ...PLAN_AHEAD_SCENES,
   ...QUICK_ADD_SCENES,
+  ...RACE_PLAN_SCENES,
   ...RECORDING_SCENES,
   ...RUN_SCENES,
   ...ACTIVITY_FILE_SCENES,

@@ -1,6 +1,10 @@
 export { DueDateSheet } from './components/DueDateSheet';
+export { LifeAreaRow } from './components/editor/LifeAreaRow';
+export { PickerRow } from './components/editor/PickerRow';
 export { MovedTasks } from './components/MovedTasks';
 export { PagedTasks } from './components/PagedTasks';
+export { StartActivityButton } from './components/StartActivityButton';
 export { TaskRow } from './components/TaskRow';
+export { WeekdayPicker } from './components/WeekdayPicker';
 export { PLANNER_SCREENS } from './routes';
 export { TodayScreen } from './screens/TodayScreen';

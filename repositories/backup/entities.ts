@@ -6,6 +6,7 @@ import { MEDITATION_SESSION_TABLE, MEDITATION_TIMER_TABLE } from '../meditation/
 import { NOTE_TABLE } from '../notes/tables';
 import { DAY_FOCUS_TABLE, TASK_MOVE_TABLE, TASK_TABLE } from '../planner/tables';
 import { TASK_LINK_TABLE } from '../planner/taskLinkTable';
+import { PLAN_RUN_TABLE, RACE_PLAN_TABLE } from '../racePlan/tables';
 import { DELETED_RECORD_TABLE } from '../recentlyDeleted/tables';
 import {
   DELETED_RUN_TABLE,
@@ -43,6 +44,8 @@ export const ENTITIES = {
   Task: createEntity(TASK_TABLE),
   TaskLink: { ...createEntity(TASK_LINK_TABLE), sinceVersion: 2 },
   TaskMove: { ...createEntity(TASK_MOVE_TABLE), sinceVersion: 2 },
+  RacePlan: { ...createEntity(RACE_PLAN_TABLE), sinceVersion: 2 },
+  PlanRun: { ...createEntity(PLAN_RUN_TABLE), sinceVersion: 2 },
   DayFocus: createEntity(DAY_FOCUS_TABLE),
   MeditationSession: createEntity(MEDITATION_SESSION_TABLE),
   MeditationTimer: createEntity(MEDITATION_TIMER_TABLE),

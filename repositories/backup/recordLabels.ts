@@ -9,6 +9,8 @@ const RECORD_LABELS: Partial<Record<string, string>> = {
   EntryExercise: 'training exercise',
   RepeatSeries: 'repeating task',
   Task: 'task',
+  RacePlan: 'race plan',
+  PlanRun: 'run of a race plan',
   DayFocus: 'day’s focus',
   MeditationSession: 'meditation session',
   MeditationTimer: 'meditation timer',

@@ -20,6 +20,9 @@ const EARLIER_CLAUSES = `
     SELECT * FROM (
       SELECT rowid FROM Task INDEXED BY SingleTaskByCompletion
       WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1 AND completedAt IS NULL
+        -- The race plan handles its own missed runs.
+        AND NOT EXISTS (
+          SELECT 1 FROM PlanRun JOIN RacePlan ON RacePlan.id = planId WHERE taskId = Task.id)
       ORDER BY dueDate DESC, ${TASK_ORDER} LIMIT +?2
     )
     UNION ALL

@@ -16,6 +16,8 @@ export interface Bar {
   label: string;
   /** Shown with the value while the bar is selected, such as "Monday". */
   name: string;
+  /** Shown while the bar is selected. Defaults to its formatted total. */
+  valueText?: string;
   /** Stacked from the bottom. Each `color` is a resolved colour value. */
   parts: readonly { value: number; color: string }[];
 }
@@ -45,7 +47,7 @@ function getBarTotal(bar: Bar): number {
 export function describeBars(bars: readonly Bar[], formatValue: BarChartProps['formatValue']) {
   const descriptions = bars
     .filter((bar) => getBarTotal(bar) > 0)
-    .map((bar) => `${bar.name} ${formatValue(getBarTotal(bar))}`);
+    .map((bar) => `${bar.name} ${bar.valueText ?? formatValue(getBarTotal(bar))}`);
   return descriptions.join(', ') || 'no entries';
 }
 
@@ -119,7 +121,7 @@ export function BarChart(props: BarChartProps) {
           </Text>
           {selectedBar && (
             <Text variant="small" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {`${selectedBar.name} · ${formatValue(getBarTotal(selectedBar))}`}
+              {`${selectedBar.name} · ${selectedBar.valueText ?? formatValue(getBarTotal(selectedBar))}`}
             </Text>
           )}
         </View>

@@ -9,6 +9,7 @@ import type { ComponentType } from 'react';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TimerOptions } from '@/shared/domain/meditation/meditationTimer';
 import type { Repeat } from '@/shared/domain/planner/repeat';
+import type { PlanRequest } from '@/shared/domain/racePlan/readiness';
 
 type LogSegment = 'training' | 'meditation' | 'mantra';
 
@@ -49,6 +50,11 @@ interface FeatureRoutes {
   RunProgress: undefined;
   PersonalBests: undefined;
   WeeklyGoalEditor: undefined;
+
+  RacePlan: undefined;
+  /** Rebuilds the active plan from `resumeDate` or today, or starts a new one if there is none. */
+  RacePlanEditor: { resumeDate?: LocalDate };
+  RacePlanPreview: { request: PlanRequest };
 
   RunImport: undefined;
 

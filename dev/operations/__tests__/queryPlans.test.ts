@@ -14,6 +14,7 @@ const SMALL_TABLES = [
   'LifeArea',
   'ExerciseCategory',
   'RepeatSeries',
+  'RacePlan',
 ];
 
 const GROWING_TABLES = Object.values(ENTITIES)

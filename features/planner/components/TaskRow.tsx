@@ -20,6 +20,8 @@ interface TaskRowProps {
   task: TaskListItem;
   /** Shows the due date, for a list that spans several days. */
   showsDate?: boolean;
+  /** Takes the position of the due date. */
+  detail?: string;
   /** Adds a "Move to today" button while the task is open. */
   onMoveToToday?: (task: TaskListItem) => void;
   /** Given by a `SortableList`. */
@@ -36,6 +38,7 @@ function toAccessibilityAction({ label, onPress }: SwipeAction): AccessibilityAc
 export const TaskRow = memo(function TaskRow({
   task,
   showsDate,
+  detail,
   onMoveToToday,
   moveActions = [],
   swipeActions = [],
@@ -68,7 +71,7 @@ export const TaskRow = memo(function TaskRow({
         {...getSortableButtonProps(moveActions, swipeActions.map(toAccessibilityAction))}
         summary={task}
         isCompleted={isCompleted}
-        detail={showsDate ? formatDueDate(dueDate, formatter) : undefined}
+        detail={showsDate ? formatDueDate(dueDate, formatter) : detail}
         onPress={() => navigation.navigate('TaskEditor', { taskId: id })}
       />
       {!isCompleted && activity && dueDate === today && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RacePlanCard } from '@/features/racePlan';
 import type { RunTabSummary } from '@/repositories/runs/runList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SPACING } from '@/shared/constants/layout';
@@ -19,6 +20,7 @@ export function RunListHeader({ summary, hasSavedRuns }: RunListHeaderProps) {
   return (
     <View style={styles.header}>
       <RunTotalsCard summary={summary} />
+      <RacePlanCard />
       {unsavedRuns.length > 0 && (
         <View style={styles.unsavedRuns}>
           <SectionHeader title="Not saved yet" color="warning" />

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
+import { RacePlanCard } from '@/features/racePlan';
 import { loadRunPage, loadRunTabSummary, type RunPageItem } from '@/repositories/runs/runList';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
@@ -44,6 +45,7 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
   } as const;
   const emptyState = (
     <View style={styles.empty}>
+      <RacePlanCard />
       <EmptyState
         icon="activity"
         title={hasActiveRun ? 'Your first run is under way' : 'No runs yet. Start one.'}
@@ -78,6 +80,12 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
               subtitle: 'Files and archives from other apps and devices',
               icon: 'download',
               onPress: () => navigation.navigate('RunImport'),
+            },
+            {
+              label: 'Train for a race',
+              subtitle: 'A plan whose runs are tasks on your days',
+              icon: 'flag',
+              onPress: () => navigation.navigate('RacePlan'),
             },
           ]}
         />

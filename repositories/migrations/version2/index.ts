@@ -3,6 +3,7 @@ import { DIRECTION_STEPS } from './direction';
 import { NOTE_STEPS } from './notes';
 import { MEDITATION_STEPS } from './meditation';
 import { PLANNER_STEPS } from './planner';
+import { RACE_PLAN_STEPS } from './racePlan';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
 import { REMINDER_STEPS } from './reminders';
 import { TASK_LINK_STEPS } from './taskLinks';
@@ -29,5 +30,6 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...RECENTLY_DELETED_STEPS,
   ...MEDITATION_STEPS,
   ...REMINDER_STEPS,
+  ...RACE_PLAN_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

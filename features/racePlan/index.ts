@@ -1,0 +1,2 @@
+export { RacePlanCard } from './components/RacePlanCard';
+export { RACE_PLAN_SCREENS } from './routes';

@@ -1,0 +1,179 @@
+import { addSampleRun } from '@/dev/testing/addSampleRecords';
+import { createTestServices } from '@/dev/testing/createTestServices';
+import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
+import { loadDayPlan } from '@/repositories/planner/plans';
+import { createTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+
+import { loadPlanDefaults } from '../planDefaults';
+import { loadPlanOverview } from '../planOverview';
+import {
+  endRacePlan,
+  keepRacePlan,
+  loadPlanPreview,
+  movePlanRun,
+  saveRacePlan,
+} from '../planWrites';
+
+const MONDAY = '2027-01-11';
+const SUNDAY = '2027-01-17';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function createRequest(overrides = {}, resumeDate = null) {
+  return { ...(await loadPlanDefaults(services, resumeDate)), units: 'km', ...overrides };
+}
+
+async function createPlan(overrides = {}) {
+  await saveRacePlan(services, await createRequest({ startingMeters: 24_000, ...overrides }));
+}
+
+function selectTasks() {
+  return services.adapters.connection.getAllAsync('SELECT * FROM Task ORDER BY dueDate', []);
+}
+
+function setDate(date) {
+  services.clock.setTime(Date.parse(`${date}T09:00:00Z`));
+}
+
+function addRun(date, distanceMeters) {
+  const startedAt = Date.parse(`${date}T06:00:00Z`);
+  return addSampleRun(services, { startedAt, distanceMeters, intervalSeconds: 10 });
+}
+
+describe('a new plan', () => {
+  it('starts from the mean of the last four weeks', async () => {
+    await addRun('2026-12-01', 9000);
+    await addRun('2027-01-02', 8000);
+
+    const { startingMeters } = await loadPlanDefaults(services, null);
+
+    expect(startingMeters / 1000).toBeCloseTo(2, 1);
+  });
+
+  it('writes each run as a task with its activity', async () => {
+    await createPlan();
+
+    const { weekTasks } = await loadPlanOverview(services, MONDAY);
+
+    expect(weekTasks).toMatchObject([
+      { dueDate: '2027-01-12', title: 'Easy run', activity: { distanceMeters: 6000 } },
+      { dueDate: '2027-01-14', title: 'Intervals', activity: { workout: { repeatCount: 3 } } },
+      { dueDate: SUNDAY, title: 'Long run', activity: { distanceMeters: 12_000 } },
+    ]);
+  });
+
+  it('is rejected if the race is too near', async () => {
+    await expect(createPlan({ race: 'marathon' })).rejects.toThrow('Choose another date');
+  });
+
+  it('has the same tasks after a second save', async () => {
+    await createPlan();
+    const expectedCount = (await selectTasks()).length;
+
+    await createPlan();
+
+    expect(await selectTasks()).toHaveLength(expectedCount);
+  });
+});
+
+describe('an active plan', () => {
+  beforeEach(() => createPlan());
+
+  it('compares the planned and the actual distance of a week', async () => {
+    setDate('2027-01-12');
+    await addRun('2027-01-12', 6100);
+
+    const { weeks } = await loadPlanOverview(services, '2027-01-12');
+
+    expect(weeks[0]).toMatchObject({
+      plannedMeters: 24_000,
+      actualMeters: expect.closeTo(6100, -2),
+    });
+  });
+
+  it('keeps missed runs out of Earlier', async () => {
+    setDate('2027-01-18');
+
+    expect((await loadDayPlan(services, '2027-01-18')).earlierTasks).toEqual([]);
+  });
+
+  it('stops offering a rebuild once the user keeps the plan', async () => {
+    setDate('2027-01-20');
+    expect((await loadPlanOverview(services, '2027-01-20')).hasMissedWeek).toBe(true);
+
+    await keepRacePlan(services);
+
+    expect((await loadPlanOverview(services, '2027-01-20')).hasMissedWeek).toBe(false);
+  });
+
+  it('moves the long run off a day with six other tasks', async () => {
+    for (const title of 'abcdef') {
+      await createTask(services, { title, dueDate: SUNDAY });
+    }
+    const { run, toDate } = (await loadPlanOverview(services, MONDAY)).moveSuggestion;
+
+    await movePlanRun(services, run.taskId, toDate);
+
+    const { weekTasks } = await loadPlanOverview(services, MONDAY);
+    expect(weekTasks.at(-1)).toMatchObject({ title: 'Long run', dueDate: '2027-01-16' });
+  });
+
+  it('has no runs until the day of return after a break', async () => {
+    await saveRacePlan(services, await createRequest({}, '2027-01-21'));
+
+    expect((await selectTasks())[0].dueDate).toBe('2027-01-21');
+  });
+
+  it('stores the dates that the preview of a rebuild showed', async () => {
+    setDate('2027-01-20');
+    const request = await createRequest();
+    const runs = await loadPlanPreview(services, request);
+
+    await saveRacePlan(services, request);
+
+    expect((await selectTasks()).map(({ dueDate }) => dueDate)).toEqual(
+      runs.map(({ date }) => date),
+    );
+  });
+
+  describe('with a completed and an edited run', () => {
+    let keptTasks;
+
+    beforeEach(async () => {
+      const [completed, edited] = await selectTasks();
+      await setTaskCompleted(services, completed.id, true);
+      await updateTask(services, edited.id, {
+        title: 'Track with the club',
+        dueDate: edited.dueDate,
+      });
+      keptTasks = (await selectTasks()).slice(0, 2);
+    });
+
+    it('leaves both unchanged in a rebuild', async () => {
+      await saveRacePlan(services, await createRequest({ startingMeters: 15_000 }));
+
+      expect((await selectTasks()).filter(({ dueDate }) => dueDate < SUNDAY)).toEqual(keptTasks);
+    });
+
+    it('leaves only those two when it ends', async () => {
+      await endRacePlan(services);
+
+      expect(await selectTasks()).toEqual(keptTasks);
+    });
+  });
+});
+
+it('does not count the deletion of its life area as an edit', async () => {
+  const lifeAreaId = services.generateId();
+  await saveLifeArea(services, lifeAreaId, { name: 'Health', color: '#2C6C54', description: null });
+  await createPlan({ lifeAreaId });
+  await deleteLifeArea(services, lifeAreaId);
+
+  await endRacePlan(services);
+
+  expect(await selectTasks()).toEqual([]);
+});
