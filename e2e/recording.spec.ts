@@ -43,6 +43,30 @@ test.describe('Run Setup', () => {
     await expect(app.getText('Tracking may stop when the screen is locked.')).toBeVisible();
   });
 
+  test('discloses background location use before it asks', async ({ app }) => {
+    await setLocationState(app, { access: 'whileInUse' });
+    await openRunSetup(app);
+
+    await app.tapButton(/Allow location all the time$/);
+    await expect(app.getText(/even when the app is closed or not in use/)).toBeVisible();
+    await app.tapDialogButton('Continue');
+
+    await expect(app.getText('Tracking may stop when the screen is locked.')).toBeHidden();
+  });
+
+  test('the 5K preset is exactly 5,000 m in miles', async ({ app }) => {
+    await app.updateSettings({ units: 'mi' });
+    await setLocationState(app, { access: 'always' });
+    await openRunSetup(app);
+    await app.selectOption('Distance');
+
+    await app.tapButton('5K');
+    await app.tapButton('Start');
+
+    await expect(app.getButton('Pause')).toBeVisible();
+    expect(await app.selectRows('SELECT targetMeters FROM Run')).toEqual([{ targetMeters: 5000 }]);
+  });
+
   test('rejects a target below 0.5 km with the reason', async ({ app }) => {
     await setLocationState(app, { access: 'always' });
     await openRunSetup(app);
@@ -122,6 +146,24 @@ test.describe('Live Run', () => {
     await app.performGesture(app.getButton('Hold to end'), { holdMs: 100 });
 
     expect(await app.selectRows('SELECT state FROM Run')).toEqual([{ state: 'recording' }]);
+  });
+
+  test('sliding off a filled End button cancels it', async ({ app }) => {
+    await startRun(app);
+
+    await holdToEnd(app, { deltaY: -60 });
+
+    await expect(app.getText('Hold to end')).toBeVisible();
+    expect(await app.selectRows('SELECT state FROM Run')).toEqual([{ state: 'recording' }]);
+  });
+
+  test('the minimised bar reports a withdrawn location', async ({ app }) => {
+    await startRun(app);
+    await app.tapButton('Minimise run');
+
+    await setLocationState(app, { access: 'denied' });
+
+    await expect(app.getButton('No location. Return to run')).toBeVisible();
   });
 
   test('a signal gap is reported and keeps the clock running', async ({ app }) => {

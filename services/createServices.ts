@@ -1,6 +1,7 @@
 import { createDatabase, type RepositoryContext } from '@/repositories/database';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { createRecorder, type Recorder } from '@/services/recording/createRecorder';
+import type { LocationFix } from '@/shared/domain/runs/run';
 import type { Adapters } from '@/shared/types/adapters';
 import { logError } from '@/shared/utils/errors';
 
@@ -25,6 +26,7 @@ export interface Services extends RepositoryContext {
 export async function createServices(
   adapters: Adapters,
   onMigrationProgress: (fraction: number) => void,
+  takeLaunchFixes: () => LocationFix[],
 ): Promise<Services> {
   await prepareSnapshotStore(adapters.snapshots).catch(logError);
   const connection = await adapters.openConnection();
@@ -34,7 +36,7 @@ export async function createServices(
     clock: adapters.clock,
     generateId: adapters.generateId,
   };
-  const recorder = await createRecorder(context, adapters);
+  const recorder = await createRecorder(context, adapters, takeLaunchFixes);
 
   // Neither failure blocks the launch: with a full disk the user must still read and export data.
   await generateMissingOccurrences(context).catch(logError);

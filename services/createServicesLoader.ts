@@ -1,3 +1,4 @@
+import type { LocationFix } from '@/shared/domain/runs/run';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createServices, type Services } from './createServices';
@@ -13,20 +14,26 @@ export type ServicesLoader = (
  */
 export function createServicesLoader(adapters: Adapters): ServicesLoader {
   let servicesPromise: Promise<Services> | null = null;
+  // iOS can hand over a whole backlog at launch, which recovery must see before it decides.
+  const pendingFixes: LocationFix[] = [];
+  const takePendingFixes = () => pendingFixes.splice(0);
   let progressListener: Parameters<ServicesLoader>[0];
   const loadServices: ServicesLoader = (onMigrationProgress) => {
     progressListener = onMigrationProgress ?? progressListener;
-    servicesPromise ??= createServices(adapters, (fraction) => progressListener?.(fraction)).catch(
-      (error: unknown) => {
-        servicesPromise = null;
-        throw error;
-      },
-    );
+    servicesPromise ??= createServices(
+      adapters,
+      (fraction) => progressListener?.(fraction),
+      takePendingFixes,
+    ).catch((error: unknown) => {
+      servicesPromise = null;
+      throw error;
+    });
     return servicesPromise;
   };
 
-  adapters.location.setFixHandler(async (fixes) =>
-    (await loadServices()).recorder.recordFixes(fixes),
-  );
+  adapters.location.setFixHandler(async (fixes) => {
+    pendingFixes.push(...fixes);
+    await (await loadServices()).recorder.recordFixes(takePendingFixes());
+  });
   return loadServices;
 }

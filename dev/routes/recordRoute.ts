@@ -10,9 +10,9 @@ export async function deliverEachFix(
   services: TestServices,
   fixes: readonly LocationFix[],
 ): Promise<void> {
-  for (const { t, lat, lon, accuracyM } of fixes) {
+  for (const { t, lat, lon, accuracyM, altitudeMeters } of fixes) {
     advanceClockTo(services, t);
-    await services.adapters.location.deliverFixes([{ t, lat, lon, accuracyM }]);
+    await services.adapters.location.deliverFixes([{ t, lat, lon, accuracyM, altitudeMeters }]);
   }
 }
 

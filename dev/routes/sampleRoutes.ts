@@ -1,5 +1,6 @@
 import type { RunPoint } from '@/shared/domain/runs/run';
 
+import { createRouteWithStop } from './createRouteWithStop';
 import { createSyntheticRoute, getDestination } from './createSyntheticRoute';
 
 const EAST_RADIANS = Math.PI / 2;
@@ -27,6 +28,7 @@ export const SAMPLE_ROUTES = {
   '5 km': () => createLoop(5210, 306, 3),
   'Half marathon': () => createLoop(21_200, 335, 4),
   '3 km, noisy': createNoisyRoute,
+  '3 km with a stop': () => createRouteWithStop(),
 };
 
 export type SampleRouteName = keyof typeof SAMPLE_ROUTES;

@@ -16,6 +16,8 @@ interface LocationState {
   updateStateAfterKill: LocationUpdateState;
   recentPosition: Position | null;
   settingsOpenCount: number;
+  /** 0 by default, because a route holds the points that a device has already chosen to keep. */
+  minSpacingMeters: number;
 }
 
 export interface MemoryLocation extends LocationSource {
@@ -34,6 +36,7 @@ export function createMemoryLocation(access: LocationAccess): MemoryLocation {
     updateStateAfterKill: 'stopped',
     recentPosition: null,
     settingsOpenCount: 0,
+    minSpacingMeters: 0,
   }));
   const signalListeners = new Set<(fix: LocationFix) => void>();
   let fixHandler: FixHandler | undefined;
@@ -55,6 +58,7 @@ export function createMemoryLocation(access: LocationAccess): MemoryLocation {
     },
     startUpdates: () => updateState({ isUpdating: true }),
     stopUpdates: () => updateState({ isUpdating: false }),
+    getMinSpacingMeters: () => state.getState().minSpacingMeters,
     getUpdateState() {
       const { isUpdating, updateStateAfterKill } = state.getState();
       return Promise.resolve(isUpdating ? updateStateAfterKill : 'stopped');

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SAMPLE_ROUTES, type SampleRouteName } from '@/dev/routes/sampleRoutes';
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
 import type { GpsStatus } from '@/shared/domain/recording/gpsStatus';
 import type { LocationFix } from '@/shared/domain/runs/run';
 import { logError } from '@/shared/utils/errors';
@@ -40,6 +41,7 @@ export function createRouteReplay(location: MemoryLocation, clock: AdjustableClo
   let fixes = getRouteFixes();
   /** Clock time minus route time. Null while the route is not playing. */
   let timeOffsetMs: number | null = null;
+  let lastBatchTime = 0;
 
   function getRouteFixes() {
     const { name, fileFixes } = route.getState();
@@ -92,13 +94,14 @@ export function createRouteReplay(location: MemoryLocation, clock: AdjustableClo
     const dueFixes = takeDueFixes(now);
     const { nextIndex, signal } = playback.getState();
     const currentFix = fixes[Math.max(0, nextIndex - 1)];
-    if (signal !== 'searching') {
-      if (dueFixes.length > 0) {
-        location.deliverFixes(dueFixes).catch(logError);
-      }
-      if (currentFix) {
-        location.reportSignal(applySignal(currentFix, now));
-      }
+    const hasSignal = signal !== 'searching';
+    const batch = hasSignal ? dueFixes : [];
+    if (batch.length > 0 || Math.abs(now - lastBatchTime) >= MS_PER_SECOND) {
+      lastBatchTime = now;
+      location.deliverFixes(batch).catch(logError);
+    }
+    if (hasSignal && currentFix) {
+      location.reportSignal(applySignal(currentFix, now));
     }
     updatePlayState();
   }

@@ -16,6 +16,7 @@ import { RUN_SCENES } from './runs';
 import { SETTINGS_SCENES } from './settings';
 import { TRAINING_SCENES } from './training';
 import { WATCH_SCENES } from './watch';
+import { WORKOUT_SCENES } from './workouts';
 
 /**
  * A scene is `async (app, capture) => {}`. It walks a fresh app through related states and awaits
@@ -27,6 +28,7 @@ export const SCENES = Object.entries({
   ...QUICK_ADD_SCENES,
   ...RACE_PLAN_SCENES,
   ...RECORDING_SCENES,
+  ...WORKOUT_SCENES,
   ...RUN_SCENES,
   ...ACTIVITY_FILE_SCENES,
   ...WATCH_SCENES,

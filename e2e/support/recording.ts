@@ -28,14 +28,18 @@ export async function openRunSetup(app: AppDriver) {
   await app.tapButton('Start a run');
 }
 
-/** Starts a run on a stopped clock, so that `app.advanceSeconds` alone plays the route. */
-export async function startRun(app: AppDriver, { routeName = '1.2 km in 6:00', target = '' } = {}) {
+/** Selects a route on a stopped clock, so that `app.advanceSeconds` alone plays it. */
+export async function prepareRoute(app: AppDriver, routeName: string) {
   await setLocationState(app, { access: 'always' });
   await app.page.evaluate((name) => {
     const { clock, routeReplay } = globalThis.devTools.adapters;
     clock.setRate(0);
     routeReplay.selectSampleRoute(name);
   }, routeName);
+}
+
+export async function startRun(app: AppDriver, { routeName = '1.2 km in 6:00', target = '' } = {}) {
+  await prepareRoute(app, routeName);
   await openRunSetup(app);
   if (target) {
     await app.selectOption('Distance');
@@ -45,12 +49,13 @@ export async function startRun(app: AppDriver, { routeName = '1.2 km in 6:00', t
   await expect(app.getButton('Pause')).toBeVisible();
 }
 
-export async function holdToEnd(app: AppDriver) {
-  await app.performGesture(app.getButton('Hold to end'), { holdMs: HOLD_TO_END_MS });
+/** `deltaY` slides the finger before it lets go. */
+export async function holdToEnd(app: AppDriver, { deltaY = 0 } = {}) {
+  await app.performGesture(app.getButton('Hold to end'), { holdMs: HOLD_TO_END_MS, deltaY });
 }
 
 /** Finds a figure by its accessible name, such as "Time, 6:00". */
-export function getFigure(app: AppDriver, name: string) {
+export function getFigure(app: AppDriver, name: string | RegExp) {
   return app.getControl('group', name);
 }
 

@@ -1,30 +1,38 @@
+import { toGoalFields, toRunGoal, type RunGoal } from '@/shared/domain/recording/runGoal';
 import type { TrackSegment } from '@/shared/domain/recording/track';
-import type { Run, RunPoint } from '@/shared/domain/runs/run';
+import type { RunPoint, RunSegment } from '@/shared/domain/runs/run';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 
 import type { RepositoryContext, Transaction } from '../database';
+import { insertRecord } from '../records';
 import { finalizeRun } from '../runs/finalizeRun';
-import { deleteSegmentPoints, insertRunPoints, selectRunPoints } from '../runs/runPoints';
-import { selectActiveRun } from '../runs/runRows';
+import { appendRecordedPoints, deletePointsAfter } from '../runs/recordedPoints';
+import { selectRunPoints } from '../runs/runPoints';
+import { selectActiveRun, updateRun } from '../runs/runRows';
+import { RUN_TABLE } from '../runs/tables';
 
-export interface ActiveRunRow extends Pick<
-  Run,
-  'id' | 'startedAt' | 'targetMeters' | 'targetReachedAt'
-> {
-  key: number;
+export interface StoredTrack {
+  endedSegments: RunSegment[];
+  currentSegment: TrackSegment;
+  points: RunPoint[];
+  /** Stored as a run that is still `recording`, although its last segment has ended. */
+  isAutoPaused: boolean;
 }
 
-interface StoredActiveRun {
-  row: ActiveRunRow;
-  segments: TrackSegment[];
-  points: RunPoint[];
+export interface StoredActiveRun {
+  key: number;
+  id: string;
+  goal: RunGoal;
+  stepEndSeconds: number[] | null;
+  targetReachedAt: number | null;
+  track: StoredTrack;
 }
 
 export type RunChange =
   | { type: 'addPoints'; points: RunPoint[] }
-  | { type: 'clearSegment'; segment: TrackSegment }
-  | { type: 'putSegment'; segment: TrackSegment }
-  | { type: 'reachTarget'; time: number }
+  | { type: 'removePointsAfter'; time: number }
+  | { type: 'putSegment'; segment: TrackSegment; isAutoPaused: boolean }
+  | { type: 'endStep'; stepEndSeconds: number[]; targetReachedAt: number | null }
   | { type: 'finish'; time: number };
 
 async function putSegment(transaction: Transaction, runKey: number, segment: TrackSegment) {
@@ -32,30 +40,25 @@ async function putSegment(transaction: Transaction, runKey: number, segment: Tra
     'INSERT OR REPLACE INTO RunSegment (runKey, segment, startedAt, endedAt) VALUES (?, ?, ?, ?)',
     [runKey, segment.segment, segment.startedAt, segment.endedAt],
   );
-  await transaction.run('UPDATE Run SET state = ? WHERE key = ?', [
-    segment.endedAt === null ? 'recording' : 'paused',
-    runKey,
-  ]);
 }
 
 async function applyChange(transaction: Transaction, runKey: number, change: RunChange) {
   switch (change.type) {
     case 'addPoints':
-      return insertRunPoints(transaction, runKey, change.points);
-    case 'clearSegment':
-      return deleteSegmentPoints(transaction, runKey, change.segment.segment);
-    case 'putSegment':
-      return putSegment(transaction, runKey, change.segment);
-    case 'reachTarget':
-      return transaction.run('UPDATE Run SET targetReachedAt = ? WHERE key = ?', [
-        change.time,
-        runKey,
-      ]);
+      return appendRecordedPoints(transaction, runKey, change.points);
+    case 'removePointsAfter':
+      return deletePointsAfter(transaction, runKey, change.time);
+    case 'putSegment': {
+      await putSegment(transaction, runKey, change.segment);
+      const isPaused = change.segment.endedAt !== null && !change.isAutoPaused;
+      return updateRun(transaction, runKey, { state: isPaused ? 'paused' : 'recording' });
+    }
+    case 'endStep': {
+      const { stepEndSeconds, targetReachedAt } = change;
+      return updateRun(transaction, runKey, { stepEndSeconds, targetReachedAt });
+    }
     case 'finish':
-      await transaction.run(`UPDATE Run SET state = 'finished', endedAt = ? WHERE key = ?`, [
-        change.time,
-        runKey,
-      ]);
+      await updateRun(transaction, runKey, { state: 'finished', endedAt: change.time });
       return finalizeRun(transaction, runKey);
   }
 }
@@ -75,41 +78,65 @@ export function storeRunChanges(
   });
 }
 
-/** Inserts a recording run with its first segment. `targetMeters` is null for an open run. */
+/** Inserts a recording run with its first segment. */
 export function insertActiveRun(
   { database, clock, generateId }: RepositoryContext,
-  startedAt: number,
-  targetMeters: number | null,
-): Promise<ActiveRunRow> {
+  { startedAt, goal, taskId }: { startedAt: number; goal: RunGoal; taskId: string | null },
+): Promise<StoredActiveRun> {
   return database.write(['runs'], async (transaction) => {
     const id = generateId();
-    const { lastInsertRowId: key } = await transaction.run(
-      `INSERT INTO Run (id, source, mode, targetMeters, startedAt, utcOffsetMinutes, state)
-       VALUES (?, 'phone', ?, ?, ?, ?, 'recording')`,
-      [
-        id,
-        targetMeters === null ? 'open' : 'target',
-        targetMeters,
-        startedAt,
-        getUtcOffsetMinutes(startedAt, clock.getTimeZone()),
-      ],
-    );
-    await putSegment(transaction, key, { segment: 0, startedAt, endedAt: null });
-    return { key, id, startedAt, targetMeters, targetReachedAt: null };
+    const goalFields = toGoalFields(goal);
+    const key = await insertRecord(transaction, RUN_TABLE, {
+      ...goalFields,
+      id,
+      taskId,
+      startedAt,
+      source: 'phone',
+      mode: goal.mode === 'target' ? 'target' : 'open',
+      state: 'recording',
+      utcOffsetMinutes: getUtcOffsetMinutes(startedAt, clock.getTimeZone()),
+      targetReachedAt: null,
+      endedAt: null,
+      trimEndAt: null,
+      thumbnailPath: null,
+      movingSeconds: 0,
+      distanceMeters: 0,
+    });
+    const currentSegment = { segment: 0, startedAt, endedAt: null };
+    await putSegment(transaction, key, currentSegment);
+    return {
+      key,
+      id,
+      goal: toRunGoal(goalFields),
+      stepEndSeconds: null,
+      targetReachedAt: null,
+      track: { endedSegments: [], currentSegment, points: [], isAutoPaused: false },
+    };
   });
 }
 
 /** Returns the recording or paused run with everything that it stored, or null. */
 export function loadActiveRun({ database }: RepositoryContext): Promise<StoredActiveRun | null> {
   return database.read(async (reader) => {
-    const row = await selectActiveRun(reader);
-    if (!row) {
+    const run = await selectActiveRun(reader);
+    if (!run) {
       return null;
     }
     const segments = await reader.getAll<TrackSegment>(
       'SELECT segment, startedAt, endedAt FROM RunSegment WHERE runKey = ? ORDER BY segment',
-      [row.key],
+      [run.key],
     );
-    return { row, segments, points: await selectRunPoints(reader, row.key) };
+    const currentSegment = segments.pop();
+    if (!currentSegment) {
+      throw new Error(`The active run with key ${run.key} has no segment`);
+    }
+    const track = {
+      // Only a run's last segment can be open.
+      endedSegments: segments as RunSegment[],
+      currentSegment,
+      points: await selectRunPoints(reader, run.key),
+      isAutoPaused: run.state === 'recording' && currentSegment.endedAt !== null,
+    };
+    return { ...run, goal: toRunGoal(run), track };
   });
 }

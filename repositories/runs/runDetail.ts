@@ -1,3 +1,4 @@
+import { measureWorkout, type MeasuredWorkout } from '@/shared/domain/recording/measureWorkout';
 import {
   addSplitDetails,
   createProfile,
@@ -27,6 +28,8 @@ export interface RunDetail {
   profile: ProfilePoint[];
   splits: Record<Units, DetailedSplit[]>;
   efforts: RankedEffort[];
+  /** Null unless the run followed a workout. */
+  measuredWorkout: MeasuredWorkout | null;
   overlappingRun: Run | null;
 }
 
@@ -54,6 +57,8 @@ export const loadRunDetail = defineQuery(
         profile: createProfile(timeline, sensors),
         splits: { km: getSplits('km'), mi: getSplits('mi') },
         efforts: await selectRankedEfforts(reader, run),
+        measuredWorkout:
+          run.workout && measureWorkout(run.workout, run.stepEndSeconds ?? [], timeline),
         overlappingRun: await selectOverlappingRun(reader, run.key),
       };
     }),

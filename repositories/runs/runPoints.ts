@@ -122,14 +122,3 @@ export async function insertRunPoints(
     await storeBlocks(transaction, runKey, blocks.slice(index, index + BLOCKS_PER_STATEMENT));
   }
 }
-
-export async function deleteSegmentPoints(
-  transaction: Transaction,
-  runKey: number,
-  segment: number,
-): Promise<void> {
-  await transaction.run('DELETE FROM RunPointBlock WHERE runKey = ? AND segment = ?', [
-    runKey,
-    segment,
-  ]);
-}

@@ -22,7 +22,7 @@ export function saveRun(context: RepositoryContext, runId: string): Promise<Link
       throw new UserError(UNSAVEABLE_MESSAGE);
     }
     await transaction.run(`UPDATE Run SET state = 'saved' WHERE key = ?`, [run.key]);
-    return updateTaskLink(context, transaction, { kind: 'run', id: runId });
+    return updateTaskLink(context, transaction, { kind: 'run', id: runId, taskId: run.taskId });
   });
 }
 

@@ -19,28 +19,31 @@ import {
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 
+import { addTickListener } from '@/modules/system-clock';
 import { COLORS } from '@/shared/constants/colors';
 import { SIGNAL_TIMEOUT_MS } from '@/shared/domain/recording/gpsStatus';
 import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
 import type { LocationFix } from '@/shared/domain/runs/run';
-import type { LocationAccess, LocationSource } from '@/shared/types/location';
+import type { FixHandler, LocationAccess, LocationSource } from '@/shared/types/location';
 import { logError } from '@/shared/utils/errors';
 
 // The system keeps a registration across app updates, so this name must not change.
 const TASK_NAME = 'daystride-run-recording';
 
+/** Suppresses the drift of a runner who stands still. */
+const MIN_SPACING_METERS = 5;
+
 const SIGNAL_OPTIONS: LocationOptions = {
   // The default accuracy is 100 m, which the GPS filter would discard entirely.
   accuracy: Accuracy.BestForNavigation,
   timeInterval: 1000,
+  // Fixes at a standstill tell it from a lost signal.
   distanceInterval: 0,
   mayShowUserSettingsDialog: false,
 };
 
 const TASK_OPTIONS: LocationTaskOptions = {
   ...SIGNAL_OPTIONS,
-  // Suppresses the drift of a runner who stands still.
-  distanceInterval: 5,
   activityType: ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -52,13 +55,32 @@ const TASK_OPTIONS: LocationTaskOptions = {
   },
 };
 
+// iOS reports a negative accuracy for an invalid value, and Android reports 0 for an unknown one.
+const isKnown = (accuracy: number | null) => accuracy !== null && accuracy > 0;
+
 function toFixes(locations: readonly LocationObject[]): LocationFix[] {
-  return locations.flatMap(({ timestamp, coords: { latitude, longitude, accuracy } }) =>
-    // iOS reports a negative accuracy for an invalid fix, and Android reports 0 for an unknown one.
-    accuracy !== null && accuracy > 0
-      ? { t: Math.round(timestamp), lat: latitude, lon: longitude, accuracyM: accuracy }
-      : [],
-  );
+  return locations
+    .filter(({ coords }) => isKnown(coords.accuracy))
+    .map(({ timestamp, coords }) => ({
+      t: Math.round(timestamp),
+      lat: coords.latitude,
+      lon: coords.longitude,
+      accuracyM: coords.accuracy,
+      altitudeMeters: isKnown(coords.altitudeAccuracy) ? coords.altitude : null,
+    }));
+}
+
+let fixHandler: FixHandler | undefined;
+let tickSubscription: ReturnType<typeof addTickListener> | undefined;
+let hasBatchSinceTick = false;
+
+function startTicks(): void {
+  tickSubscription ??= addTickListener(() => {
+    if (!hasBatchSinceTick) {
+      fixHandler?.([]).catch(logError);
+    }
+    hasBatchSinceTick = false;
+  });
 }
 
 async function getAccess(): Promise<LocationAccess> {
@@ -127,24 +149,37 @@ export const deviceLocation: LocationSource = {
       : Linking.openSettings(),
 
   setFixHandler(handler) {
+    fixHandler = handler;
     defineTask<{ locations: LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
       if (error) {
         // Errors are transient, such as kCLErrorLocationUnknown in a tunnel. Updates continue.
         logError(error);
         return;
       }
+      hasBatchSinceTick = true;
       await handler(toFixes(data.locations));
+      // After a relaunch, updates continue without a call of startUpdates.
+      if (!tickSubscription && (await hasStartedLocationUpdatesAsync(TASK_NAME))) {
+        startTicks();
+      }
     });
   },
 
-  startUpdates: () => startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+  async startUpdates() {
+    await startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+    startTicks();
+  },
 
   async stopUpdates() {
     // Stopping a task that is not registered throws.
     if (await hasStartedLocationUpdatesAsync(TASK_NAME)) {
       await stopLocationUpdatesAsync(TASK_NAME);
     }
+    tickSubscription?.remove();
+    tickSubscription = undefined;
   },
+
+  getMinSpacingMeters: () => MIN_SPACING_METERS,
 
   async getUpdateState() {
     if (!(await hasStartedLocationUpdatesAsync(TASK_NAME))) {

@@ -4,19 +4,14 @@ import type { RepositoryContext } from '@/repositories/database';
 import {
   insertActiveRun,
   loadActiveRun,
-  type ActiveRunRow,
+  type StoredActiveRun,
 } from '@/repositories/recording/activeRun';
 import { deleteRun } from '@/repositories/runs/runWrites';
-import {
-  canReattach,
-  getLiveTotals,
-  isPaused,
-  type ActiveRun,
-} from '@/shared/domain/recording/activeRun';
+import { loadSettings } from '@/repositories/settings';
+import { getLiveTotals, isPaused, type ActiveRun } from '@/shared/domain/recording/activeRun';
 import { canRecordWith } from '@/shared/domain/recording/locationAccess';
-import type { RunGoal } from '@/shared/domain/recording/target';
-import { restoreTrack, startTrack, type Track } from '@/shared/domain/recording/track';
-import type { RunTotals } from '@/shared/domain/runs/run';
+import type { RunGoal } from '@/shared/domain/recording/runGoal';
+import type { LocationFix, RunTotals } from '@/shared/domain/runs/run';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 import type { Adapters } from '@/shared/types/adapters';
 import type { FixHandler } from '@/shared/types/location';
@@ -24,8 +19,8 @@ import { logError, UserError } from '@/shared/utils/errors';
 import { createSerialQueue } from '@/shared/utils/serialQueue';
 
 import { createRunSession, type RunSession } from './createRunSession';
-import { getTrackingStatus } from './getTrackingStatus';
 import { playCues } from './playCues';
+import { canReattach, continuesTrack, getTrackingStatus } from './recovery';
 
 interface EndedRun extends RunTotals {
   id: string;
@@ -36,11 +31,15 @@ interface EndedRun extends RunTotals {
 /** Records the one active run. Needs no React tree, and handles its calls one at a time. */
 export interface Recorder {
   activeRun: StoreApi<ActiveRun | null>;
-  startRun(goal: RunGoal): Promise<void>;
+  /** `taskId` is the task that the run was started from. */
+  startRun(goal: RunGoal, taskId?: string): Promise<void>;
   /** Does nothing unless a run is recording. A storage failure sets `hasStorageFailure`. */
   recordFixes: FixHandler;
+  /** Also turns an auto-pause into a pause that only `resumeRun` ends. */
   pauseRun(): Promise<void>;
   resumeRun(): Promise<void>;
+  /** Ends the workout's step `stepIndex`. Does nothing if that step has ended meanwhile. */
+  skipStep(stepIndex: number): Promise<void>;
   endRun(): Promise<EndedRun>;
   /** Deletes the active run, if there is one, and stops location updates. */
   abortRun(): Promise<void>;
@@ -48,17 +47,25 @@ export interface Recorder {
   retryStorage(): Promise<void>;
 }
 
-/** Creates the recorder, and recovers the run that was active when the app last stopped. */
+/**
+ * Creates the recorder, and recovers the run that was active when the app last stopped.
+ * `takeLaunchFixes` returns the fixes that arrived before the recorder existed.
+ */
 export async function createRecorder(
   context: RepositoryContext,
   { location, cues }: Pick<Adapters, 'location' | 'cues'>,
+  takeLaunchFixes: () => LocationFix[] = () => [],
 ): Promise<Recorder> {
   const enqueue = createSerialQueue();
   const activeRun = createStore<ActiveRun | null>(() => null);
   let session: RunSession | null = null;
 
-  function openSession(row: ActiveRunRow, track: Track) {
-    session = createRunSession(context, row, track, (run) => activeRun.setState(run, true));
+  function openSession(storedRun: StoredActiveRun, isAutoPauseOn: boolean) {
+    session = createRunSession(context, storedRun, {
+      isAutoPauseOn,
+      minSpacingMeters: location.getMinSpacingMeters(),
+      onChange: (run) => activeRun.setState(run, true),
+    });
     return session;
   }
 
@@ -88,6 +95,13 @@ export async function createRecorder(
     });
   }
 
+  /** The commit precedes the cues, so that a crash between them cannot repeat one. */
+  async function updateWithCues(activeSession: RunSession, update: () => Promise<void>) {
+    const previousRun = activeSession.getRun();
+    await update();
+    await playCues(context, cues, previousRun, activeSession.getRun());
+  }
+
   async function recoverRun() {
     const storedRun = await loadActiveRun(context);
     if (!storedRun) {
@@ -95,27 +109,52 @@ export async function createRecorder(
       await closeSession();
       return;
     }
-    const { row, segments, points } = storedRun;
-    const track = restoreTrack(row.startedAt, segments, points);
-    const recoveredSession = openSession(row, track);
-    if (!canReattach(track, await getTrackingStatus(location), context.clock.getTime())) {
+    const recoveredSession = openSession(storedRun, (await loadSettings(context)).autoPause);
+    const status = await getTrackingStatus(location);
+    const launchFixes = takeLaunchFixes();
+    const now = context.clock.getTime();
+    const hasQueuedFixes = continuesTrack(recoveredSession.getRun().track, launchFixes, now);
+    if (hasQueuedFixes) {
+      await recordFixes(launchFixes);
+    }
+    if (!canReattach(recoveredSession.getRun().track, status, now)) {
       await recoveredSession.interrupt();
       await location.stopUpdates().catch(logError);
+    } else if (!hasQueuedFixes && launchFixes.length > 0) {
+      await recordFixes(launchFixes);
     }
   }
 
-  async function startRun(goal: RunGoal) {
+  async function startRun(goal: RunGoal, taskId: string | null) {
     if (session) {
       throw new UserError('A run is already in progress.');
     }
     const startedAt = context.clock.getTime();
-    const targetMeters = goal.mode === 'target' ? goal.targetMeters : null;
+    const { autoPause } = await loadSettings(context);
     await startUpdates();
-    try {
-      openSession(await insertActiveRun(context, startedAt, targetMeters), startTrack(startedAt));
-    } catch (error) {
-      await closeSession();
-      throw error;
+    const storedRun = await insertActiveRun(context, { startedAt, goal, taskId }).catch(
+      async (error: unknown) => {
+        await closeSession();
+        throw error;
+      },
+    );
+    await playCues(context, cues, null, openSession(storedRun, autoPause).getRun());
+  }
+
+  async function pauseSession(recordingSession: RunSession) {
+    await updateWithCues(recordingSession, recordingSession.pause);
+    // The stored run still says that it is recording. Without updates, a launch after a kill asks
+    // the user, and does not record whatever they did next.
+    if (recordingSession.getRun().hasStorageFailure) {
+      await location.stopUpdates().catch(logError);
+    }
+  }
+
+  async function skipStep(stepIndex: number) {
+    const activeSession = requireSession('skipStep', 'recording', 'paused');
+    const run = activeSession.getRun();
+    if (run.goal.mode === 'workout' && !run.isGoalReached && run.stepIndex === stepIndex) {
+      await updateWithCues(activeSession, activeSession.skipStep);
     }
   }
 
@@ -130,7 +169,7 @@ export async function createRecorder(
   async function endRun(): Promise<EndedRun> {
     const endingSession = requireSession('endRun', 'recording', 'paused');
     if (!isPaused(endingSession.getRun())) {
-      await endingSession.pause();
+      await pauseSession(endingSession);
     }
     const run = endingSession.getRun();
     const totals = getLiveTotals(run, context.clock.getTime());
@@ -149,22 +188,21 @@ export async function createRecorder(
     }
   }
 
-  const recordFixes: FixHandler = async (fixes) => {
-    if (session) {
-      const previousRun = session.getRun();
-      // The commit precedes the cue, so that a crash between them cannot repeat the cue.
-      await session.recordFixes(fixes);
-      await playCues(context, cues, previousRun, session.getRun());
+  async function recordFixes(fixes: readonly LocationFix[]) {
+    const activeSession = session;
+    if (activeSession) {
+      await updateWithCues(activeSession, () => activeSession.recordFixes(fixes));
     }
-  };
+  }
 
   await recoverRun();
   return {
     activeRun,
-    startRun: (goal) => enqueue(() => startRun(goal)),
+    startRun: (goal, taskId) => enqueue(() => startRun(goal, taskId ?? null)),
     recordFixes: (fixes) => enqueue(() => recordFixes(fixes)),
-    pauseRun: () => enqueue(() => requireSession('pauseRun', 'recording').pause()),
+    pauseRun: () => enqueue(() => pauseSession(requireSession('pauseRun', 'recording'))),
     resumeRun: () => enqueue(resumeRun),
+    skipStep: (stepIndex) => enqueue(() => skipStep(stepIndex)),
     endRun: () => enqueue(endRun),
     abortRun: () => enqueue(abortRun),
     retryStorage: () => enqueue(async () => session?.commitChanges()),

@@ -5,25 +5,31 @@ import type { Clock } from '@/shared/types/clock';
 /** For this long after Start or Resume, a fix dated before the press is a cached one. */
 const CACHED_FIX_WINDOW_MS = 10_000;
 const MAX_FUTURE_FIX_MS = 10_000;
+/** A smaller difference between the two clocks is drift, not a change. */
+const MIN_CLOCK_CHANGE_MS = 1000;
 
-/** The time base of one run. It equals the phone's clock, except that it never goes backwards. */
+/** The time base of one run. It starts at the phone's time, and ignores changes to the clock. */
 export interface RunClock {
   getTime(): number;
-  /** Returns the total by which the phone's clock was set back during the run. */
+  /** Returns this time minus the phone's time. */
   getClockOffsetMs(): number;
   /** Returns `fixes` in ascending order, with their timestamps in this time base. */
   alignFixes(fixes: readonly LocationFix[], track: Track): LocationFix[];
 }
 
 export function createRunClock(clock: Clock, initialTime: number): RunClock {
-  let latestTime = initialTime;
+  let latestTime = Math.max(initialTime, clock.getTime());
+  const monotonicOffsetMs = latestTime - clock.getMonotonicTime();
   let clockOffsetMs = 0;
   let fixOffsetMs = 0;
 
   function getTime() {
     const clockTime = clock.getTime();
-    clockOffsetMs = Math.max(clockOffsetMs, latestTime - clockTime);
-    latestTime = clockTime + clockOffsetMs;
+    const offsetMs = Math.round(clock.getMonotonicTime() + monotonicOffsetMs - clockTime);
+    if (Math.abs(offsetMs - clockOffsetMs) >= MIN_CLOCK_CHANGE_MS) {
+      clockOffsetMs = offsetMs;
+    }
+    latestTime = Math.max(latestTime, clockTime + clockOffsetMs);
     return latestTime;
   }
 

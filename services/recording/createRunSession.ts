@@ -1,24 +1,24 @@
 import type { RepositoryContext } from '@/repositories/database';
-import {
-  storeRunChanges,
-  type ActiveRunRow,
-  type RunChange,
-} from '@/repositories/recording/activeRun';
-import { coversTarget, isPaused, type ActiveRun } from '@/shared/domain/recording/activeRun';
-import {
-  addFix,
-  endSegment,
-  getLatestTime,
-  startNextSegment,
-  type Track,
-} from '@/shared/domain/recording/track';
-import type { LocationFix, RunPoint } from '@/shared/domain/runs/run';
-import { logError } from '@/shared/utils/errors';
+import type { StoredActiveRun } from '@/repositories/recording/activeRun';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
+import { isPaused, type ActiveRun } from '@/shared/domain/recording/activeRun';
+import { getLatestTime, getMovingMs } from '@/shared/domain/recording/track';
+import { isAccurate } from '@/shared/domain/runs/gpsFilter';
+import type { LocationFix } from '@/shared/domain/runs/run';
 
+import { createChangeQueue } from './createChangeQueue';
+import { createFixProcessor } from './createFixProcessor';
+import { createMilestoneTracker } from './createMilestoneTracker';
 import { createRunClock } from './createRunClock';
+import { createTrackLog } from './createTrackLog';
 
-/** A retry writes the whole backlog, so it does not happen at every fix. */
-const RETRY_INTERVAL_MS = 5000;
+const SIGNAL_LOSS_MS = MS_PER_MINUTE;
+
+interface SessionOptions {
+  minSpacingMeters: number;
+  isAutoPauseOn: boolean;
+  onChange: (run: ActiveRun) => void;
+}
 
 /**
  * One active run. A change applies in memory first and is then committed, so a storage failure
@@ -26,102 +26,120 @@ const RETRY_INTERVAL_MS = 5000;
  */
 export function createRunSession(
   context: RepositoryContext,
-  { key, id, targetMeters, targetReachedAt }: ActiveRunRow,
-  initialTrack: Track,
-  onChange: (run: ActiveRun) => void,
+  stored: StoredActiveRun,
+  { minSpacingMeters, isAutoPauseOn, onChange }: SessionOptions,
 ) {
-  const runClock = createRunClock(context.clock, getLatestTime(initialTrack));
-  let run: ActiveRun = {
-    id,
-    targetMeters,
-    targetReachedAt,
-    track: initialTrack,
-    clockOffsetMs: 0,
-    isInterrupted: false,
-    hasStorageFailure: false,
-  };
-  let pendingChanges: RunChange[] = [];
-  let nextRetryTime = -Infinity;
+  const queue = createChangeQueue(context, stored.key);
+  const log = createTrackLog(stored.track, queue.addChange);
+  const milestones = createMilestoneTracker(stored, log, queue.addChange);
+  const runClock = createRunClock(context.clock, getLatestTime(log.getTrack()));
+  let processor = createFixProcessor(log, minSpacingMeters);
+  let lastSignalTime = runClock.getTime();
+  let isInterrupted = false;
 
-  function updateRun(changes: Partial<ActiveRun>) {
-    run = { ...run, ...changes, clockOffsetMs: runClock.getClockOffsetMs() };
+  const getMovingSeconds = (time: number) => getMovingMs(log.getTrack(), time) / MS_PER_SECOND;
+
+  function createSnapshot(): ActiveRun {
+    const now = runClock.getTime();
+    const track = log.getTrack();
+    return {
+      ...milestones.getMilestones(),
+      id: stored.id,
+      goal: stored.goal,
+      track,
+      currentSpeed: track.endedAt === null ? processor.getCurrentSpeed(now) : null,
+      isSignalLost: !isPaused({ track }) && now - lastSignalTime >= SIGNAL_LOSS_MS,
+      clockOffsetMs: runClock.getClockOffsetMs(),
+      isInterrupted,
+      hasStorageFailure: queue.hasFailure(),
+    };
+  }
+
+  let run = createSnapshot();
+
+  function publishRun() {
+    run = createSnapshot();
     onChange(run);
   }
 
   async function commitChanges() {
-    try {
-      await storeRunChanges(context, key, pendingChanges);
-      pendingChanges = [];
-      nextRetryTime = -Infinity;
-      if (run.hasStorageFailure) {
-        updateRun({ hasStorageFailure: false });
-      }
-    } catch (error) {
-      nextRetryTime = runClock.getTime() + RETRY_INTERVAL_MS;
-      if (!run.hasStorageFailure) {
-        logError(error);
-        updateRun({ hasStorageFailure: true });
-      }
+    publishRun();
+    await queue.commitChanges();
+    if (run.hasStorageFailure !== queue.hasFailure()) {
+      publishRun();
     }
   }
 
-  function changeSegment(track: Track, isInterrupted = false) {
-    pendingChanges.push({ type: 'putSegment', segment: track });
-    updateRun({ track, isInterrupted });
-    return commitChanges();
-  }
-
-  /** Consecutive points share one change, so that a batch or a backlog is one statement. */
-  function queuePoint(point: RunPoint) {
-    const lastChange = pendingChanges.at(-1);
-    if (lastChange?.type === 'addPoints') {
-      lastChange.points.push(point);
-    } else {
-      pendingChanges.push({ type: 'addPoints', points: [point] });
-    }
+  function advanceMilestones(time: number) {
+    milestones.advanceTo({
+      meters: processor.getConfirmedMeters(),
+      seconds: getMovingSeconds(time),
+    });
   }
 
   function addFixes(fixes: readonly LocationFix[]) {
-    let { track, targetReachedAt } = run;
-    for (const fix of runClock.alignFixes(fixes, track)) {
-      const update = addFix(track, fix);
-      track = update.track;
-      if (update.isRepair) {
-        pendingChanges.push({ type: 'clearSegment', segment: track });
-      }
-      update.addedPoints.forEach(queuePoint);
-      if (targetReachedAt === null && coversTarget(track, targetMeters)) {
-        targetReachedAt = track.lastPointTime;
-        pendingChanges.push({ type: 'reachTarget', time: targetReachedAt });
+    const now = runClock.getTime();
+    for (const fix of runClock.alignFixes(fixes.filter(isAccurate), log.getTrack())) {
+      lastSignalTime = now;
+      processor.addFix(fix);
+      advanceMilestones(Math.min(fix.t, now));
+      // Standing is part of a timed recovery, which must end on time.
+      if (isAutoPauseOn && log.getTrack().endedAt === null && !milestones.isInTimedRecovery()) {
+        processor.pauseIfStopped(milestones.getStepStartTime());
       }
     }
-    updateRun({ track, targetReachedAt });
+    advanceMilestones(now);
+  }
+
+  function endSegment(time: number) {
+    log.endSegment(time);
+    // No later fix can contradict the segment's last points.
+    milestones.advanceTo({
+      meters: log.getTrack().distanceMeters,
+      seconds: getMovingSeconds(time),
+    });
+    return commitChanges();
   }
 
   onChange(run);
   return {
     getRun: () => run,
     commitChanges,
-    pause: () => changeSegment(endSegment(run.track, runClock.getTime())),
-    resume: () => changeSegment(startNextSegment(run.track, runClock.getTime())),
-    /** Ends the segment at its last stored point, since nothing is known of the time after it. */
-    interrupt: () => changeSegment(endSegment(run.track, getLatestTime(run.track)), true),
+    pause: () => endSegment(runClock.getTime()),
 
+    resume() {
+      isInterrupted = false;
+      lastSignalTime = runClock.getTime();
+      log.startNextSegment(lastSignalTime);
+      processor = createFixProcessor(log, minSpacingMeters);
+      return commitChanges();
+    },
+
+    /** Ends the segment at its last stored point or step, since nothing is known of the time after. */
+    interrupt() {
+      isInterrupted = true;
+      return endSegment(milestones.getStepStartTime());
+    },
+
+    skipStep() {
+      milestones.endStep(getMovingSeconds(runClock.getTime()));
+      return commitChanges();
+    },
+
+    /** An empty batch lets timed steps end, and a lost signal be noticed. */
     async recordFixes(fixes: readonly LocationFix[]) {
       if (!isPaused(run)) {
         addFixes(fixes);
       }
-      if (pendingChanges.length > 0 && runClock.getTime() >= nextRetryTime) {
+      if (queue.isCommitDue()) {
         await commitChanges();
+      } else {
+        publishRun();
       }
     },
 
     /** Stores the paused run as finished. After a rejection it is still paused and complete. */
-    finish: () =>
-      storeRunChanges(context, key, [
-        ...pendingChanges,
-        { type: 'finish', time: getLatestTime(run.track) },
-      ]),
+    finish: () => queue.commitWith({ type: 'finish', time: getLatestTime(run.track) }),
   };
 }
 

@@ -1,4 +1,8 @@
+import type { RunGoal } from '@/shared/domain/recording/runGoal';
+import type { StepLength, Workout, WorkoutStep } from '@/shared/domain/recording/workout';
+import { getRoleName, getStepDistance } from '@/shared/domain/recording/workoutText';
 import { getWholeSeconds, type CompletedSplit } from '@/shared/domain/runs/splits';
+import type { Progress } from '@/shared/domain/runs/timeline';
 import { toUnitDistance, UNIT_NAMES } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 
@@ -25,13 +29,24 @@ function describeDuration(durationSeconds: number): string {
     .join(' ');
 }
 
-export function getTargetCueText(
-  targetMeters: number,
-  movingSeconds: number,
-  units: Units,
-): string {
-  const distance = describeDistance(toUnitDistance(targetMeters, units), units);
-  return `Target reached. ${distance} in ${describeDuration(movingSeconds)}.`;
+function describeStepLength(length: StepLength, units: Units): string {
+  if (length.kind === 'time') {
+    return describeDuration(length.seconds);
+  }
+  const { amount, unit } = getStepDistance(length.meters, units);
+  return describeCount(amount, unit === 'm' ? 'metre' : UNIT_NAMES[unit].singular);
+}
+
+export function getStepCueText(workout: Workout, step: WorkoutStep, units: Units): string {
+  const repeat = step.role === 'work' ? `, ${step.repeatNumber} of ${workout.repeatCount}` : '';
+  return `${getRoleName(workout, step.role)}${repeat}. ${describeStepLength(step.length, units)}.`;
+}
+
+/** `end` is the distance and moving time at which the goal was reached. */
+export function getGoalCueText(goal: RunGoal, end: Progress, units: Units): string {
+  const distance = describeDistance(toUnitDistance(end.meters, units), units);
+  const title = goal.mode === 'workout' ? 'Workout complete' : 'Target reached';
+  return `${title}. ${distance} in ${describeDuration(end.seconds)}.`;
 }
 
 export function getSplitCueText(split: CompletedSplit, units: Units): string {

@@ -70,6 +70,7 @@ async function parsePoints({ segments, points: inputs }: PayloadFields): Promise
     v.object({
       ...unfilteredPointSchema.entries,
       accuracyM: v.nullable(v.number()),
+      altitudeMeters: v.optional(v.nullable(v.number())),
       segment: v.pipe(
         v.number(),
         v.check((segment) => segmentIndexes.has(segment), 'each point must name a listed segment'),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { instantSchema, minuteOfDaySchema } from './fieldSchemas';
 import { meditationMinutesSchema } from './meditation/meditationTimer';
+import { runSetupSchema } from './recording/runGoal';
 
 /** Null for a reminder that is off. */
 const reminderMinuteSchema = v.optional(v.nullable(minuteOfDaySchema), null);
@@ -20,6 +21,8 @@ export const settingsSchema = v.object({
   meditationMinutes: v.optional(v.nullable(meditationMinutesSchema), null),
   bellIntervalMinutes: v.optional(v.nullable(meditationMinutesSchema), null),
   ambientSound: v.optional(v.boolean(), false),
+  autoPause: v.optional(v.boolean(), false),
+  runSetup: v.optional(v.nullable(runSetupSchema), null),
   weeklyGoalMeters: v.optional(v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0))), null),
 });
 
@@ -39,5 +42,7 @@ export const DEFAULT_SETTINGS: Settings = {
   meditationMinutes: null,
   bellIntervalMinutes: null,
   ambientSound: false,
+  autoPause: false,
+  runSetup: null,
   weeklyGoalMeters: null,
 };

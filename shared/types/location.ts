@@ -16,7 +16,10 @@ export type LocationAccess =
  */
 export type LocationUpdateState = 'stopped' | 'registered' | 'deliveringInBackground';
 
-/** Receives one batch. Batches can overlap, repeat and be out of order. */
+/**
+ * Receives one batch. Batches can overlap, repeat and be out of order. While updates run, a second
+ * without a fix gives an empty batch, so the handler needs no timer.
+ */
 export type FixHandler = (fixes: readonly LocationFix[]) => Promise<void>;
 
 export interface LocationSource {
@@ -35,6 +38,8 @@ export interface LocationSource {
   startUpdates(): Promise<void>;
   /** Does nothing if updates are stopped. */
   stopUpdates(): Promise<void>;
+  /** Returns how far apart the recorder stores this source's fixes. */
+  getMinSpacingMeters(): number;
   getUpdateState(): Promise<LocationUpdateState>;
   /** Returns the system's latest position if it is precise and seconds old. Starts no search. */
   getRecentPosition(): Promise<Position | null>;

@@ -10,6 +10,7 @@ import type { LocalDate } from '@/shared/domain/localDate';
 import type { TimerOptions } from '@/shared/domain/meditation/meditationTimer';
 import type { Repeat } from '@/shared/domain/planner/repeat';
 import type { PlanRequest } from '@/shared/domain/racePlan/readiness';
+import type { RunGoal } from '@/shared/domain/recording/runGoal';
 
 type LogSegment = 'training' | 'meditation' | 'mantra';
 
@@ -36,7 +37,7 @@ interface FeatureRoutes {
   /** `seriesId` is the id of any version of the series. */
   Series: { seriesId: string };
 
-  RunSetup: { targetMeters?: number };
+  RunSetup: { goal?: RunGoal; taskId?: string };
   LiveRun: undefined;
   /** A finished run of any source that is not saved yet. */
   RunSummary: { runId: string };

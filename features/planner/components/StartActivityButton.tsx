@@ -1,5 +1,5 @@
 import { useStartMeditation } from '@/features/meditation';
-import type { TaskActivity } from '@/shared/domain/planner/task';
+import { getActivityGoal, type TaskActivity } from '@/shared/domain/planner/task';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { RowAction } from './RowAction';
@@ -19,7 +19,7 @@ export function StartActivityButton({
 
   function startActivity() {
     if (activity.kind === 'run') {
-      navigation.navigate('RunSetup', { targetMeters: activity.distanceMeters ?? undefined });
+      navigation.navigate('RunSetup', { goal: getActivityGoal(activity), taskId });
     } else if (activity.kind === 'training') {
       navigation.navigate('ExerciseEntryEditor', { categoryId: activity.categoryId });
     } else {

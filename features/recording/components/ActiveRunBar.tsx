@@ -1,83 +1,42 @@
-import { View } from 'react-native';
-
 import { useSettings } from '@/features/core';
-import { Icon } from '@/shared/components/Icon';
-import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
-import { RADII, SPACING } from '@/shared/constants/layout';
-import { isPaused, type ActiveRun } from '@/shared/domain/recording/activeRun';
+import { ReturnBar } from '@/shared/components/ReturnBar';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
-import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { describeTotals } from '../describeTotals';
 import { useActiveRun, useLiveTotals } from '../hooks/useActiveRun';
+import { useRunStatus } from '../hooks/useRunStatus';
 
 const STATUSES = {
   recording: { label: 'Recording', icon: 'activity' },
   paused: { label: 'Run paused', icon: 'pause' },
+  autoPaused: { label: 'Auto-paused', icon: 'pause' },
+  noLocation: { label: 'No location', icon: 'alert-triangle' },
   storageFailure: { label: 'Not saving', icon: 'alert-triangle' },
 } as const;
-
-function getStatus(run: ActiveRun) {
-  if (run.hasStorageFailure) {
-    return STATUSES.storageFailure;
-  }
-  return isPaused(run) ? STATUSES.paused : STATUSES.recording;
-}
 
 function LiveTotalsText() {
   const { units } = useSettings();
   const { formatter } = useLocalContext();
-  return (
-    <Text color="onAccent" weight="medium" isTabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
-      {describeTotals(useLiveTotals(), units, formatter)}
-    </Text>
-  );
+  return describeTotals(useLiveTotals(), units, formatter);
 }
 
 /** Sits above the tab bar while a run is active, and leads back to it. */
 export function ActiveRunBar() {
-  const styles = useStyles();
   const navigation = useStackNavigation();
-  const status = useActiveRun(getStatus);
-  if (!status) {
+  const runStatus = useRunStatus();
+  const hasStorageFailure = useActiveRun((run) => run.hasStorageFailure);
+  if (!runStatus) {
     return null;
   }
+  const status = STATUSES[hasStorageFailure ? 'storageFailure' : runStatus];
   return (
-    <View style={styles.container}>
-      <Touchable
-        accessibilityLabel={`${status.label}. Return to run`}
-        style={styles.bar}
-        onPress={() => navigation.navigate('LiveRun')}
-      >
-        <Icon name={status.icon} size={18} color="onAccent" />
-        <Text
-          variant="bodyStrong"
-          color="onAccent"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}
-        >
-          {status.label}
-        </Text>
-        <LiveTotalsText />
-        <Icon name="chevron-up" size={18} color="onAccent" />
-      </Touchable>
-    </View>
+    <ReturnBar
+      {...status}
+      accessibilityLabel={`${status.label}. Return to run`}
+      onPress={() => navigation.navigate('LiveRun')}
+    >
+      <LiveTotalsText />
+    </ReturnBar>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  container: { padding: SPACING.sm },
-  bar: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.panel,
-    backgroundColor: colors.accentFill,
-  },
-  label: { flex: 1 },
-}));

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { runWrite, useServices } from '@/features/core';
 import { Icon } from '@/shared/components/Icon';
+import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { getTint } from '@/shared/constants/colors';
@@ -17,13 +18,26 @@ const ACTION = 'Allow location all the time';
 export function BackgroundAccessBanner() {
   const styles = useStyles();
   const { location } = useServices().adapters;
+
+  // Google Play requires this disclosure, with a way to decline, before the system's prompt.
+  async function requestAccess() {
+    const isAccepted = await showDialog({
+      title: 'Location in the background',
+      message:
+        'Daystride collects location data to record the route, distance and pace of a run you’ve started, even when the app is closed or not in use. It stays on this phone.',
+      choices: [{ value: true, label: 'Continue' }],
+      cancelLabel: 'Not now',
+    });
+    if (isAccepted) {
+      await runWrite(() => location.requestBackgroundPermission(), ACCESS_FAILURE_MESSAGE);
+    }
+  }
+
   return (
     <Touchable
       accessibilityLabel={`${WARNING} ${ACTION}`}
       style={styles.banner}
-      onPress={() =>
-        void runWrite(() => location.requestBackgroundPermission(), ACCESS_FAILURE_MESSAGE)
-      }
+      onPress={() => void requestAccess()}
     >
       <Icon name="lock" size={18} color="warning" />
       <View style={styles.text}>

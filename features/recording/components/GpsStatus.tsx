@@ -1,78 +1,66 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/shared/components/Card';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
-import { Tile } from '@/shared/components/Tile';
-import { PALETTE } from '@/shared/constants/colors';
+import type { ColorName } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import type { GpsStatus } from '@/shared/domain/recording/gpsStatus';
 
 import { useGpsStatus } from '../hooks/useGpsStatus';
 
-const APPEARANCES: Record<GpsStatus, { title: string; icon: IconName; color: string }> = {
-  searching: { title: 'Searching for GPS', icon: 'loader', color: PALETTE.slate.light },
-  weak: { title: 'GPS weak', icon: 'alert-triangle', color: PALETTE.amber.light },
-  ready: { title: 'GPS ready', icon: 'navigation', color: PALETTE.green.light },
+interface StatusAppearance {
+  title: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+const APPEARANCES: Record<GpsStatus | 'lost', StatusAppearance> = {
+  searching: { title: 'Searching', icon: 'loader', color: 'textSecondary' },
+  weak: { title: 'GPS weak', icon: 'alert-triangle', color: 'warning' },
+  ready: { title: 'GPS ready', icon: 'navigation', color: 'textSecondary' },
+  lost: { title: 'Signal lost', icon: 'wifi-off', color: 'warning' },
 };
 
-function describeSignal(status: GpsStatus, accuracyMeters: number | null): string {
-  switch (status) {
-    case 'searching':
-      return 'Distance counts once it’s found';
-    case 'weak':
-      return 'Move to where you can see the sky';
-    case 'ready':
-      return accuracyMeters === null ? 'You’re good to go' : `Accurate to ${accuracyMeters} m`;
-  }
-}
+const SETUP_APPEARANCES: Record<GpsStatus, StatusAppearance> = {
+  searching: { ...APPEARANCES.searching, title: 'Searching for GPS' },
+  weak: { ...APPEARANCES.weak, title: 'GPS weak. Find some open sky.' },
+  ready: { ...APPEARANCES.ready, color: 'accentText' },
+};
 
-export function GpsStatusCard() {
-  const { status, accuracyMeters } = useGpsStatus();
-  const { title, icon, color } = APPEARANCES[status];
-  return (
-    <Card style={styles.card}>
-      <Tile icon={icon} color={color} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong" aria-live="polite">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {describeSignal(status, accuracyMeters)}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
-export function GpsStatusLabel() {
-  const { status, isSignalLost } = useGpsStatus();
-  const isWarning = isSignalLost || status === 'weak';
-  const color = isWarning ? 'warning' : 'textSecondary';
-  const title = status === 'searching' ? 'Searching' : APPEARANCES[status].title;
+function StatusLabel({ title, icon, color }: StatusAppearance) {
   return (
     <View style={styles.label}>
-      <Icon name={isSignalLost ? 'wifi-off' : APPEARANCES[status].icon} size={14} color={color} />
+      <Icon name={icon} size={14} color={color} />
       <Text
-        variant={isWarning ? 'label' : 'detail'}
+        variant={color === 'textSecondary' ? 'detail' : 'label'}
         color={color}
         aria-live="polite"
         style={styles.labelText}
       >
-        {isSignalLost ? 'Signal lost' : title}
+        {title}
       </Text>
     </View>
   );
 }
 
+/** The status above Start. */
+export function GpsStatusLine() {
+  return <StatusLabel {...SETUP_APPEARANCES[useGpsStatus().status]} />;
+}
+
+/** The status in Live Run's header. */
+export function GpsStatusLabel() {
+  const { status, isSignalLost } = useGpsStatus();
+  return <StatusLabel {...APPEARANCES[isSignalLost ? 'lost' : status]} />;
+}
+
 const styles = StyleSheet.create({
-  card: {
+  label: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
+    justifyContent: 'center',
+    gap: SPACING.xs + 2,
   },
-  text: { flex: 1 },
-  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
   labelText: { flexShrink: 1 },
 });

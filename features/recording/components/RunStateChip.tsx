@@ -5,14 +5,23 @@ import { getTint } from '@/shared/constants/colors';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
-export function RunStateChip({ isPaused }: { isPaused: boolean }) {
+import type { RunStatus } from '../hooks/useRunStatus';
+
+const LABELS: Record<RunStatus, string> = {
+  recording: 'Recording',
+  autoPaused: 'Auto-paused',
+  paused: 'Paused',
+  noLocation: 'No location',
+};
+
+export function RunStateChip({ status }: { status: RunStatus }) {
   const { colors } = useTheme();
-  const color = isPaused ? 'warning' : 'accentText';
+  const color = status === 'recording' ? 'accentText' : 'warning';
   return (
     <View style={[styles.chip, { backgroundColor: getTint(colors[color]) }]}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
       <Text role="heading" variant="label" color={color} maxFontSizeMultiplier={1.4}>
-        {isPaused ? 'Paused' : 'Recording'}
+        {LABELS[status]}
       </Text>
     </View>
   );

@@ -9,21 +9,18 @@ import {
   type GpsSignal,
   type GpsStatus,
 } from '@/shared/domain/recording/gpsStatus';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useIsForeground } from '@/shared/hooks/useIsForeground';
 import { shareStructure } from '@/shared/utils/structuralSharing';
 import { subscribeToTicks } from '@/shared/utils/ticks';
 
 interface GpsReading {
   status: GpsStatus;
-  /** Rounded up to whole meters. */
-  accuracyMeters: number | null;
   /** True once the search has outlasted the signal timeout. */
   isSignalLost: boolean;
 }
 
 const INITIAL_READING: GpsReading = {
   status: 'searching',
-  accuracyMeters: null,
   isSignalLost: false,
 };
 
@@ -31,8 +28,7 @@ const INITIAL_READING: GpsReading = {
 export function useGpsStatus(): GpsReading {
   const { location, clock } = useServices().adapters;
   const [reading, setReading] = useState(INITIAL_READING);
-  const [isForeground, setIsForeground] = useState(true);
-  useAppStateChange(setIsForeground);
+  const isForeground = useIsForeground();
 
   useFocusEffect(
     useCallback(() => {
@@ -46,7 +42,6 @@ export function useGpsStatus(): GpsReading {
         const status = getGpsStatus(lastSignal, now);
         const nextReading = {
           status,
-          accuracyMeters: lastSignal?.accuracyM ? Math.ceil(lastSignal.accuracyM) : null,
           isSignalLost: status === 'searching' && now - watchStartedAt >= SIGNAL_TIMEOUT_MS,
         };
         setReading((previous) => shareStructure(previous, nextReading));

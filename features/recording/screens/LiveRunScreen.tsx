@@ -8,7 +8,6 @@ import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { isPaused } from '@/shared/domain/recording/activeRun';
 import { canRecordWith } from '@/shared/domain/recording/locationAccess';
 import type { ScreenProps } from '@/shared/types/navigation';
 
@@ -18,8 +17,9 @@ import { HoldToEndButton } from '../components/HoldToEndButton';
 import { LiveFigures } from '../components/LiveFigures';
 import { LocationAccessBanner } from '../components/LocationAccessBanner';
 import { RunStateChip } from '../components/RunStateChip';
-import { useActiveRun } from '../hooks/useActiveRun';
+import { useActiveRun, useCurrentStep } from '../hooks/useActiveRun';
 import { useLocationAccess } from '../hooks/useLocationAccess';
+import { useRunStatus } from '../hooks/useRunStatus';
 
 const CONTROL_HEIGHT = 72;
 
@@ -45,6 +45,27 @@ function StorageFailureBanner() {
   );
 }
 
+function NextStepButton() {
+  const { recorder } = useServices();
+  const runExclusiveWrite = useExclusiveWrite();
+  const currentStep = useCurrentStep();
+  if (!currentStep) {
+    return null;
+  }
+  const { stepIndex } = currentStep;
+  return (
+    <Button
+      // The label differs by step, so that the second half of a double tap counts as a stray one.
+      accessibilityLabel={`Next step, after step ${stepIndex + 1}`}
+      label="Next step"
+      icon="skip-forward"
+      variant="plain"
+      style={styles.nextStep}
+      onPress={() => void runExclusiveWrite(() => recorder.skipStep(stepIndex))}
+    />
+  );
+}
+
 export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
   const { recorder, adapters } = useServices();
   const insets = useSafeAreaInsets();
@@ -53,7 +74,8 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
   const runResume = useExclusiveWrite();
   const runEnd = useExclusiveWrite();
   const access = useLocationAccess();
-  const isRunPaused = useActiveRun(isPaused);
+  const status = useRunStatus();
+  const isRunPaused = status === 'paused';
 
   // Navigators keep a covered screen mounted, so the lock follows focus.
   useFocusEffect(useCallback(() => adapters.keepAwake.acquireLock(), [adapters]));
@@ -74,7 +96,7 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
     }
   }
 
-  if (isRunPaused === undefined) {
+  if (status === undefined) {
     return null;
   }
   return (
@@ -85,7 +107,7 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
           accessibilityLabel="Minimise run"
           onPress={() => navigation.isFocused() && navigation.goBack()}
         />
-        <RunStateChip isPaused={isRunPaused} />
+        <RunStateChip status={status} />
         <View style={styles.gpsStatus}>{canRecordWith(access) && <GpsStatusLabel />}</View>
       </View>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
@@ -94,6 +116,7 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
         <LiveFigures />
         {access === 'whileInUse' && <BackgroundAccessBanner />}
       </ScrollView>
+      <NextStepButton />
       <View style={styles.controls}>
         <HoldToEndButton style={styles.endButton} onEnd={() => void runEnd(endRun)} />
         <Button
@@ -120,7 +143,13 @@ const styles = StyleSheet.create({
   gpsStatus: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
   bannerAction: { alignSelf: 'flex-start', marginTop: SPACING.sm },
-  controls: { flexDirection: 'row', gap: SPACING.md, padding: SCREEN_GUTTER },
+  nextStep: { alignSelf: 'center' },
+  controls: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SCREEN_GUTTER,
+    paddingTop: SPACING.sm,
+  },
   endButton: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   pauseButton: {
     flexGrow: 3,

@@ -1,56 +1,66 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 
-import { useExclusiveWrite, useServices, useSettings } from '@/features/core';
+import { runWrite, useExclusiveWrite, useServices, useSettings } from '@/features/core';
+import { updateSettings } from '@/repositories/settings';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { RowGroup } from '@/shared/components/RowGroup';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { StackScreen } from '@/shared/components/StackScreen';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { Tile } from '@/shared/components/Tile';
+import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import { canRecordWith } from '@/shared/domain/recording/locationAccess';
-import {
-  createTargetFieldSchema,
-  DEFAULT_TARGETS,
-  formatTargetField,
-  getCoveringTarget,
-  type RunGoal,
-} from '@/shared/domain/recording/target';
-import type { RunMode } from '@/shared/domain/runs/run';
+import { DEFAULT_RUN_SETUP, type RunSetup } from '@/shared/domain/recording/runGoal';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { BackgroundAccessBanner } from '../components/BackgroundAccessBanner';
-import { GpsStatusCard } from '../components/GpsStatus';
+import { GpsStatusLine } from '../components/GpsStatus';
 import { LocationAccessBanner } from '../components/LocationAccessBanner';
 import { TargetPicker } from '../components/TargetPicker';
+import { WorkoutPicker } from '../components/WorkoutPicker';
 import { useActiveRun } from '../hooks/useActiveRun';
 import { useLocationAccess } from '../hooks/useLocationAccess';
+import { createDistanceScale, createTimeScale } from '../targetScales';
 
 const MODE_OPTIONS = [
   { value: 'open', label: 'Open' },
   { value: 'target', label: 'Distance' },
+  { value: 'time', label: 'Time' },
+  { value: 'workout', label: 'Intervals' },
 ] as const;
 
+function AutoPauseSwitch() {
+  const services = useServices();
+  return (
+    <RowGroup>
+      <SwitchRow
+        title="Auto-pause"
+        subtitle="Leaves out stops of 20 s or more"
+        leading={<Tile icon="pause" color={PALETTE.slate.light} />}
+        isOn={useSettings().autoPause}
+        onChange={(autoPause) => void runWrite(() => updateSettings(services, { autoPause }))}
+      />
+    </RowGroup>
+  );
+}
+
 export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
-  const { targetMeters } = route.params;
-  const { recorder, adapters } = useServices();
-  const { units } = useSettings();
+  const { goal, taskId } = route.params;
+  const services = useServices();
+  const { units, runSetup } = useSettings();
   const { formatter } = useLocalContext();
   const runExclusiveWrite = useExclusiveWrite();
   const access = useLocationAccess();
   const activeRunId = useActiveRun((run) => run.id);
 
-  const [mode, setMode] = useState<RunMode>(targetMeters === undefined ? 'open' : 'target');
-  const [targetText, setTargetText] = useState(() =>
-    formatTargetField(
-      targetMeters === undefined ? DEFAULT_TARGETS[units] : getCoveringTarget(targetMeters, units),
-      formatter,
-    ),
-  );
-  const [isErrorShown, setIsErrorShown] = useState(false);
-  const parsedTarget = v.safeParse(createTargetFieldSchema(units), targetText);
+  const [setup, setSetup] = useState<RunSetup>({ ...(runSetup ?? DEFAULT_RUN_SETUP), ...goal });
+  const [targetState, setTargetState] = useState<'valid' | 'invalid' | 'rejected'>('valid');
+  const { mode } = setup;
 
   // Follows Start, and also redirects a second run to the one that is active.
   useEffect(() => {
@@ -59,18 +69,26 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
     }
   }, [activeRunId, navigation]);
 
-  function startRun(goal: RunGoal) {
-    adapters.haptics.playFeedback('light');
-    void runExclusiveWrite(() => recorder.startRun(goal));
+  /** Null stands for a typed target that is not valid. */
+  function changeSetup(changes: Partial<RunSetup> | null) {
+    setSetup({ ...setup, ...changes });
+    setTargetState(changes ? 'valid' : 'invalid');
+  }
+
+  async function startRun() {
+    // A task's goal belongs to that task, and does not replace the user's own setup.
+    if (!goal) {
+      await updateSettings(services, { runSetup: setup });
+    }
+    await services.recorder.startRun(setup, taskId);
   }
 
   function handleStart() {
-    if (mode === 'open') {
-      startRun({ mode });
-    } else if (parsedTarget.success) {
-      startRun({ mode, targetMeters: parsedTarget.output });
+    if (targetState === 'valid') {
+      services.adapters.haptics.playFeedback('light');
+      void runExclusiveWrite(startRun);
     } else {
-      setIsErrorShown(true);
+      setTargetState('rejected');
     }
   }
 
@@ -79,7 +97,7 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
       title="New run"
       footer={
         <>
-          {canRecordWith(access) && <GpsStatusCard />}
+          {canRecordWith(access) && <GpsStatusLine />}
           <Button
             label="Start"
             icon="play"
@@ -95,25 +113,38 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
           accessibilityLabel="Run type"
           options={MODE_OPTIONS}
           value={mode}
-          onChange={setMode}
+          onChange={(nextMode) => nextMode !== mode && changeSetup({ mode: nextMode })}
         />
         <LocationAccessBanner access={access} />
         {access === 'whileInUse' && <BackgroundAccessBanner />}
         <View style={styles.goal}>
-          {mode === 'open' ? (
+          {mode === 'open' && (
             <EmptyState title="Just run" message="No target. Go as far as feels good today." />
-          ) : (
+          )}
+          {mode === 'target' && (
             <TargetPicker
-              text={targetText}
-              errorMessage={isErrorShown ? parsedTarget.issues?.[0].message : undefined}
-              onChangeText={(text) => {
-                setTargetText(text);
-                setIsErrorShown(false);
-              }}
-              onBlur={() => setIsErrorShown(true)}
+              scale={createDistanceScale(units, formatter)}
+              initialValue={setup.targetMeters}
+              isErrorShown={targetState === 'rejected'}
+              onChange={(value) => changeSetup(value === null ? null : { targetMeters: value })}
+            />
+          )}
+          {mode === 'time' && (
+            <TargetPicker
+              scale={createTimeScale(formatter)}
+              initialValue={setup.targetSeconds}
+              isErrorShown={targetState === 'rejected'}
+              onChange={(value) => changeSetup(value === null ? null : { targetSeconds: value })}
+            />
+          )}
+          {mode === 'workout' && (
+            <WorkoutPicker
+              workout={setup.workout}
+              onChange={(workout) => changeSetup({ workout })}
             />
           )}
         </View>
+        <AutoPauseSwitch />
       </ScrollContent>
     </StackScreen>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
+import { WorkoutStepList } from '@/features/workouts';
 import type { RunDetail } from '@/repositories/runs/runDetail';
 import { ColorChip } from '@/shared/components/ColorChip';
 import { IconButton } from '@/shared/components/IconButton';
@@ -88,6 +89,7 @@ export function RunOverview({ detail, children }: RunOverviewProps) {
         <IndoorRunRows run={run} />
       )}
       {run.note !== null && <Text selectable>{run.note}</Text>}
+      {detail.measuredWorkout && <WorkoutStepList {...detail.measuredWorkout} />}
       {profile.length > 0 && <SplitBars splits={splits[units]} units={units} />}
       {efforts.length > 0 && run.runType === 'run' && (
         <EffortList efforts={efforts} isExcluded={run.isExcludedFromBests} />

@@ -5,6 +5,7 @@ import { MEDITATION_STEPS } from './meditation';
 import { PLANNER_STEPS } from './planner';
 import { RACE_PLAN_STEPS } from './racePlan';
 import { RECENTLY_DELETED_STEPS } from './recentlyDeleted';
+import { RECORDING_STEPS } from './recording';
 import { REMINDER_STEPS } from './reminders';
 import { TASK_LINK_STEPS } from './taskLinks';
 import { addToleratedEfforts, RUN_STEPS } from './runs';
@@ -24,6 +25,7 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   'DROP TABLE LifeAreaHandle',
   'DROP TABLE CategoryHandle',
   ...RUN_STEPS,
+  ...RECORDING_STEPS,
   ...TASK_LINK_STEPS,
   ...DIRECTION_STEPS,
   ...NOTE_STEPS,

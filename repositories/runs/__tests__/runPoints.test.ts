@@ -3,24 +3,24 @@ import fc from 'fast-check';
 import { createTestServices } from '@/dev/testing/createTestServices';
 
 import { insertActiveRun } from '../../recording/activeRun';
-import {
-  deleteSegmentPoints,
-  DuplicatePointError,
-  insertRunPoints,
-  selectRunPoints,
-} from '../runPoints';
+import { deletePointsAfter } from '../recordedPoints';
+import { DuplicatePointError, insertRunPoints, selectRunPoints } from '../runPoints';
 
 const POINT = { t: 1_799_658_000_000, lat: 51.4425, lon: -0.2755, accuracyM: 6, segment: 0 };
 
 async function createPointStore() {
   const services = await createTestServices();
   const { database } = services;
-  const { key } = await insertActiveRun(services, POINT.t, null);
+  const { key } = await insertActiveRun(services, {
+    startedAt: POINT.t,
+    goal: { mode: 'open' },
+    taskId: null,
+  });
   return {
     insertPoints: (points) =>
       database.write(['gps'], (transaction) => insertRunPoints(transaction, key, points)),
-    deleteSegment: (segment) =>
-      database.write(['gps'], (transaction) => deleteSegmentPoints(transaction, key, segment)),
+    deleteAfter: (time) =>
+      database.write(['gps'], (transaction) => deletePointsAfter(transaction, key, time)),
     loadPoints: () => database.read((reader) => selectRunPoints(reader, key)),
   };
 }
@@ -86,11 +86,11 @@ it.each([
   await expect(insertPoints([{ ...POINT, ...values }])).rejects.toThrow(RangeError);
 });
 
-it('deletes one segment, and keeps another in the same time window', async () => {
-  const { insertPoints, deleteSegment, loadPoints } = await createPointStore();
+it('deletes later points, and keeps an earlier one in the same time window', async () => {
+  const { insertPoints, deleteAfter, loadPoints } = await createPointStore();
   await insertPoints([POINT, { ...POINT, t: POINT.t + 1000, segment: 1 }]);
 
-  await deleteSegment(1);
+  await deleteAfter(POINT.t);
 
   expect(await loadPoints()).toEqual([POINT]);
 });

@@ -42,9 +42,13 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 });
 
-const describeOn = (os) => (Platform.OS === os ? describe : describe.skip);
+function describeOn(os, name, defineTests) {
+  if (Platform.OS === os) {
+    describe(name, defineTests);
+  }
+}
 
-describeOn('android')('speak on Android', () => {
+describeOn('android', 'speak on Android', () => {
   it('uses the module that takes audio focus, and leaves the audio mode alone', async () => {
     await startSpeaking('Target reached.');
 
@@ -61,7 +65,7 @@ describeOn('android')('speak on Android', () => {
   });
 });
 
-describeOn('ios')('speak on iOS', () => {
+describeOn('ios', 'speak on iOS', () => {
   afterEach(async () => {
     speak.mock.calls.forEach(([, options]) => options.onDone());
     await flushPromises();

@@ -1,5 +1,5 @@
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
-import { createRecordingServices, runNorth } from '@/dev/testing/recorderDriver';
+import { createRecordingServices, runNorth, waitWithoutFixes } from '@/dev/testing/recorderDriver';
 import { updateSettings } from '@/repositories/settings';
 
 const ONE_KILOMETER = { mode: 'target', targetMeters: 1000 };
@@ -90,6 +90,29 @@ describe('spoken splits', () => {
     expect(await recordWithSettings({ spokenSplits: true }, ONE_KILOMETER)).toEqual([
       'Target reached. 1 kilometre in 5 minutes.',
       '2 kilometres in 10 minutes 30 seconds. Last kilometre, 5 minutes 30 seconds.',
+    ]);
+  });
+});
+
+describe('a signal gap', () => {
+  async function runThroughGap(goal, gapSeconds) {
+    const services = await createRecordingServices(goal);
+    await runNorth(services, { toMeters: 900, seconds: 270 });
+    await waitWithoutFixes(services, gapSeconds);
+    const fromMeters = 900 + gapSeconds / 0.3;
+    await runNorth(services, { fromMeters, toMeters: fromMeters + 100, seconds: 30 });
+    return getPlayedCues(services).spokenTexts;
+  }
+
+  it('is not spoken below a minute', async () => {
+    expect(await runThroughGap({ mode: 'open' }, 59)).toEqual([]);
+  });
+
+  it('is spoken once, and the target inside it has its interpolated time', async () => {
+    expect(await runThroughGap(ONE_KILOMETER, 180)).toEqual([
+      'GPS signal lost.',
+      'GPS signal is back.',
+      'Target reached. 1 kilometre in 5 minutes.',
     ]);
   });
 });

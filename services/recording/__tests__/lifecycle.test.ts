@@ -155,3 +155,12 @@ describe('invalid transitions', () => {
     expect(await loadStoredPoints(services)).toEqual([]);
   });
 });
+
+it('stores the task that the run was started from', async () => {
+  const services = await createTestServices();
+  const taskId = services.generateId();
+
+  await services.recorder.startRun({ mode: 'open' }, taskId);
+
+  expect(await selectRows(services, 'SELECT taskId FROM Run')).toEqual([{ taskId }]);
+});

@@ -32,7 +32,7 @@ async function recordSegments(shapes) {
     clock.setTime(clock.getTime() + idleMs);
     services = isRestarted ? await services.restartApp() : services;
   }
-  const { lastSplits } = services.recorder.activeRun.getState().track.progress;
+  const { lastSplits } = services.recorder.activeRun.getState();
   const { id, distanceMeters, movingSeconds } = await services.recorder.endRun();
   return {
     live: { totals: { distanceMeters, movingSeconds }, lastSplits },

@@ -214,3 +214,36 @@ it('loses no committed point and counts none twice in 200 kills', async () => {
   ]);
   expect(adapters.cues.state.getState().vibrationCount).toBe(1);
 });
+
+describe('fixes that iOS queued before the user opened the app', () => {
+  /** Delivers `seconds` of running that end now, while the services load. */
+  async function launchWithQueuedFixes(gapSeconds, seconds) {
+    const { adapters, clock } = await recordUntilKill('registered', gapSeconds);
+    const startedAt = clock.getTime() - seconds * 1000;
+    const toMeters = 600 + gapSeconds * 3;
+    const fixes = createStraightFixes({
+      startedAt,
+      seconds,
+      toMeters,
+      fromMeters: toMeters - seconds * 3,
+    });
+    const loadServices = createServicesLoader(adapters);
+    await Promise.all(fixes.map((fix) => adapters.location.deliverFixes([fix])));
+    return (await loadServices()).recorder.activeRun.getState();
+  }
+
+  it('continue the run, however long they lasted', async () => {
+    expect(await launchWithQueuedFixes(1200, 1100)).toMatchObject({
+      isInterrupted: false,
+      track: { segment: 0, distanceMeters: expect.closeTo(4200, 3) },
+    });
+  });
+
+  it('do not include the first fixes of the launch itself', async () => {
+    expect((await launchWithQueuedFixes(600, 2)).isInterrupted).toBe(true);
+  });
+
+  it('do not continue a run that stopped an hour before them', async () => {
+    expect((await launchWithQueuedFixes(3700, 100)).isInterrupted).toBe(true);
+  });
+});

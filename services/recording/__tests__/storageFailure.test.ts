@@ -22,7 +22,7 @@ it('is logged once', () => {
 });
 
 it('does not stop the distance', () => {
-  expect(services.recorder.activeRun.getState().track.progress.distanceMeters).toBeCloseTo(600, 3);
+  expect(services.recorder.activeRun.getState().track.distanceMeters).toBeCloseTo(600, 3);
 });
 
 it('does not suppress the target cue', () => {
@@ -76,4 +76,18 @@ it('does not block the next launch', async () => {
   const { recorder } = await services.restartApp();
 
   expect(recorder.activeRun.getState()).toMatchObject({ isInterrupted: true });
+});
+
+it('asks the user after a Pause that was not stored, a kill and a bus ride', async () => {
+  await services.recorder.pauseRun();
+  services.adapters.faults.clearFaults();
+  services.adapters.location.state.setState({ updateStateAfterKill: 'deliveringInBackground' });
+  const restarted = await services.restartApp();
+
+  await runNorth(restarted, { fromMeters: 600, toMeters: 1200, seconds: 60 });
+
+  expect(restarted.recorder.activeRun.getState()).toMatchObject({
+    isInterrupted: true,
+    track: { distanceMeters: expect.closeTo(300, 3) },
+  });
 });

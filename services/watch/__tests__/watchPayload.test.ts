@@ -10,6 +10,7 @@ import {
   FUZZ_OPTIONS,
 } from '@/dev/testing/mutationArbitraries';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
+import { loadRunTrack } from '@/repositories/runs/runRows';
 
 import { launchPhone, PAYLOAD, PAYLOAD_JSON, SAVED_RUN } from './watchHarness';
 
@@ -53,6 +54,16 @@ describe('a valid payload', () => {
     await phone.receiveFile({ ...PAYLOAD, points });
 
     expect(await phone.selectWatchRuns()).toEqual([SAVED_RUN]);
+  });
+
+  it('keeps the altitudes of its points', async () => {
+    const points = PAYLOAD.points.with(1, { ...SECOND_POINT, altitudeMeters: 12.5 });
+
+    await phone.receiveFile({ ...PAYLOAD, points });
+
+    expect((await loadRunTrack(phone.services, SAMPLE_RUN_ID)).samples).toMatchObject([
+      { t: SECOND_POINT.t, altitudeMeters: 12.5 },
+    ]);
   });
 
   it('has a wrong first fix replaced', async () => {

@@ -1,24 +1,32 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
-import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
-import { getDistanceMeters } from '@/shared/domain/runs/haversine';
-import type { Position, RunTotals } from '@/shared/domain/runs/run';
-import { coversDistance, roundToSeconds } from '@/shared/domain/runs/timeline';
-import type { LocationUpdateState } from '@/shared/types/location';
+import type { RunTotals } from '@/shared/domain/runs/run';
+import type { CompletedSplit } from '@/shared/domain/runs/splits';
+import { roundToSeconds, type Progress } from '@/shared/domain/runs/timeline';
+import type { Units } from '@/shared/domain/settings';
 
+import type { RunGoal } from './runGoal';
 import { getLatestTime, getMovingMs, type Track } from './track';
 
-/** The longest time without a stored point after which a relaunch still continues the segment. */
-const MAX_GAP_MS = 30 * MS_PER_SECOND;
-/** The same limit when the system is known to be tracking. A standing runner produces no points. */
-const MAX_TRACKED_GAP_MS = 15 * MS_PER_MINUTE;
+/** What a run has reached so far. None of it is ever undone, so none of it is announced twice. */
+export interface Milestones {
+  /** Both units are tracked, since the setting can change. */
+  lastSplits: Record<Units, CompletedSplit>;
+  /** The number of the goal's steps that have ended. */
+  stepIndex: number;
+  /** Where the current step began, or where the last one ended. */
+  stepStart: Progress;
+  isGoalReached: boolean;
+}
 
 /** The run that is recording or paused. */
-export interface ActiveRun {
+export interface ActiveRun extends Milestones {
   id: string;
-  targetMeters: number | null;
-  targetReachedAt: number | null;
+  goal: RunGoal;
   track: Track;
-  /** The run's time minus the phone's time. Positive after the phone's clock was set back. */
+  /** In metres per second, smoothed. Null when paused, standing or without a signal. */
+  currentSpeed: number | null;
+  /** True after a minute of recording without an accurate fix. */
+  isSignalLost: boolean;
+  /** The run's time minus the phone's time. Not 0 after the phone's clock was changed. */
   clockOffsetMs: number;
   /** True from a launch that found the run stopped, until it resumes. */
   isInterrupted: boolean;
@@ -26,39 +34,12 @@ export interface ActiveRun {
   hasStorageFailure: boolean;
 }
 
-export function isPaused(run: ActiveRun): boolean {
-  return run.track.endedAt !== null;
+/** Returns true for a pause that only Resume ends, which an auto-pause is not. */
+export function isPaused({ track }: Pick<ActiveRun, 'track'>): boolean {
+  return track.endedAt !== null && !track.isAutoPaused;
 }
 
 export function getLiveTotals({ track, clockOffsetMs }: ActiveRun, clockTime: number): RunTotals {
   const movingMs = getMovingMs(track, Math.max(clockTime + clockOffsetMs, getLatestTime(track)));
-  return {
-    distanceMeters: track.progress.distanceMeters,
-    movingSeconds: roundToSeconds(movingMs),
-  };
-}
-
-export function coversTarget(track: Track, targetMeters: number | null): boolean {
-  return targetMeters !== null && coversDistance(track.progress.distanceMeters, targetMeters);
-}
-
-/** What the location source reports at a launch that finds an active run. */
-export interface TrackingStatus {
-  updateState: LocationUpdateState;
-  /** Null unless the GPS was already running before the launch. */
-  recentPosition: Position | null;
-}
-
-/** Returns true if a stored `track` kept recording while the app was not running. */
-export function canReattach(track: Track, status: TrackingStatus, now: number): boolean {
-  const { updateState, recentPosition } = status;
-  if (track.endedAt !== null || updateState === 'stopped') {
-    return false;
-  }
-  const isAtLastPoint =
-    recentPosition !== null &&
-    track.lastPoint !== undefined &&
-    getDistanceMeters(track.lastPoint, recentPosition) <= MAX_ACCURACY_METERS;
-  const isTracked = updateState === 'deliveringInBackground' || isAtLastPoint;
-  return now - getLatestTime(track) <= (isTracked ? MAX_TRACKED_GAP_MS : MAX_GAP_MS);
+  return { distanceMeters: track.distanceMeters, movingSeconds: roundToSeconds(movingMs) };
 }

@@ -1,61 +1,67 @@
+import { findFirstIndex } from '@/shared/domain/runs/series';
+import { NO_SPLIT, type CompletedSplit } from '@/shared/domain/runs/splits';
 import {
-  getNextSplit,
-  getNextSplitMeters,
-  NO_SPLIT,
-  type CompletedSplit,
-} from '@/shared/domain/runs/splits';
-import { ROUNDING_TOLERANCE_METERS, type Progress } from '@/shared/domain/runs/timeline';
+  coversDistance,
+  getFraction,
+  interpolateSeconds,
+  ROUNDING_TOLERANCE_METERS,
+  type Progress,
+} from '@/shared/domain/runs/timeline';
+import { METERS_PER_UNIT } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 
-/** The running totals of a recording. Both units are tracked, since the setting can change. */
-export interface TrackProgress {
-  distanceMeters: number;
-  lastSplits: Record<Units, CompletedSplit>;
+import type { StepLength } from './workout';
+
+const START: Progress = { meters: 0, seconds: 0 };
+
+/** Returns the two samples around the first one for which `isReached` is true. */
+function findInterval(samples: readonly Progress[], isReached: (sample: Progress) => boolean) {
+  const index = findFirstIndex(samples, isReached);
+  const from = samples[index - 1] ?? START;
+  return { from, to: samples[index] ?? from };
 }
 
-/** The stretch between two consecutive points of a segment, with its ends in moving time. */
-interface Step {
-  meters: number;
-  startSeconds: number;
-  endSeconds: number;
+function getSecondsAtMeters(samples: readonly Progress[], meters: number): number {
+  const { from, to } = findInterval(samples, (sample) => coversDistance(sample.meters, meters));
+  return interpolateSeconds(from, to, meters);
 }
 
-export const INITIAL_PROGRESS: TrackProgress = {
-  distanceMeters: 0,
-  lastSplits: { km: NO_SPLIT, mi: NO_SPLIT },
-};
+/** Returns the distance at a moving time. After the last sample it stays constant. */
+export function getProgressAt(samples: readonly Progress[], seconds: number): Progress {
+  const { from, to } = findInterval(samples, (sample) => sample.seconds >= seconds);
+  const fraction = getFraction(seconds, from.seconds, to.seconds);
+  return { meters: from.meters + fraction * (to.meters - from.meters), seconds };
+}
 
-/** A step across a signal gap can complete several splits. */
-function getLastSplit(
-  split: CompletedSplit,
-  from: Progress,
-  to: Progress,
+/** Returns the last kilometre or mile that is complete at `meters`. */
+export function getLastSplit(
+  samples: readonly Progress[],
+  meters: number,
   units: Units,
 ): CompletedSplit {
-  const nextSplit = getNextSplit(split, from, to, units);
-  return nextSplit ? getLastSplit(nextSplit, from, to, units) : split;
-}
-
-/** Returns a distance below which a step completes no split in either unit. */
-export function getSplitThresholdMeters({ lastSplits }: TrackProgress): number {
-  const splitMeters = Math.min(
-    getNextSplitMeters(lastSplits.km, 'km'),
-    getNextSplitMeters(lastSplits.mi, 'mi'),
-  );
-  return splitMeters - 2 * ROUNDING_TOLERANCE_METERS;
-}
-
-export function advanceProgress(
-  { distanceMeters, lastSplits }: TrackProgress,
-  step: Step,
-): TrackProgress {
-  const from = { meters: distanceMeters, seconds: step.startSeconds };
-  const to = { meters: distanceMeters + step.meters, seconds: step.endSeconds };
+  const unitMeters = METERS_PER_UNIT[units];
+  const count = Math.floor((meters + ROUNDING_TOLERANCE_METERS) / unitMeters);
+  if (count === 0) {
+    return NO_SPLIT;
+  }
   return {
-    distanceMeters: to.meters,
-    lastSplits: {
-      km: getLastSplit(lastSplits.km, from, to, 'km'),
-      mi: getLastSplit(lastSplits.mi, from, to, 'mi'),
-    },
+    count,
+    startSeconds: count === 1 ? 0 : getSecondsAtMeters(samples, (count - 1) * unitMeters),
+    endSeconds: getSecondsAtMeters(samples, count * unitMeters),
   };
+}
+
+/** Returns the moving time at which a step from `start` ended, or null if it lasts beyond `now`. */
+export function getStepEndSeconds(
+  samples: readonly Progress[],
+  length: StepLength,
+  start: Progress,
+  now: Progress,
+): number | null {
+  if (length.kind === 'time') {
+    const endSeconds = start.seconds + length.seconds;
+    return now.seconds >= endSeconds ? endSeconds : null;
+  }
+  const endMeters = start.meters + length.meters;
+  return coversDistance(now.meters, endMeters) ? getSecondsAtMeters(samples, endMeters) : null;
 }

@@ -2,15 +2,11 @@ import * as v from 'valibot';
 
 import { createIntegerSchema, createNumberFieldSchema } from '@/shared/domain/fieldSchemas';
 import type { Formatter } from '@/shared/domain/formatter';
-import { METERS_PER_UNIT, toUnitDistance } from '@/shared/domain/runs/units';
+import { toExactMeters } from '@/shared/domain/runs/distances';
 import type { Units } from '@/shared/domain/settings';
 
-/** In kilometers or miles, by the unit setting. */
-export const MIN_TARGET = 0.5;
-export const MAX_TARGET = 100;
-export const TARGET_STEP = 0.1;
-export const DEFAULT_TARGETS: Record<Units, number> = { km: 5, mi: 3.1 };
-
+/** In kilometres or miles, by the unit setting. */
+export const TARGET_DISTANCE_RANGE = { min: 0.5, max: 100 };
 export const TARGET_MINUTES_RANGE = { min: 1, max: 600 };
 
 const MINUTES_MESSAGE = `Choose between ${TARGET_MINUTES_RANGE.min} and ${TARGET_MINUTES_RANGE.max} minutes.`;
@@ -28,42 +24,35 @@ export const targetSecondsSchema = createIntegerSchema(
   MINUTES_MESSAGE,
 );
 
-export type RunGoal = { mode: 'open' } | { mode: 'target'; targetMeters: number };
-
-function roundToStep(distance: number): number {
-  return Number(distance.toFixed(1));
-}
-
-/** Returns the valid target, in kilometers or miles, that is nearest to `distance`. */
-export function clampTarget(distance: number): number {
-  return Math.min(MAX_TARGET, Math.max(MIN_TARGET, roundToStep(distance)));
-}
-
-/** Returns the shortest valid target in `units` that covers `meters`, such as a task's distance. */
-export function getCoveringTarget(meters: number, units: Units): number {
-  // Targets are stored in whole meters, so 3.1 mi (4,989 m) must not round up to 3.2.
-  return clampTarget(Math.ceil(toUnitDistance(meters - 1, units) / TARGET_STEP) * TARGET_STEP);
-}
-
-/** Uses the locale's decimal separator, but always the Latin digits that the field parses. */
+/** Writes `distance` with one decimal, in the digits and decimal mark of the locale. */
 export function formatTargetField(distance: number, formatter: Formatter): string {
-  const hasDecimalComma = formatter.formatNumber(MIN_TARGET, 1).includes(',');
-  return distance.toFixed(1).replace('.', hasDecimalComma ? ',' : '.');
+  return formatter.formatNumber(distance, 1);
 }
 
-/** Parses a typed distance in `units` to whole meters. */
+/** Parses a typed distance in `units` to whole metres. A named distance, such as 3.1 mi, is exact. */
 export function createTargetFieldSchema(units: Units) {
-  const rangeMessage = `Choose between ${MIN_TARGET} and ${MAX_TARGET} ${units}.`;
+  const { min, max } = TARGET_DISTANCE_RANGE;
+  const rangeMessage = `Choose between ${min} and ${max} ${units}.`;
   return createNumberFieldSchema(
     v.pipe(
       v.number('Enter a distance, such as 5 or 7.5.'),
-      v.minValue(MIN_TARGET, rangeMessage),
-      v.maxValue(MAX_TARGET, rangeMessage),
+      v.minValue(min, rangeMessage),
+      v.maxValue(max, rangeMessage),
       v.check(
-        (distance) => roundToStep(distance) === distance,
+        (distance) => Number(distance.toFixed(1)) === distance,
         'Use one decimal place at most, such as 7.5.',
       ),
-      v.transform((distance) => Math.round(distance * METERS_PER_UNIT[units])),
+      v.transform((distance) => Math.round(toExactMeters(distance, units))),
     ),
   );
 }
+
+/** Parses typed whole minutes to seconds. */
+export const targetMinutesFieldSchema = createNumberFieldSchema(
+  v.pipe(
+    v.number('Enter the minutes, such as 30.'),
+    v.integer('Use whole minutes, such as 30.'),
+    v.transform((minutes) => minutes * 60),
+    targetSecondsSchema,
+  ),
+);

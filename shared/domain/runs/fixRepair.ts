@@ -100,9 +100,14 @@ export function createFixRepair<Fix extends TimedPosition>() {
       return { anchor: previousFix, fixes: [fix] };
     },
 
-    /** Returns false while the last kept fix is contradicted, or is alone after a gap. */
-    isConfirmed: () =>
-      replacement === null && (stretch.anchor === undefined || lastFix?.t !== stretch.startedAt),
+    /** Returns the time of the last kept fix that is neither contradicted nor alone after a gap. */
+    getConfirmedTime(): number {
+      if (replacement) {
+        return replacement.anchor?.t ?? -Infinity;
+      }
+      const isAloneAfterGap = lastFix?.t === stretch.startedAt;
+      return (isAloneAfterGap ? stretch.anchor : lastFix)?.t ?? -Infinity;
+    },
   };
 }
 

@@ -6,6 +6,8 @@ import {
   instantSchema,
   utcOffsetMinutesSchema,
 } from '@/shared/domain/fieldSchemas';
+import { targetSecondsSchema } from '@/shared/domain/recording/target';
+import { workoutSchema } from '@/shared/domain/recording/workout';
 
 import { MAX_ACCURACY_METERS } from './gpsFilter';
 import { MAX_LATITUDE, MAX_LONGITUDE } from './pointBounds';
@@ -25,7 +27,13 @@ export const runSchema = v.object({
   source: v.picklist(RUN_SOURCES),
   mode: v.picklist(RUN_MODES),
   targetMeters: v.nullable(v.pipe(v.number(), v.safeInteger(), v.minValue(1))),
+  targetSeconds: v.optional(v.nullable(targetSecondsSchema), null),
+  workout: v.optional(v.nullable(workoutSchema), null),
+  /** The moving time at which each step of the target or workout ended. */
+  stepEndSeconds: v.optional(v.nullable(v.array(nonNegativeSchema)), null),
   targetReachedAt: v.nullable(instantSchema),
+  /** The task that the run was started from. */
+  taskId: v.optional(v.nullable(idSchema), null),
   startedAt: instantSchema,
   endedAt: v.nullable(instantSchema),
   utcOffsetMinutes: utcOffsetMinutesSchema,

@@ -4,7 +4,7 @@ import { createNumberFieldSchema, localDateSchema, parseDecimal } from '../field
 import type { LocalDate } from '../localDate';
 import type { Units } from '../settings';
 
-import { MAX_SPEED_METERS_PER_SECOND } from './gpsFilter';
+import { MAX_SPEED_METERS_PER_SECOND } from './fixRepair';
 import type { Run } from './run';
 import { formatMinDistance, MIN_SAVEABLE_METERS, MIN_SAVEABLE_SECONDS } from './saveable';
 import { METERS_PER_UNIT, toUnitDistance } from './units';

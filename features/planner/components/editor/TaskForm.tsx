@@ -30,7 +30,6 @@ import { isDeepEqual } from '@/shared/utils/structuralSharing';
 import { useTaskWrites } from '../../hooks/useTaskWrites';
 import { ActivityRow } from './ActivityRow';
 import { ChecklistField } from './ChecklistField';
-import { DistanceField } from './DistanceField';
 import { DueDateRow } from './DueDateRow';
 import { LifeAreaRow } from './LifeAreaRow';
 import { MeditationMinutesField } from './MeditationMinutesField';
@@ -38,6 +37,7 @@ import { RepeatDetails } from './RepeatDetails';
 import { RepeatRow } from './RepeatRow';
 import { SchedulePreview } from './SchedulePreview';
 import { TimeRows } from './TimeRows';
+import { RunGoalFields } from './RunGoalFields';
 import { TitleFields } from './TitleFields';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
@@ -185,12 +185,12 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
         <ActivityRow categories={categories} value={activity.value} onChange={activity.onChange} />
       </RowGroup>
       {activity.value?.kind === 'run' && (
-        <DistanceField
+        <RunGoalFields
           key={`distance${suggestionCount}`}
           ref={activityRef}
-          distanceMeters={activity.value.distanceMeters}
+          value={activity.value}
           isInvalid={errors.activity !== undefined}
-          onChange={(distanceMeters) => activity.onChange({ kind: 'run', distanceMeters })}
+          onChange={activity.onChange}
         />
       )}
       {activity.value?.kind === 'meditation' && (

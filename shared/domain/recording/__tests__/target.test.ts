@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { createFormatter } from '@/shared/domain/formatter';
+import { toUnitDistance } from '@/shared/domain/runs/units';
 
-import { createTargetFieldSchema, formatTargetField, getCoveringTarget } from '../target';
+import { createTargetFieldSchema, formatTargetField, targetMinutesFieldSchema } from '../target';
 
 const parseTarget = (text, units = 'km') => v.safeParse(createTargetFieldSchema(units), text);
 const getFormatter = (languageTag) =>
@@ -15,7 +16,11 @@ it.each([
   [' 7.50 ', 'km', 7500],
   ['0.5', 'km', 500],
   ['100', 'km', 100_000],
-  ['3.1', 'mi', 4989],
+  ['3.1', 'mi', 5000],
+  ['6.2', 'mi', 10_000],
+  ['13.1', 'mi', 21_098],
+  ['21.1', 'km', 21_098],
+  ['3.2', 'mi', 5150],
   ['100', 'mi', 160_934],
 ])('parses "%s" %s as %d m', (text, units, meters) => {
   expect(parseTarget(text, units).output).toBe(meters);
@@ -32,12 +37,17 @@ it.each([
 });
 
 it.each([
-  [5000, 'km', 5],
-  [4989, 'mi', 3.1],
-  [5000, 'mi', 3.2],
-  [200, 'km', 0.5],
-])('covers %d m in %s with a target of %d', (meters, units, target) => {
-  expect(getCoveringTarget(meters, units)).toBe(target);
+  ['40', 2400],
+  ['600', 36_000],
+])('parses "%s" minutes as %d s', (text, seconds) => {
+  expect(v.parse(targetMinutesFieldSchema, text)).toBe(seconds);
+});
+
+it.each([
+  ['0', 'Choose between 1 and 600 minutes.'],
+  ['7.5', 'Use whole minutes, such as 30.'],
+])('rejects "%s" minutes with the reason', (text, message) => {
+  expect(v.safeParse(targetMinutesFieldSchema, text).issues[0].message).toBe(message);
 });
 
 it('formats a target with the decimal separator of the locale', () => {
@@ -51,7 +61,7 @@ it('restores every valid target from its stored meters, in any locale', () => {
   fc.assert(
     fc.property(tenths, fc.constantFrom('km', 'mi'), formatters, (tenthCount, units, formatter) => {
       const meters = parseTarget(formatTargetField(tenthCount / 10, formatter), units).output;
-      expect(getCoveringTarget(meters, units)).toBe(tenthCount / 10);
+      expect(Math.round(toUnitDistance(meters, units) * 10)).toBe(tenthCount);
     }),
   );
 });

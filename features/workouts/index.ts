@@ -1,0 +1,3 @@
+export { WorkoutChart } from './components/WorkoutChart';
+export { WorkoutFields } from './components/WorkoutFields';
+export { WorkoutStepList } from './components/WorkoutStepList';
