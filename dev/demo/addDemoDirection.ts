@@ -8,11 +8,31 @@ const MISSION =
   'Do careful work, stay strong enough for long days outside, and be there for the people I love.';
 
 const LIFE_AREAS = [
-  { name: 'Health', color: PALETTE.green.light, description: 'Half marathon in May' },
-  { name: 'Work', color: PALETTE.blue.light, description: 'Fewer projects, done better' },
-  { name: 'Family', color: PALETTE.violet.light, description: 'Sunday dinners, no phones' },
-  { name: 'Learning', color: PALETTE.amber.light, description: 'Conversational Spanish' },
-];
+  {
+    name: 'Health',
+    icon: 'heart',
+    color: PALETTE.green.light,
+    description: 'Half marathon in May',
+  },
+  {
+    name: 'Work',
+    icon: 'briefcase',
+    color: PALETTE.blue.light,
+    description: 'Fewer projects, done better',
+  },
+  {
+    name: 'Family',
+    icon: 'home',
+    color: PALETTE.violet.light,
+    description: 'Sunday dinners, no phones',
+  },
+  {
+    name: 'Learning',
+    icon: 'book-open',
+    color: PALETTE.amber.light,
+    description: 'Conversational Spanish',
+  },
+] as const;
 
 export async function addDemoDirection(services: Services): Promise<void> {
   if ((await loadMissionText(services)) === '') {

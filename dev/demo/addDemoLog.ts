@@ -4,8 +4,9 @@ import { loadExerciseCategories, saveExerciseCategory } from '@/repositories/tra
 import { saveExerciseEntry } from '@/repositories/training/entries';
 import type { Services } from '@/services/createServices';
 import { PALETTE } from '@/shared/constants/colors';
-import { addDays, getWeekday } from '@/shared/domain/localDate';
+import { addDays, countDaysBetween, getWeekday, type LocalDate } from '@/shared/domain/localDate';
 import { getToday, toInstant, type LocalDateTime } from '@/shared/domain/timeZone';
+import type { Exercise } from '@/shared/domain/training/exercise';
 import { toNameKey } from '@/shared/utils/text';
 
 import { createRandom, type Random } from './random';
@@ -16,15 +17,17 @@ const UNREAD_DAYS_AGO = [13, 14, 20, 52];
 const CATEGORIES = [
   {
     name: 'Strength',
+    icon: 'zap' as const,
     color: PALETTE.amber.light,
     weekdays: [1, 3],
     minuteOfDay: 18 * 60 + 30,
     minutes: [20, 30, 40],
-    counts: [45, 60, 80],
-    notes: [null, null, 'Squats and rows'],
+    counts: [null],
+    notes: [null, null, 'Felt strong'],
   },
   {
     name: 'Yoga',
+    icon: 'sun' as const,
     color: PALETTE.violet.light,
     weekdays: [1, 2, 4, 7],
     minuteOfDay: 7 * 60 + 10,
@@ -34,6 +37,7 @@ const CATEGORIES = [
   },
   {
     name: 'Cycling',
+    icon: 'map' as const,
     color: PALETTE.sky.light,
     weekdays: [6],
     minuteOfDay: 10 * 60,
@@ -50,6 +54,15 @@ function listDateTimes({ clock }: Services, minuteOfDay: number): LocalDateTime[
     date: addDays(today, index + 1 - DAY_COUNT),
     minuteOfDay,
   })).filter((dateTime) => toInstant(dateTime, clock.getTimeZone()) <= clock.getTime());
+}
+
+/** Returns a session whose squat gains 2.5 kg every second week. */
+function createExercises({ clock }: Services, date: LocalDate): Exercise[] {
+  const weight = 80 - 2.5 * Math.floor(countDaysBetween(date, getToday(clock)) / 14);
+  return [
+    { name: 'Squat', weightUnit: 'kg', sets: [5, 5, 5].map((reps) => ({ reps, weight })) },
+    { name: 'Pull-up', weightUnit: 'kg', sets: [8, 6].map((reps) => ({ reps, weight: null })) },
+  ];
 }
 
 async function addTraining(services: Services, random: Random): Promise<void> {
@@ -70,6 +83,7 @@ async function addTraining(services: Services, random: Random): Promise<void> {
           minutes: random.pickItem(category.minutes),
           count: random.pickItem<number | null>(category.counts),
           note: random.pickItem(category.notes),
+          exercises: category.name === 'Strength' ? createExercises(services, dateTime.date) : [],
         });
       }
     }

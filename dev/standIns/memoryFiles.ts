@@ -28,18 +28,23 @@ export function createInputFile(name: string, content: Blob | Uint8Array | strin
 
 export function createMemoryFileSharing(onShare?: (file: SharedFile) => void): MemoryFileSharing {
   const sharedFiles: SharedFile[] = [];
+
+  function addFile(name: string, mimeType: string, chunks: BlobPart[]) {
+    const file = { name, mimeType, blob: new Blob(chunks, { type: mimeType }) };
+    sharedFiles.push(file);
+    onShare?.(file);
+  }
+
   return {
     sharedFiles,
+    shareText: (text) => Promise.resolve(addFile('message.txt', 'text/plain', [text])),
     async shareFile(output) {
       const chunks: Blob[] = [];
       await output.writeContent((chunk) => {
         chunks.push(new Blob([chunk as BlobPart]));
         return Promise.resolve();
       });
-      const { name, mimeType } = output;
-      const file = { name, mimeType, blob: new Blob(chunks, { type: mimeType }) };
-      sharedFiles.push(file);
-      onShare?.(file);
+      addFile(output.name, output.mimeType, chunks);
     },
     deleteCachedFiles() {
       sharedFiles.length = 0;

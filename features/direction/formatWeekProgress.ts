@@ -1,11 +1,15 @@
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import type { Formatter } from '@/shared/domain/formatter';
 
-export function formatWeekProgress(
+export function formatDoneCount(
   { doneCount, totalCount }: LifeAreaProgress,
   { formatNumber }: Formatter,
 ): string {
   return totalCount === 0
-    ? 'No tasks this week'
-    : `${formatNumber(doneCount)} of ${formatNumber(totalCount)} this week`;
+    ? 'No tasks'
+    : `${formatNumber(doneCount)} of ${formatNumber(totalCount)}`;
+}
+
+export function formatWeekProgress(area: LifeAreaProgress, formatter: Formatter): string {
+  return `${formatDoneCount(area, formatter)} this week`;
 }

@@ -6,5 +6,6 @@ export { PagedTasks } from './components/PagedTasks';
 export { StartActivityButton } from './components/StartActivityButton';
 export { TaskRow } from './components/TaskRow';
 export { WeekdayPicker } from './components/WeekdayPicker';
+export { formatDateInSentence } from './formatDateInSentence';
 export { PLANNER_SCREENS } from './routes';
 export { TodayScreen } from './screens/TodayScreen';

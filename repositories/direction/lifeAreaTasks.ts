@@ -1,7 +1,7 @@
 import type { Reader } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
 import { selectSeriesListItems } from '@/repositories/planner/seriesList';
-import { selectTaskListItems } from '@/repositories/planner/taskListItems';
+import { selectTaskListItems, TASK_ORDER } from '@/repositories/planner/taskListItems';
 import type { LifeAreaProgress, LifeAreaSeries } from '@/shared/domain/direction/lifeArea';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskListItem } from '@/shared/domain/planner/task';
@@ -21,21 +21,27 @@ export interface LifeAreaOverview {
 const IS_IN_AREA = 'Task.lifeAreaId = ?1';
 const IS_SINGLE_TASK_IN_AREA = `${IS_IN_AREA} AND Task.seriesId IS NULL AND Task.deletedAt IS NULL`;
 
-/** Summarizes the area's stored occurrences by series: its next open one, or else its last done one. */
+/**
+ * Summarizes the area's stored occurrences by series. Each is represented by its next open
+ * occurrence, or else by its last one, whether that was done or missed.
+ */
 function selectStoredSeries(reader: Reader, lifeAreaId: string, today: LocalDate) {
   return reader.getAll<LifeAreaSeries>(
-    `WITH Summary AS (
-       SELECT seriesId, count(completedAt) AS doneCount,
-         min(dueDate) FILTER (WHERE completedAt IS NULL AND dueDate >= ?2) AS nextDate,
-         max(dueDate) FILTER (WHERE completedAt IS NOT NULL) AS lastDoneDate
+    `WITH VersionSummary AS (
+       SELECT seriesId, count(completedAt) AS doneCount, max(dueDate) AS lastDate,
+         min(dueDate) FILTER (WHERE completedAt IS NULL AND dueDate >= ?2) AS nextDate
        FROM Task WHERE ${IS_IN_AREA} AND seriesId IS NOT NULL AND deletedAt IS NULL
        GROUP BY seriesId
+     ), Summary AS (
+       SELECT originId, sum(doneCount) AS doneCount, max(lastDate) AS lastDate, min(nextDate) AS nextDate
+       FROM VersionSummary CROSS JOIN RepeatSeries ON RepeatSeries.id = seriesId
+       GROUP BY originId
      )
-     SELECT Summary.seriesId AS id, Task.title, nextDate, doneCount, min(Task.id) AS taskId
-     FROM Summary CROSS JOIN Task
-       ON Task.seriesId = Summary.seriesId AND Task.dueDate = ifnull(nextDate, lastDoneDate)
+     SELECT Summary.originId AS id, Task.title, nextDate, doneCount, min(Task.id) AS taskId
+     FROM Summary CROSS JOIN RepeatSeries ON RepeatSeries.originId = Summary.originId
+       CROSS JOIN Task ON Task.seriesId = RepeatSeries.id AND Task.dueDate IS ifnull(nextDate, lastDate)
      WHERE +${IS_IN_AREA} AND Task.deletedAt IS NULL
-     GROUP BY Summary.seriesId ORDER BY nextDate NULLS LAST, lastDoneDate DESC`,
+     GROUP BY Summary.originId ORDER BY nextDate NULLS LAST, lastDate DESC`,
     [lifeAreaId, today],
   );
 }
@@ -80,13 +86,26 @@ export const loadLifeAreaOverview = defineQuery(
   },
 );
 
-function selectOpenTasks(reader: Reader, lifeAreaId: string, page: PageRequest<TaskListItem>) {
+/** Matches the tasks that follow the task ?2 in a day's order. */
+const IS_AFTER_IN_DAY = `(${TASK_ORDER}) > (SELECT ${TASK_ORDER} FROM Task WHERE id = ?2)`;
+
+function selectDatedTasks(reader: Reader, lifeAreaId: string, page: PageRequest<TaskListItem>) {
   return selectTaskListItems(
     reader,
     `WHERE ${IS_SINGLE_TASK_IN_AREA} AND Task.completedAt IS NULL
-       AND (Task.dueDate, Task.id) > (?2, ?3)
-     ORDER BY Task.dueDate, Task.id LIMIT ?4`,
-    [lifeAreaId, page.after?.dueDate ?? '', page.after?.id ?? '', page.limit],
+       AND Task.dueDate >= ?3 AND (Task.dueDate > ?3 OR ${IS_AFTER_IN_DAY})
+     ORDER BY Task.dueDate, ${TASK_ORDER} LIMIT ?4`,
+    [lifeAreaId, page.after?.id ?? null, page.after?.dueDate ?? '', page.limit],
+  );
+}
+
+function selectUndatedTasks(reader: Reader, lifeAreaId: string, page: PageRequest<TaskListItem>) {
+  return selectTaskListItems(
+    reader,
+    `WHERE ${IS_SINGLE_TASK_IN_AREA} AND Task.completedAt IS NULL
+       AND Task.dueDate IS NULL AND (?2 IS NULL OR ${IS_AFTER_IN_DAY})
+     ORDER BY ${TASK_ORDER} LIMIT ?3`,
+    [lifeAreaId, page.after?.id ?? null, page.limit],
   );
 }
 
@@ -100,19 +119,31 @@ function selectDoneTasks(reader: Reader, lifeAreaId: string, page: PageRequest<T
   );
 }
 
+const SECTIONS = [selectDatedTasks, selectUndatedTasks, selectDoneTasks];
+
+function getSection({ isCompleted, dueDate }: TaskListItem): (typeof SECTIONS)[number] {
+  const openSection = dueDate === null ? selectUndatedTasks : selectDatedTasks;
+  return isCompleted ? selectDoneTasks : openSection;
+}
+
 /**
- * Returns a page of the area's tasks that do not repeat: the open ones by due date, followed by
- * the done ones, latest completion first.
+ * Returns a page of the area's tasks that do not repeat: the open ones by due date and then as on
+ * Today, the undated ones, and the done ones with the latest completion first.
  */
 export const loadLifeAreaTasks = defineQuery(
   ['tasks', 'training'],
-  ({ database }, page: PageRequest<TaskListItem>, lifeAreaId: string): Promise<TaskListItem[]> =>
+  (
+    { database },
+    { after, limit }: PageRequest<TaskListItem>,
+    lifeAreaId: string,
+  ): Promise<TaskListItem[]> =>
     database.read(async (reader) => {
-      if (page.after?.isCompleted) {
-        return selectDoneTasks(reader, lifeAreaId, page);
+      const sections = SECTIONS.slice(after ? SECTIONS.indexOf(getSection(after)) : 0);
+      const tasks: TaskListItem[] = [];
+      for (const [index, selectSection] of sections.entries()) {
+        const page = { after: index === 0 ? after : null, limit: limit - tasks.length };
+        tasks.push(...(await selectSection(reader, lifeAreaId, page)));
       }
-      const openTasks = await selectOpenTasks(reader, lifeAreaId, page);
-      const donePage = { after: null, limit: page.limit - openTasks.length };
-      return [...openTasks, ...(await selectDoneTasks(reader, lifeAreaId, donePage))];
+      return tasks;
     }),
 );

@@ -1,6 +1,7 @@
 import type { Reader, RepositoryContext } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
 import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
+import { loadLastReviewTime } from '@/repositories/review/lastReview';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { getPeriodRange, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 
@@ -37,10 +38,11 @@ export async function loadRoadmap(
 }
 
 export const loadDirection = defineQuery(
-  ['mission', 'lifeAreas', 'tasks'],
+  ['mission', 'lifeAreas', 'tasks', 'review'],
   async (context, today: LocalDate) => {
     return {
       missionText: await loadMissionText(context),
+      lastReviewTime: await loadLastReviewTime(context),
       areas: await loadRoadmap(context, today),
     };
   },

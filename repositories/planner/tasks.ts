@@ -124,16 +124,14 @@ export function setTaskCompleted(
 
 /**
  * Moves a single task to Recently deleted. An occurrence instead keeps its row, with `deletedAt`,
- * so that it is not created again.
+ * so that it is not created again. Resolves to the deletion's id, or to null for an occurrence.
  */
-export function deleteTask(context: RepositoryContext, taskId: string): Promise<void> {
+export function deleteTask(context: RepositoryContext, taskId: string): Promise<string | null> {
   return context.database.write(['tasks'], async (transaction) => {
     const { changes } = await transaction.run(
       'UPDATE Task SET deletedAt = ? WHERE id = ? AND seriesId IS NOT NULL',
       [context.clock.getTime(), taskId],
     );
-    if (changes === 0) {
-      await moveToRecentlyDeleted(context, transaction, 'Task', taskId);
-    }
+    return changes === 0 ? moveToRecentlyDeleted(context, transaction, 'Task', taskId) : null;
   });
 }

@@ -4,6 +4,7 @@ import { selectDayMeditationSessions } from '@/repositories/meditation/sessions'
 import { selectDayNotes } from '@/repositories/notes/noteLists';
 import { selectFocus } from '@/repositories/planner/focus';
 import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
+import { selectMovedTasks, selectTasksCompletedLate } from '@/repositories/planner/taskHistory';
 import { selectDayTasks } from '@/repositories/planner/taskListItems';
 import { selectDayRuns } from '@/repositories/runs/runList';
 import { selectDayExerciseEntries } from '@/repositories/training/entries';
@@ -15,11 +16,14 @@ export const loadDay = defineQuery(
   async (context, date: LocalDate) => {
     await tryEnsureOccurrences(context, date);
     return context.database.read(async (reader) => {
-      const readDates = await selectMantraReadDates(reader, { startDate: date, endDate: date });
+      const range = { startDate: date, endDate: date };
+      const readDates = await selectMantraReadDates(reader, range);
       return {
         date,
         focus: await selectFocus(reader, date),
         tasks: await selectDayTasks(reader, date),
+        movedTasks: await selectMovedTasks(reader, date),
+        lateTasks: await selectTasksCompletedLate(reader, range, context.clock.getTimeZone()),
         runs: await selectDayRuns(reader, date),
         exerciseEntries: await selectDayExerciseEntries(reader, date),
         meditationSessions: await selectDayMeditationSessions(reader, date),

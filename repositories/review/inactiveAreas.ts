@@ -12,8 +12,10 @@ const IS_IN_AREA = 'Task.lifeAreaId = LifeArea.id';
 const SELECT_AREA_TASKS = `SELECT 1 FROM Task WHERE ${IS_IN_AREA} AND deletedAt IS NULL`;
 
 // The life area index orders completedAt within a series, so each series takes one index search.
+const SERIES_IDS = '(SELECT NULL AS id UNION ALL SELECT id FROM RepeatSeries) AS Series';
+
 const SELECT_AREA_TASKS_BY_SERIES = `
-  SELECT 1 FROM (SELECT NULL AS id UNION ALL SELECT id FROM RepeatSeries) AS Series
+  SELECT 1 FROM ${SERIES_IDS}
   CROSS JOIN Task ON ${IS_IN_AREA} AND Task.seriesId IS Series.id
   WHERE Task.deletedAt IS NULL`;
 
@@ -41,11 +43,27 @@ export async function selectInactiveAreas(
   );
 }
 
-/** Returns the areas that have no task, in Roadmap order. */
+/** Returns the areas that have no task and no series, in Roadmap order. */
 export async function selectUnusedAreas(reader: Reader): Promise<LifeArea[]> {
   const usedAreas = await reader.getAll<{ id: string }>(
-    `SELECT id FROM LifeArea WHERE EXISTS (${SELECT_AREA_TASKS})`,
+    `SELECT id FROM LifeArea WHERE EXISTS (${SELECT_AREA_TASKS})
+     UNION SELECT lifeAreaId FROM RepeatSeries WHERE endDate IS NULL OR endDate >= startDate`,
   );
   const areas = await selectLifeAreas(reader);
   return areas.filter((area) => !usedAreas.some(({ id }) => id === area.id));
+}
+
+/** Returns when a task of the area was last completed, or null if none has been. */
+export async function selectLastCompletionTime(
+  reader: Reader,
+  lifeAreaId: string,
+): Promise<number | null> {
+  const row = await reader.getFirst<{ completedAt: number | null }>(
+    `SELECT max((
+       SELECT max(completedAt) FROM Task
+       WHERE lifeAreaId = ? AND seriesId IS Series.id AND deletedAt IS NULL
+     )) AS completedAt FROM ${SERIES_IDS}`,
+    [lifeAreaId],
+  );
+  return row?.completedAt ?? null;
 }

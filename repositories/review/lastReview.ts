@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { instantSchema, singletonIdSchema } from '@/shared/domain/fieldSchemas';
 
 import type { RepositoryContext } from '../database';
-import { defineQuery } from '../defineQuery';
 import { defineTable } from '../defineTable';
 import { selectRecord, upsertRecord } from '../records';
 
@@ -13,10 +12,10 @@ export const LAST_REVIEW_TABLE = defineTable({
 });
 
 /** Returns the instant at which a weekly review was last finished, or null if none was. */
-export const loadLastReviewTime = defineQuery(['review'], async ({ database }) => {
+export async function loadLastReviewTime({ database }: RepositoryContext): Promise<number | null> {
   const review = await database.read((reader) => selectRecord(reader, LAST_REVIEW_TABLE, 1));
   return review?.finishedAt ?? null;
-});
+}
 
 export function finishReview({ database, clock }: RepositoryContext): Promise<void> {
   return database.write(['review'], (transaction) =>

@@ -4,7 +4,9 @@ import { selectMissionText } from '@/repositories/direction/mission';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
 import { selectMantraReadDates } from '@/repositories/mantra/mantra';
 import { selectMeditationMinutes } from '@/repositories/meditation/sessions';
+import { selectTasksCompletedLate } from '@/repositories/planner/taskHistory';
 import { selectDayProgress } from '@/repositories/planner/taskListItems';
+import { selectRacePlanWeek } from '@/repositories/racePlan/planOverview';
 import { selectRunMeters } from '@/repositories/runs/runTotals';
 import { selectTrainingTotals } from '@/repositories/training/totals';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
@@ -29,6 +31,8 @@ export interface WeeklyReview {
   week: DateRange;
   missionText: string;
   doneCount: Comparison;
+  /** How many of the week's done tasks were due before it, or undated. */
+  lateCount: number;
   areas: (LifeArea & { doneCount: Comparison })[];
   distanceMeters: Comparison;
   trainingMinutes: Comparison;
@@ -38,15 +42,25 @@ export interface WeeklyReview {
   inactiveAreas: LifeArea[];
   /** The areas that have no task at all. */
   unusedAreas: LifeArea[];
+  /** Null for a week outside a race plan. */
+  racePlan: Awaited<ReturnType<typeof selectRacePlanWeek>>;
   hasReflection: boolean;
 }
 
-async function selectDoneCount(reader: Reader, range: DateRange): Promise<number> {
-  const days = await selectDayProgress(reader, range);
-  return days.reduce((sum, day) => sum + day.doneCount, 0);
+/** Counts the done tasks that were due in `week`, and those from before it that it finished. */
+async function selectDoneCounts(reader: Reader, week: DateRange, timeZone: string) {
+  const days = await selectDayProgress(reader, week);
+  const lateTasks = await selectTasksCompletedLate(reader, week, timeZone);
+  const areas = (await selectLifeAreaProgress(reader, week)).map((area) => ({
+    ...area,
+    doneCount:
+      area.doneCount + lateTasks.filter((task) => task.lifeArea?.name === area.name).length,
+  }));
+  const doneCount = days.reduce((sum, day) => sum + day.doneCount, lateTasks.length);
+  return { areas, doneCount, lateCount: lateTasks.length };
 }
 
-/** Returns the review of the week that contains `date`. A task counts in the week that it was due. */
+/** Returns the review of the week that contains `date`. */
 export const loadWeeklyReview = defineQuery(
   ['mission', 'tasks', 'lifeAreas', 'runs', 'training', 'meditation', 'mantra', 'notes'],
   ({ database, clock }, date: LocalDate, today: LocalDate): Promise<WeeklyReview> => {
@@ -58,10 +72,11 @@ export const loadWeeklyReview = defineQuery(
     });
 
     return database.read(async (reader) => {
-      const previousAreas = await selectLifeAreaProgress(reader, previousWeek);
-      const areas = (await selectLifeAreaProgress(reader, week)).map((area, index) => ({
+      const current = await selectDoneCounts(reader, week, clock.getTimeZone());
+      const previous = await selectDoneCounts(reader, previousWeek, clock.getTimeZone());
+      const areas = current.areas.map((area, index) => ({
         ...area,
-        doneCount: { current: area.doneCount, previous: previousAreas[index]?.doneCount ?? 0 },
+        doneCount: { current: area.doneCount, previous: previous.areas[index]?.doneCount ?? 0 },
       }));
       const reflection = await reader.getFirst('SELECT 1 FROM Note WHERE id = ?', [
         getReflectionNoteId(week),
@@ -70,7 +85,8 @@ export const loadWeeklyReview = defineQuery(
         week,
         areas,
         missionText: await selectMissionText(reader),
-        doneCount: await compareWeeks((range) => selectDoneCount(reader, range)),
+        doneCount: { current: current.doneCount, previous: previous.doneCount },
+        lateCount: current.lateCount,
         distanceMeters: await compareWeeks((range) => selectRunMeters(reader, range)),
         trainingMinutes: await compareWeeks(
           async (range) => (await selectTrainingTotals(reader, range.startDate, 'week')).minutes,
@@ -85,6 +101,7 @@ export const loadWeeklyReview = defineQuery(
           clock.getTimeZone(),
         ),
         unusedAreas: await selectUnusedAreas(reader),
+        racePlan: await selectRacePlanWeek(reader, week.startDate),
         hasReflection: reflection !== null,
       };
     });

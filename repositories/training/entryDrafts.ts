@@ -1,4 +1,3 @@
-import { defineQuery } from '@/repositories/defineQuery';
 import type { EntryDraft } from '@/shared/domain/training/exerciseEntry';
 
 import type { Reader, RepositoryContext } from '../database';
@@ -7,14 +6,10 @@ import { ENTRY_DRAFT_TABLE } from './tables';
 
 // A draft exists while an entry's form has unsaved input, so one outlives only a killed app.
 
+/** Returns the drafts, newest first. */
 export function selectEntryDrafts(reader: Reader): Promise<EntryDraft[]> {
   return selectRecords(reader, ENTRY_DRAFT_TABLE, 'ORDER BY rowid DESC');
 }
-
-/** Returns the drafts, newest first. */
-export const loadEntryDrafts = defineQuery(['drafts'], ({ database }): Promise<EntryDraft[]> =>
-  database.read(selectEntryDrafts),
-);
 
 export function saveEntryDraft({ database }: RepositoryContext, draft: EntryDraft): Promise<void> {
   return database.write(['drafts'], (transaction) =>

@@ -1,10 +1,14 @@
 import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { FileSharing, OutputFile } from '@/shared/types/files';
 import { createSerialQueue } from '@/shared/utils/serialQueue';
 
 import { deleteCacheDirectories, getCacheDirectory } from './cacheDirectories';
+
+/** Android passes a message through a 1 MB buffer, as UTF-16 and more than once. */
+const MAX_MESSAGE_LENGTH = 50_000;
 
 async function writeContent(file: File, output: OutputFile): Promise<void> {
   const handle = file.open(FileMode.WriteOnly);
@@ -30,11 +34,24 @@ async function writeAndShareFile(output: OutputFile): Promise<void> {
   }
 }
 
+async function shareText(text: string): Promise<void> {
+  if (text.length <= MAX_MESSAGE_LENGTH) {
+    await Share.share({ message: text });
+  } else {
+    await writeAndShareFile({
+      name: 'Daystride.txt',
+      mimeType: 'text/plain',
+      writeContent: (append) => append(text),
+    });
+  }
+}
+
 export function createDeviceFileSharing(): FileSharing {
   // Android rejects a share request while another one is open.
   const enqueue = createSerialQueue();
   return {
     shareFile: (output) => enqueue(() => writeAndShareFile(output)),
+    shareText: (text) => enqueue(() => shareText(text)),
     deleteCachedFiles: () => enqueue(() => Promise.resolve().then(deleteCacheDirectories)),
   };
 }

@@ -8,13 +8,31 @@ import { truncateText } from '@/shared/utils/text';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type TileProps = {
+type GlyphContent = { icon: IconName; name?: string } | { icon?: IconName | null; name: string };
+
+/** An icon, or without one the initial of `name`. */
+export function RecordGlyph({
+  icon,
+  name = '',
+  size,
+  colorValue,
+}: GlyphContent & { size: number; colorValue: string }) {
+  return icon ? (
+    <Icon name={icon} size={size} colorValue={colorValue} />
+  ) : (
+    <Text variant="bodyStrong" allowFontScaling={false} style={{ color: colorValue }}>
+      {truncateText(name, 1).toUpperCase()}
+    </Text>
+  );
+}
+
+type TileProps = GlyphContent & {
   /** A stored colour: the `light` value of a `PALETTE` entry. */
   color: string;
   size?: number;
-} & ({ icon: IconName } | { name: string });
+};
 
-/** A tinted square that shows an icon, or the initial of `name`. */
+/** A tinted square that shows a `RecordGlyph`. */
 export function Tile({ color, size = 36, ...content }: TileProps) {
   const { scheme } = useTheme();
   const colorValue = resolveColor(color, scheme);
@@ -23,13 +41,7 @@ export function Tile({ color, size = 36, ...content }: TileProps) {
       aria-hidden
       style={[styles.tile, { width: size, height: size, backgroundColor: getTint(colorValue) }]}
     >
-      {'icon' in content ? (
-        <Icon name={content.icon} size={size / 2} colorValue={colorValue} />
-      ) : (
-        <Text variant="bodyStrong" allowFontScaling={false} style={{ color: colorValue }}>
-          {truncateText(content.name, 1).toUpperCase()}
-        </Text>
-      )}
+      <RecordGlyph {...content} size={size / 2} colorValue={colorValue} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { TimeOfDay } from '@/shared/domain/timeOfDay';
 
 import type { ColorScheme } from './colors';
 
-interface LandscapeColors {
+export interface LandscapeColors {
   skyTop: string;
   skyBottom: string;
   sun: string;

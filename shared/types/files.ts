@@ -27,6 +27,8 @@ export interface OutputFile {
 export interface FileSharing {
   /** Writes `file` to the cache and opens the share sheet. Also resolves when the user cancels. */
   shareFile(file: OutputFile): Promise<void>;
+  /** Opens the share sheet with `text` as a message. Also resolves when the user cancels. */
+  shareText(text: string): Promise<void>;
   /** Deletes every cached copy of the user's data: shared files, captures and picked files. */
   deleteCachedFiles(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { LocalDate } from '@/shared/domain/localDate';
+import type { DateRange, LocalDate } from '@/shared/domain/localDate';
 import type { TimerOptions } from '@/shared/domain/meditation/meditationTimer';
 import type { Repeat } from '@/shared/domain/planner/repeat';
 import type { PlanRequest } from '@/shared/domain/racePlan/readiness';
@@ -23,6 +23,8 @@ export type TabRoutes = {
 };
 
 export interface NewTaskParams {
+  title?: string;
+  notes?: string;
   /** Null is Someday. Default: today. */
   dueDate?: LocalDate | null;
   lifeAreaId?: string;
@@ -59,7 +61,9 @@ interface FeatureRoutes {
 
   RunImport: undefined;
 
-  ExerciseEntryEditor: { entryId: string } | { categoryId?: string; date?: LocalDate };
+  ExerciseEntryEditor:
+    { entryId: string } | { categoryId?: string; date?: LocalDate; taskId?: string };
+  Exercise: { name: string };
   ExerciseCategories: undefined;
   /** Creates the category with this id if none exists, so the caller can select it afterwards. */
   ExerciseCategoryEditor: { categoryId: string };
@@ -78,6 +82,9 @@ interface FeatureRoutes {
   NoteEditor: { noteId: string; initialTitle?: string };
   Day: { date: LocalDate };
   WeeklyReview: undefined;
+  /** The review's second and third steps. */
+  UnfinishedTasks: { weekAhead: DateRange };
+  WeekAhead: { weekAhead: DateRange };
 
   Settings: undefined;
   ReminderSettings: undefined;

@@ -4,6 +4,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 
+import { runWrite } from '../runWrite';
 import { useExclusiveWrite } from './useExclusiveWrite';
 
 /** Resolves to `'stay'` to keep the form open, such as after a cancelled dialog. */
@@ -20,10 +21,11 @@ interface Editor<Output> {
 
 /**
  * The life cycle of a form screen. A failed write keeps the screen and its input, a double tap
- * writes once, and leaving with unsaved edits asks first.
+ * writes once, and leaving with unsaved edits asks first. `onDiscard` runs when the user confirms.
  */
 export function useEditor<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
+  { onDiscard }: { onDiscard?: () => Promise<void> } = {},
 ): Editor<Output> {
   const navigation = useNavigation();
   const runExclusiveWrite = useExclusiveWrite();
@@ -31,14 +33,18 @@ export function useEditor<Values extends FieldValues, Output>(
   const isClosing = useRef(false);
 
   async function confirmExit() {
-    return (
-      isClosing.current ||
-      confirmDestructiveAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      })
-    );
+    if (isClosing.current) {
+      return true;
+    }
+    const isConfirmed = await confirmDestructiveAction({
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed && onDiscard) {
+      await runWrite(onDiscard);
+    }
+    return isConfirmed;
   }
 
   usePreventRemove(isDirty, ({ data }) => {

@@ -22,7 +22,11 @@ export function LifeAreaSeriesRow({ series, color }: { series: LifeAreaSeries; c
       title={title}
       subtitle={`${nextText} · ${formatter.formatNumber(doneCount)} done`}
       leading={<Icon name="repeat" size={ICON_SIZE} colorValue={resolveColor(color, scheme)} />}
-      onPress={() => navigation.navigate('TaskEditor', taskId ? { taskId } : { seriesId: id })}
+      onPress={() =>
+        taskId
+          ? navigation.navigate('TaskEditor', { taskId })
+          : navigation.navigate('Series', { seriesId: id })
+      }
     />
   );
 }

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/shared/components/Text';
-import { Tile } from '@/shared/components/Tile';
 import { SPACING } from '@/shared/constants/layout';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { formatWeekProgress } from '../formatWeekProgress';
-import { WeekProgressBar } from './WeekProgressBar';
+import { AreaRing } from './AreaRing';
 
 /** The top of a life area's screen. */
 export function LifeAreaSummary({ area }: { area: LifeAreaProgress }) {
@@ -15,7 +14,7 @@ export function LifeAreaSummary({ area }: { area: LifeAreaProgress }) {
   return (
     <View style={styles.summary}>
       <View style={styles.identity}>
-        <Tile name={area.name} color={area.color} size={48} />
+        <AreaRing area={area} size={64} />
         <View style={styles.text}>
           <Text role="heading" variant="title">
             {area.name}
@@ -25,7 +24,6 @@ export function LifeAreaSummary({ area }: { area: LifeAreaProgress }) {
           </Text>
         </View>
       </View>
-      {area.totalCount > 0 && <WeekProgressBar area={area} />}
       {area.description !== null && <Text>{area.description}</Text>}
     </View>
   );

@@ -3,16 +3,15 @@ import { View } from 'react-native';
 import type { AccessibilityAction } from '@/shared/components/accessibilityActions';
 import { getSortableButtonProps } from '@/shared/components/SortableList';
 import { Text } from '@/shared/components/Text';
-import { Tile } from '@/shared/components/Tile';
 import { Touchable } from '@/shared/components/Touchable';
-import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { SPACING } from '@/shared/constants/layout';
 import type { LifeAreaProgress } from '@/shared/domain/direction/lifeArea';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
-import { formatWeekProgress } from '../formatWeekProgress';
-import { WeekProgressBar } from './WeekProgressBar';
+import { formatDoneCount, formatWeekProgress } from '../formatWeekProgress';
+import { AreaRing } from './AreaRing';
 
 interface RoadmapRowProps {
   area: LifeAreaProgress;
@@ -31,24 +30,29 @@ export function RoadmapRow({ area, moveActions }: RoadmapRowProps) {
       onPress={() => navigation.navigate('LifeArea', { lifeAreaId: area.id })}
       style={styles.row}
     >
-      <Tile name={area.name} color={area.color} size={TARGET_SIZE} />
+      <AreaRing area={area} size={52} />
       <View style={styles.content}>
-        <View style={styles.firstLine}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {area.name}
-          </Text>
-          <Text variant="caption" color="textSecondary" isTabular>
-            {progressText}
-          </Text>
-        </View>
+        <Text variant="subheading" numberOfLines={2}>
+          {area.name}
+        </Text>
         {area.description !== null && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {area.description}
           </Text>
         )}
-        <View aria-hidden style={styles.bar}>
-          <WeekProgressBar area={area} height={4} />
-        </View>
+      </View>
+      <View style={styles.progress}>
+        <Text
+          variant={area.totalCount > 0 ? 'bodyStrong' : 'caption'}
+          color={area.totalCount > 0 ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
+          isTabular
+        >
+          {formatDoneCount(area, formatter)}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          this week
+        </Text>
       </View>
     </Touchable>
   );
@@ -64,13 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   content: { flex: 1 },
-  // The progress text wraps below a long name, or when the text size is large.
-  firstLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  bar: { marginTop: SPACING.sm },
+  progress: { alignItems: 'flex-end' },
 }));

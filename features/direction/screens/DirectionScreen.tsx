@@ -5,7 +5,7 @@ import { useLiveQuery, useServices } from '@/features/core';
 import { loadDirection } from '@/repositories/direction/roadmap';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { IconButton } from '@/shared/components/IconButton';
+import { useToastClearance } from '@/shared/components/overlays/toastStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { TabHeader } from '@/shared/components/TabHeader';
@@ -14,6 +14,7 @@ import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
+import { LastReviewLine } from '../components/LastReviewLine';
 import { MissionCard } from '../components/MissionCard';
 import { Roadmap } from '../components/Roadmap';
 
@@ -24,6 +25,7 @@ export function DirectionScreen() {
   const query = useLiveQuery(loadDirection, today);
   const direction = query.data;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const toastClearance = useToastClearance();
   const openNewArea = () => navigation.navigate('LifeAreaEditor', { lifeAreaId: generateId() });
 
   return (
@@ -37,18 +39,26 @@ export function DirectionScreen() {
           onPress={() => navigation.navigate('WeeklyReview')}
         />
       </TabHeader>
-      <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={[styles.content, toastClearance]}
+      >
         {direction === undefined ? (
           <QueryFallback query={query} />
         ) : (
           <>
             <MissionCard text={direction.missionText} />
+            {direction.lastReviewTime !== null && (
+              <LastReviewLine finishedAt={direction.lastReviewTime} />
+            )}
             <View>
               <SectionHeader title="Roadmap">
-                <IconButton
+                <Button
+                  label="Add area"
                   icon="plus"
                   accessibilityLabel="Add life area"
-                  variant="primary"
+                  variant="plain"
+                  style={styles.addButton}
                   onPress={openNewArea}
                 />
               </SectionHeader>
@@ -78,5 +88,6 @@ export function DirectionScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+  addButton: { paddingHorizontal: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { useEditor, useQueryOnce, useServices } from '@/features/core';
 import { deleteLifeArea, loadLifeAreas, saveLifeArea } from '@/repositories/direction/lifeAreas';
@@ -8,6 +8,7 @@ import { ColorPicker } from '@/shared/components/ColorPicker';
 import { FormFallback } from '@/shared/components/FormFallback';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconPicker } from '@/shared/components/IconPicker';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { getNextColor } from '@/shared/constants/colors';
 import { createLifeAreaFormSchema, type LifeArea } from '@/shared/domain/direction/lifeArea';
@@ -23,8 +24,10 @@ function LifeAreaForm({ lifeAreaId, areas }: { lifeAreaId: string; areas: LifeAr
       name: area?.name ?? '',
       description: area?.description ?? '',
       color: area?.color ?? getNextColor(otherAreas.map(({ color }) => color)),
+      icon: area?.icon ?? null,
     },
   });
+  const selectedColor = useWatch({ control: form.control, name: 'color' });
   const editor = useEditor(form);
 
   async function confirmDelete(name: string) {
@@ -64,6 +67,13 @@ function LifeAreaForm({ lifeAreaId, areas }: { lifeAreaId: string; areas: LifeAr
         control={form.control}
         name="color"
         render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={form.control}
+        name="icon"
+        render={({ field }) => (
+          <IconPicker value={field.value ?? null} color={selectedColor} onChange={field.onChange} />
+        )}
       />
       {area && (
         <Button

@@ -2,16 +2,27 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAutosave, useFlushBeforeExit, useQueryOnce, useServices } from '@/features/core';
-import { loadMissionText, saveMission } from '@/repositories/direction/mission';
+import {
+  runWrite,
+  useAutosave,
+  useFlushBeforeExit,
+  useQueryOnce,
+  useServices,
+} from '@/features/core';
+import {
+  discardMissionDraft,
+  loadMissionEditorText,
+  saveMission,
+  saveMissionDraft,
+} from '@/repositories/direction/mission';
 import { AutosaveContent } from '@/shared/components/AutosaveContent';
 import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/FieldError';
+import { LongTextInput } from '@/shared/components/LongTextInput';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
-import { TextInput } from '@/shared/components/TextInput';
 import { SPACING } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
 import { MAX_MISSION_LENGTH } from '@/shared/domain/direction/mission';
@@ -28,7 +39,7 @@ function MissionEditor({ initialText }: { initialText: string }) {
   const autosave = useAutosave();
   const [characterCount, setCharacterCount] = useState(() => countCharacters(initialText));
 
-  // Text over the limit stays in the field, unsaved, so that the user chooses what to remove.
+  // Text over the limit is kept as a draft, so that the user chooses what to remove.
   const isTooLong = characterCount > MAX_MISSION_LENGTH;
   const lengthMessage = `Remove ${formatCount(characterCount - MAX_MISSION_LENGTH, 'character')} to save your changes.`;
 
@@ -39,7 +50,13 @@ function MissionEditor({ initialText }: { initialText: string }) {
       message: lengthMessage,
       confirmLabel: 'Leave without saving',
       cancelLabel: 'Keep editing',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    }).then(async (isConfirmed) => {
+      if (isConfirmed) {
+        autosave.cancel();
+        await runWrite(() => discardMissionDraft(services));
+        navigation.dispatch(data.action);
+      }
+    });
   });
 
   function updateText(text: string) {
@@ -47,6 +64,12 @@ function MissionEditor({ initialText }: { initialText: string }) {
     setCharacterCount(nextCount);
     if (nextCount <= MAX_MISSION_LENGTH) {
       autosave.scheduleSave(() => saveMission(services, text));
+    } else {
+      // The pending save can hold the last text that fitted, which the draft must not replace.
+      if (!isTooLong) {
+        void autosave.flush();
+      }
+      autosave.scheduleSave(() => saveMissionDraft(services, text));
     }
   }
 
@@ -58,11 +81,10 @@ function MissionEditor({ initialText }: { initialText: string }) {
       }
     >
       <AutosaveContent autosave={autosave}>
-        <TextInput
+        <LongTextInput
           accessibilityLabel="Mission"
           placeholder="What matters most to you? Who do you want to be, and for whom?"
           variant="heading"
-          multiline
           autoFocus={initialText === ''}
           defaultValue={initialText}
           onChangeText={updateText}
@@ -88,7 +110,7 @@ function MissionEditor({ initialText }: { initialText: string }) {
 }
 
 export function MissionEditorScreen() {
-  const mission = useQueryOnce(loadMissionText);
+  const mission = useQueryOnce(loadMissionEditorText);
   return mission.data === undefined ? (
     <StackScreen title={SCREEN_TITLE}>
       <QueryFallback query={mission} />

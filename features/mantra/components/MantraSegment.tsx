@@ -4,12 +4,17 @@ import { combineQueries, useLiveQuery } from '@/features/core';
 import { loadLongestStreak } from '@/repositories/mantra/mantra';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Figure } from '@/shared/components/Figure';
+import { Icon } from '@/shared/components/Icon';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SkyCard } from '@/shared/components/SkyCard';
 import { Text } from '@/shared/components/Text';
+import { LANDSCAPE_COLORS } from '@/shared/constants/landscapeColors';
 import { SPACING } from '@/shared/constants/layout';
+import type { TextVariant } from '@/shared/constants/typography';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { useTheme } from '@/shared/hooks/useTheme';
 
 import { useMantraStatus } from '../hooks/useMantraStatus';
 import { MarkReadButton } from './MarkReadButton';
@@ -17,7 +22,15 @@ import { PulseOnIncrease } from './PulseOnIncrease';
 import { ReadCalendar } from './ReadCalendar';
 
 /** A longer mantra is set in smaller type. */
-const MAX_TITLE_LENGTH = 80;
+const MAX_DISPLAY_LENGTH = 40;
+const MAX_TITLE_LENGTH = 100;
+
+function getTextVariant({ length }: string): TextVariant {
+  if (length <= MAX_DISPLAY_LENGTH) {
+    return 'display';
+  }
+  return length <= MAX_TITLE_LENGTH ? 'title' : 'subheading';
+}
 
 function StreakFigure({ label, dayCount }: { label: string; dayCount: number }) {
   const { formatter } = useLocalContext();
@@ -36,6 +49,7 @@ function StreakFigure({ label, dayCount }: { label: string; dayCount: number }) 
 
 export function MantraSegment() {
   const navigation = useStackNavigation();
+  const { scheme } = useTheme();
   const statusQuery = useMantraStatus();
   const longestQuery = useLiveQuery(loadLongestStreak);
   const status = statusQuery.data;
@@ -61,17 +75,20 @@ export function MantraSegment() {
   }
   return (
     <ScrollContent>
-      <View style={styles.mantra}>
-        <Text
-          variant={status.text.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
-          weight="medium"
-          isCentered
-          style={styles.text}
-        >
-          {status.text}
-        </Text>
-        <MarkReadButton status={status} />
-      </View>
+      <SkyCard colors={LANDSCAPE_COLORS[scheme].evening} isNight={false}>
+        <View style={styles.mantra}>
+          <Icon name="feather" size={22} />
+          <Text
+            variant={getTextVariant(status.text)}
+            weight="medium"
+            isCentered
+            style={styles.text}
+          >
+            {status.text}
+          </Text>
+          <MarkReadButton status={status} />
+        </View>
+      </SkyCard>
       <View style={styles.streaks}>
         <StreakFigure label="Current streak" dayCount={status.currentStreak} />
         <StreakFigure label="Longest streak" dayCount={longestQuery.data} />
@@ -83,8 +100,9 @@ export function MantraSegment() {
 
 const styles = StyleSheet.create({
   empty: { justifyContent: 'center' },
-  mantra: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.md },
-  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
+  mantra: { alignItems: 'center', gap: SPACING.md },
+  // The margin keeps the text above the sun.
+  text: { alignSelf: 'stretch', marginBottom: SPACING.xxl },
   streaks: { flexDirection: 'row', gap: SPACING.md },
   streak: { flex: 1 },
 });

@@ -2,11 +2,13 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useEditor, useQueryOnce, useServices } from '@/features/core';
-import { loadMantraText, saveMantra } from '@/repositories/mantra/mantra';
+import { runWrite, useEditor, useQueryOnce, useServices } from '@/features/core';
+import { deleteMantra, loadMantraText, saveMantra } from '@/repositories/mantra/mantra';
+import { Button } from '@/shared/components/Button';
 import { FormFallback } from '@/shared/components/FormFallback';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { showToast } from '@/shared/components/overlays/toastStore';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
 import { FONTS } from '@/shared/constants/typography';
@@ -21,6 +23,15 @@ function MantraForm({ storedText }: { storedText: string | null }) {
   });
   const editor = useEditor(form);
   const characterCount = countCharacters(useWatch({ control: form.control, name: 'text' }).trim());
+
+  async function removeMantra(text: string) {
+    await deleteMantra(services);
+    showToast('Mantra removed', {
+      label: 'Undo',
+      onPress: () => void runWrite(() => saveMantra(services, text)),
+    });
+  }
+
   return (
     <FormScreen
       title={storedText === null ? 'New mantra' : 'Edit mantra'}
@@ -50,6 +61,14 @@ function MantraForm({ storedText }: { storedText: string | null }) {
           </Text>
         </View>
       </View>
+      {storedText !== null && (
+        <Button
+          label="Remove mantra"
+          icon="trash-2"
+          variant="danger"
+          onPress={() => editor.writeAndClose(() => removeMantra(storedText))}
+        />
+      )}
     </FormScreen>
   );
 }

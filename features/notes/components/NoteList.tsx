@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
@@ -54,8 +54,13 @@ function SearchResults({ query }: { query: string }) {
 }
 
 /** The search field above the notes that match it. */
-export function NoteList() {
-  const [query, setQuery] = useState('');
+export function NoteList({
+  query,
+  onSearch,
+}: {
+  query: string;
+  onSearch: (query: string) => void;
+}) {
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   return (
     <>
@@ -63,7 +68,7 @@ export function NoteList() {
         label="Search notes"
         style={styles.searchField}
         value={query}
-        onChange={setQuery}
+        onChange={onSearch}
       />
       <SearchResults query={debouncedQuery} />
     </>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from '@/shared/components/HighlightedText';
+import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { SPACING } from '@/shared/constants/layout';
@@ -10,6 +11,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { formatEditTime } from '../formatEditTime';
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface NoteRowProps {
@@ -26,7 +28,9 @@ export function NoteRow({ note, terms, onDelete }: NoteRowProps) {
   const editTime = formatEditTime(toLocalDateTime(note.updatedAt, timeZone), today, formatter);
   return (
     <Touchable
-      accessibilityLabel={[headline, detail, editTime].filter(Boolean).join(', ')}
+      accessibilityLabel={[headline, detail, editTime, note.isPinned && 'pinned']
+        .filter(Boolean)
+        .join(', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onDelete}
       onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
@@ -36,6 +40,7 @@ export function NoteRow({ note, terms, onDelete }: NoteRowProps) {
         <Text variant="bodyStrong" numberOfLines={1} style={styles.headline}>
           <HighlightedText text={headline} terms={terms} />
         </Text>
+        {note.isPinned && <Icon name="bookmark" size={14} color="accentText" />}
         <Text variant="caption" color="textSecondary">
           {editTime}
         </Text>
@@ -51,6 +56,6 @@ export function NoteRow({ note, terms, onDelete }: NoteRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 70, justifyContent: 'center', paddingVertical: SPACING.md },
-  firstLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  firstLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   headline: { flex: 1 },
 });

@@ -1,43 +1,32 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import {
-  useAutosave,
-  useExclusiveWrite,
-  useFlushBeforeExit,
-  useQueryOnce,
-  useServices,
-} from '@/features/core';
-import { loadNoteDraft, saveNote } from '@/repositories/notes/notes';
+import { useQueryOnce } from '@/features/core';
+import { loadNoteDraft } from '@/repositories/notes/notes';
 import { AutosaveContent } from '@/shared/components/AutosaveContent';
 import { IconButton } from '@/shared/components/IconButton';
+import { LongTextInput } from '@/shared/components/LongTextInput';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
-import { TextInput, type TextInputHandle } from '@/shared/components/TextInput';
+import type { TextInputHandle } from '@/shared/components/TextInput';
 import { TARGET_SIZE } from '@/shared/constants/layout';
-import type { NoteContent, NoteDraft } from '@/shared/domain/notes/note';
+import type { NoteDraft } from '@/shared/domain/notes/note';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import type { ScreenProps } from '@/shared/types/navigation';
 
-import { deleteNoteWithUndo } from '../deleteNoteWithUndo';
+import { NoteMenu } from '../components/NoteMenu';
+import { useNoteDraft } from '../hooks/useNoteDraft';
 
 const SCREEN_TITLE = 'Note';
 
 function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
-  const services = useServices();
-  const navigation = useStackNavigation();
   const { formatter } = useLocalContext();
-  const runExclusiveWrite = useExclusiveWrite();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const autosave = useAutosave();
-  const [isEdited, setIsEdited] = useState(false);
-  useFlushBeforeExit(autosave);
-  // The inputs are uncontrolled, so a keystroke renders nothing however long the note is.
-  const draft = useRef(initialDraft);
+  const { autosave, hasText, updateDraft, getContent } = useNoteDraft(initialDraft);
+  const cursorOffset = useRef(0);
   const bodyInput = useRef<TextInputHandle>(null);
 
   const isNew = initialDraft.updatedAt === null;
@@ -45,23 +34,6 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
     initialDraft.createdAt,
     initialDraft.utcOffsetMinutes,
   );
-
-  function updateDraft(changes: Partial<NoteContent>) {
-    const nextDraft = { ...draft.current, ...changes };
-    draft.current = nextDraft;
-    autosave.scheduleSave(() => saveNote(services, nextDraft.id, nextDraft));
-    setIsEdited(true);
-  }
-
-  async function deleteAndClose() {
-    // Saving first lets Undo restore the last keystrokes, and leaves no pending save.
-    if (await autosave.flush()) {
-      await deleteNoteWithUndo(services, initialDraft.id);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    }
-  }
 
   return (
     <StackScreen
@@ -76,11 +48,12 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
               onPress={() => Keyboard.dismiss()}
             />
           )}
-          {(isEdited || !isNew) && (
-            <IconButton
-              icon="trash-2"
-              accessibilityLabel="Delete note"
-              onPress={() => void runExclusiveWrite(deleteAndClose)}
+          {hasText && (
+            <NoteMenu
+              note={initialDraft}
+              getContent={getContent}
+              getCursorOffset={() => cursorOffset.current}
+              flush={autosave.flush}
             />
           )}
         </>
@@ -90,11 +63,10 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
         <Text variant="overline" color="accentText">
           {`${formatter.formatDate(date, 'long')} · ${formatter.formatTime(minuteOfDay)}`}
         </Text>
-        <TextInput
+        <LongTextInput
           accessibilityLabel="Title"
           placeholder="Title"
           variant="title"
-          multiline
           submitBehavior="submit"
           enterKeyHint="next"
           defaultValue={initialDraft.title}
@@ -102,14 +74,16 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }) {
           onSubmitEditing={() => bodyInput.current?.focus()}
           style={styles.title}
         />
-        <TextInput
+        <LongTextInput
           ref={bodyInput}
           accessibilityLabel="Note"
           placeholder="What’s on your mind?"
-          multiline
           autoFocus={isNew}
           defaultValue={initialDraft.body}
           onChangeText={(body) => updateDraft({ body })}
+          onSelectionChange={({ nativeEvent }) => {
+            cursorOffset.current = nativeEvent.selection.start;
+          }}
           style={styles.body}
         />
       </AutosaveContent>

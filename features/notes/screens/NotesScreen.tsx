@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery, useServices } from '@/features/core';
@@ -15,7 +16,14 @@ export function NotesScreen() {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const hasNotes = useLiveQuery(loadHasNotes);
-  const openNewNote = () => navigation.navigate('NoteEditor', { noteId: generateId() });
+  const [query, setQuery] = useState('');
+
+  function openNewNote() {
+    // The search would hide the new note on return.
+    setQuery('');
+    navigation.navigate('NoteEditor', { noteId: generateId() });
+  }
+
   return (
     <View style={styles.screen}>
       <TabHeader overline="Ideas and reflections" title="Notes">
@@ -27,7 +35,7 @@ export function NotesScreen() {
         />
       </TabHeader>
       {hasNotes.data === undefined && <QueryFallback query={hasNotes} />}
-      {hasNotes.data === true && <NoteList />}
+      {hasNotes.data === true && <NoteList query={query} onSearch={setQuery} />}
       {hasNotes.data === false && (
         <ScrollContent style={styles.empty}>
           <EmptyState

@@ -21,7 +21,7 @@ export function StartActivityButton({
     if (activity.kind === 'run') {
       navigation.navigate('RunSetup', { goal: getActivityGoal(activity), taskId });
     } else if (activity.kind === 'training') {
-      navigation.navigate('ExerciseEntryEditor', { categoryId: activity.categoryId });
+      navigation.navigate('ExerciseEntryEditor', { categoryId: activity.categoryId, taskId });
     } else {
       startMeditation({ minutes: activity.minutes, taskId });
     }

@@ -8,14 +8,14 @@ import type { NewTaskParams, ScreenProps } from '@/shared/types/navigation';
 
 import { TaskForm } from '../components/editor/TaskForm';
 
-function NewTaskEditor({ dueDate, lifeAreaId, repeat }: NewTaskParams) {
+function NewTaskEditor({ title = '', notes = '', dueDate, lifeAreaId, repeat }: NewTaskParams) {
   const { today } = useLocalContext();
   return (
     <TaskForm
       subject={null}
       initialValues={{
-        title: '',
-        notes: '',
+        title,
+        notes,
         checklist: [],
         priority: 'none',
         activity: null,

@@ -1,5 +1,5 @@
 import { MeditationSessionRow } from '@/features/meditation';
-import { PagedTasks, TaskRow } from '@/features/planner';
+import { MovedTasks, PagedTasks, TaskRow } from '@/features/planner';
 import { RunRow } from '@/features/runs';
 import { ExerciseEntryRow } from '@/features/training';
 import type { DayRecords } from '@/repositories/review/day';
@@ -18,9 +18,28 @@ import { RowSection } from './RowSection';
 export function DaySections({ day }: { day: DayRecords }) {
   const navigation = useStackNavigation();
   const { today, formatter } = useLocalContext();
-  const { date, focus, tasks, runs, exerciseEntries, meditationSessions, notes } = day;
+  const {
+    date,
+    focus,
+    tasks,
+    movedTasks,
+    lateTasks,
+    runs,
+    exerciseEntries,
+    meditationSessions,
+    notes,
+  } = day;
   const mantraReads = day.isMantraRead ? [{ id: date }] : [];
-  const sections = [tasks, runs, exerciseEntries, meditationSessions, mantraReads, notes];
+  const sections = [
+    tasks,
+    movedTasks,
+    lateTasks,
+    runs,
+    exerciseEntries,
+    meditationSessions,
+    mantraReads,
+    notes,
+  ];
 
   if (focus === null && sections.every((items) => items.length === 0)) {
     return (
@@ -54,6 +73,17 @@ export function DaySections({ day }: { day: DayRecords }) {
             summary={date > today ? undefined : `${doneCount} of ${tasks.length} done`}
             items={visibleTasks}
             renderItem={(task) => <TaskRow task={task} />}
+          />
+        )}
+      />
+      <MovedTasks tasks={movedTasks} />
+      <PagedTasks
+        tasks={lateTasks}
+        renderTasks={(visibleTasks) => (
+          <RowSection
+            title="Also finished"
+            items={visibleTasks}
+            renderItem={(task) => <TaskRow task={task} showsDate />}
           />
         )}
       />

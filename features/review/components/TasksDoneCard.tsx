@@ -42,7 +42,13 @@ export function TasksDoneCard({ review }: { review: WeeklyReview }) {
           unit={current === 1 ? 'task done' : 'tasks done'}
         />
         <Text variant="caption" color="textSecondary">
-          {`Week before: ${formatNumber(previous)}`}
+          {[
+            review.lateCount > 0 &&
+              `${formatNumber(review.lateCount)} from earlier weeks or Someday`,
+            `Week before: ${formatNumber(previous)}`,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
       {rows.map(({ id, name, color, doneCount }) => (

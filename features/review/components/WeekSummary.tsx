@@ -2,39 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { MissionCard } from '@/features/direction';
 import type { Comparison, WeeklyReview } from '@/repositories/review/weeklyReview';
-import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { ListRow } from '@/shared/components/ListRow';
-import { Tile } from '@/shared/components/Tile';
 import { SPACING } from '@/shared/constants/layout';
-import type { LifeArea } from '@/shared/domain/direction/lifeArea';
-import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { ActivityCards } from './ActivityCards';
+import { AddTaskRow } from './AddTaskRow';
+import { PlannedDistanceCard } from './PlannedDistanceCard';
 import { RowSection } from './RowSection';
 import { TasksDoneCard } from './TasksDoneCard';
 
 function hasValue({ current, previous }: Comparison): boolean {
   return current > 0 || previous > 0;
-}
-
-function AddTaskRow({ area: { id, name, color } }: { area: LifeArea }) {
-  const navigation = useStackNavigation();
-  return (
-    <ListRow
-      title={name}
-      leading={<Tile name={name} color={color} />}
-      trailing={
-        <Button
-          label="Add task"
-          accessibilityLabel={`Add task to ${name}`}
-          icon="plus"
-          variant="tonal"
-          onPress={() => navigation.navigate('TaskEditor', { lifeAreaId: id })}
-        />
-      }
-    />
-  );
 }
 
 export function WeekSummary({ review }: { review: WeeklyReview }) {
@@ -60,6 +38,7 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
           message="Tasks you finish, runs, training, calm and mantra days gather here."
         />
       )}
+      <PlannedDistanceCard review={review} />
       <RowSection
         title="Resting for now"
         message="Quiet for two weeks. Add a small step when you’re ready."

@@ -15,12 +15,14 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { WeekSummary } from '../components/WeekSummary';
+import { getWeekAhead } from '../weekAhead';
 
 export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) {
   const { today, formatter } = useLocalContext();
   const [date, setDate] = useState(today);
   const review = useLiveQuery(loadWeeklyReview, date, today);
   const week = getPeriodRange(date, 'week');
+  const weekAhead = getWeekAhead(week, today);
   const hasEnded = week.endDate < today;
   const rangeText = formatter.formatDateRange(week);
 
@@ -35,14 +37,11 @@ export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) 
     <StackScreen
       title="Weekly review"
       footer={
-        review.data && (
-          <Button
-            label={review.data.hasReflection ? 'Open your reflection' : 'Write a reflection'}
-            icon="edit-3"
-            size="large"
-            onPress={openReflection}
-          />
-        )
+        <Button
+          label={weekAhead.startDate > today ? 'Plan next week' : 'Plan this week'}
+          size="large"
+          onPress={() => navigation.navigate('UnfinishedTasks', { weekAhead })}
+        />
       }
     >
       <View style={styles.stepper}>
@@ -54,7 +53,19 @@ export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) 
         />
       </View>
       <ScrollContent>
-        {review.data ? <WeekSummary review={review.data} /> : <QueryFallback query={review} />}
+        {review.data ? (
+          <>
+            <WeekSummary review={review.data} />
+            <Button
+              label={review.data.hasReflection ? 'Open your reflection' : 'Write a reflection'}
+              icon="edit-3"
+              variant="tonal"
+              onPress={openReflection}
+            />
+          </>
+        ) : (
+          <QueryFallback query={review} />
+        )}
       </ScrollContent>
     </StackScreen>
   );

@@ -23,7 +23,7 @@ export function CategoryRow({ category, onEdit, onDelete }: CategoryRowProps) {
         <ListRow
           title={name}
           subtitle={formatter.formatCount(entryCount, 'entry', 'entries')}
-          leading={<Tile name={name} color={color} />}
+          leading={<Tile icon={category.icon} name={name} color={color} />}
           trailing={<Icon name="edit-2" />}
           onPress={onEdit}
         />

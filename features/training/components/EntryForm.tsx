@@ -1,101 +1,100 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { showDeletionToast, showLinkedTaskToast, useEditor, useServices } from '@/features/core';
 import { deleteExerciseEntry, saveExerciseEntry } from '@/repositories/training/entries';
 import { Button } from '@/shared/components/Button';
-import { PastDateTimeField } from '@/shared/components/calendar/PastDateTimeField';
-import { Field } from '@/shared/components/Field';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
-import { MinutesField } from '@/shared/components/MinutesField';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { getInitialDateTime } from '@/shared/domain/recordTime';
+import type { Exercise } from '@/shared/domain/training/exercise';
 import type { ExerciseCategory } from '@/shared/domain/training/exerciseCategory';
 import {
   createEntryFormSchema,
   getEntryTime,
+  type EntryDraft,
+  type EntryFields,
   type ExerciseEntry,
   type ExerciseEntryInput,
 } from '@/shared/domain/training/exerciseEntry';
+import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
+import { toExerciseFields } from '../exerciseText';
 import { useCategoryCreation } from '../hooks/useCategoryCreation';
-import { CategoryPicker } from './CategoryPicker';
-
-const PRESET_MINUTES = [15, 20, 30, 45, 60];
+import { useEntryDraft } from '../hooks/useEntryDraft';
+import { EntryDetails } from './EntryDetails';
+import { ExerciseList } from './exercises/ExerciseList';
+import { RepeatSessionRow } from './exercises/RepeatSessionRow';
+import { SessionRows } from './exercises/SessionRows';
 
 interface EntryFormProps {
   /** Null for a new entry. */
   entry: ExerciseEntry | null;
+  exercises: readonly Exercise[];
+  /** Input that was left unsaved when the app was killed. */
+  draft: EntryDraft | null;
+  defaults: { categoryId: string | null; date?: LocalDate; taskId?: string };
   categories: readonly ExerciseCategory[];
-  defaultCategoryId: string | null;
-  defaultDate?: LocalDate;
+  latestExercises: readonly Exercise[];
 }
 
-export function EntryForm({ entry, categories, defaultCategoryId, defaultDate }: EntryFormProps) {
+export function EntryForm(props: EntryFormProps) {
+  const { entry, exercises, draft, defaults, categories, latestExercises } = props;
   const services = useServices();
-  const { clock, adapters } = services;
-  const [entryId] = useState(() => entry?.id ?? services.generateId());
+  const { formatter } = useLocalContext();
+  const [entryId] = useState(() => entry?.id ?? draft?.id ?? services.generateId());
+  const taskId = draft?.taskId ?? defaults.taskId ?? null;
   const [defaultValues] = useState(() => ({
-    categoryId: entry?.categoryId ?? defaultCategoryId ?? '',
-    dateTime: getInitialDateTime(clock, getEntryTime(entry), defaultDate),
+    categoryId: entry?.categoryId ?? defaults.categoryId ?? '',
+    dateTime: getInitialDateTime(services.clock, getEntryTime(entry), defaults.date),
     minutes: String(entry?.minutes ?? ''),
-    count: String(entry?.count ?? ''),
+    count: exercises.length > 0 ? '' : String(entry?.count ?? ''),
     note: entry?.note ?? '',
-    exercises: [],
+    exercises: exercises.map((exercise) => toExerciseFields(exercise, formatter)),
   }));
-  const form = useForm({
-    resolver: valibotResolver(createEntryFormSchema(clock, entry)),
+  const form = useForm<EntryFields, unknown, ExerciseEntryInput>({
+    resolver: valibotResolver(createEntryFormSchema(services.clock, entry)),
     defaultValues,
+    values: draft?.fields,
+    resetOptions: { keepDefaultValues: true },
   });
   const { control } = form;
-  const editor = useEditor(form);
+  const { cancelPendingSave, discardDraft } = useEntryDraft(form, { id: entryId, taskId });
+  const editor = useEditor(form, { onDiscard: discardDraft });
   const category = useController({ control, name: 'categoryId' });
-  const dateTime = useController({ control, name: 'dateTime' });
-  const createCategory = useCategoryCreation(categories, category.field.onChange);
+  const onCreateCategory = useCategoryCreation(categories, category.field.onChange);
+  const hasExercises = useWatch({ control, name: 'exercises' }).length > 0;
+  const sharedProps = { control, categories, onCreateCategory };
 
   async function saveEntry(input: ExerciseEntryInput) {
-    showLinkedTaskToast(services, [await saveExerciseEntry(services, entryId, input)]);
+    cancelPendingSave();
+    showLinkedTaskToast(services, [await saveExerciseEntry(services, entryId, input, taskId)]);
   }
 
-  async function deleteEntry(storedEntry: ExerciseEntry) {
-    showDeletionToast(services, await deleteExerciseEntry(services, storedEntry.id), (count) =>
+  async function deleteEntry() {
+    await discardDraft();
+    showDeletionToast(services, await deleteExerciseEntry(services, entryId), (count) =>
       count === 1 ? 'Entry deleted' : `${count} entries deleted`,
     );
   }
 
   return (
     <FormScreen title={entry ? 'Edit entry' : 'New entry'} onSave={() => editor.save(saveEntry)}>
-      <Field label="Category" errorMessage={category.fieldState.error?.message}>
-        <CategoryPicker
-          categories={categories}
-          value={category.field.value}
-          onChange={category.field.onChange}
-          onCreate={createCategory}
-        />
-      </Field>
-      <MinutesField control={control} name="minutes" presetMinutes={PRESET_MINUTES} />
-      <PastDateTimeField
-        value={dateTime.field.value}
-        onChange={dateTime.field.onChange}
-        errorMessage={dateTime.fieldState.error?.message}
-        TimePicker={adapters.TimePicker}
-      />
-      <FormTextField
-        control={control}
-        name="count"
-        label="Reps or count"
-        placeholder="Optional"
-        inputMode="numeric"
-      />
+      {hasExercises ? (
+        <SessionRows {...sharedProps} />
+      ) : (
+        <EntryDetails {...sharedProps}>{!entry && <RepeatSessionRow form={form} />}</EntryDetails>
+      )}
+      <ExerciseList control={control} entryId={entryId} latestExercises={latestExercises} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {entry && (
         <Button
           label="Delete entry"
           icon="trash-2"
           variant="danger"
-          onPress={() => editor.writeAndClose(() => deleteEntry(entry))}
+          onPress={() => editor.writeAndClose(deleteEntry)}
         />
       )}
     </FormScreen>

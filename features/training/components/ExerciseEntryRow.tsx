@@ -12,9 +12,13 @@ export function ExerciseEntryRow({ entry }: { entry: ExerciseEntryItem }) {
   return (
     <DurationRow
       title={categoryName}
-      leading={<Tile name={categoryName} color={categoryColor} />}
+      leading={<Tile icon={entry.categoryIcon} name={categoryName} color={categoryColor} />}
       startTime={{ instant: at, utcOffsetMinutes }}
-      details={[count === null ? null : formatter.formatCount(count, 'rep'), note]}
+      details={[
+        entry.exerciseNames,
+        count === null ? null : formatter.formatCount(count, 'rep'),
+        note,
+      ]}
       minutes={minutes}
       onPress={() => navigation.navigate('ExerciseEntryEditor', { entryId: id })}
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
 import { loadExerciseEntries } from '@/repositories/training/entries';
+import { loadTrainingOverview } from '@/repositories/training/overview';
 import { loadTrainingTotals } from '@/repositories/training/totals';
 import { Divider } from '@/shared/components/Divider';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -11,12 +12,14 @@ import { RecyclerList } from '@/shared/components/RecyclerList';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { addPeriods, type LocalDate } from '@/shared/domain/localDate';
+import { addPeriods, getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
+import { DraftBanners } from './DraftBanners';
 import { ExerciseEntryRow } from './ExerciseEntryRow';
+import { ExerciseLinks } from './exercises/ExerciseLinks';
 import { TrainingTotalsCard, type PeriodSelection } from './TrainingTotalsCard';
 
 function DateHeader({ date }: { date: LocalDate }) {
@@ -34,16 +37,21 @@ export function TrainingSegment() {
   const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', offset: 0 });
   const periodDate = addPeriods(today, selection.offset, selection.period);
   const totalsQuery = useLiveQuery(loadTrainingTotals, periodDate, selection.period);
-  const entryQuery = usePagedQuery(loadExerciseEntries);
+  const isCurrentPeriod = selection.offset === 0;
+  const { endDate } = getPeriodRange(periodDate, selection.period);
+  const entryQuery = usePagedQuery(loadExerciseEntries, isCurrentPeriod ? undefined : endDate);
+  const overviewQuery = useLiveQuery(loadTrainingOverview);
+  const overview = overviewQuery.data;
   const totals = totalsQuery.data;
   const entries = entryQuery.data;
   // The totals are above the entries, and would shift them if they appeared later.
-  if (!totals || !entries) {
-    return <QueryFallback query={combineQueries([totalsQuery, entryQuery])} />;
+  if (!totals || !entries || !overview) {
+    return <QueryFallback query={combineQueries([totalsQuery, entryQuery, overviewQuery])} />;
   }
-  if (entries.length === 0) {
+  if (!overview.hasEntries) {
     return (
       <ScrollContent style={styles.empty}>
+        <DraftBanners drafts={overview.drafts} />
         <EmptyState
           icon="zap"
           timeOfDay="day"
@@ -69,7 +77,11 @@ export function TrainingSegment() {
         </>
       )}
       ListHeaderComponent={
-        <TrainingTotalsCard totals={totals} selection={selection} onSelect={setSelection} />
+        <>
+          <DraftBanners drafts={overview.drafts} />
+          <TrainingTotalsCard totals={totals} selection={selection} onSelect={setSelection} />
+          <ExerciseLinks exercises={overview.latestExercises} />
+        </>
       }
       onEndReached={entryQuery.loadMore}
       onEndReachedThreshold={1}

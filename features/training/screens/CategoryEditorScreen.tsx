@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { useEditor, useQueryOnce, useServices } from '@/features/core';
 import { loadExerciseCategories, saveExerciseCategory } from '@/repositories/training/categories';
@@ -7,6 +7,7 @@ import { ColorPicker } from '@/shared/components/ColorPicker';
 import { FormFallback } from '@/shared/components/FormFallback';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconPicker } from '@/shared/components/IconPicker';
 import { getNextColor } from '@/shared/constants/colors';
 import {
   createUniqueCategorySchema,
@@ -28,9 +29,11 @@ function CategoryForm({ categoryId, categories }: CategoryFormProps) {
     defaultValues: storedCategory ?? {
       id: categoryId,
       name: '',
-      color: getNextColor(categories.map(({ color }) => color)),
+      color: getNextColor(categories.map((category) => category.color)),
+      icon: null,
     },
   });
+  const color = useWatch({ control: form.control, name: 'color' });
   const editor = useEditor(form);
   const save = () => editor.save((category) => saveExerciseCategory(services, category));
   return (
@@ -47,6 +50,13 @@ function CategoryForm({ categoryId, categories }: CategoryFormProps) {
         control={form.control}
         name="color"
         render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={form.control}
+        name="icon"
+        render={({ field }) => (
+          <IconPicker value={field.value ?? null} color={color} onChange={field.onChange} />
+        )}
       />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { combineQueries, useLiveQuery, useQueryOnce } from '@/features/core';
 import { loadExerciseCategories } from '@/repositories/training/categories';
 import { loadEntryEditorData } from '@/repositories/training/entries';
+import { loadLatestExercises } from '@/repositories/training/exercises';
 import { FormFallback } from '@/shared/components/FormFallback';
 import type { ScreenProps } from '@/shared/types/navigation';
 
@@ -10,15 +11,23 @@ export function EntryEditorScreen({ route: { params } }: ScreenProps<'ExerciseEn
   const preset = 'entryId' in params ? {} : params;
   const query = useQueryOnce(loadEntryEditorData, 'entryId' in params ? params.entryId : null);
   const categoryQuery = useLiveQuery(loadExerciseCategories);
-  if (!query.data || !categoryQuery.data) {
-    return <FormFallback query={combineQueries([query, categoryQuery])} />;
+  const exerciseQuery = useQueryOnce(loadLatestExercises);
+  if (!query.data || !categoryQuery.data || !exerciseQuery.data) {
+    return <FormFallback query={combineQueries([query, categoryQuery, exerciseQuery])} />;
   }
+  const { entry, exercises, drafts, defaultCategoryId } = query.data;
+  // Start on a task returns to the entry that was begun from it.
+  const draft = drafts.find(({ id, taskId }) =>
+    'entryId' in params ? id === params.entryId : taskId === params.taskId,
+  );
   return (
     <EntryForm
-      entry={query.data.entry}
+      entry={entry}
+      exercises={exercises}
+      draft={draft ?? null}
+      defaults={{ ...preset, categoryId: preset.categoryId ?? defaultCategoryId }}
       categories={categoryQuery.data}
-      defaultCategoryId={preset.categoryId ?? query.data.defaultCategoryId}
-      defaultDate={preset.date}
+      latestExercises={exerciseQuery.data}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { createDeviceFileSharing } from '../deviceFileSharing';
 
@@ -20,6 +21,24 @@ function createCachedFile(path) {
 beforeEach(() => {
   jest.mocked(shareAsync).mockReset();
   new Directory(Paths.cache).list().forEach((entry) => entry.delete());
+});
+
+describe('shareText', () => {
+  it('opens the share sheet with the text as its message', async () => {
+    const share = jest
+      .spyOn(Share, 'share')
+      .mockResolvedValue({ action: 'dismissedAction', activityType: null });
+
+    await createDeviceFileSharing().shareText('Buy oats');
+
+    expect(share).toHaveBeenCalledWith({ message: 'Buy oats' });
+  });
+
+  it('shares a text that is too long for a message as a file', async () => {
+    await createDeviceFileSharing().shareText('a'.repeat(50_001));
+
+    expect(await new File(Paths.cache, 'shared', 'Daystride.txt').text()).toHaveLength(50_001);
+  });
 });
 
 describe('shareFile', () => {

@@ -77,13 +77,19 @@ function parseCount(text: string): number | null {
 /** Parses the form's text fields to an `ExerciseEntryInput`. */
 export function createEntryFormSchema(clock: Clock, storedEntry: ExerciseEntry | null) {
   const { entries } = createEntryInputSchema(clock, storedEntry);
-  return v.object({
+  const formSchema = v.object({
     ...entries,
     minutes: createNumberFieldSchema(entries.minutes),
     count: v.pipe(v.string(), v.transform(parseCount), entries.count),
     note: createTextSchema(MAX_NOTE_LENGTH),
     exercises: v.array(exerciseFormSchema),
   });
+  return v.pipe(
+    entryFieldsSchema,
+    // Exercises hide the count field, so its text must not block the save.
+    v.transform((fields) => (fields.exercises.length > 0 ? { ...fields, count: '' } : fields)),
+    formSchema,
+  );
 }
 
 /** The form's fields as typed, which need not be valid. */

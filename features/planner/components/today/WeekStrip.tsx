@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAccessibilityActionProps } from '@/shared/components/accessibilityActions';
+import { ProgressRing } from '@/shared/components/ProgressRing';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
@@ -21,7 +22,6 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 import { describeDay } from '../../describeProgress';
-import { ProgressRing } from './ProgressRing';
 
 const CIRCLE_SIZE = 38;
 const MARK_SIZE = 4;

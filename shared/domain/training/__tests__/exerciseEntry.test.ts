@@ -11,6 +11,7 @@ function parseForm(changes) {
     minutes: '20',
     count: '',
     note: '',
+    exercises: [],
     ...changes,
   });
 }

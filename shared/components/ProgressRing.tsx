@@ -3,15 +3,21 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/shared/hooks/useTheme';
 
-const STROKE_WIDTH = 2.5;
+interface ProgressRingProps {
+  fraction: number;
+  size: number;
+  strokeWidth?: number;
+  /** A resolved colour value. Default: the accent. */
+  colorValue?: string;
+}
 
 /** A ring that fills clockwise from the top. It covers a parent that is `size` points square. */
-export function ProgressRing({ fraction, size }: { fraction: number; size: number }) {
+export function ProgressRing({ fraction, size, strokeWidth = 2.5, colorValue }: ProgressRingProps) {
   const { colors } = useTheme();
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ring]}>
       <Svg width={size} height={size}>
@@ -19,7 +25,7 @@ export function ProgressRing({ fraction, size }: { fraction: number; size: numbe
         {fraction > 0 && (
           <Circle
             {...circle}
-            stroke={colors.accentText}
+            stroke={colorValue ?? colors.accentText}
             strokeLinecap="round"
             strokeDasharray={[circumference * fraction, circumference]}
           />

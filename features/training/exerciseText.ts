@@ -1,0 +1,35 @@
+import type { Formatter } from '@/shared/domain/formatter';
+import type {
+  Exercise,
+  ExerciseFields,
+  ExerciseSet,
+  WeightUnit,
+} from '@/shared/domain/training/exercise';
+
+export function toExerciseFields(exercise: Exercise, { formatDecimal }: Formatter): ExerciseFields {
+  return {
+    name: exercise.name,
+    weightUnit: exercise.weightUnit,
+    sets: exercise.sets.map(({ reps, weight }) => ({
+      reps: formatDecimal(reps),
+      weight: weight === null ? '' : formatDecimal(weight),
+    })),
+  };
+}
+
+/** Returns "5 × 80 kg", or "8" for a set without a weight. A null `unit` is left out. */
+export function formatSet(
+  { reps, weight }: ExerciseSet,
+  unit: WeightUnit | null,
+  { formatDecimal }: Formatter,
+): string {
+  return weight === null
+    ? formatDecimal(reps)
+    : [formatDecimal(reps), '×', formatDecimal(weight), unit].filter(Boolean).join(' ');
+}
+
+/** Returns "5 × 80, 4 × 80 kg" or "8, 6 reps". */
+export function formatSets({ sets, weightUnit }: Exercise, formatter: Formatter): string {
+  const unit = sets.some(({ weight }) => weight !== null) ? weightUnit : 'reps';
+  return `${sets.map((set) => formatSet(set, null, formatter)).join(', ')} ${unit}`;
+}
