@@ -167,6 +167,25 @@ test('Cancel during an export records no export', async ({ app }) => {
   await expect(app.getText('Last export: 11 Jan')).toBeVisible();
 });
 
+test('an export whose file was not saved is not recorded', async ({ app }) => {
+  await openSettings(app, /^Export all data/);
+  await app.tapButton('Export');
+
+  await app.tapDialogButton('No');
+
+  await app.tapButton('Back');
+  await expect(app.getText('Last export: Never')).toBeVisible();
+});
+
+test('Erase shows a read that failed', async ({ app }) => {
+  await openSettings(app);
+  await app.injectFault('FROM Run ');
+
+  await app.tapButton('Erase all data');
+
+  await expect(app.getText('This didn’t load')).toBeVisible();
+});
+
 test('Settings shows the date of the last export', async ({ app }) => {
   await openSettings(app, /^Export all data/);
   await exportFile(app);

@@ -1,7 +1,8 @@
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { loadHasActiveRun } from '@/repositories/backup/activeRun';
 import { eraseRecords, purgeDeletedContent } from '@/repositories/backup/eraseRecords';
-import { loadRecordCounts } from '@/repositories/backup/recordCounts';
+import { loadFirstRecordDate } from '@/repositories/backup/firstRecordDate';
+import { loadHasRecords, loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { loadSettings, updateSettings } from '@/repositories/settings';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
@@ -30,6 +31,18 @@ export const BACKUP_OPERATIONS: Operation[] = [
     kind: 'read',
     isBounded: false,
     prepare: (services) => () => loadRecordCounts(services),
+  },
+  {
+    // It stops at the first row that it finds, which the query plan shows as a scan.
+    name: 'loadHasRecords',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => loadHasRecords(services),
+  },
+  {
+    name: 'loadFirstRecordDate',
+    kind: 'read',
+    prepare: (services) => () => loadFirstRecordDate(services),
   },
   {
     name: 'exportBackup',

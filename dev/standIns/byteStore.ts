@@ -1,6 +1,6 @@
 import type { StoredFile } from '@/shared/types/backupStorage';
 
-/** Stands in for one directory of files. */
+/** Stands in for one directory of files. A caller must not modify bytes that it passes or gets. */
 export interface ByteStore {
   listFiles(): Promise<StoredFile[]>;
   findBytes(name: string): Promise<Uint8Array | undefined>;
@@ -21,8 +21,8 @@ export function createMemoryByteStore(): ByteStore {
   return {
     listFiles: () =>
       Promise.resolve([...files].map(([name, bytes]) => ({ name, sizeBytes: bytes.length }))),
-    findBytes: (name) => Promise.resolve(files.get(name)?.slice()),
-    writeBytes: (name, bytes) => Promise.resolve(void files.set(name, new Uint8Array(bytes))),
+    findBytes: (name) => Promise.resolve(files.get(name)),
+    writeBytes: (name, bytes) => Promise.resolve(void files.set(name, bytes)),
     deleteFile: (name) => Promise.resolve(void files.delete(name)),
   };
 }

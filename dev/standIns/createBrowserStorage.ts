@@ -6,6 +6,7 @@ import {
   type LiveDatabase,
 } from '@/services/platform/deviceDatabase';
 import type { StorageAdapters } from '@/shared/types/backupStorage';
+import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import { wrapBrowserExecutor } from './browserConnection';
 import { createBrowserByteStore } from './byteStore';
@@ -28,27 +29,50 @@ function openMemoryDatabase(fileBytes?: Uint8Array) {
     : openDatabaseAsync(':memory:', options);
 }
 
+async function readCommittedBytes(liveDatabase: LiveDatabase): Promise<Uint8Array> {
+  const database = await liveDatabase.open();
+  for (;;) {
+    // The worker answers both requests before any later one.
+    const [isInTransaction, bytes] = await Promise.all([
+      database.isInTransactionAsync(),
+      database.serializeAsync(),
+    ]);
+    if (!isInTransaction) {
+      return bytes;
+    }
+  }
+}
+
 /** The web build of expo-sqlite holds six files at most, so snapshots are databases in memory. */
 function createEngine(liveDatabase: LiveDatabase): SqliteEngine {
   return {
     async openBytes(fileBytes) {
       const database = await openMemoryDatabase(fileBytes);
+      const executor = wrapBrowserExecutor(database);
       return {
-        ...wrapBrowserExecutor(database),
-        closeToBytes: () => database.serializeAsync().finally(() => void database.closeAsync()),
+        ...executor,
+        // The web build hides a query's error behind "Error finalizing statement"; `exec` does not.
+        getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+          executor.getAllAsync<Row>(sql, params).catch(async (error: unknown) => {
+            await database.execAsync(sql);
+            throw error;
+          }),
+        async closeToBytes() {
+          // An unreadable file cannot be serialized, and nothing can have changed it.
+          const [outcome] = await Promise.allSettled([database.serializeAsync()]);
+          await database.closeAsync();
+          return outcome.status === 'fulfilled' ? outcome.value : (fileBytes ?? new Uint8Array());
+        },
       };
     },
-    async readLiveBytes() {
-      const database = await liveDatabase.open();
-      for (;;) {
-        // The worker answers both requests before any later one.
-        const [isInTransaction, bytes] = await Promise.all([
-          database.isInTransactionAsync(),
-          database.serializeAsync(),
-        ]);
-        if (!isInTransaction) {
-          return bytes;
-        }
+    readLiveBytes: () => readCommittedBytes(liveDatabase),
+    async vacuumLiveDatabase() {
+      const database = await openMemoryDatabase(await readCommittedBytes(liveDatabase));
+      try {
+        await database.execAsync('VACUUM');
+        return await database.serializeAsync();
+      } finally {
+        await database.closeAsync();
       }
     },
     async writeLiveBytes(fileBytes) {

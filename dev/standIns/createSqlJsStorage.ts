@@ -18,7 +18,8 @@ function createEngine(liveConnection: SqlJsConnection): SqliteEngine {
       }
       return { ...connection, closeToBytes };
     },
-    readLiveBytes: () => liveConnection.exportCommittedBytes(),
+    vacuumLiveDatabase: () => liveConnection.vacuumToBytes(),
+    readLiveBytes: () => Promise.resolve(liveConnection.exportBytes()),
     writeLiveBytes: (fileBytes) => Promise.resolve(liveConnection.importBytes(fileBytes)),
     computeDigest: (bytes) => Promise.resolve(createHash('sha256').update(bytes).digest('hex')),
   };

@@ -12,7 +12,8 @@ export interface MemoryDatabase extends SqlExecutor {
 /** A build of SQLite that has no shared file system, and so exchanges databases as bytes. */
 export interface SqliteEngine {
   openBytes(fileBytes?: Uint8Array): Promise<MemoryDatabase>;
-  /** Returns the file of the live database once no transaction is open. */
+  /** Returns the result of VACUUM INTO on the last commit of the live database. */
+  vacuumLiveDatabase(): Promise<Uint8Array>;
   readLiveBytes(): Promise<Uint8Array>;
   writeLiveBytes(fileBytes: Uint8Array): Promise<void>;
   computeDigest(bytes: Uint8Array): Promise<string>;
@@ -34,15 +35,7 @@ export function createMemorySnapshotStore(engine: SqliteEngine, files: ByteStore
     importFile: async (file, name) =>
       files.writeBytes(name, await file.readBytes(0, file.sizeBytes)),
     readLiveFile: async () => createInputFile('daystride.db', await engine.readLiveBytes()),
-    async copyLiveDatabase(name) {
-      // VACUUM does the work of a phone's VACUUM INTO, and fails on the same corruption.
-      const database = await engine.openBytes(await engine.readLiveBytes());
-      await database.execAsync('VACUUM').catch(async (error: unknown) => {
-        await database.closeToBytes();
-        throw error;
-      });
-      await files.writeBytes(name, await database.closeToBytes());
-    },
+    copyLiveDatabase: async (name) => files.writeBytes(name, await engine.vacuumLiveDatabase()),
     async replaceLiveFile(name, displacedName) {
       await files.writeBytes(displacedName, await engine.readLiveBytes());
       await overwriteLiveDatabase(name);

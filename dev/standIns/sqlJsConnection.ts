@@ -5,8 +5,8 @@ import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlCon
 export interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to do this, which resets pragmas. */
   exportBytes(): Uint8Array;
-  /** Like `exportBytes`, but waits for an open transaction to end, and keeps `foreign_keys` on. */
-  exportCommittedBytes(): Promise<Uint8Array>;
+  /** Waits for an open transaction to end, and returns the file that VACUUM INTO writes. */
+  vacuumToBytes(): Promise<Uint8Array>;
   /** Replaces the database file, and keeps `foreign_keys` on. */
   importBytes(fileBytes: Uint8Array): void;
   close(): void;
@@ -61,12 +61,24 @@ function isInTransaction(database: Database): boolean {
   }
 }
 
+function isReadable(database: Database): boolean {
+  try {
+    database.run('SELECT 1 FROM sqlite_schema');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Opens real SQLite in memory, for Jest, benchmarks and command-line tools. */
 export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
   const sqlJs = await initSqlJs();
   // sql.js writes into the array that it is given, so it receives a copy.
   let database = new sqlJs.Database(fileBytes?.slice());
   let executor = createExecutor(database);
+  let loadedBytes = fileBytes ?? new Uint8Array();
+  // sql.js cannot export a file whose schema is unreadable, and nothing can have changed such a file.
+  const exportBytes = () => (isReadable(database) ? database.export() : loadedBytes);
 
   return {
     execAsync: (sql) => executor.execAsync(sql),
@@ -84,18 +96,25 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
       database = newDatabase;
       executor = newExecutor;
     },
-    exportBytes: () => database.export(),
-    async exportCommittedBytes() {
+    exportBytes,
+    async vacuumToBytes() {
       while (isInTransaction(database)) {
         await new Promise((resolve) => setTimeout(resolve));
       }
-      const bytes = database.export();
-      database.run('PRAGMA foreign_keys = ON');
-      return bytes;
+      // sql.js reads a file of its file system only through the database that owns it.
+      const copy = new sqlJs.Database();
+      try {
+        const path = copy.exec('SELECT file FROM pragma_database_list')[0]?.values[0]?.[0];
+        database.run('VACUUM INTO ?', [String(path)]);
+        return copy.export();
+      } finally {
+        copy.close();
+      }
     },
     importBytes(bytes) {
       database.close();
-      database = new sqlJs.Database(bytes);
+      loadedBytes = bytes;
+      database = new sqlJs.Database(bytes.slice());
       executor = createExecutor(database);
       database.run('PRAGMA foreign_keys = ON');
     },

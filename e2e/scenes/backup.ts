@@ -1,4 +1,10 @@
 import {
+  advanceDays,
+  restartWithUnusableDatabase,
+  returnToToday,
+  setDirectoryError,
+} from '../support/automaticBackups';
+import {
   chooseFile,
   exportFile,
   pauseExport,
@@ -10,6 +16,35 @@ import { openSettings } from '../support/settings';
 import { expect } from '../support/test';
 
 export const BACKUP_SCENES = {
+  async visitBackups(app, capture) {
+    await app.loadDemoData();
+    await app.updateSettings({ lastExportAt: null });
+    await app.getButton('Set up backups').scrollIntoViewIfNeeded();
+    await capture('reminder');
+    await app.tapButton('Set up backups');
+    await capture('off');
+    await app.tapButton('Choose a folder');
+    await app.tapButton(/^Today, /);
+    await app.tapButton('Replace all data');
+    await expect(app.getText('Backup restored')).toBeVisible();
+    for (const units of ['mi', 'km']) {
+      await app.updateSettings({ units });
+      await advanceDays(app, 1);
+    }
+    await openSettings(app, /^Backups/);
+    await expect(app.getButton(/^Before a restore/)).toBeVisible();
+    await capture('on');
+    await setDirectoryError(app, 'accessDenied');
+    await advanceDays(app, 1);
+    await capture('failed');
+    await returnToToday(app);
+    await app.getButton(/^No access to the backup folder/).scrollIntoViewIfNeeded();
+    await capture('failedOnToday');
+    await setDirectoryError(app, null);
+    await restartWithUnusableDatabase(app);
+    await capture('recovery');
+  },
+
   async visitExport(app, capture) {
     await app.loadDemoData();
     await openSettings(app, /^Export all data/);

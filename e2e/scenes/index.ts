@@ -9,6 +9,7 @@ import { PLAN_AHEAD_SCENES } from './planAhead';
 import { PLANNER_SCENES } from './planner';
 import { QUICK_ADD_SCENES } from './quickAdd';
 import { RACE_PLAN_SCENES } from './racePlan';
+import { RECENTLY_DELETED_SCENES } from './recentlyDeleted';
 import { RECORDING_SCENES } from './recording';
 import { REMINDER_SCENES } from './reminders';
 import { REVIEW_SCENES } from './review';
@@ -41,5 +42,6 @@ export const SCENES = Object.entries({
   ...SETTINGS_SCENES,
   ...BACKUP_SCENES,
   ...REMINDER_SCENES,
+  ...RECENTLY_DELETED_SCENES,
   ...FAILURE_SCENES,
 });

@@ -22,7 +22,7 @@ export async function exportFile(app: AppDriver) {
 }
 
 /** Picks a file with `content` on the Restore screen. */
-export async function chooseFile(app: AppDriver, content: string) {
+export async function chooseFile(app: AppDriver, content: string | Buffer) {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.tapButton(/^Choose (a|another) file$/),

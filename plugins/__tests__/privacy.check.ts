@@ -22,6 +22,13 @@ describe('local modules', () => {
     );
   });
 
+  it('links the backup directory on both systems', () => {
+    const { modules } = runAutolinking('resolve', 'apple');
+
+    expect(modules.map(({ packageName }) => packageName)).toContain('backup-directory');
+    expect(libraryManifests).toContainEqual(expect.stringContaining('modules/backup-directory/'));
+  });
+
   it('links the watch inbox on Android', () => {
     expect(libraryManifests).toContainEqual(expect.stringContaining('modules/watch-inbox/'));
   });

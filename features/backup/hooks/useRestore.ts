@@ -6,7 +6,7 @@ import { prepareRestore, type PreparedRestore } from '@/services/backup/prepareR
 import type { SnapshotLocation } from '@/services/backup/snapshots/stageSnapshot';
 import type { Services } from '@/services/createServices';
 import { confirmDestructiveAction } from '@/shared/components/overlays/dialogStore';
-import type { InputFile } from '@/shared/types/files';
+import type { CachedFile, InputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 
 import { useCancelableJob } from './useCancelableJob';
@@ -46,8 +46,10 @@ export function useRestore() {
   const replaceData = useDataReplacement();
   const { percent, errorMessage, startJob, cancelJob } = useCancelableJob();
   const [restore, setRestore] = useState<PreparedRestore | null>(null);
+  const [pickedFile, setPickedFile] = useState<CachedFile | null>(null);
 
   useEffect(() => () => void restore?.deleteCopies(), [restore]);
+  useEffect(() => () => pickedFile?.deleteCopy(), [pickedFile]);
 
   async function checkSource(
     source: SnapshotLocation | InputFile,
@@ -73,6 +75,7 @@ export function useRestore() {
       startJob(async (options) => {
         const [file] = await services.adapters.filePicker.pickFiles({ isMultiple: false });
         if (file) {
+          setPickedFile(file);
           await checkSource(file, options);
         }
       }, READ_FAILURE_MESSAGE);
