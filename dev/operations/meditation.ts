@@ -46,11 +46,12 @@ function createTimerOperation(
     name,
     kind: 'write',
     async prepare(services) {
-      const startedAt = services.clock.getTime() - 20 * MS_PER_MINUTE;
-      const clock = { ...services.clock, getTime: () => startedAt };
       await discardMeditationTimer(services);
-      await startMeditationTimer({ ...services, clock }, { plannedMinutes });
-      return () => write(services);
+      await startMeditationTimer(services, { plannedMinutes });
+      // The player keeps the real clock, so that it does not save the session first.
+      await services.meditationPlayer.synchronize();
+      const laterTime = services.clock.getTime() + 20 * MS_PER_MINUTE;
+      return () => write({ ...services, clock: { ...services.clock, getTime: () => laterTime } });
     },
   };
 }

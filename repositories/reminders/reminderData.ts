@@ -39,7 +39,7 @@ async function selectStoredTasks(
     `SELECT id, title, dueDate, time, snoozedUntil FROM Task
      WHERE rowid IN (
        SELECT rowid FROM Task WHERE dueDate >= ? AND (? OR ${HAS_REMINDER})
-       UNION SELECT rowid FROM Task WHERE snoozedUntil > ?
+       UNION ALL SELECT rowid FROM Task WHERE snoozedUntil > ? AND +dueDate IS NOT NULL
      ) AND ${IS_OPEN}
      ORDER BY ${TASK_ORDER}`,
     [startDate, Number(includesAll), now - MS_PER_DAY],

@@ -39,7 +39,8 @@ export function useStartMeditation(): (options?: StartOptions) => void {
     } else {
       await discardMeditationTimer(services);
     }
-    await startTimer(nextTimer);
+    await startMeditationTimer(services, nextTimer);
+    navigation.navigate('Meditation');
   }
 
   async function settleTimer(runningTimer: MeditationTimer, nextTimer: TimerOptions) {
