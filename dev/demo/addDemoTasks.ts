@@ -69,7 +69,14 @@ const OPEN_TASKS: [number, DemoTask][] = [
   [0, { title: 'Call Mum', priority: 'low', area: 'Family' }],
   [1, { title: 'Send the proposal', priority: 'high', area: 'Work' }],
   [2, { title: 'Water the plants', repeat: { rule: 'everyN', intervalDays: 4 } }],
-  [3, { title: 'Dinner with the family', area: 'Family' }],
+  [
+    3,
+    {
+      title: 'Dinner with the family',
+      area: 'Family',
+      time: { minuteOfDay: 19 * 60, reminderLeadMinutes: 60 },
+    },
+  ],
   [11, { title: 'Pay rent', repeat: { rule: 'monthly', intervalMonths: 1, dayOfMonth: 1 } }],
   [22, { title: 'Renew passport', priority: 'medium' }],
   [40, { title: 'Change the water filter', repeat: { rule: 'everyN', intervalDays: 90 } }],

@@ -1,6 +1,7 @@
 import { saveMission } from '@/repositories/direction/mission';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { PRIORITIES } from '@/shared/domain/planner/task';
+import { createTaskTime } from '@/shared/domain/planner/taskTime';
 
 import {
   createNamedRows,
@@ -19,6 +20,8 @@ const UNDATED_TASK_COUNT = 40;
 const FUTURE_TASK_COUNT = 60;
 /** One in this many tasks and series has a checklist. */
 const CHECKLIST_INTERVAL = 20;
+/** One in this many has a time with a reminder. */
+const TIME_INTERVAL = 5;
 
 function createChecklist({ services, random }: GeneratorContext) {
   return Array.from({ length: 4 }, () => ({
@@ -57,6 +60,10 @@ export async function generatePlanner(context: GeneratorContext): Promise<void> 
     title: createSentence(random, random.getInteger(2, 6)),
     notes: random.getFraction() < 0.2 ? createSentence(random, 20) : null,
     checklist: JSON.stringify(sortIndex % CHECKLIST_INTERVAL === 0 ? createChecklist(context) : []),
+    time:
+      sortIndex % TIME_INTERVAL === 0
+        ? JSON.stringify(createTaskTime(60 * (7 + (sortIndex % 13))))
+        : null,
     priority: random.pickItem(PRIORITIES),
     lifeAreaId: random.getFraction() < 0.8 ? random.pickItem(lifeAreas).id : null,
     sortIndex,

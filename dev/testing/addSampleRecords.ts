@@ -80,6 +80,7 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
   await moveTask(context, oats.id, dueDate);
   await createTask(context, {
     title: 'Easy 5 km',
+    time: { minuteOfDay: 18 * 60, reminderLeadMinutes: 15 },
     priority: 'high',
     lifeAreaId,
     activity: { kind: 'run', distanceMeters: 5000 },
@@ -122,7 +123,7 @@ async function addSampleLog(context: RepositoryContext): Promise<void> {
   await createTask(context, {
     title: 'Sit',
     dueDate: dateTime.date,
-    activity: { kind: 'meditation' },
+    activity: { kind: 'meditation', minutes: 10 },
   });
   await saveMeditationSession(context, context.generateId(), { dateTime, minutes: 10, note: null });
   await startMeditationTimer(context);
@@ -132,7 +133,12 @@ async function addSampleLog(context: RepositoryContext): Promise<void> {
 
 /** Adds at least one row to every table. The clock must read a Monday, after 07:00. */
 export async function addSampleRecords(context: RepositoryContext): Promise<void> {
-  await updateSettings(context, { units: 'mi', spokenSplits: true });
+  await updateSettings(context, {
+    units: 'mi',
+    spokenSplits: true,
+    morningSummaryMinute: 450,
+    meditationMinutes: 15,
+  });
   await addSamplePlan(context);
   await addSampleLog(context);
   await addSampleRacePlan(context);
