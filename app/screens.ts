@@ -11,6 +11,7 @@ import { RECORDING_SCREENS } from '@/features/recording';
 import { REMINDER_SCREENS } from '@/features/reminders';
 import { REVIEW_SCREENS } from '@/features/review';
 import { RUN_SCREENS } from '@/features/runs';
+import { SEARCH_SCREENS } from '@/features/search';
 import { SETTINGS_SCREENS } from '@/features/settings';
 import { TRAINING_SCREENS } from '@/features/training';
 import type { ScreenRegistry } from '@/shared/types/navigation';
@@ -28,6 +29,7 @@ export const SCREENS: ScreenRegistry = {
   ...DIRECTION_SCREENS,
   ...REVIEW_SCREENS,
   ...NOTE_SCREENS,
+  ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
   ...REMINDER_SCREENS,
   ...BACKUP_SCREENS,

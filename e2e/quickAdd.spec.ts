@@ -158,3 +158,13 @@ test('"Wednesday" fits the header at 320 pt', async ({ app, page }) => {
   const heading = app.getControl('heading', 'Wednesday');
   expect(await heading.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
+
+test('Upcoming opens Plan ahead, whose rows swipe too', async ({ app }) => {
+  await quickAddTask(app, 'Shop tomorrow');
+  await app.tapButton('Upcoming');
+  await swipeTask(app, 'Shop');
+
+  await app.tapButton('Today');
+
+  await expect(app.getText('The days ahead are open')).toBeVisible();
+});

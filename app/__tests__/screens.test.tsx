@@ -56,6 +56,7 @@ const ROUTE_CASES = {
     value: 'Call Mum',
   },
   History: { text: 'Call Mum' },
+  Search: { text: 'Find anything' },
   PlanAhead: { text: 'Change the water filter' },
   Series: {
     prepare: async (services) => ({

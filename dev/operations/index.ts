@@ -12,6 +12,7 @@ import { RECORDING_OPERATIONS } from './recording';
 import { REMINDER_OPERATIONS } from './reminders';
 import { REVIEW_OPERATIONS } from './review';
 import { RUN_OPERATIONS } from './runs';
+import { SEARCH_OPERATIONS } from './search';
 import { STARTUP_OPERATIONS } from './startup';
 import { TRAINING_OPERATIONS } from './training';
 
@@ -30,5 +31,6 @@ export const OPERATIONS: Operation[] = [
   ...REVIEW_OPERATIONS,
   ...ACTIVITY_FILE_OPERATIONS,
   ...RUN_OPERATIONS,
+  ...SEARCH_OPERATIONS,
   ...STARTUP_OPERATIONS,
 ];

@@ -14,6 +14,7 @@ import { RECORDING_SCENES } from './recording';
 import { REMINDER_SCENES } from './reminders';
 import { REVIEW_SCENES } from './review';
 import { RUN_SCENES } from './runs';
+import { SEARCH_SCENES } from './search';
 import { SETTINGS_SCENES } from './settings';
 import { TRAINING_SCENES } from './training';
 import { WATCH_SCENES } from './watch';
@@ -39,6 +40,7 @@ export const SCENES = Object.entries({
   ...DIRECTION_SCENES,
   ...REVIEW_SCENES,
   ...NOTE_SCENES,
+  ...SEARCH_SCENES,
   ...SETTINGS_SCENES,
   ...BACKUP_SCENES,
   ...REMINDER_SCENES,

@@ -1,1 +1,2 @@
+export { ACTIVITY_STYLES } from './activityStyles';
 export { REVIEW_SCREENS } from './routes';

@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
 import { LANDSCAPE_COLORS } from '@/shared/constants/landscapeColors';
 import {
+  HEADER_SUN_X,
   HILL_PATHS,
   HORIZON_Y,
   LANDSCAPE_REGIONS,
@@ -32,6 +33,7 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
   const id = useId();
   const palette = LANDSCAPE_COLORS[scheme][timeOfDay];
   const { x, y, width, height } = LANDSCAPE_REGIONS[region];
+  const sunX = region === 'header' ? HEADER_SUN_X : SUN.x;
   const sunY = SUN_Y[timeOfDay];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -56,13 +58,13 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
           STARS.map(([cx, cy]) => (
             <Circle key={cx} cx={cx} cy={cy} r={1} fill={palette.sun} opacity={0.7} />
           ))}
-        <Circle cx={SUN.x} cy={sunY} r={SUN.haloRadius} fill={palette.sun} opacity={0.2} />
-        <Circle cx={SUN.x} cy={sunY} r={SUN.radius} fill={palette.sun} />
+        <Circle cx={sunX} cy={sunY} r={SUN.haloRadius} fill={palette.sun} opacity={0.2} />
+        <Circle cx={sunX} cy={sunY} r={SUN.radius} fill={palette.sun} />
         {HILL_PATHS.map((path, index) => (
           <Path key={path} d={path} fill={palette.hills[index]} />
         ))}
-        {/* On a shared image, the trail would look like the runner's route. */}
-        {region !== 'poster' && (
+        {/* On a shared image, the trail would look like the runner's route. A card would cut it short. */}
+        {region !== 'poster' && region !== 'card' && (
           <Path
             d={TRAIL_PATH}
             fill="none"

@@ -35,6 +35,7 @@ export interface NewTaskParams {
 interface FeatureRoutes {
   TaskEditor: { taskId: string } | { seriesId: string } | NewTaskParams;
   History: undefined;
+  Search: undefined;
   PlanAhead: { segment?: 'upcoming' | 'someday' | 'repeating' } | undefined;
   /** `seriesId` is the id of any version of the series. */
   Series: { seriesId: string };

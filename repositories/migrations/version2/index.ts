@@ -9,6 +9,7 @@ import { RECORDING_STEPS } from './recording';
 import { REMINDER_STEPS } from './reminders';
 import { TASK_LINK_STEPS } from './taskLinks';
 import { addToleratedEfforts, RUN_STEPS } from './runs';
+import { SEARCH_STEPS } from './search';
 import { TRAINING_STEPS } from './training';
 
 /**
@@ -33,5 +34,6 @@ export const VERSION_2_STEPS: MigrationStep[] = [
   ...MEDITATION_STEPS,
   ...REMINDER_STEPS,
   ...RACE_PLAN_STEPS,
+  ...SEARCH_STEPS,
   ...VERSION_2_RECORD_UPGRADES,
 ];

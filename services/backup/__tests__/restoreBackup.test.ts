@@ -87,7 +87,11 @@ it('inserts every stored column of every table', async () => {
   await restoreContent(services, blob);
 
   for (const name of await listTableNames(services)) {
-    const columns = await selectRows(services, `SELECT name FROM pragma_table_info('${name}')`);
+    // The next search fills in a nullable searchText.
+    const columns = await selectRows(
+      services,
+      `SELECT name FROM pragma_table_info('${name}') WHERE name <> 'searchText' OR "notnull"`,
+    );
     expect([name, insertedColumns[name]]).toEqual([name, columns.map((row) => row.name).sort()]);
   }
 });

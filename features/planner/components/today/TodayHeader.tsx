@@ -111,6 +111,11 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps) {
       <View style={styles.row}>
         <DateButton date={date} onSelectDate={onSelectDate} />
         <IconButton
+          icon="search"
+          accessibilityLabel="Search"
+          onPress={() => navigation.navigate('Search')}
+        />
+        <IconButton
           icon="calendar"
           accessibilityLabel="History"
           onPress={() => navigation.navigate('History')}

@@ -1,0 +1,20 @@
+import { expect } from '../support/test';
+
+export const SEARCH_SCENES = {
+  async visitSearch(app, capture) {
+    await app.loadDemoData();
+    await app.tapButton('Search');
+    await expect(app.getText('Find anything')).toBeVisible();
+    await capture('empty');
+    await app.getField('Search everything').fill('the');
+    await expect(app.getText('Coming up')).toBeVisible();
+    await capture('results');
+    await app.getField('Search everything').fill('théorbe');
+    await expect(app.getText('Nothing found')).toBeVisible();
+    await capture('noResults');
+    await app.injectFault('FROM Note');
+    await app.selectOption('Notes');
+    await expect(app.getText('This didn’t load')).toBeVisible();
+    await capture('error');
+  },
+};

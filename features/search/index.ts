@@ -1,0 +1,1 @@
+export { SEARCH_SCREENS } from './routes';

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '@/shared/types/navigation';
+
+import { SearchScreen } from './screens/SearchScreen';
+
+export const SEARCH_SCREENS = {
+  Search: { getComponent: () => SearchScreen },
+} satisfies Partial<ScreenRegistry>;

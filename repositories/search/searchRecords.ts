@@ -1,0 +1,93 @@
+import type { LocalDate } from '@/shared/domain/localDate';
+import type { SearchKind, SearchResult, SearchScope } from '@/shared/domain/search/searchResult';
+import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
+import type { PageRequest } from '@/shared/types/page';
+
+import type { Reader } from '../database';
+import { defineQuery } from '../defineQuery';
+import { updateSearchIndex } from './searchIndex';
+import { SEARCH_SOURCES } from './searchSources';
+
+type Match = Pick<SearchResult, 'kind' | 'id' | 'date' | 'rank'>;
+
+const SECONDS_PER_MINUTE = 60;
+/** Above the Julian day of every date. */
+const MAX_JULIAN_DAY = 10_000_000;
+/** Each term is a parameter and a level of the SQL expression, and SQLite limits both. */
+const MAX_TERM_COUNT = 50;
+
+// In the page's statement ?1 is today, ?2 the UTC offset in seconds, ?3 to ?5 the rank, kind and id
+// that the page follows, and ?6 the row limit. The terms follow.
+const FIRST_TERM_PARAMETER = 7;
+
+/** What is to come, soonest first; then what has no date; then the past, newest first. */
+const RANK = `CASE
+  WHEN date IS NULL THEN -1
+  WHEN isPending AND date >= ?1 THEN julianday(date) - ${MAX_JULIAN_DAY}
+  ELSE ${MAX_JULIAN_DAY} - julianday(date) END`;
+
+function getPageSql(scope: SearchScope, terms: readonly string[]): string {
+  const getCondition = (column: string) =>
+    terms.map((_, index) => `instr(${column}, ?${FIRST_TERM_PARAMETER + index}) > 0`).join(' AND ');
+  const selects = Object.entries(SEARCH_SOURCES)
+    .filter(([, source]) => scope === 'all' || source.scope === scope)
+    .map(
+      ([kind, { getMatchSql }]) => `SELECT ${RANK} AS rank, '${kind}' AS kind, id, date
+        FROM (${getMatchSql(getCondition)}) WHERE (rank, kind, id) > (?3, ?4, ?5)`,
+    );
+  return `${selects.join(' UNION ALL ')} ORDER BY rank, kind, id LIMIT ?6`;
+}
+
+function selectDetails(reader: Reader, kind: SearchKind, ids: string[], firstTerm: string) {
+  const { detailSql, extraColumns = [] } = SEARCH_SOURCES[kind];
+  // Removing accents shifts offsets, so the excerpt has a wide margin on both sides of the term.
+  return reader.getAll<{ id: string }>(
+    `SELECT ${['id', ...extraColumns].join()}, substr(title, 1, 200) AS title,
+       substr(text, max(1, instr(searchText, ?) - 200), 400) AS excerpt
+     FROM (${detailSql}) WHERE id IN (SELECT value FROM json_each(?))`,
+    [firstTerm, JSON.stringify(ids)],
+  );
+}
+
+/** Reads the texts of one page only, because a common word matches thousands of records. */
+async function addDetails(reader: Reader, matches: Match[], firstTerm: string) {
+  const detailsByKey = new Map<string, object>();
+  for (const kind of new Set(matches.map((match) => match.kind))) {
+    const ids = matches.filter((match) => match.kind === kind).map(({ id }) => id);
+    for (const details of await selectDetails(reader, kind, ids, firstTerm)) {
+      detailsByKey.set(kind + details.id, details);
+    }
+  }
+  return matches.map(
+    (match) => ({ ...match, ...detailsByKey.get(match.kind + match.id) }) as SearchResult,
+  );
+}
+
+/**
+ * Returns a page of the records in `scope` that contain every one of `terms`, in timeline order.
+ * `terms` comes from `parseSearchTerms`; with none, nothing matches.
+ */
+export const searchRecords = defineQuery(
+  ['tasks', 'focus', 'notes', 'runs', 'training', 'meditation'],
+  async (
+    { database, clock },
+    { after, limit }: PageRequest<SearchResult>,
+    terms: readonly string[],
+    scope: SearchScope,
+    today: LocalDate,
+  ): Promise<SearchResult[]> => {
+    await updateSearchIndex(database);
+    const [firstTerm] = terms;
+    if (firstTerm === undefined) {
+      return [];
+    }
+    const usedTerms = terms.slice(0, MAX_TERM_COUNT);
+    const offsetMinutes = getUtcOffsetMinutes(clock.getTime(), clock.getTimeZone());
+    const cursor = after ? [after.rank, after.kind, after.id] : [-MAX_JULIAN_DAY, '', ''];
+    const params = [today, offsetMinutes * SECONDS_PER_MINUTE, ...cursor, limit, ...usedTerms];
+    return database.read(async (reader) => {
+      const matches = await reader.getAll<Match>(getPageSql(scope, usedTerms), params);
+      return addDetails(reader, matches, firstTerm);
+    });
+  },
+);
