@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import { createFit, createGpx, createTcx } from '../dev/samples/activityFiles';
+import { createGarminArchive, createStravaArchive } from '../dev/samples/archives';
 import {
   createTracks,
+  openFromOtherApp,
   openImportScreen,
   pickFiles,
   suspendFileRead,
@@ -14,8 +16,8 @@ test.beforeEach(({ app }) => openImportScreen(app));
 
 test('shows what was imported, skipped and rejected', async ({ app }) => {
   await pickFiles(app, {
-    'monday.GPX': createGpx(createTracks(18)),
-    'monday.fit': createFit(createTracks(18)),
+    'monday.FIT': createFit(createTracks(18)),
+    'copy.fit': createFit(createTracks(18)),
     'ride.tcx': createTcx(createTracks(19), { sport: 'Biking' }),
   });
 
@@ -33,7 +35,7 @@ test('lists an imported run on the Run tab', async ({ app }) => {
   await expect(app.getButton(/^1\.20 km.*Imported$/)).toBeVisible();
 });
 
-test('stops after the file that is being read', async ({ app }) => {
+test('stops after the file that is being read, and continues', async ({ app }) => {
   const resumeRead = await suspendFileRead(app, 0);
   await pickFiles(app, {
     'a.gpx': createGpx(createTracks(18)),
@@ -44,8 +46,12 @@ test('stops after the file that is being read', async ({ app }) => {
   await app.tapButton('Stop');
   await resumeRead();
 
-  await expect(app.getText('Import stopped after 1 of 2 files')).toBeVisible();
+  await expect(app.getText('Stopped at 50%')).toBeVisible();
   expect(await app.selectRows('SELECT date FROM Run')).toEqual([{ date: '2027-01-18' }]);
+
+  await app.tapButton('Continue');
+
+  await expect(app.getText('2 runs imported')).toBeVisible();
 });
 
 test('reports the task that an imported run checked off', async ({ app }) => {
@@ -62,7 +68,7 @@ test('reports the task that an imported run checked off', async ({ app }) => {
 });
 
 test('skips the GPX export of a run that the app has', async ({ app, page }) => {
-  await pickFiles(app, { 'run.fit': createFit(createTracks(18)) });
+  await pickFiles(app, { 'run.tcx': createTcx(createTracks(18)) });
   await app.tapButton(/^1\.20 km/);
   await app.tapButton('Run options');
   const downloadPromise = page.waitForEvent('download');
@@ -73,4 +79,25 @@ test('skips the GPX export of a run that the app has', async ({ app, page }) => 
   await pickFiles(app, { 'export.gpx': gpx }, 'Import more');
 
   await expect(app.getText(/^You already have this run/)).toBeVisible();
+});
+
+test('drops a deleted run from the results of an archive', async ({ app }) => {
+  await pickFiles(app, { 'garmin.zip': createGarminArchive() });
+  await expect(app.getText('2 runs imported')).toBeVisible();
+
+  await app.tapButton(/5\.00 km/);
+  await app.tapButton('Run options');
+  await app.tapDialogButton(/^Delete/);
+  await app.tapDialogButton(/^Delete/);
+
+  await expect(app.getText('1 run imported')).toBeVisible();
+});
+
+test('imports a file from another app after one confirmation', async ({ app }) => {
+  await app.tapButton('Back');
+
+  await openFromOtherApp(app, 'export.zip', createStravaArchive());
+  await app.tapDialogButton('Import');
+
+  await expect(app.getText('2 runs and 1 walk imported')).toBeVisible();
 });

@@ -1,36 +1,42 @@
 import { readFile } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
 import { parseRouteFile } from '@/dev/routes/parseRouteFile';
 import { recordRoute } from '@/dev/routes/recordRoute';
-import { createInputFile } from '@/dev/standIns/memoryFiles';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
-import { loadRunTrack } from '@/repositories/runs/runRows';
-import { importRunFile } from '@/services/activityFiles/importRunFile';
+import { importAllFiles } from '@/dev/testing/importContent';
+import { selectRecording } from '@/repositories/runs/runRecording';
+import { selectExistingRun } from '@/repositories/runs/runRows';
 import { computeEfforts } from '@/shared/domain/runs/efforts';
+import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { computeSplits } from '@/shared/domain/runs/splits';
-import { createTimeline } from '@/shared/domain/runs/timeline';
 
+import { openDiskFile, withDiskTemporaryFiles } from './diskFiles';
 import { runCommand } from './runCommand';
 
-/** Returns the figures of a run, computed from its stored segments and points. */
-async function describeStoredRun(services: TestServices, runId: string) {
-  const track = await loadRunTrack(services, runId);
-  const timeline = createTimeline(track);
+/** Returns the figures of a run, computed from its stored recording. */
+async function describeStoredRun({ database }: TestServices, runId: string) {
+  const run = await database.read((reader) => selectExistingRun(reader, runId));
+  const recording = await database.read((reader) => selectRecording(reader, run));
+  const timeline = createRunTimeline(recording);
   const efforts = computeEfforts(timeline);
   const getFastestSeconds = (meters: number) =>
     efforts.find((effort) => effort.distanceMeters === meters)?.seconds ?? null;
   // A run that is too short to save stays paused, and has no stored totals.
-  const { distanceMeters, movingSeconds } = track.run.endedAt === null ? timeline : track.run;
+  const { distanceMeters, movingSeconds } = run.endedAt === null ? timeline : run;
   return {
     distanceMeters,
     movingSeconds,
-    segmentCount: track.segments.length,
+    segmentCount: recording.segments.length,
     splitSeconds: computeSplits(timeline, 'km')
       .filter((split) => !split.isPartial)
       .map((split) => split.seconds),
     fastest1kSeconds: getFastestSeconds(1000),
     fastest5kSeconds: getFastestSeconds(5000),
+    name: run.name,
+    runType: run.runType,
+    elevationGainMeters: run.elevationGainMeters,
+    averageHeartRateBpm: run.averageHeartRateBpm,
   };
 }
 
@@ -39,15 +45,17 @@ async function replayRouteFile(services: TestServices, path: string) {
   console.log(JSON.stringify(await describeStoredRun(services, run.id)));
 }
 
-/** Prints one line for each activity in the file, and fails if none was imported. */
+/** Prints one line for each imported run, and fails if there is none. */
 async function replayActivityFile(services: TestServices, path: string) {
-  const file = createInputFile(basename(path), await readFile(path));
-  const results = await importRunFile(services, file);
+  const file = openDiskFile(path);
+  const pickedName = await file.readName();
+  const results = await importAllFiles(withDiskTemporaryFiles(services), [file]);
   for (const result of results) {
     if (result.status === 'imported') {
       console.log(JSON.stringify(await describeStoredRun(services, result.run.id)));
     } else if (result.status === 'rejected') {
-      console.error(result.reason);
+      const { fileName, reason } = result;
+      console.error(fileName === pickedName ? reason : `${fileName}: ${reason}`);
     }
   }
   process.exitCode = results.some(({ status }) => status === 'imported') ? 0 : 1;
@@ -55,7 +63,7 @@ async function replayActivityFile(services: TestServices, path: string) {
 
 async function replayRun([inputPath, ...extraArguments]: string[]) {
   if (inputPath === undefined || extraArguments.length > 0) {
-    throw new Error('Usage: npm run -s replay-run -- FILE (.route.json, GPX, TCX or FIT)');
+    throw new Error('Usage: npm run -s replay-run -- FILE (.route.json, GPX, TCX, FIT or ZIP)');
   }
   // npm runs a script in the package root, and keeps the caller's directory in INIT_CWD.
   const path = resolve(String(process.env.INIT_CWD ?? '.'), inputPath);

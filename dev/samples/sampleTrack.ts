@@ -1,6 +1,7 @@
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
-import type { Position, RunTrack } from '@/shared/domain/runs/run';
+import type { Position, RunSample, RunTrack } from '@/shared/domain/runs/run';
+import { createTimeline } from '@/shared/domain/runs/timeline';
 
 export interface SampleOptions {
   /** Epoch milliseconds. Default: Sunday 2027-01-10 08:00Z. */
@@ -38,4 +39,15 @@ export function createSampleTrack(options: SampleOptions = {}): RunTrack {
     startedAt = endedAt + pauseSeconds * MS_PER_SECOND;
   });
   return track;
+}
+
+/** Adds what a sports watch measures: its own distance, a climb of 1% and a heart rate of 150. */
+export function addSensorSamples(track: RunTrack): RunTrack & { samples: RunSample[] } {
+  const samples = createTimeline(track).samples.map(({ point, meters }) => ({
+    t: point.t,
+    distanceMeters: meters,
+    altitudeMeters: 20 + meters / 100,
+    heartRateBpm: 150,
+  }));
+  return { ...track, samples };
 }

@@ -1,6 +1,8 @@
 import { createFit, createGpx, createTcx } from '../../dev/samples/activityFiles';
+import { createStravaArchive } from '../../dev/samples/archives';
 import {
   createTracks,
+  openFromOtherApp,
   openImportScreen,
   pickFiles,
   suspendFileRead,
@@ -24,7 +26,11 @@ export const ACTIVITY_FILE_SCENES = {
     });
     await expect(app.getText('Importing 3 of 4')).toBeVisible();
     await capture('runImportProgress');
+    await app.tapButton('Stop');
     await resumeRead();
+    await expect(app.getText('Stopped at 75%')).toBeVisible();
+    await capture('runImportStopped');
+    await app.tapButton('Continue');
     await expect(app.getText('2 runs imported')).toBeVisible();
     await capture('runImportFinished');
 
@@ -32,5 +38,12 @@ export const ACTIVITY_FILE_SCENES = {
     await pickFiles(app, { [LONG_NAME]: untimedGpx, 'export.zip': 'PK\x03\x04' }, 'Import more');
     await expect(app.getText('No new runs')).toBeVisible();
     await capture('runImportRejected');
+
+    await openFromOtherApp(app, 'export_18204417.zip', createStravaArchive());
+    await expect(app.getText('Import runs?')).toBeVisible();
+    await capture('runImportPrompt');
+    await app.tapDialogButton('Import');
+    await expect(app.getText('2 runs and 1 walk imported')).toBeVisible();
+    await capture('runImportArchive');
   },
 };

@@ -39,3 +39,11 @@ export async function suspendFileRead(app: AppDriver, fileIndex: number) {
   }, fileIndex);
   return () => app.page.evaluate(() => globalThis.resumeFileRead());
 }
+
+export async function openFromOtherApp(app: AppDriver, name: string, content: Uint8Array) {
+  await app.page.evaluate(
+    ([fileName, bytes]) =>
+      globalThis.devTools.adapters.incomingFiles.openFiles({ [fileName]: Uint8Array.from(bytes) }),
+    [name, [...content]],
+  );
+}

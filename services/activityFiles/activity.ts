@@ -1,5 +1,7 @@
 import { MS_PER_DAY } from '@/shared/domain/localDate';
-import type { LocationFix } from '@/shared/domain/runs/run';
+import { isValidPosition } from '@/shared/domain/runs/pointBounds';
+
+import type { Sport } from './sports';
 
 // A device without a clock dates its records from 1970, or from 1989 in a FIT file.
 export const MIN_RECORDED_TIME = Date.UTC(2000, 0, 1);
@@ -10,80 +12,127 @@ export interface Interval {
   endedAt: number;
 }
 
-/** An interval in which the timer ran, with its fixes in file order. */
-export interface TrackSegment extends Interval {
-  fixes: LocationFix[];
-}
-
-/** One activity as its file states it, independent of the file format. */
-export interface Activity {
-  segments: TrackSegment[];
-  /** The number of positions that have no usable time. */
-  untimedPointCount: number;
-  /** The declared sport if it is not done on foot, such as "cycling". */
-  otherSport: string | null;
-  isIndoor: boolean;
-  timerSeconds: number | null;
-  deviceDistanceMeters: number | null;
-  utcOffsetMinutes: number | null;
-}
-
-/** A missing or unreadable value is NaN. */
+/** What a device wrote at one instant. A missing or unreadable value is NaN. */
 export interface TrackRecord {
   t: number;
   lat: number;
   lon: number;
   accuracyM: number;
+  /** The device's cumulative distance. */
+  distanceMeters: number;
+  altitudeMeters: number;
+  heartRateBpm: number;
+}
+
+/** The records of an interval in which the timer ran. The first and the last are its bounds. */
+export type Segment = TrackRecord[];
+
+/** The figures that the device showed. */
+export interface DeviceTotals {
+  timerSeconds: number | null;
+  distanceMeters: number | null;
+  elevationGainMeters: number | null;
+  averageHeartRateBpm: number | null;
+}
+
+/** One activity as its file states it, independent of the file format. */
+export interface Activity {
+  /** In file order. */
+  segments: Segment[];
+  /** The number of positions that have no usable time. */
+  untimedPointCount: number;
+  sport: Sport | null;
+  isIndoor: boolean;
+  name: string | null;
+  note: string | null;
+  totals: DeviceTotals;
+  utcOffsetMinutes: number | null;
+}
+
+export function createTotals(): DeviceTotals {
+  return {
+    timerSeconds: null,
+    distanceMeters: null,
+    elevationGainMeters: null,
+    averageHeartRateBpm: null,
+  };
 }
 
 export function createActivity(): Activity {
   return {
     segments: [],
     untimedPointCount: 0,
-    otherSport: null,
+    sport: null,
     isIndoor: false,
-    timerSeconds: null,
-    deviceDistanceMeters: null,
+    name: null,
+    note: null,
+    totals: createTotals(),
     utcOffsetMinutes: null,
   };
 }
 
-export function createTrackRecord(): TrackRecord {
-  return { t: NaN, lat: NaN, lon: NaN, accuracyM: NaN };
+/** With no other value, the record says only that the timer was running at `t`. */
+export function createTrackRecord(t = NaN): TrackRecord {
+  return {
+    t,
+    lat: NaN,
+    lon: NaN,
+    accuracyM: NaN,
+    distanceMeters: NaN,
+    altitudeMeters: NaN,
+    heartRateBpm: NaN,
+  };
 }
 
-/** Appends a segment that has no interval until a record with a time is added to it. */
-export function startSegment(activity: Activity): TrackSegment {
-  const segment = { startedAt: Infinity, endedAt: -Infinity, fixes: [] };
-  activity.segments.push(segment);
-  return segment;
+export function hasPosition(record: TrackRecord): boolean {
+  return !Number.isNaN(record.lat);
 }
 
-export function listTimedSegments(activity: Activity): TrackSegment[] {
-  return activity.segments.filter(({ startedAt, endedAt }) => startedAt <= endedAt);
+export function removePosition(record: TrackRecord): void {
+  record.lat = NaN;
+  record.lon = NaN;
 }
 
-/** Extends the last segment to the record's time, and adds a fix if the record has a position. */
-export function addRecord(activity: Activity, { t, lat, lon, accuracyM }: TrackRecord): void {
-  const hasPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  if (Number.isNaN(t) || t < MIN_RECORDED_TIME) {
-    activity.untimedPointCount += hasPosition ? 1 : 0;
+/** Appends `record` to the last segment, if it has a usable time. */
+export function addRecord(activity: Activity, record: TrackRecord): void {
+  if (!isValidPosition(record.lat, record.lon)) {
+    removePosition(record);
+  }
+  if (!(record.t >= MIN_RECORDED_TIME)) {
+    activity.untimedPointCount += hasPosition(record) ? 1 : 0;
     return;
   }
-  const segment = activity.segments.at(-1) ?? startSegment(activity);
-  segment.startedAt = Math.min(segment.startedAt, t);
-  segment.endedAt = Math.max(segment.endedAt, t);
-  if (hasPosition) {
-    segment.fixes.push({ t, lat, lon, accuracyM: accuracyM > 0 ? accuracyM : null });
+  if (activity.segments.length === 0) {
+    activity.segments.push([]);
   }
+  activity.segments.at(-1)?.push(record);
 }
 
-/** Records that the timer was running at `t`. */
-export function addTimerInstant(activity: Activity, t: number): void {
-  addRecord(activity, { ...createTrackRecord(), t });
+/** Returns null for a missing, zero or negative `value`, which devices write for "not measured". */
+export function toTotal(value: number): number | null {
+  return value > 0 && Number.isFinite(value) ? value : null;
 }
 
-/** Adds `value` to a device total. A missing, zero or negative `value` leaves it unchanged. */
-export function addToTotal(total: number | null, value: number | null | undefined): number | null {
-  return value && value > 0 && Number.isFinite(value) ? (total ?? 0) + value : total;
+/** Returns `totals` with each missing figure taken from `fallback`. */
+export function fillTotals(totals: DeviceTotals, fallback: DeviceTotals): DeviceTotals {
+  return {
+    timerSeconds: totals.timerSeconds ?? fallback.timerSeconds,
+    distanceMeters: totals.distanceMeters ?? fallback.distanceMeters,
+    elevationGainMeters: totals.elevationGainMeters ?? fallback.elevationGainMeters,
+    averageHeartRateBpm: totals.averageHeartRateBpm ?? fallback.averageHeartRateBpm,
+  };
+}
+
+/** Combines the totals of consecutive parts. A figure that any part lacks is unknown. */
+export function sumTotals(parts: readonly DeviceTotals[]): DeviceTotals {
+  const sumValues = (getValue: (part: DeviceTotals) => number | null) =>
+    parts.reduce((sum, part) => sum + (getValue(part) ?? NaN), 0);
+  const timerSeconds = sumValues((part) => part.timerSeconds);
+  const beatSum = sumValues((part) => (part.averageHeartRateBpm ?? NaN) * (part.timerSeconds ?? 0));
+  return {
+    timerSeconds: toTotal(timerSeconds),
+    distanceMeters: toTotal(sumValues((part) => part.distanceMeters)),
+    elevationGainMeters: toTotal(sumValues((part) => part.elevationGainMeters)),
+    averageHeartRateBpm: toTotal(beatSum / timerSeconds),
+  };
 }

@@ -1,90 +1,135 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@/shared/domain/localDate';
-import { MAX_SPEED_METERS_PER_SECOND } from '@/shared/domain/runs/gpsFilter';
-import { getDistanceMeters } from '@/shared/domain/runs/haversine';
-import type { Position, RunTrack } from '@/shared/domain/runs/run';
+import { MAX_SPEED_METERS_PER_SECOND } from '@/shared/domain/runs/fixRepair';
+import type { RunRecording, RunType } from '@/shared/domain/runs/run';
+import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { MIN_SAVEABLE_METERS } from '@/shared/domain/runs/saveable';
 import { yieldToEventLoop } from '@/shared/utils/processSlices';
 
-import { listTimedSegments, MAX_DURATION_MS, type Activity, type TrackSegment } from './activity';
-import { alignWithTimer } from './alignWithTimer';
-import { getOtherSportErrorMessage, IMPORT_ERROR_MESSAGES } from './importErrorMessages';
-import { filterSegments, sumDistanceMeters, sumDurationMs, toRunTrack } from './trackSegments';
+import {
+  hasPosition,
+  MAX_DURATION_MS,
+  removePosition,
+  type Activity,
+  type Interval,
+  type Segment,
+  type TrackRecord,
+} from './activity';
+import { ImportError } from './importError';
+import { isOtherSport } from './sports';
+import { alignWithTimer } from './track/alignWithTimer';
+import { inferRunType } from './track/inferRunType';
+import { orderRecords } from './track/orderRecords';
+import { removeStops } from './track/removeStops';
+import { accumulateDistances, repairPositions } from './track/repairRecords';
+import { getEndTime, getStartTime, isMeasured, sumDurationMs, sumRouteMeters } from './track/segments';
+import { toRunRecording } from './track/toRunRecording';
 
-/** The GPS filter's speed limit, applied to a device's totals. */
-const MAX_METERS_PER_MS = MAX_SPEED_METERS_PER_SECOND / MS_PER_SECOND;
-const ORIGIN: Position = { lat: 0, lon: 0 };
-const ORIGIN_RADIUS_METERS = 50_000;
+/** A device's distance that is a smaller part of another measure is broken, or in another unit. */
+const MIN_DISTANCE_FRACTION = 0.5;
 
-interface ConvertedRun extends RunTrack {
-  startedAt: number;
-  endedAt: number;
-  /** The device's distance, for a run that has no points. */
-  distanceMeters?: number;
+export interface ConvertedRun extends RunRecording, Interval {
+  runType: RunType;
 }
 
-type Conversion = { run: ConvertedRun } | { rejectionReason: string };
-
-/** Some devices write 0°, 0° while they have no fix. A run that is really there keeps it. */
-function dropPlaceholderFixes(segment: TrackSegment): TrackSegment {
-  const fixes = segment.fixes.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
-  const isFarFromOrigin = fixes[0] && getDistanceMeters(ORIGIN, fixes[0]) > ORIGIN_RADIUS_METERS;
-  return isFarFromOrigin ? { ...segment, fixes } : segment;
+function updateRecords(segments: readonly Segment[], updateRecord: (record: TrackRecord) => void) {
+  segments.forEach((segment) => segment.forEach(updateRecord));
 }
 
-function createConversion(segments: readonly TrackSegment[], distanceMeters?: number): Conversion {
-  const usedSegments = segments.filter(({ startedAt, endedAt }) => endedAt > startedAt);
-  const startedAt = usedSegments[0]?.startedAt;
-  const endedAt = usedSegments.at(-1)?.endedAt;
-  if (startedAt === undefined || endedAt === undefined) {
-    return { rejectionReason: IMPORT_ERROR_MESSAGES.tooShort };
+function readTimedSegments({ segments, untimedPointCount }: Activity, currentTime: number) {
+  const fixCount = segments.reduce((sum, segment) => sum + segment.filter(hasPosition).length, 0);
+  const timedSegments = orderRecords(segments);
+  const [firstSegment] = timedSegments;
+  const hasConstantTime = fixCount > 1 && sumDurationMs(timedSegments) === 0;
+  if (!firstSegment || untimedPointCount > fixCount || hasConstantTime) {
+    throw new ImportError('noTimes');
   }
-  if (endedAt - startedAt > MAX_DURATION_MS) {
-    return { rejectionReason: IMPORT_ERROR_MESSAGES.tooLong };
+  if (getStartTime(firstSegment) > currentTime + MS_PER_DAY) {
+    throw new ImportError('future');
   }
-  return { run: { ...toRunTrack(usedSegments), startedAt, endedAt, distanceMeters } };
-}
-
-function convertDeviceTotals(startedAt: number, durationMs: number, meters: number): Conversion {
-  return meters > durationMs * MAX_METERS_PER_MS
-    ? { rejectionReason: IMPORT_ERROR_MESSAGES.tooFast }
-    : createConversion([{ startedAt, endedAt: startedAt + durationMs, fixes: [] }], meters);
+  return timedSegments;
 }
 
 /**
- * Returns the segments and filtered points of `activity`, or the reason that it is rejected.
- * Without a JIT, each pass over a marathon's fixes takes most of a frame, so it yields before each.
+ * Compares the three measures of distance: the route, the device's samples and its total. Removes
+ * from `segments` a measure that is unusable, and returns the distance that the run will have.
+ */
+function selectDistance(segments: readonly Segment[], { totals, isIndoor }: Activity) {
+  const routeMeters = sumRouteMeters(segments);
+  const sampleMeters = accumulateDistances(segments);
+  const minMeters = isIndoor ? 0 : MIN_DISTANCE_FRACTION * routeMeters;
+  const reportedMeters = (totals.distanceMeters ?? 0) > minMeters ? totals.distanceMeters : null;
+  const hasSamples = sampleMeters > MIN_DISTANCE_FRACTION * (reportedMeters ?? routeMeters);
+  if (!hasSamples) {
+    updateRecords(segments, (record) => (record.distanceMeters = NaN));
+  }
+  const deviceMeters = reportedMeters ?? (hasSamples ? sampleMeters : null);
+  // Indoors, positions and altitudes only drift.
+  const hasRoute = deviceMeters === null || (!isIndoor && routeMeters >= MIN_SAVEABLE_METERS);
+  if (!hasRoute) {
+    updateRecords(segments, removePosition);
+  }
+  if (isIndoor) {
+    updateRecords(segments, (record) => (record.altitudeMeters = NaN));
+  }
+  return { meters: deviceMeters ?? routeMeters, reportedMeters, hasRoute };
+}
+
+/** Follows the device's timer. Without one that fits the records, stops become pauses. */
+function selectMovingSegments(segments: Segment[], timerSeconds: number | null, meters: number) {
+  const alignedSegments =
+    timerSeconds === null
+      ? null
+      : alignWithTimer(segments, Math.round(timerSeconds * MS_PER_SECOND), meters);
+  const hasMeasurements = segments.some((segment) => segment.some(isMeasured));
+  return (alignedSegments ?? (hasMeasurements ? removeStops(segments) : segments)).filter(
+    (segment) => getEndTime(segment) > getStartTime(segment),
+  );
+}
+
+function getRunInterval(segments: readonly Segment[], meters: number): Interval {
+  const startedAt = getStartTime(segments[0] ?? []);
+  const endedAt = getEndTime(segments.at(-1) ?? []);
+  if (segments.length === 0) {
+    throw new ImportError('tooShort');
+  }
+  if (endedAt - startedAt > MAX_DURATION_MS) {
+    throw new ImportError('tooLong');
+  }
+  if (meters > (MAX_SPEED_METERS_PER_SECOND * sumDurationMs(segments)) / MS_PER_SECOND) {
+    throw new ImportError('tooFast');
+  }
+  return { startedAt, endedAt };
+}
+
+/**
+ * Returns `activity` as a run with the device's figures, or throws an `ImportError`. It changes the
+ * records of `activity`. Without a JIT, a pass over a marathon takes a frame, so it yields between them.
  */
 export async function convertActivity(
   activity: Activity,
   currentTime: number,
-): Promise<Conversion> {
-  const { otherSport, untimedPointCount, timerSeconds, deviceDistanceMeters } = activity;
-  if (otherSport !== null) {
-    return { rejectionReason: getOtherSportErrorMessage(otherSport) };
+): Promise<ConvertedRun> {
+  const { sport, totals } = activity;
+  if (isOtherSport(sport)) {
+    throw new ImportError('otherSport', { detail: `This activity is marked as ${sport.name}.` });
   }
-  const timedSegments = listTimedSegments(activity);
-  const fixCount = timedSegments.reduce((count, { fixes }) => count + fixes.length, 0);
+  const timedSegments = readTimedSegments(activity, currentTime);
   await yieldToEventLoop();
-  const segments = filterSegments(timedSegments.map(dropPlaceholderFixes));
-  const startedAt = segments[0]?.startedAt;
-  const hasConstantTime = fixCount > 1 && sumDurationMs(segments) === 0;
-  if (startedAt === undefined || untimedPointCount > fixCount || hasConstantTime) {
-    return { rejectionReason: IMPORT_ERROR_MESSAGES.noTimes };
-  }
-  if (startedAt > currentTime + MS_PER_DAY) {
-    return { rejectionReason: IMPORT_ERROR_MESSAGES.future };
-  }
-
-  const timerMs = timerSeconds === null ? null : Math.round(timerSeconds * MS_PER_SECOND);
+  timedSegments.forEach(repairPositions);
   await yieldToEventLoop();
-  const routeMeters = sumDistanceMeters(segments);
-  if (deviceDistanceMeters !== null && (activity.isIndoor || routeMeters < MIN_SAVEABLE_METERS)) {
-    return convertDeviceTotals(startedAt, timerMs ?? sumDurationMs(segments), deviceDistanceMeters);
+  const { meters, reportedMeters, hasRoute } = selectDistance(timedSegments, activity);
+  if (meters === 0) {
+    throw new ImportError('noDistance');
   }
-  if (routeMeters === 0) {
-    return { rejectionReason: IMPORT_ERROR_MESSAGES.noDistance };
+  if (sport === null && !hasRoute) {
+    throw new ImportError('unknownSport');
   }
-  const isTimerPlausible = timerMs !== null && routeMeters <= timerMs * MAX_METERS_PER_MS;
   await yieldToEventLoop();
-  return createConversion(alignWithTimer(segments, isTimerPlausible ? timerMs : null));
+  const segments = selectMovingSegments(timedSegments, totals.timerSeconds, meters);
+  const interval = getRunInterval(segments, meters);
+  await yieldToEventLoop();
+  accumulateDistances(segments);
+  const recording = toRunRecording(segments, { ...totals, distanceMeters: reportedMeters });
+  await yieldToEventLoop();
+  return { ...recording, ...interval, runType: sport ?? inferRunType(createRunTimeline(recording)) };
 }

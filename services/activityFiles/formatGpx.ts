@@ -1,11 +1,14 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
-import type { RunPoint, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+import type { Run, RunPoint, RunSample, RunSegment, RunTrack } from '@/shared/domain/runs/run';
 
-import { sumDurationMs } from './trackSegments';
+import { escapeText } from './xml/xmlText';
 
 /** Resolves 0.1 mm, and avoids the exponent notation that GPX forbids. */
 const COORDINATE_DIGITS = 9;
+const ALTITUDE_DIGITS = 2;
 const POINTS_PER_CHUNK = 1000;
+/** Samples that came from another recording of the run have other times than its points. */
+const MAX_SAMPLE_AGE_MS = 10_000;
 
 /** Returns a function that equals `toISOString`, but calls it only when the minute changes. */
 function createInstantFormatter(): (instant: number) => string {
@@ -24,14 +27,50 @@ function createInstantFormatter(): (instant: number) => string {
 
 const formatInstant = createInstantFormatter();
 
-function formatPoint({ t, lat, lon, accuracyM }: RunPoint): string {
-  const position = `lat="${lat.toFixed(COORDINATE_DIGITS)}" lon="${lon.toFixed(COORDINATE_DIGITS)}"`;
-  const extensions =
-    accuracyM === null ? '' : `<extensions><ds:accuracy>${accuracyM}</ds:accuracy></extensions>`;
-  return `      <trkpt ${position}><time>${formatInstant(t)}</time>${extensions}</trkpt>\n`;
+type RunDetails = Pick<Run, 'name' | 'note' | 'runType' | 'distanceMeters' | 'elevationGainMeters' | 'averageHeartRateBpm' | 'utcOffsetMinutes'>;
+type SampleReader = (t: number) => number | null;
+
+/** Returns a function that gives the latest value of `field` at each of a series of rising times. */
+function createSampleReader(
+  samples: readonly RunSample[],
+  field: 'altitudeMeters' | 'heartRateBpm',
+): SampleReader {
+  const measuredSamples = samples.filter((sample) => sample[field] !== null);
+  let index = -1;
+  return (t) => {
+    while ((measuredSamples[index + 1]?.t ?? Infinity) <= t) {
+      index += 1;
+    }
+    const sample = measuredSamples[index];
+    return sample && t - sample.t <= MAX_SAMPLE_AGE_MS ? sample[field] : null;
+  };
 }
 
-function* formatSegment({ segment, startedAt, endedAt }: RunSegment, points: readonly RunPoint[]) {
+/** Returns nothing for a null `value`. */
+function formatElement(name: string, value: string | number | null): string {
+  return value === null || value === '' ? '' : `<${name}>${value}</${name}>`;
+}
+
+function createPointFormatter(samples: readonly RunSample[]): (point: RunPoint) => string {
+  const readAltitude = createSampleReader(samples, 'altitudeMeters');
+  const readHeartRate = createSampleReader(samples, 'heartRateBpm');
+  return ({ t, lat, lon, accuracyM }) => {
+    const position = `lat="${lat.toFixed(COORDINATE_DIGITS)}" lon="${lon.toFixed(COORDINATE_DIGITS)}"`;
+    const altitude = formatElement('ele', readAltitude(t)?.toFixed(ALTITUDE_DIGITS) ?? null);
+    const heartRate = formatElement('gpxtpx:hr', readHeartRate(t)?.toFixed(0) ?? null);
+    const extensions = formatElement(
+      'extensions',
+      formatElement('gpxtpx:TrackPointExtension', heartRate) + formatElement('ds:accuracy', accuracyM),
+    );
+    return `      <trkpt ${position}>${altitude}<time>${formatInstant(t)}</time>${extensions}</trkpt>\n`;
+  };
+}
+
+function* formatSegment(
+  { segment, startedAt, endedAt }: RunSegment,
+  points: readonly RunPoint[],
+  formatPoint: (point: RunPoint) => string,
+) {
   const segmentPoints = points.filter((point) => point.segment === segment);
   yield '    <trkseg>\n';
   for (let index = 0; index < segmentPoints.length; index += POINTS_PER_CHUNK) {
@@ -48,26 +87,49 @@ function* formatSegment({ segment, startedAt, endedAt }: RunSegment, points: rea
 `;
 }
 
-/**
- * Yields a GPX 1.1 document in chunks that each take less than a frame. Its extensions keep the
- * moving time and the local start time.
- */
-export function* formatGpx(
-  { segments, points }: RunTrack,
-  utcOffsetMinutes: number,
-): Generator<string> {
-  yield `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Daystride" xmlns="http://www.topografix.com/GPX/1/1" xmlns:ds="urn:daystride:gpx:1">
+function formatLines(indentation: string, elements: readonly string[]): string {
+  return elements
+    .filter(Boolean)
+    .map((element) => indentation + element)
+    .join('\n');
+}
+
+function formatHeader(run: RunDetails, segments: readonly RunSegment[]): string {
+  const movingMs = segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
+  const details = [
+    formatElement('name', escapeText(run.name ?? '')),
+    formatElement('desc', escapeText(run.note ?? '')),
+    formatElement('type', run.runType === 'walk' ? 'walking' : 'running'),
+  ];
+  const extensions = [
+    formatElement('ds:movingSeconds', movingMs / MS_PER_SECOND),
+    formatElement('ds:distanceMeters', run.distanceMeters),
+    formatElement('ds:elevationGainMeters', run.elevationGainMeters),
+    formatElement('ds:averageHeartRateBpm', run.averageHeartRateBpm),
+    formatElement('ds:utcOffsetMinutes', run.utcOffsetMinutes),
+  ];
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Daystride" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1" xmlns:ds="urn:daystride:gpx:1">
   <trk>
-    <name>Run</name>
-    <type>running</type>
+${formatLines('    ', details)}
     <extensions>
-      <ds:movingSeconds>${sumDurationMs(segments) / MS_PER_SECOND}</ds:movingSeconds>
-      <ds:utcOffsetMinutes>${utcOffsetMinutes}</ds:utcOffsetMinutes>
+${formatLines('      ', extensions)}
     </extensions>
 `;
+}
+
+/**
+ * Yields a GPX 1.1 document in chunks that each take about a frame. Its extensions keep the run's
+ * totals and its local start time.
+ */
+export function* formatGpx(
+  run: RunDetails,
+  { segments, points, samples }: RunTrack & { samples: readonly RunSample[] },
+): Generator<string> {
+  yield formatHeader(run, segments);
+  const formatPoint = createPointFormatter(samples);
   for (const segment of segments) {
-    yield* formatSegment(segment, points);
+    yield* formatSegment(segment, points, formatPoint);
   }
   yield '  </trk>\n</gpx>\n';
 }

@@ -14,7 +14,7 @@ export async function shareRunGpx(services: Services, runId: string): Promise<vo
     name: `daystride-run-${run.date}.gpx`,
     mimeType: 'application/gpx+xml',
     async writeContent(append) {
-      for (const chunk of formatGpx(track, run.utcOffsetMinutes)) {
+      for (const chunk of formatGpx(run, track)) {
         await append(chunk);
       }
     },

@@ -1,37 +1,66 @@
-const FOOT_SPORTS = /run|jog|walk|hik|trek|treadmill|mountaineering|snowshoe|orienteering/;
+import type { RunType } from '@/shared/domain/runs/run';
 
-// GPX has no list of types, so any other text counts as undeclared. The numbers are Strava's.
-const OTHER_SPORTS: readonly [pattern: RegExp, sport: string][] = [
-  [/motor|driv|\bcar\b/, 'driving'],
-  [/cycl|bik(e|ing)|\b(virtual|gravel)?rid(e|ing)|mtb|bmx|^(1|17|18)$/, 'cycling'],
-  [/swim|^16$/, 'swimming'],
-  [/ski\b|skiing|snowboard|^(2|3|7|8|12)$/, 'a snow sport'],
-  [/skat(e|ing)|^(5|6)$/, 'skating'],
-  [/\brow(ing)?\b|kayak|canoe|paddl|sail|surf|boat/, 'a water sport'],
-  [/\bfly|flight|airplane|glid/, 'flying'],
+/** A `RunType`, or the words for a sport that is not imported, such as "cycling". */
+export type Sport = RunType | { name: string };
+
+// GPX has no list of types, so any other text counts as undeclared. The first match decides. The
+// numbers and the German words are Strava's.
+const SPORT_PATTERNS: readonly [pattern: RegExp, sport: Sport][] = [
+  [/wheelchair|rollstuhl/, { name: 'wheelchair exercise' }],
+  [/\b(alpine|nordic|roller|backcountry)?ski(ing|tour)?\b|snowboard|langlauf|^(2|3|7|8|12)$/, { name: 'a snow sport' }],
+  [/skat(e|ing)|eislauf|schlittschuh|^(5|6)$/, { name: 'skating' }],
+  [/walk|hik|trek|mountaineering|snowshoe|spazier|wander|gehen|schneeschuh|^(4|10)$/, 'walk'],
+  [/run|jog|treadmill|orienteering|lauf|^9$/, 'run'],
+  [/motor|driv|\bcar\b/, { name: 'driving' }],
+  [
+    /cycl|bik(e|ing)|\b(virtual|gravel)?rid(e|ing)|mtb|bmx|rad ?fahr|fahrt\b|^(1|17|18)$/,
+    { name: 'cycling' },
+  ],
+  [/swim|schwimm|^16$/, { name: 'swimming' }],
+  [/\brow(ing)?\b|kayak|canoe|paddl|sail|surf|boat|rudern/, { name: 'a water sport' }],
+  [/\bfly|flight|airplane|glid/, { name: 'flying' }],
+  [/weight|strength|crossfit|yoga|pilates|elliptical|stair|gewicht|kraft/, { name: 'a gym session' }],
+  [/soccer|football|fußball|tennis|golf/, { name: 'a ball sport' }],
 ];
 
-function toWords(type: string): string {
-  return type.toLowerCase().replace(/[_-]/g, ' ').trim();
+const SAMSUNG_SPORTS: Partial<Record<number, Sport>> = {
+  1001: 'walk',
+  1002: 'run',
+  13001: 'walk',
+  11007: { name: 'cycling' },
+  13004: { name: 'cycling' },
+};
+
+export function isOtherSport(sport: Sport | null): sport is { name: string } {
+  return typeof sport === 'object' && sport !== null;
 }
 
-/** Returns the sport that the free text `type` names, if that sport is not done on foot. */
-export function findOtherSport(type: string): string | null {
-  const words = toWords(type);
-  if (FOOT_SPORTS.test(words)) {
-    return null;
-  }
-  return OTHER_SPORTS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
+/** Returns the sport that the free text `type` names, or null if it is not understood. */
+export function findSport(type: string): Sport | null {
+  const words = type.toLowerCase().replace(/[_-]/g, ' ').trim();
+  return SPORT_PATTERNS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
 }
 
-/** Returns the name of a FIT sport that is not done on foot. FIT lists every sport it knows. */
-export function findOtherFitSport(sport: string, subSport: string): string | null {
-  const words = toWords(sport);
-  const isOnFoot =
-    ['generic', 'all'].includes(sport) || FOOT_SPORTS.test(words) || isIndoorFitSport(subSport);
-  return isOnFoot ? null : words;
+/** Reads `type` from a list of every sport, in which any but those done on foot is another sport. */
+export function findListedSport(type: string): Sport {
+  const sport = findSport(type);
+  return sport === 'run' || sport === 'walk'
+    ? sport
+    : { name: type.toLowerCase().replaceAll('_', ' ') };
 }
 
-export function isIndoorFitSport(subSport: string): boolean {
-  return ['treadmill', 'indoor_running', 'indoor_walking'].includes(subSport);
+export function findSamsungSport(exerciseType: number): Sport | null {
+  return SAMSUNG_SPORTS[exerciseType] ?? null;
+}
+
+/** `indoorSubSport` is one of `INDOOR_SUB_SPORTS`, which fitness equipment can have too. */
+export function findFitSport(
+  sport: string | undefined,
+  indoorSubSport: string | undefined,
+): Sport | null {
+  const declaredSport =
+    sport === undefined || ['generic', 'all'].includes(sport) ? null : findListedSport(sport);
+  return typeof declaredSport !== 'string' && indoorSubSport
+    ? findListedSport(indoorSubSport)
+    : declaredSport;
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 
-import type { CachedFile } from '@/shared/types/files';
+import type { CachedFile, TemporaryFiles } from '@/shared/types/files';
 import { logError } from '@/shared/utils/errors';
 
 import { getCacheDirectory } from './cacheDirectories';
+import { readFileBytes } from './readFileBytes';
 
 let hasDeletedLeftovers = false;
 
@@ -35,15 +36,7 @@ function toCachedFile(copy: File, name: string): CachedFile {
   return {
     sizeBytes: copy.size,
     readName: () => Promise.resolve(name),
-    async readBytes(offset, byteCount) {
-      const handle = copy.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return await handle.readBytes(byteCount);
-      } finally {
-        handle.close();
-      }
-    },
+    readBytes: (offset, byteCount) => readFileBytes(copy, offset, byteCount),
     deleteCopy: () => deleteDirectory(copy.parentDirectory),
   };
 }
@@ -79,3 +72,17 @@ export async function copyToCache(uri: string, options: CopyOptions): Promise<Ca
     };
   }
 }
+
+export const deviceTemporaryFiles: TemporaryFiles = {
+  createFile() {
+    const file = new File(createCopyDirectory(), 'temporary');
+    file.create();
+    return {
+      ...toCachedFile(file, file.name),
+      get sizeBytes() {
+        return file.size;
+      },
+      append: (chunk) => file.write(chunk, { append: true }),
+    };
+  },
+};

@@ -12,22 +12,28 @@ import { ExplanationRow } from './ExplanationRow';
 
 const SOURCES: { title: string; explanation: string; icon: IconName; color: string }[] = [
   {
-    title: 'Garmin, COROS, Polar, Suunto',
-    explanation: 'Open a run in their app or website and export it. FIT and TCX keep your pauses.',
-    icon: 'watch',
-    color: PALETTE.blue.light,
-  },
-  {
     title: 'Strava',
-    explanation: 'Export a run on the website, or download your whole archive and unzip it.',
+    explanation: 'On the website, open Settings, then My Account, and request your archive.',
     icon: 'activity',
     color: PALETTE.amber.light,
   },
   {
+    title: 'Garmin',
+    explanation: 'In your Garmin account on the web, choose Export Your Data.',
+    icon: 'watch',
+    color: PALETTE.blue.light,
+  },
+  {
     title: 'Apple Health',
-    explanation: 'Export your health data, unzip it, and pick your runs in workout-routes.',
+    explanation: 'Tap your picture, then Export All Health Data, and save it to Files.',
     icon: 'heart',
     color: PALETTE.rose.light,
+  },
+  {
+    title: 'Any other app',
+    explanation: 'Export a run as FIT, TCX or GPX, and open the file with Daystride.',
+    icon: 'share',
+    color: PALETTE.slate.light,
   },
 ];
 
@@ -37,7 +43,7 @@ export function ImportGuide() {
       <EmptyState
         icon="download"
         title="Bring your runs with you"
-        message="Choose any number of GPX, TCX or FIT files. Runs you have are skipped."
+        message="Choose your whole archive as a ZIP, or any GPX, TCX or FIT files. Nothing is added twice."
       />
       <View style={styles.section}>
         <SectionHeader title="Where to find your files" />

@@ -7,20 +7,22 @@ import { SectionHeader } from '@/shared/components/SectionHeader';
 import { PALETTE } from '@/shared/constants/colors';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
+import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import type { FileResult, ImportProgress } from '../hooks/useRunImport';
-import { filterByStatus, STATUS_LABELS } from '../importStatuses';
+import { useCurrentResults } from '../hooks/useCurrentResults';
+import { filterByStatus, STATUS_LABELS, type ImportProgress, type ListedResult } from '../importProgress';
 import { ExplanationRow } from './ExplanationRow';
 import { ImportSummary } from './ImportSummary';
 
 /** Rejections come first, because only they need the user's attention. */
-const SECTION_ORDER = ['rejected', 'imported', 'skipped'] as const;
+const SECTION_ORDER = ['rejected', 'imported', 'updated', 'skipped'] as const;
 
-function ResultRow({ result }: { result: FileResult }) {
+function ResultRow({ result }: { result: ListedResult }) {
   const { formatter } = useLocalContext();
   switch (result.status) {
     case 'imported':
+    case 'updated':
       return <RunRow run={result.run} />;
     case 'rejected':
       return (
@@ -33,7 +35,7 @@ function ResultRow({ result }: { result: FileResult }) {
         />
       );
     case 'skipped': {
-      const { date, minuteOfDay } = result.localStart;
+      const { date, minuteOfDay } = applyUtcOffset(result.run.startedAt, result.run.utcOffsetMinutes);
       return (
         <ExplanationRow
           title={result.fileName}
@@ -47,8 +49,15 @@ function ResultRow({ result }: { result: FileResult }) {
   }
 }
 
+function compareNewestFirst(first: ListedResult, second: ListedResult): number {
+  return 'run' in first && 'run' in second ? second.run.startedAt - first.run.startedAt : 0;
+}
+
 export function ImportResultList({ progress }: { progress: ImportProgress }) {
-  const results = SECTION_ORDER.flatMap((status) => filterByStatus(progress.results, status));
+  const { shownResults, allResults } = useCurrentResults(progress);
+  const results = SECTION_ORDER.flatMap((status) =>
+    filterByStatus(shownResults, status).sort(compareNewestFirst),
+  );
   const rows = results.map((result, index) => ({
     result,
     isFirstOfSection: result.status !== results[index - 1]?.status,
@@ -58,7 +67,7 @@ export function ImportResultList({ progress }: { progress: ImportProgress }) {
       data={rows}
       getItemType={({ result }) => result.status}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<ImportSummary progress={progress} />}
+      ListHeaderComponent={<ImportSummary progress={{ ...progress, results: allResults }} />}
       renderItem={({ item: { result, isFirstOfSection } }) => (
         <>
           {isFirstOfSection ? (

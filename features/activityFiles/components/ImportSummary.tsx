@@ -10,40 +10,29 @@ import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
 import { PALETTE } from '@/shared/constants/colors';
 import { SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import { toUnitDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import type { ImportProgress } from '../hooks/useRunImport';
-import { filterByStatus, STATUS_LABELS } from '../importStatuses';
+import { filterByStatus, STATUS_LABELS, type ImportProgress } from '../importProgress';
+import { describeImport, describeLeftOut } from '../importText';
 
-const STATUSES = ['imported', 'skipped', 'rejected'] as const;
-
-function useHeadline({ fileCount, finishedFileCount, currentFileName, results }: ImportProgress) {
-  const { formatter } = useLocalContext();
-  const { units } = useSettings();
-  if (currentFileName !== null) {
-    const title = `Importing ${finishedFileCount + 1} of ${fileCount}`;
-    return { title, detail: currentFileName, icon: 'download', color: PALETTE.green } as const;
-  }
-  const runs = results.flatMap((result) => (result.status === 'imported' ? [result.run] : []));
-  const fileText = formatter.formatCount(finishedFileCount, 'file');
-  if (runs.length === 0) {
-    const detail = `${fileText} checked`;
-    return { title: 'No new runs', detail, icon: 'info', color: PALETTE.slate } as const;
-  }
-  const meters = runs.reduce((sum, run) => sum + run.distanceMeters, 0);
-  return {
-    title: `${formatter.formatCount(runs.length, 'run')} imported`,
-    detail: `${formatter.formatNumber(toUnitDistance(meters, units), 1)} ${units} · ${fileText} checked`,
-    icon: 'check',
-    color: PALETTE.green,
-  } as const;
-}
+const TILES = {
+  importing: { icon: 'download', color: PALETTE.green.light },
+  stopped: { icon: 'pause', color: PALETTE.amber.light },
+  changed: { icon: 'check', color: PALETTE.green.light },
+  unchanged: { icon: 'info', color: PALETTE.slate.light },
+} as const;
 
 export function ImportSummary({ progress }: { progress: ImportProgress }) {
   const { formatter } = useLocalContext();
-  const { title, detail, icon, color } = useHeadline(progress);
-  const isImporting = progress.currentFileName !== null;
+  const { units } = useSettings();
+  const { state, results, fraction } = progress;
+  const { kind, title, detail } = describeImport(progress, units, formatter);
+  const leftOutText = describeLeftOut(progress, formatter);
+  const isImporting = state === 'importing';
+  const hasUpdates = results.some(({ status }) => status === 'updated');
+  const statuses = hasUpdates
+    ? (['imported', 'updated', 'skipped', 'rejected'] as const)
+    : (['imported', 'skipped', 'rejected'] as const);
 
   useEffect(() => {
     if (!isImporting) {
@@ -54,7 +43,7 @@ export function ImportSummary({ progress }: { progress: ImportProgress }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Tile icon={icon} color={color.light} size={TARGET_SIZE} />
+        <Tile {...TILES[kind]} size={TARGET_SIZE} />
         <View style={styles.column}>
           <Text role="heading" variant="heading" isTabular>
             {title}
@@ -64,24 +53,26 @@ export function ImportSummary({ progress }: { progress: ImportProgress }) {
           </Text>
         </View>
       </View>
-      {isImporting ? (
-        <ProgressBar
-          fraction={progress.finishedFileCount / progress.fileCount}
-          accessibilityLabel="Import progress"
-        />
-      ) : (
+      {state === 'finished' ? (
         <Divider />
+      ) : (
+        <ProgressBar fraction={fraction} accessibilityLabel="Import progress" />
       )}
-      <View style={styles.row}>
-        {STATUSES.map((status) => (
+      <View style={styles.figures}>
+        {statuses.map((status) => (
           <Figure
             key={status}
-            value={formatter.formatNumber(filterByStatus(progress.results, status).length)}
+            value={formatter.formatNumber(filterByStatus(results, status).length)}
             label={STATUS_LABELS[status]}
-            style={styles.column}
+            style={hasUpdates ? styles.halfColumn : styles.column}
           />
         ))}
       </View>
+      {leftOutText !== null && (
+        <Text variant="caption" color="textSecondary">
+          {leftOutText}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -89,5 +80,7 @@ export function ImportSummary({ progress }: { progress: ImportProgress }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   column: { flex: 1 },
+  halfColumn: { flexGrow: 1, flexBasis: '40%' },
 });

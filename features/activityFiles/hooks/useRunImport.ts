@@ -1,66 +1,43 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { showLinkedTaskToast, useExclusiveWrite, useServices } from '@/features/core';
-import { importRunFile, type ImportResult } from '@/services/activityFiles/importRunFile';
-import { showToast } from '@/shared/components/overlays/toastStore';
-import type { InputFile } from '@/shared/types/files';
+import { runWrite, showLinkedTaskToast, useExclusiveWrite, useServices } from '@/features/core';
+import type { CachedFile } from '@/shared/types/files';
+import { logError } from '@/shared/utils/errors';
 
-export type FileResult = ImportResult & { fileName: string };
+import { createImportJob, type ImportJob } from '../createImportJob';
+import type { ImportProgress } from '../importProgress';
+import { takeOpenedFiles, useOpenedFileStore } from '../openedFileStore';
 
-export interface ImportProgress {
-  fileCount: number;
-  finishedFileCount: number;
-  /** The file that is being read; null once the import has ended. */
-  currentFileName: string | null;
-  results: FileResult[];
-}
+const FAILURE_MESSAGE = 'Your files couldn’t be opened. Try again.';
 
-const PICKER_FAILURE_MESSAGE = 'Your files couldn’t be opened. Try again.';
-
-function waitForFrame(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => resolve()));
-}
-
-/** Imports picked files one at a time. Stopping or leaving the screen ends after the current one. */
+/** Imports picked or opened files. Leaving the screen ends the import after the current activity. */
 export function useRunImport() {
   const services = useServices();
+  const { filePicker, haptics, keepAwake } = services.adapters;
   const runExclusively = useExclusiveWrite();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
-  const isStopRequested = useRef(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const hasOpenedFiles = useOpenedFileStore(({ files }) => files.length > 0);
+  const job = useRef<ImportJob | null>(null);
+  const isMounted = useRef(false);
+  const isImporting = progress?.state === 'importing';
 
-  function stopImport() {
-    isStopRequested.current = true;
-  }
-
-  useEffect(() => stopImport, []);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      job.current?.dispose().catch(logError);
+    };
+  }, []);
 
   // A locked phone suspends the app, and an archive of several years takes minutes.
-  const isImporting = progress !== null && progress.currentFileName !== null;
-  const { keepAwake } = services.adapters;
   useEffect(() => (isImporting ? keepAwake.acquireLock() : undefined), [isImporting, keepAwake]);
 
-  async function importFiles(files: InputFile[]) {
-    const fileCount = files.length;
-    let results: FileResult[] = [];
-    let finishedFileCount = 0;
-    for (const file of files) {
-      if (isStopRequested.current) {
-        showToast(`Import stopped after ${finishedFileCount} of ${fileCount} files`);
-        break;
-      }
-      const fileName = await file.readName();
-      setProgress({ fileCount, finishedFileCount, currentFileName: fileName, results });
-      // Reading a FIT file blocks JavaScript, so the progress is drawn first.
-      await waitForFrame();
-      const fileResults = await importRunFile(services, file);
-      results = results.concat(fileResults.map((result) => ({ ...result, fileName })));
-      finishedFileCount += 1;
-    }
-    setProgress({ fileCount, finishedFileCount, currentFileName: null, results });
-
+  async function runJob(previousResultCount: number) {
+    const results = (await job.current?.run())?.results.slice(previousResultCount) ?? [];
     const importedResults = results.filter((result) => result.status === 'imported');
     if (importedResults.length > 0) {
-      services.adapters.haptics.playFeedback('success');
+      haptics.playFeedback('success');
     }
     showLinkedTaskToast(
       services,
@@ -68,18 +45,38 @@ export function useRunImport() {
     );
   }
 
-  async function pickAndImportFiles() {
-    isStopRequested.current = false;
-    const files = await services.adapters.filePicker.pickFiles({ isMultiple: true });
-    if (files.length > 0) {
-      await importFiles(files);
+  async function startJob(files: readonly CachedFile[]) {
+    if (!isMounted.current) {
+      files.forEach((file) => file.deleteCopy());
+    } else if (files.length > 0) {
+      job.current?.dispose().catch(logError);
+      job.current = createImportJob(services, files, setProgress);
+      await runJob(0);
     }
   }
 
+  async function pickAndImportFiles() {
+    setIsPicking(true);
+    await startJob(await filePicker.pickFiles({ isMultiple: true }).finally(() => setIsPicking(false)));
+  }
+
+  const importOpenedFiles = useEffectEvent(() => {
+    void runWrite(() => startJob(takeOpenedFiles()), FAILURE_MESSAGE);
+  });
+
+  useEffect(() => {
+    if (hasOpenedFiles && !isImporting && !isPicking) {
+      importOpenedFiles();
+    }
+  }, [hasOpenedFiles, isImporting, isPicking]);
+
   return {
     progress,
-    isImporting,
-    startImport: () => void runExclusively(pickAndImportFiles, PICKER_FAILURE_MESSAGE),
-    stopImport,
+    /** True while the system's picker is open, and while the picked files are copied. */
+    isPicking,
+    startImport: () => void runExclusively(pickAndImportFiles, FAILURE_MESSAGE),
+    stopImport: () => job.current?.stop(),
+    continueImport: () =>
+      void runExclusively(() => runJob(progress?.results.length ?? 0), FAILURE_MESSAGE),
   };
 }

@@ -10,30 +10,31 @@ import { ImportResultList } from '../components/ImportResultList';
 import { useRunImport } from '../hooks/useRunImport';
 
 export function RunImportScreen({ navigation }: ScreenProps<'RunImport'>) {
-  const { progress, isImporting, startImport, stopImport } = useRunImport();
+  const { progress, isPicking, startImport, stopImport, continueImport } = useRunImport();
+
+  function leaveScreen() {
+    navigation.popTo('Tabs', { screen: 'Run' });
+  }
 
   function renderFooter() {
+    if (isPicking) {
+      return <Button label="Opening files…" size="large" isDisabled onPress={startImport} />;
+    }
     if (!progress) {
       return <Button label="Choose files" icon="folder" size="large" onPress={startImport} />;
     }
-    if (isImporting) {
+    if (progress.state === 'importing') {
       return <Button label="Stop" variant="neutral" size="large" onPress={stopImport} />;
     }
+    const done = { label: 'Done', onPress: leaveScreen };
+    const [secondary, primary] =
+      progress.state === 'stopped'
+        ? [done, { label: 'Continue', onPress: continueImport }]
+        : [{ label: 'Import more', onPress: startImport }, done];
     return (
       <View style={styles.buttons}>
-        <Button
-          label="Import more"
-          variant="neutral"
-          size="large"
-          onPress={startImport}
-          style={styles.button}
-        />
-        <Button
-          label="Done"
-          size="large"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Run' })}
-          style={styles.button}
-        />
+        <Button {...secondary} variant="neutral" size="large" style={styles.button} />
+        <Button {...primary} size="large" style={styles.button} />
       </View>
     );
   }

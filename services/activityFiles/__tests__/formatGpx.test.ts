@@ -11,7 +11,7 @@ it('writes the time of each point once, across minutes, days and chunks', () => 
   }));
   const segments = [{ segment: 0, startedAt, endedAt: points.at(-1).t }];
 
-  const gpx = [...formatGpx({ segments, points }, 0)].join('');
+  const gpx = [...formatGpx({ utcOffsetMinutes: 0 }, { segments, points, samples: [] })].join('');
 
   expect(gpx.match(/(?<=<time>)[^<]*/g)).toEqual(points.map(({ t }) => new Date(t).toISOString()));
 });

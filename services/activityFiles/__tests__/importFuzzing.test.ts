@@ -4,9 +4,10 @@ import * as fc from 'fast-check';
 import { FitEncoder } from 'fit-file-parser/encoder';
 
 import { createFit, createGpx, createTcx } from '@/dev/samples/activityFiles';
-import { createSampleTrack } from '@/dev/samples/sampleTrack';
-import { createInputFile } from '@/dev/standIns/memoryFiles';
+import { createStravaRows, createZip, formatCsv } from '@/dev/samples/archives';
+import { addSensorSamples, createSampleTrack } from '@/dev/samples/sampleTrack';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { importFileContent } from '@/dev/testing/importContent';
 import {
   createByteMutations,
   createNumberMutations,
@@ -16,10 +17,10 @@ import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { deleteRun } from '@/repositories/runs/runWrites';
 
 import { formatGpx } from '../formatGpx';
-import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
-import { importRunFile } from '../importRunFile';
+import { IMPORT_ERROR_MESSAGES } from '../importError';
 
-const TRACK = createSampleTrack({ segmentMeters: [300, 300], intervalSeconds: 15 });
+const TRACK = addSensorSamples(createSampleTrack({ segmentMeters: [300, 300], intervalSeconds: 15 }));
+const RUN = { name: 'Hills', note: null, runType: 'run', distanceMeters: 600, elevationGainMeters: 6, averageHeartRateBpm: 150, utcOffsetMinutes: 60 };
 const TCX = createTcx([TRACK], { timerSeconds: 170 });
 const FIT = createFit([TRACK], { utcOffsetMinutes: 60 });
 /** These two stand for an unexpected exception, which no content may cause. */
@@ -36,7 +37,7 @@ function repairFitFrame(bytes) {
 
 it.each([
   ['GPX bytes', createByteMutations(Buffer.from(createGpx([TRACK])))],
-  ['GPX numbers', createNumberMutations([...formatGpx(TRACK, 60)].join(''))],
+  ['GPX numbers', createNumberMutations([...formatGpx(RUN, TRACK)].join(''))],
   ['TCX bytes', createByteMutations(Buffer.from(TCX))],
   ['TCX numbers', createNumberMutations(TCX)],
   ['FIT bytes', createByteMutations(FIT)],
@@ -47,12 +48,14 @@ it.each([
       .map(repairFitFrame),
   ],
   ['gzip bytes', createByteMutations(gzipSync(TCX))],
+  ['ZIP bytes', createByteMutations(createZip({ 'a.fit': FIT, 'b.zip': createZip({}) }))],
+  ['CSV numbers', createNumberMutations(formatCsv(createStravaRows())).map((csv) => createZip({ 'activities.csv': csv }))],
 ])('gives a valid run or a clear rejection for mutated %s', async (_, mutations) => {
   const services = await createTestServices();
   const initialRows = await selectAllRows(services.adapters.connection);
 
   const property = fc.asyncProperty(mutations, async (content) => {
-    const results = await importRunFile(services, createInputFile('activity', content));
+    const results = await importFileContent(services, content);
     const runs = results.flatMap(({ run }) => run ?? []);
     await Promise.all(runs.map(({ id }) => deleteRun(services, id)));
 

@@ -1,12 +1,12 @@
 import { createCompletedRun } from '@/dev/routes/createCompletedRun';
-import { createSampleTrack } from '@/dev/samples/sampleTrack';
+import { addSensorSamples, createSampleTrack } from '@/dev/samples/sampleTrack';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { importContent } from '@/dev/testing/importContent';
+import { importContent, importFileContent } from '@/dev/testing/importContent';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 
 import { shareRunGpx } from '../shareRunGpx';
 
-const { points, segments } = createSampleTrack({ segmentMeters: [600, 600] });
+const { points, segments, samples } = addSensorSamples(createSampleTrack({ segmentMeters: [600, 600] }));
 
 async function exportRun(overrides = {}) {
   const services = await createTestServices();
@@ -37,6 +37,27 @@ it('gives the same run when it is imported into an empty app', async () => {
       utcOffsetMinutes: 0,
     },
   ]);
+});
+
+it('carries the name, the note, the type and the device’s totals', async () => {
+  const details = {
+    name: 'Hills <&> 🏃',
+    note: 'Wind\nand rain',
+    runType: 'walk',
+    distanceMeters: 1234,
+    elevationGainMeters: 17,
+    averageHeartRateBpm: 141,
+  };
+
+  const { file } = await exportRun(details);
+
+  expect(await importFileContent(await createTestServices(), file.blob)).toMatchObject([{ run: details }]);
+});
+
+it('writes the altitude and heart rate of a point', async () => {
+  const { file } = await exportRun({ samples });
+
+  expect(await file.blob.text()).toMatch(/<ele>20\.00<\/ele><time>.*?<gpxtpx:hr>150</);
 });
 
 it('keeps the moving time from before the first fix', async () => {

@@ -1,10 +1,9 @@
 // The binary layer of FIT: https://developer.garmin.com/fit/protocol/
-import { UserError } from '@/shared/utils/errors';
 import { processSlices, yieldToEventLoop } from '@/shared/utils/processSlices';
 
-import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
+import { ImportError } from '../importError';
 
-type FitType = 'uint8' | 'sint32' | 'uint32';
+type FitType = 'uint8' | 'uint16' | 'sint32' | 'uint32';
 
 export interface FitField {
   number: number;
@@ -55,6 +54,7 @@ const BASE_TYPE_MASK = 0x7f;
 const BASE_TYPES: Partial<Record<number, FitType>> = {
   0: 'uint8',
   2: 'uint8',
+  4: 'uint16',
   5: 'sint32',
   6: 'uint32',
   13: 'uint8',
@@ -62,6 +62,7 @@ const BASE_TYPES: Partial<Record<number, FitType>> = {
 
 const TYPE_FORMATS = {
   uint8: { size: 1, getter: 'getUint8', invalidValue: 0xff },
+  uint16: { size: 2, getter: 'getUint16', invalidValue: 0xffff },
   sint32: { size: 4, getter: 'getInt32', invalidValue: 0x7fffffff },
   uint32: { size: 4, getter: 'getUint32', invalidValue: 0xffffffff },
 } as const;
@@ -132,7 +133,7 @@ function decodeDefinition(decoder: Decoder, header: number): void {
 function takeMessage(decoder: Decoder, localType: number): FitMessage {
   const definition = decoder.definitions[localType];
   if (!definition) {
-    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
+    throw new ImportError('corrupt');
   }
   const message = { definition, view: decoder.view, contentOffset: decoder.offset, timestamp: NaN };
   decoder.offset += definition.contentSize;
@@ -195,7 +196,7 @@ async function decodeFile(
     }
   });
   if (crc !== expectedCrc) {
-    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
+    throw new ImportError('corrupt');
   }
 }
 
@@ -217,14 +218,14 @@ export async function decodeFitMessages(
   startFile: () => MessageHandler,
 ): Promise<void> {
   if (!hasFileHeader(bytes)) {
-    throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
+    throw new ImportError('corrupt');
   }
   let remainingBytes = bytes;
   for (let fileCount = 1; hasFileHeader(remainingBytes); fileCount++) {
     const view = createView(remainingBytes);
     const crcOffset = view.getUint8(0) + view.getUint32(4, true);
     if (crcOffset + CRC_SIZE > remainingBytes.length || fileCount > MAX_CHAINED_FILE_COUNT) {
-      throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
+      throw new ImportError('corrupt');
     }
     const expectedCrc = view.getUint16(crcOffset, true);
     await yieldToEventLoop();

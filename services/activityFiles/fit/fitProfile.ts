@@ -5,6 +5,7 @@ export const MESSAGES = { fileId: 0, sport: 12, session: 18, record: 20, event: 
 
 export const FIELDS = {
   fileType: { number: 0, type: 'uint8' },
+  fileCreationTime: { number: 4, type: 'uint32' },
   sport: { number: 0, type: 'uint8' },
   subSport: { number: 1, type: 'uint8' },
   sessionStartTime: { number: 2, type: 'uint32' },
@@ -12,9 +13,15 @@ export const FIELDS = {
   sessionSubSport: { number: 6, type: 'uint8' },
   sessionTimerMs: { number: 8, type: 'uint32' },
   sessionDistanceCm: { number: 9, type: 'uint32' },
+  sessionHeartRateBpm: { number: 16, type: 'uint8' },
+  sessionAscentMeters: { number: 22, type: 'uint16' },
   recordLatitude: { number: 0, type: 'sint32' },
   recordLongitude: { number: 1, type: 'sint32' },
+  recordAltitude: { number: 2, type: 'uint16' },
+  recordHeartRateBpm: { number: 3, type: 'uint8' },
+  recordDistanceCm: { number: 5, type: 'uint32' },
   recordAccuracyM: { number: 31, type: 'uint8' },
+  recordEnhancedAltitude: { number: 78, type: 'uint32' },
   event: { number: 0, type: 'uint8' },
   eventType: { number: 1, type: 'uint8' },
   activityLocalTimestamp: { number: 5, type: 'uint32' },
@@ -27,6 +34,8 @@ export const START_EVENT_TYPE = 0;
 export const STOP_EVENT_TYPES = [1, 4, 8, 9];
 export const FIT_EPOCH = Date.UTC(1989, 11, 31);
 export const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
+export const ALTITUDE_UNITS_PER_METER = 5;
+export const ALTITUDE_OFFSET_METERS = 500;
 
 export const INDOOR_SUB_SPORTS: Partial<Record<number, string>> = {
   1: 'treadmill',

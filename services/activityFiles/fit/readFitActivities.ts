@@ -1,31 +1,18 @@
-import { UserError } from '@/shared/utils/errors';
 import { yieldToEventLoop } from '@/shared/utils/processSlices';
 
 import {
   addRecord,
-  addTimerInstant,
-  addToTotal,
   createActivity,
-  startSegment,
+  createTotals,
+  createTrackRecord,
   type Activity,
   type Interval,
   type TrackRecord,
 } from '../activity';
-import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
-import { findOtherFitSport, isIndoorFitSport } from '../sports';
-import { ACTIVITY_FILE_TYPE, INDOOR_SUB_SPORTS, SPORTS } from './fitProfile';
+import { findFitSport } from '../sports';
+import { INDOOR_SUB_SPORTS, SPORTS } from './fitProfile';
 import { readFitFiles, type FitFile, type FitSession } from './readFitFiles';
-
-/** This holds a day of records, one a second. */
-const MAX_FIT_BYTES = 5 * 1024 * 1024;
-
-const UNKNOWN_SESSION: FitSession = {
-  startedAt: NaN,
-  sport: NaN,
-  subSport: NaN,
-  timerSeconds: NaN,
-  distanceMeters: NaN,
-};
+import { repairFitClock } from './repairFitClock';
 
 /** Splits `session` at each timer stop and the start that follows it. */
 function listTimerIntervals({ timerEvents }: FitFile, session: Interval): Interval[] {
@@ -46,7 +33,7 @@ function listTimerIntervals({ timerEvents }: FitFile, session: Interval): Interv
 
 /**
  * Adds a segment with the records of `interval`, from `startIndex` on. Returns the index of the
- * first record after the interval.
+ * last record that is not after the interval.
  */
 function addSegment(
   activity: Activity,
@@ -54,41 +41,35 @@ function addSegment(
   records: readonly TrackRecord[],
   startIndex: number,
 ): number {
-  startSegment(activity);
-  for (const bound of [startedAt, endedAt].filter(Number.isFinite)) {
-    addTimerInstant(activity, bound);
-  }
+  activity.segments.push([]);
+  addRecord(activity, createTrackRecord(startedAt));
   let index = startIndex;
-  for (let record = records[index]; record; record = records[++index]) {
-    if (record.t > endedAt) {
-      break;
-    }
-    if (record.t >= startedAt || Number.isNaN(record.t)) {
-      addRecord(activity, record);
+  for (let record = records[index]; record && !(record.t > endedAt); record = records[++index]) {
+    if (!(record.t < startedAt)) {
+      // A record at the instant where two intervals meet belongs to both, so each gets a copy.
+      addRecord(activity, record.t === startedAt ? { ...record } : record);
     }
   }
-  return index;
+  if (Number.isFinite(endedAt)) {
+    addRecord(activity, createTrackRecord(endedAt));
+  }
+  return Math.max(startIndex, index - 1);
 }
 
-function listSessions({ fileType = NaN, sessions, records, sport }: FitFile): FitSession[] {
-  if (!Number.isNaN(fileType) && fileType !== ACTIVITY_FILE_TYPE) {
-    return [];
-  }
+function listSessions({ sessions, records, sport }: FitFile): FitSession[] {
   // A device that lost power wrote records but no session.
   return sessions.length === 0 && records.length > 0
-    ? [{ ...UNKNOWN_SESSION, ...sport }]
+    ? [{ startedAt: NaN, sport: NaN, subSport: NaN, totals: createTotals(), ...sport }]
     : sessions;
 }
 
 function createSessionActivity(file: FitFile, session: FitSession): Activity {
-  const sport = SPORTS[session.sport];
-  const subSport = INDOOR_SUB_SPORTS[session.subSport] ?? '';
+  const indoorSubSport = INDOOR_SUB_SPORTS[session.subSport];
   return {
     ...createActivity(),
-    otherSport: sport ? findOtherFitSport(sport, subSport) : null,
-    isIndoor: isIndoorFitSport(subSport),
-    timerSeconds: addToTotal(null, session.timerSeconds),
-    deviceDistanceMeters: addToTotal(null, session.distanceMeters),
+    sport: findFitSport(SPORTS[session.sport], indoorSubSport),
+    isIndoor: indoorSubSport !== undefined,
+    totals: session.totals,
     utcOffsetMinutes: file.utcOffsetMinutes ?? null,
   };
 }
@@ -109,20 +90,15 @@ async function readFileActivities(file: FitFile): Promise<Activity[]> {
       recordIndex = addSegment(activity, interval, file.records, recordIndex);
     }
     activities.push(activity);
-    // A record at the instant where two sessions meet belongs to both.
-    recordIndex = Math.max(0, recordIndex - 1);
   }
   return activities;
 }
 
 /** Reads each session of a FIT file, or of several chained ones, as one activity. */
 export async function readFitActivities(bytes: Uint8Array): Promise<Activity[]> {
-  if (bytes.length > MAX_FIT_BYTES) {
-    throw new UserError(IMPORT_ERROR_MESSAGES.fitTooLarge);
-  }
   const activities: Activity[] = [];
   for (const file of await readFitFiles(bytes)) {
-    activities.push(...(await readFileActivities(file)));
+    activities.push(...(await readFileActivities(repairFitClock(file))));
   }
   return activities;
 }

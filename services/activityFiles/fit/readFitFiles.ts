@@ -1,11 +1,13 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
-import { UserError } from '@/shared/utils/errors';
 
-import { MAX_DURATION_MS, type TrackRecord } from '../activity';
-import { IMPORT_ERROR_MESSAGES } from '../importErrorMessages';
+import { MAX_DURATION_MS, toTotal, type DeviceTotals, type TrackRecord } from '../activity';
+import { ImportError } from '../importError';
 import { toUtcOffset } from '../xml/xmlValues';
 import { decodeFitMessages, readFitField, type FitMessage } from './fitMessages';
 import {
+  ACTIVITY_FILE_TYPE,
+  ALTITUDE_OFFSET_METERS,
+  ALTITUDE_UNITS_PER_METER,
   DEGREES_PER_SEMICIRCLE,
   FIELDS,
   FIT_EPOCH,
@@ -16,6 +18,7 @@ import {
 } from './fitProfile';
 
 const UTC_OFFSET_STEP_MINUTES = 15;
+const CM_PER_METER = 100;
 
 /** Limits for all chained files together. A message can be one byte, so size alone sets none. */
 const MAX_COUNTS = {
@@ -31,13 +34,15 @@ interface FitSport {
 
 export interface FitSession extends FitSport {
   startedAt: number;
-  timerSeconds: number;
-  distanceMeters: number;
+  totals: DeviceTotals;
 }
 
 /** What an import reads from one file. A missing field is NaN. */
 export interface FitFile {
-  fileType?: number;
+  isActivity?: boolean;
+  createdAt?: number;
+  /** When the device wrote its summary, which is after the activity. */
+  savedAt?: number;
   sport?: FitSport;
   utcOffsetMinutes?: number | null;
   sessions: FitSession[];
@@ -57,6 +62,11 @@ function readUtcOffset(message: FitMessage): number | null {
   return toUtcOffset(stepCount * UTC_OFFSET_STEP_MINUTES) || null;
 }
 
+function isActivityFile(fileId: FitMessage): boolean {
+  const fileType = readFitField(fileId, FIELDS.fileType);
+  return Number.isNaN(fileType) || fileType === ACTIVITY_FILE_TYPE;
+}
+
 function readSport(message: FitMessage): FitSport {
   return {
     sport: readFitField(message, FIELDS.sport),
@@ -70,17 +80,27 @@ function readSession(message: FitMessage): FitSession {
     startedAt: toInstant(readFitField(message, FIELDS.sessionStartTime)),
     sport: readFitField(message, FIELDS.sessionSport),
     subSport: readFitField(message, FIELDS.sessionSubSport),
-    timerSeconds: readFitField(message, FIELDS.sessionTimerMs) / MS_PER_SECOND,
-    distanceMeters: readFitField(message, FIELDS.sessionDistanceCm) / 100,
+    totals: {
+      timerSeconds: toTotal(readFitField(message, FIELDS.sessionTimerMs) / MS_PER_SECOND),
+      distanceMeters: toTotal(readFitField(message, FIELDS.sessionDistanceCm) / CM_PER_METER),
+      elevationGainMeters: toTotal(readFitField(message, FIELDS.sessionAscentMeters)),
+      averageHeartRateBpm: toTotal(readFitField(message, FIELDS.sessionHeartRateBpm)),
+    },
   };
 }
 
 function readRecord(message: FitMessage): TrackRecord {
+  const altitude =
+    readFitField(message, FIELDS.recordEnhancedAltitude) ||
+    readFitField(message, FIELDS.recordAltitude);
   return {
     t: toInstant(message.timestamp),
     lat: readFitField(message, FIELDS.recordLatitude) * DEGREES_PER_SEMICIRCLE,
     lon: readFitField(message, FIELDS.recordLongitude) * DEGREES_PER_SEMICIRCLE,
     accuracyM: readFitField(message, FIELDS.recordAccuracyM),
+    distanceMeters: readFitField(message, FIELDS.recordDistanceCm) / CM_PER_METER,
+    altitudeMeters: altitude / ALTITUDE_UNITS_PER_METER - ALTITUDE_OFFSET_METERS,
+    heartRateBpm: readFitField(message, FIELDS.recordHeartRateBpm),
   };
 }
 
@@ -94,7 +114,7 @@ function readTimerEvent(message: FitMessage) {
     : null;
 }
 
-/** Returns the content of each chained file in `bytes`. */
+/** Returns the content of each chained activity file in `bytes`. */
 export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
   const files: FitFile[] = [];
   const counts = { sessions: 0, timerEvents: 0, records: 0 };
@@ -102,7 +122,7 @@ export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
   function incrementCount(listName: keyof typeof MAX_COUNTS) {
     counts[listName] += 1;
     if (counts[listName] > MAX_COUNTS[listName]) {
-      throw new UserError(IMPORT_ERROR_MESSAGES.corrupt);
+      throw new ImportError('corrupt');
     }
   }
 
@@ -125,12 +145,18 @@ export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
         file.sessions.push(readSession(message));
         break;
       case MESSAGES.fileId:
-        file.fileType ??= readFitField(message, FIELDS.fileType);
+        // Most of a Garmin export is monitoring files, which this spares from being decoded.
+        if (file === files[0] && !isActivityFile(message)) {
+          throw new ImportError('noActivity');
+        }
+        file.isActivity ??= isActivityFile(message);
+        file.createdAt ??= toInstant(readFitField(message, FIELDS.fileCreationTime));
         break;
       case MESSAGES.sport:
         file.sport ??= readSport(message);
         break;
       case MESSAGES.activity:
+        file.savedAt ??= toInstant(message.timestamp);
         file.utcOffsetMinutes ??= readUtcOffset(message);
     }
   }
@@ -140,5 +166,5 @@ export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
     files.push(file);
     return (message) => addMessage(file, message);
   });
-  return files;
+  return files.filter(({ isActivity = true }) => isActivity);
 }

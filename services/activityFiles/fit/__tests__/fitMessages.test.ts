@@ -2,7 +2,7 @@ import { FitBaseType } from 'fit-file-parser/encoder';
 
 import { createFitDefinition, createFitFile } from '@/dev/samples/fitBytes';
 
-import { IMPORT_ERROR_MESSAGES } from '../../importErrorMessages';
+import { IMPORT_ERROR_MESSAGES } from '../../importError';
 import { decodeFitMessages, readFitField } from '../fitMessages';
 
 const RECORD_MESSAGE = 20;

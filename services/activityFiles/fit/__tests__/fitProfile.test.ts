@@ -1,6 +1,5 @@
 import { getFitSportName, getFitSubSportName } from 'fit-file-parser/profile';
 
-import { isIndoorFitSport } from '../../sports';
 import { INDOOR_SUB_SPORTS, SPORTS } from '../fitProfile';
 
 const ENUM_VALUES = [...Array(256).keys()];
@@ -15,6 +14,6 @@ it('names every indoor sub-sport as fit-file-parser does', () => {
   const entries = ENUM_VALUES.map((value) => [value, getFitSubSportName(value)]);
 
   expect(INDOOR_SUB_SPORTS).toEqual(
-    Object.fromEntries(entries.filter(([, name]) => isIndoorFitSport(name))),
+    Object.fromEntries(entries.filter(([, name]) => /^(treadmill|indoor_(running|walking))$/.test(name))),
   );
 });

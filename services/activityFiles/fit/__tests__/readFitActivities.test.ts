@@ -4,7 +4,8 @@ import { createFit } from '@/dev/samples/activityFiles';
 import { createFitDefinition, createFitFile } from '@/dev/samples/fitBytes';
 import { createSampleTrack } from '@/dev/samples/sampleTrack';
 
-import { IMPORT_ERROR_MESSAGES } from '../../importErrorMessages';
+import { hasPosition } from '../../activity';
+import { IMPORT_ERROR_MESSAGES } from '../../importError';
 import { readFitActivities } from '../readFitActivities';
 
 const SESSION_MESSAGE = 18;
@@ -44,12 +45,12 @@ function repeatMessage(count: number, messageNumber: number, fields: number[][] 
 
 async function countFixes(bytes: Uint8Array) {
   const activities = await readFitActivities(bytes);
-  return activities.map(({ segments }) => segments.flatMap(({ fixes }) => fixes).length);
+  return activities.map(({ segments }) => segments.flat().filter(hasPosition).length);
 }
 
 async function listFixTimes(bytes: Uint8Array) {
   const [activity] = await readFitActivities(bytes);
-  return activity?.segments[0]?.fixes.map(({ t }) => new Date(t).toISOString());
+  return activity?.segments[0]?.filter(hasPosition).map(({ t }) => new Date(t).toISOString());
 }
 
 it('reads a compressed timestamp whose definition has no timestamp field', async () => {
