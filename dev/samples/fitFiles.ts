@@ -97,7 +97,7 @@ export function createFit(tracks: readonly SampleTrack[], options: FitOptions = 
   const encoder = new FitEncoder();
   encoder.writeMessage(MESSAGES.fileId, [createEnumField(0, FILE_TYPES[fileType]), ...(createdAt ? [createTimeField(4, createdAt)] : [])]);
   tracks.forEach((track) => writeSession(encoder, track, options));
-  const endedAt = tracks.at(-1)?.segments.at(-1)?.endedAt ?? 0;
+  const endedAt = tracks.at(-1)?.segments.at(-1)?.endedAt ?? createdAt ?? 0;
   encoder.writeMessage(MESSAGES.activity, [
     createTimeField(TIMESTAMP_FIELD, endedAt),
     createTimeField(5, endedAt + utcOffsetMinutes * MS_PER_MINUTE),

@@ -39,7 +39,7 @@ export function createDeviceIncomingFiles(): IncomingFiles {
 
   return {
     subscribe(listener) {
-      async function receiveUrl(url: string | null) {
+      async function receiveUrl(url: string | null | undefined) {
         const uris = takeFileUris(url ?? '').filter((uri) => !urisInUse.has(uri));
         uris.forEach((uri) => urisInUse.add(uri));
         if (uris.length > 0) {

@@ -66,6 +66,7 @@ describe('the true run', () => {
     ['GPX with a point an hour ahead', () => createGpx([changePoint(300, { t: TRACK.points[300].t + HOUR_MS })])],
     ['GPX whose first point is 12 hours early', () => createGpx([changePoint(0, { t: STARTED_AT - 12 * HOUR_MS })])],
     ['GPX with unordered points', () => createGpx([{ ...TRACK, points: swappedPoints }])],
+    ['GPX with unordered times', () => createGpx([{ ...TRACK, points: TRACK.points.map((point, index) => ({ ...point, t: swappedPoints[index].t })) }])],
     ['GPX with a gap of 300 s', () => createGpx([createTrack([HALF, { meters: 0, seconds: 300, isPause: true }, HALF])])],
     ['GPX that stands for 300 s', () => createGpx([createTrack([HALF, { meters: 0, seconds: 300 }, HALF])])],
     ['GPX with a tunnel', () => createGpx([{ ...TRACK, points: TRACK.points.toSpliced(600, 180) }])],

@@ -33,7 +33,7 @@ function listTimerIntervals({ timerEvents }: FitFile, session: Interval): Interv
 
 /**
  * Adds a segment with the records of `interval`, from `startIndex` on. Returns the index of the
- * last record that is not after the interval.
+ * first record after the interval.
  */
 function addSegment(
   activity: Activity,
@@ -46,14 +46,14 @@ function addSegment(
   let index = startIndex;
   for (let record = records[index]; record && !(record.t > endedAt); record = records[++index]) {
     if (!(record.t < startedAt)) {
-      // A record at the instant where two intervals meet belongs to both, so each gets a copy.
+      // The first record can belong to the previous session too, which has its own changes.
       addRecord(activity, record.t === startedAt ? { ...record } : record);
     }
   }
   if (Number.isFinite(endedAt)) {
     addRecord(activity, createTrackRecord(endedAt));
   }
-  return Math.max(startIndex, index - 1);
+  return index;
 }
 
 function listSessions({ sessions, records, sport }: FitFile): FitSession[] {
@@ -90,6 +90,8 @@ async function readFileActivities(file: FitFile): Promise<Activity[]> {
       recordIndex = addSegment(activity, interval, file.records, recordIndex);
     }
     activities.push(activity);
+    // A record at the instant where two sessions meet belongs to both.
+    recordIndex = Math.max(0, recordIndex - 1);
   }
   return activities;
 }

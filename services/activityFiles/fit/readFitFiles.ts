@@ -90,9 +90,11 @@ function readSession(message: FitMessage): FitSession {
 }
 
 function readRecord(message: FitMessage): TrackRecord {
+  // Some devices write 0, which is 500 m below the sea, for a missing altitude.
   const altitude =
     readFitField(message, FIELDS.recordEnhancedAltitude) ||
-    readFitField(message, FIELDS.recordAltitude);
+    readFitField(message, FIELDS.recordAltitude) ||
+    NaN;
   return {
     t: toInstant(message.timestamp),
     lat: readFitField(message, FIELDS.recordLatitude) * DEGREES_PER_SEMICIRCLE,

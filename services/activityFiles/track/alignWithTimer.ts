@@ -45,6 +45,9 @@ function assignPauses(
 ): number {
   const getSpareMs = (candidate: PauseCandidate) =>
     candidate.to.t - candidate.from.t - candidate.pauseMs - getKeptMs(candidate);
+  if (excessMs < MIN_PAUSE_MS) {
+    return excessMs;
+  }
   let remainingMs = excessMs;
   for (const candidate of [...candidates].sort((a, b) => getSpareMs(b) - getSpareMs(a))) {
     const addedMs = Math.min(remainingMs, getSpareMs(candidate));
@@ -59,8 +62,8 @@ function assignPauses(
 /** The distance of a stop is covered before its pause, unless the timer leaves no time for it. */
 function toPause({ from, to, travelMs, pauseMs }: PauseCandidate): Pause {
   const startedAt = to.t - pauseMs;
-  const hasTravelTime = isMeasured(from) && 2 * (startedAt - from.t) >= travelMs;
-  return { startedAt, endedAt: to.t, arrival: hasTravelTime ? to : undefined };
+  const hasTravelTime = travelMs > 0 && 2 * (startedAt - from.t) >= travelMs;
+  return { startedAt, endedAt: to.t, travel: hasTravelTime ? { from, to } : undefined };
 }
 
 /** Turns up to `excessMs` into pauses: first the stops, then time without a fix, then travel. */

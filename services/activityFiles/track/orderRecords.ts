@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 
 import { hasPosition, type Segment, type TrackRecord } from '../activity';
-import { getEndTime, getStartTime } from './segments';
+import { getEndTime, getStartTime, sumRouteMeters } from './segments';
 
 const MIN_JUMP_MS = MS_PER_MINUTE;
 const MAX_MISDATED_RECORD_COUNT = 3;
@@ -48,6 +48,17 @@ export function dropMisdatedRecords(records: readonly TrackRecord[]): TrackRecor
     .flat();
 }
 
+/** Some apps shuffle whole points, and some only their times. The shorter route is the true one. */
+function sortByTime(records: Segment): Segment {
+  if (records.every((record, index) => record.t >= (records[index - 1] ?? record).t)) {
+    return records;
+  }
+  const sortedRecords = [...records].sort((a, b) => a.t - b.t);
+  return sumRouteMeters([sortedRecords]) <= sumRouteMeters([records])
+    ? sortedRecords
+    : records.map((record, index) => ({ ...record, t: (sortedRecords[index] ?? record).t }));
+}
+
 function selectMeasured(value: number, fallback: number): number {
   return Number.isNaN(value) ? fallback : value;
 }
@@ -81,7 +92,7 @@ export function mergeSimultaneousRecords(records: readonly TrackRecord[]): Segme
 export function orderRecords(fileSegments: readonly Segment[]): Segment[] {
   const segments = fileSegments
     .filter(({ length }) => length > 0)
-    .map((records) => dropMisdatedRecords(records).sort((a, b) => a.t - b.t))
+    .map((records) => sortByTime(dropMisdatedRecords(records)))
     .sort((a, b) => getStartTime(a) - getStartTime(b));
   let previousEnd = -Infinity;
   return segments.flatMap((records) => {

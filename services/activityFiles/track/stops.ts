@@ -13,9 +13,10 @@ export interface Stop {
   to: TrackRecord;
 }
 
-/** An interval to remove. `arrival` is where the runner was at its start, if no record says so. */
+/** An interval to remove. */
 export interface Pause extends Interval {
-  arrival?: TrackRecord;
+  /** A stop whose distance the runner covers, in a straight line, just before the pause. */
+  travel?: Stop;
 }
 
 /** Returns the index of the last of the records that stay near the one at `startIndex`. */
@@ -72,13 +73,13 @@ export function removePauses(segment: Segment, pauses: readonly Pause[]): Segmen
   const parts: Segment[] = [];
   let startIndex = 0;
   let index = 0;
-  for (const { startedAt, endedAt, arrival } of pauses) {
-    while ((segment[index]?.t ?? Infinity) <= startedAt) {
+  for (const { startedAt, endedAt, travel } of pauses) {
+    while ((segment[index]?.t ?? Infinity) <= (travel?.from.t ?? startedAt)) {
       index += 1;
     }
     const part = segment.slice(startIndex, index);
     if (getEndTime(part) < startedAt) {
-      part.push({ ...(arrival ?? createTrackRecord()), t: startedAt });
+      part.push({ ...(travel?.to ?? createTrackRecord()), t: startedAt });
     }
     parts.push(part);
     while ((segment[index]?.t ?? Infinity) < endedAt) {

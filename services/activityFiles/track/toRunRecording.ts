@@ -1,24 +1,16 @@
-import { isNumberBetween } from '@/shared/domain/runs/pointBounds';
 import type { RunPoint, RunRecording, RunSample } from '@/shared/domain/runs/run';
 
 import { hasPosition, type DeviceTotals, type Segment, type TrackRecord } from '../activity';
-import { getEndTime, getStartTime, hasDistance } from './segments';
+import { getEndTime, getStartTime } from './segments';
 
-// Devices write 0, 255 and -500 for "not measured".
-const HEART_RATE_RANGE_BPM = [25, 250] as const;
-const ALTITUDE_RANGE_METERS = [-450, 9000] as const;
-const GAIN_RANGE_METERS = [0, 50_000] as const;
-
-function keepInRange(value: number | null, [min, max]: readonly [number, number]): number | null {
-  return isNumberBetween(value, min, max) ? value : null;
-}
-
+/** Storage drops the values that are out of range, such as a heart rate of 0. */
 function toSample(record: TrackRecord, t: number): RunSample {
+  const { distanceMeters, altitudeMeters, heartRateBpm } = record;
   return {
     t,
-    distanceMeters: hasDistance(record) ? record.distanceMeters : null,
-    altitudeMeters: keepInRange(record.altitudeMeters, ALTITUDE_RANGE_METERS),
-    heartRateBpm: keepInRange(record.heartRateBpm, HEART_RATE_RANGE_BPM),
+    distanceMeters: Number.isNaN(distanceMeters) ? null : distanceMeters,
+    altitudeMeters: Number.isNaN(altitudeMeters) ? null : altitudeMeters,
+    heartRateBpm: Number.isNaN(heartRateBpm) ? null : heartRateBpm,
   };
 }
 
@@ -55,7 +47,7 @@ export function toRunRecording(segments: readonly Segment[], totals: DeviceTotal
     points,
     samples,
     reportedMeters: totals.distanceMeters,
-    reportedGainMeters: keepInRange(totals.elevationGainMeters, GAIN_RANGE_METERS),
-    reportedHeartRateBpm: keepInRange(totals.averageHeartRateBpm, HEART_RATE_RANGE_BPM),
+    reportedGainMeters: totals.elevationGainMeters,
+    reportedHeartRateBpm: totals.averageHeartRateBpm,
   };
 }
