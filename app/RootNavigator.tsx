@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 
+import { OpenedFilePrompt } from '@/features/activityFiles';
 import { MeditationAnnouncer } from '@/features/meditation';
 import { RunRecoveryPrompt } from '@/features/recording';
 import { NotificationResponder } from '@/features/reminders';
@@ -62,6 +63,7 @@ export function RootNavigator() {
       </BottomSheetModalProvider>
       <RunRecoveryPrompt />
       <WatchRunAnnouncer />
+      <OpenedFilePrompt />
       <MeditationAnnouncer />
       <NotificationResponder />
       <ToastHost />

@@ -14,6 +14,10 @@ import { createBrowserStorage } from './standIns/createBrowserStorage';
 import { createFaultInjector } from './standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from './standIns/memoryCues';
 import { createMemoryFileSharing } from './standIns/memoryFiles';
+import {
+  createMemoryIncomingFiles,
+  createMemoryTemporaryFiles,
+} from './standIns/memoryImportFiles';
 import { createMemoryLocation } from './standIns/memoryLocation';
 import { createMemoryMeditationAudio } from './standIns/memoryMeditationAudio';
 import { createMemoryNotifications } from './standIns/memoryNotifications';
@@ -35,6 +39,8 @@ function createBrowserAdapters() {
     systemAppearance: { setAppearance: () => undefined },
     filePicker: browserFilePicker,
     fileSharing: createMemoryFileSharing(downloadFile),
+    incomingFiles: createMemoryIncomingFiles(),
+    temporaryFiles: createMemoryTemporaryFiles(),
     photoPicker: browserPhotoPicker,
     viewCapture: browserViewCapture,
     TimePicker: BrowserTimePicker,

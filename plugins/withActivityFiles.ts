@@ -2,9 +2,24 @@ import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 /** iOS has no types of its own for these. The identifiers are the ones that other apps declare. */
 const IMPORTED_TYPES = [
-  { identifier: 'com.topografix.gpx', extension: 'gpx', mimeType: 'application/gpx+xml', parent: 'public.xml' },
-  { identifier: 'com.garmin.tcx', extension: 'tcx', mimeType: 'application/vnd.garmin.tcx+xml', parent: 'public.xml' },
-  { identifier: 'com.garmin.fit', extension: 'fit', mimeType: 'application/vnd.ant.fit', parent: 'public.data' },
+  {
+    identifier: 'com.topografix.gpx',
+    extension: 'gpx',
+    mimeType: 'application/gpx+xml',
+    parent: 'public.xml',
+  },
+  {
+    identifier: 'com.garmin.tcx',
+    extension: 'tcx',
+    mimeType: 'application/vnd.garmin.tcx+xml',
+    parent: 'public.xml',
+  },
+  {
+    identifier: 'com.garmin.fit',
+    extension: 'fit',
+    mimeType: 'application/vnd.ant.fit',
+    parent: 'public.data',
+  },
 ];
 
 // Android apps often send an activity file as plain bytes or XML, and FIT as the image format FITS.
@@ -37,15 +52,17 @@ const withActivityFiles: ConfigPlugin = (config) => {
         ],
       },
     ],
-    UTImportedTypeDeclarations: IMPORTED_TYPES.map(({ identifier, extension, mimeType, parent }) => ({
-      UTTypeIdentifier: identifier,
-      UTTypeDescription: `${extension.toUpperCase()} file`,
-      UTTypeConformsTo: [parent],
-      UTTypeTagSpecification: {
-        'public.filename-extension': [extension],
-        'public.mime-type': [mimeType],
-      },
-    })),
+    UTImportedTypeDeclarations: IMPORTED_TYPES.map(
+      ({ identifier, extension, mimeType, parent }) => ({
+        UTTypeIdentifier: identifier,
+        UTTypeDescription: `${extension.toUpperCase()} file`,
+        UTTypeConformsTo: [parent],
+        UTTypeTagSpecification: {
+          'public.filename-extension': [extension],
+          'public.mime-type': [mimeType],
+        },
+      }),
+    ),
   };
   const viewFilter = {
     action: 'VIEW',
@@ -53,7 +70,11 @@ const withActivityFiles: ConfigPlugin = (config) => {
     data: MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
   };
   const intentFilters = [...(config.android?.intentFilters ?? []), viewFilter];
-  const android = { enabled: true, singleShareMimeTypes: MIME_TYPES, multipleShareMimeTypes: MIME_TYPES };
+  const android = {
+    enabled: true,
+    singleShareMimeTypes: MIME_TYPES,
+    multipleShareMimeTypes: MIME_TYPES,
+  };
   return withPlugins(
     { ...config, ios: { ...config.ios, infoPlist }, android: { ...config.android, intentFilters } },
     [['expo-sharing', { android }]],

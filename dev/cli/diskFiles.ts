@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
 import type { Services } from '@/services/createServices';
-import type { CachedFile, TemporaryFiles } from '@/shared/types/files';
+import type { CachedFile } from '@/shared/types/files';
+import type { TemporaryFiles } from '@/shared/types/importFiles';
 
 /** Reads the file at `path` in ranges, as the phone does. `deleteCopy` leaves it in place. */
 export function openDiskFile(path: string): CachedFile {

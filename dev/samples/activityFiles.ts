@@ -1,4 +1,10 @@
-import { getDeviceTotals, listRecords, type DeviceOptions, type SampleRecord, type SampleTrack } from './sampleRecords';
+import {
+  getDeviceTotals,
+  listRecords,
+  type DeviceOptions,
+  type SampleRecord,
+  type SampleTrack,
+} from './sampleRecords';
 
 export { createFit } from './fitFiles';
 
@@ -13,7 +19,11 @@ function wrapValue(value: string | number | null | undefined, ...names: string[]
     : names.reduceRight((content, name) => `<${name}>${content}</${name}>`, String(value));
 }
 
-function formatSegments(track: SampleTrack, name: string, formatRecord: (record: SampleRecord) => string) {
+function formatSegments(
+  track: SampleTrack,
+  name: string,
+  formatRecord: (record: SampleRecord) => string,
+) {
   return listRecords(track)
     .map((records) => `<${name}>\n${records.map(formatRecord).join('\n')}\n</${name}>`)
     .join('\n');
@@ -25,7 +35,11 @@ function formatGpxPoint({ t, lat, lon, altitudeMeters = 12.5, heartRateBpm }: Sa
 }
 
 /** Returns a plain GPX file with one `trk` for each of `tracks`. */
-export function createGpx(tracks: readonly SampleTrack[], type = 'running', name = 'Untitled'): string {
+export function createGpx(
+  tracks: readonly SampleTrack[],
+  type = 'running',
+  name = 'Untitled',
+): string {
   const formatTrack = (track: SampleTrack) =>
     `<trk><name>${name}</name><type>${type}</type>\n${formatSegments(track, 'trkseg', formatGpxPoint)}</trk>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
@@ -34,7 +48,14 @@ ${tracks.map(formatTrack).join('\n')}
 </gpx>`;
 }
 
-function formatTcxPoint({ t, lat, lon, altitudeMeters, distanceMeters, heartRateBpm }: SampleRecord) {
+function formatTcxPoint({
+  t,
+  lat,
+  lon,
+  altitudeMeters,
+  distanceMeters,
+  heartRateBpm,
+}: SampleRecord) {
   const position = wrapValue(lat, 'LatitudeDegrees') + wrapValue(lon, 'LongitudeDegrees');
   const elements = [
     wrapValue(formatTime(t), 'Time'),
@@ -63,4 +84,3 @@ ${formatSegments(track, 'Track', formatTcxPoint)}</Lap></Activity>`;
 <Activities>${tracks.map(formatActivity).join('\n')}</Activities>
 </TrainingCenterDatabase>`;
 }
-

@@ -13,7 +13,9 @@ function toBytes(content: Uint8Array | string): Uint8Array {
 }
 
 export function createZip(members: Members, level: 0 | 6 = 6): Uint8Array {
-  const entries = Object.entries(members).map(([name, content]) => [name, toBytes(content)] as const);
+  const entries = Object.entries(members).map(
+    ([name, content]) => [name, toBytes(content)] as const,
+  );
   return zipSync(Object.fromEntries(entries), { level });
 }
 
@@ -37,7 +39,14 @@ const STRAVA_LANGUAGES = {
   },
 };
 const STRAVA_ACTIVITIES = [
-  { day: 2, type: 'run', name: 'Parkrun, "PB"', note: 'Cold.\nThen café.', meters: 5000, file: '71.fit.gz' },
+  {
+    day: 2,
+    type: 'run',
+    name: 'Parkrun, "PB"',
+    note: 'Cold.\nThen café.',
+    meters: 5000,
+    file: '71.fit.gz',
+  },
   { day: 3, type: 'ride', name: 'Commute', note: '', meters: 2000, file: '72.tcx.gz' },
   { day: 4, type: 'hike', name: 'Box Hill', note: '', meters: 3000, file: '73.gpx' },
   { day: 5, type: 'run', name: 'Hotel treadmill', note: '', meters: 4000.5, file: '' },
@@ -64,7 +73,9 @@ export function createStravaRows(language: StravaLanguage = 'en'): string[][] {
       17: meters.toFixed(1),
     };
   });
-  return [header, ...rows].map((row) => Object.assign(Array<string>(STRAVA_COLUMN_COUNT).fill(''), row));
+  return [header, ...rows].map((row) =>
+    Object.assign(Array<string>(STRAVA_COLUMN_COUNT).fill(''), row),
+  );
 }
 
 export function formatCsv(rows: readonly string[][], delimiter = ',', lineEnd = '\n'): string {
@@ -73,10 +84,14 @@ export function formatCsv(rows: readonly string[][], delimiter = ',', lineEnd = 
   return rows.map((row) => row.map(formatField).join(delimiter) + lineEnd).join('');
 }
 
-export function createStravaArchive(csv: Uint8Array | string = formatCsv(createStravaRows())): Uint8Array {
+export function createStravaArchive(
+  csv: Uint8Array | string = formatCsv(createStravaRows()),
+): Uint8Array {
   return createZip({
     'activities/71.fit.gz': gzipSync(createFit(createTracks(2, 5000))),
-    'activities/72.tcx.gz': gzipSync(toBytes(createTcx(createTracks(3, 2000), { sport: 'Biking' }))),
+    'activities/72.tcx.gz': gzipSync(
+      toBytes(createTcx(createTracks(3, 2000), { sport: 'Biking' })),
+    ),
     'activities/73.gpx': createGpx(createTracks(4, 3000), ''),
     'activities.csv': csv,
     'media/1.jpg': PHOTO,

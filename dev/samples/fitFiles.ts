@@ -2,7 +2,13 @@ import { FitBaseType, FitEncoder, type FitEncoderField } from 'fit-file-parser/e
 
 import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 
-import { getDeviceTotals, listRecords, type DeviceOptions, type SampleRecord, type SampleTrack } from './sampleRecords';
+import {
+  getDeviceTotals,
+  listRecords,
+  type DeviceOptions,
+  type SampleRecord,
+  type SampleTrack,
+} from './sampleRecords';
 
 // Numbers from the FIT profile.
 const MESSAGES = { fileId: 0, session: 18, record: 20, event: 21, activity: 34 };
@@ -48,7 +54,9 @@ function createOptionalField(
   baseType = FitBaseType.Uint32,
 ): FitEncoderField[] {
   const size = FIELD_SIZES.get(baseType) ?? 4;
-  return typeof value === 'number' ? [{ number, size, baseType, value: Math.round(value * scale) }] : [];
+  return typeof value === 'number'
+    ? [{ number, size, baseType, value: Math.round(value * scale) }]
+    : [];
 }
 
 function createRecordFields(record: SampleRecord): FitEncoderField[] {
@@ -95,7 +103,10 @@ function writeSession(encoder: FitEncoder, track: SampleTrack, options: FitOptio
 export function createFit(tracks: readonly SampleTrack[], options: FitOptions = {}): Uint8Array {
   const { fileType = 'activity', utcOffsetMinutes = 0, createdAt } = options;
   const encoder = new FitEncoder();
-  encoder.writeMessage(MESSAGES.fileId, [createEnumField(0, FILE_TYPES[fileType]), ...(createdAt ? [createTimeField(4, createdAt)] : [])]);
+  encoder.writeMessage(MESSAGES.fileId, [
+    createEnumField(0, FILE_TYPES[fileType]),
+    ...(createdAt ? [createTimeField(4, createdAt)] : []),
+  ]);
   tracks.forEach((track) => writeSession(encoder, track, options));
   const endedAt = tracks.at(-1)?.segments.at(-1)?.endedAt ?? createdAt ?? 0;
   encoder.writeMessage(MESSAGES.activity, [

@@ -33,4 +33,3 @@ export function getDeviceTotals(track: RunTrack, options: DeviceOptions) {
   const { timerSeconds = movingSeconds, deviceMeters = distanceMeters } = options;
   return { timerSeconds, deviceMeters, startedAt: track.segments[0]?.startedAt ?? 0 };
 }
-

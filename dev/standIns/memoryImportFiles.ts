@@ -1,4 +1,5 @@
-import type { CachedFile, IncomingFiles, TemporaryFiles } from '@/shared/types/files';
+import type { CachedFile } from '@/shared/types/files';
+import type { IncomingFiles, TemporaryFiles } from '@/shared/types/importFiles';
 
 import { createInputFile } from './memoryFiles';
 
@@ -19,7 +20,9 @@ export function createMemoryIncomingFiles(): MemoryIncomingFiles {
 
   return {
     openFiles(contentsByName) {
-      pendingFiles.push(...Object.entries(contentsByName).map((entry) => createInputFile(...entry)));
+      pendingFiles.push(
+        ...Object.entries(contentsByName).map((entry) => createInputFile(...entry)),
+      );
       deliverFiles();
     },
     subscribe(newListener) {

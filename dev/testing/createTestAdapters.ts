@@ -5,6 +5,10 @@ import { createSqlJsStorage } from '@/dev/standIns/createSqlJsStorage';
 import { createFaultInjector } from '@/dev/standIns/faultInjector';
 import { createMemoryCues, createMemoryKeepAwake } from '@/dev/standIns/memoryCues';
 import { createMemoryFilePicker, createMemoryFileSharing } from '@/dev/standIns/memoryFiles';
+import {
+  createMemoryIncomingFiles,
+  createMemoryTemporaryFiles,
+} from '@/dev/standIns/memoryImportFiles';
 import { createMemoryLocation } from '@/dev/standIns/memoryLocation';
 import { createMemoryMeditationAudio } from '@/dev/standIns/memoryMeditationAudio';
 import { createMemoryNotifications } from '@/dev/standIns/memoryNotifications';
@@ -44,6 +48,8 @@ export async function createTestAdapters(options: TestOptions = {}) {
     systemAppearance: { setAppearance: () => undefined },
     filePicker: createMemoryFilePicker(),
     fileSharing: createMemoryFileSharing(),
+    incomingFiles: createMemoryIncomingFiles(),
+    temporaryFiles: createMemoryTemporaryFiles(),
     photoPicker: { pickPhoto: () => Promise.resolve({ status: 'canceled' }) },
     viewCapture: { capturePng: () => Promise.resolve(new Uint8Array()) },
     TimePicker: () => null,

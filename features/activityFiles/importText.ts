@@ -50,7 +50,11 @@ export function describeImport(
   }
   const updatedCount = filterByStatus(results, 'updated').length;
   return updatedCount > 0
-    ? { kind: 'changed', title: `${formatter.formatCount(updatedCount, 'run')} updated`, detail: fileText }
+    ? {
+        kind: 'changed',
+        title: `${formatter.formatCount(updatedCount, 'run')} updated`,
+        detail: fileText,
+      }
     : { kind: 'unchanged', title: 'No new runs', detail: fileText };
 }
 
@@ -59,7 +63,8 @@ export function describeLeftOut(progress: ImportProgress, formatter: Formatter):
   const { otherSportCount, otherFileCount } = progress;
   const parts = [
     otherSportCount > 0 && `${formatter.formatCount(otherSportCount, 'workout')} in other sports`,
-    otherFileCount > 0 && `${formatter.formatCount(otherFileCount, 'other file')}, such as photos and health data`,
+    otherFileCount > 0 &&
+      `${formatter.formatCount(otherFileCount, 'other file')}, such as photos and health data`,
   ].filter(Boolean);
   return parts.length > 0 ? `Left out: ${parts.join(', and ')}.` : null;
 }

@@ -21,7 +21,13 @@ import { inferRunType } from './track/inferRunType';
 import { orderRecords } from './track/orderRecords';
 import { removeStops } from './track/removeStops';
 import { accumulateDistances, repairPositions } from './track/repairRecords';
-import { getEndTime, getStartTime, isMeasured, sumDurationMs, sumRouteMeters } from './track/segments';
+import {
+  getEndTime,
+  getStartTime,
+  isMeasured,
+  sumDurationMs,
+  sumRouteMeters,
+} from './track/segments';
 import { toRunRecording } from './track/toRunRecording';
 
 /** A device's distance that is a smaller part of another measure is broken, or in another unit. */
@@ -131,5 +137,9 @@ export async function convertActivity(
   accumulateDistances(segments);
   const recording = toRunRecording(segments, { ...totals, distanceMeters: reportedMeters });
   await yieldToEventLoop();
-  return { ...recording, ...interval, runType: sport ?? inferRunType(createRunTimeline(recording)) };
+  return {
+    ...recording,
+    ...interval,
+    runType: sport ?? inferRunType(createRunTimeline(recording)),
+  };
 }

@@ -27,7 +27,16 @@ function createInstantFormatter(): (instant: number) => string {
 
 const formatInstant = createInstantFormatter();
 
-type RunDetails = Pick<Run, 'name' | 'note' | 'runType' | 'distanceMeters' | 'elevationGainMeters' | 'averageHeartRateBpm' | 'utcOffsetMinutes'>;
+type RunDetails = Pick<
+  Run,
+  | 'name'
+  | 'note'
+  | 'runType'
+  | 'distanceMeters'
+  | 'elevationGainMeters'
+  | 'averageHeartRateBpm'
+  | 'utcOffsetMinutes'
+>;
 type SampleReader = (t: number) => number | null;
 
 /** Returns a function that gives the latest value of `field` at each of a series of rising times. */
@@ -60,7 +69,8 @@ function createPointFormatter(samples: readonly RunSample[]): (point: RunPoint) 
     const heartRate = formatElement('gpxtpx:hr', readHeartRate(t)?.toFixed(0) ?? null);
     const extensions = formatElement(
       'extensions',
-      formatElement('gpxtpx:TrackPointExtension', heartRate) + formatElement('ds:accuracy', accuracyM),
+      formatElement('gpxtpx:TrackPointExtension', heartRate) +
+        formatElement('ds:accuracy', accuracyM),
     );
     return `      <trkpt ${position}>${altitude}<time>${formatInstant(t)}</time>${extensions}</trkpt>\n`;
   };

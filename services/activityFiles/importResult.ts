@@ -29,7 +29,11 @@ const ARCHIVE_STATUSES: Partial<Record<ImportErrorCode, 'otherSport' | 'otherFil
 
 export function toRejection(fileName: string, error: unknown): ImportResult {
   logError(error);
-  return { fileName, status: 'rejected', reason: getUserMessage(error, IMPORT_ERROR_MESSAGES.unreadable) };
+  return {
+    fileName,
+    status: 'rejected',
+    reason: getUserMessage(error, IMPORT_ERROR_MESSAGES.unreadable),
+  };
 }
 
 /** Like `toRejection`, but what every export holds beside the runs is not a failure. */

@@ -7,7 +7,10 @@ export type Sport = RunType | { name: string };
 // numbers and the German words are Strava's.
 const SPORT_PATTERNS: readonly [pattern: RegExp, sport: Sport][] = [
   [/wheelchair|rollstuhl/, { name: 'wheelchair exercise' }],
-  [/\b(alpine|nordic|roller|backcountry)?ski(ing|tour)?\b|snowboard|langlauf|^(2|3|7|8|12)$/, { name: 'a snow sport' }],
+  [
+    /\b(alpine|nordic|roller|backcountry)?ski(ing|tour)?\b|snowboard|langlauf|^(2|3|7|8|12)$/,
+    { name: 'a snow sport' },
+  ],
   [/skat(e|ing)|eislauf|schlittschuh|^(5|6)$/, { name: 'skating' }],
   [/walk|hik|trek|mountaineering|snowshoe|spazier|wander|gehen|schneeschuh|^(4|10)$/, 'walk'],
   [/run|jog|treadmill|orienteering|lauf|^9$/, 'run'],
@@ -19,7 +22,10 @@ const SPORT_PATTERNS: readonly [pattern: RegExp, sport: Sport][] = [
   [/swim|schwimm|^16$/, { name: 'swimming' }],
   [/\brow(ing)?\b|kayak|canoe|paddl|sail|surf|boat|rudern/, { name: 'a water sport' }],
   [/\bfly|flight|airplane|glid/, { name: 'flying' }],
-  [/weight|strength|crossfit|yoga|pilates|elliptical|stair|gewicht|kraft/, { name: 'a gym session' }],
+  [
+    /weight|strength|crossfit|yoga|pilates|elliptical|stair|gewicht|kraft/,
+    { name: 'a gym session' },
+  ],
   [/soccer|football|fußball|tennis|golf/, { name: 'a ball sport' }],
 ];
 

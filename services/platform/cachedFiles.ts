@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
 
-import type { CachedFile, TemporaryFiles } from '@/shared/types/files';
+import type { CachedFile } from '@/shared/types/files';
+import type { TemporaryFiles } from '@/shared/types/importFiles';
 import { logError } from '@/shared/utils/errors';
 
 import { getCacheDirectory } from './cacheDirectories';
@@ -77,12 +78,13 @@ export const deviceTemporaryFiles: TemporaryFiles = {
   createFile() {
     const file = new File(createCopyDirectory(), 'temporary');
     file.create();
-    return {
+    const temporaryFile = {
       ...toCachedFile(file, file.name),
-      get sizeBytes() {
-        return file.size;
+      async append(chunk: Uint8Array) {
+        await file.write(chunk, { append: true });
+        temporaryFile.sizeBytes += chunk.length;
       },
-      append: (chunk) => file.write(chunk, { append: true }),
     };
+    return temporaryFile;
   },
 };

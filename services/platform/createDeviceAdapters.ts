@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import type { Adapters } from '@/shared/types/adapters';
 
 import { createDeviceStorage } from './createDeviceStorage';
+import { deviceTemporaryFiles } from './cachedFiles';
 import { deviceAppearance } from './deviceAppearance';
 import { createDeviceClock } from './deviceClock';
 import { createDeviceCues } from './deviceCues';
 import { deviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
+import { createDeviceIncomingFiles } from './deviceIncomingFiles';
 import { deviceKeepAwake } from './deviceKeepAwake';
 import { getDeviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
@@ -35,6 +37,8 @@ export function createDeviceAdapters(databaseName: string): Adapters {
     systemAppearance: deviceAppearance,
     filePicker: deviceFilePicker,
     fileSharing: createDeviceFileSharing(),
+    incomingFiles: createDeviceIncomingFiles(),
+    temporaryFiles: deviceTemporaryFiles,
     photoPicker: devicePhotoPicker,
     viewCapture: deviceViewCapture,
     TimePicker: DeviceTimePicker,

@@ -1,7 +1,8 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 
-import type { CachedFile, IncomingFiles } from '@/shared/types/files';
+import type { CachedFile } from '@/shared/types/files';
+import type { IncomingFiles } from '@/shared/types/importFiles';
 import { logError } from '@/shared/utils/errors';
 
 import { copyToCache } from './cachedFiles';

@@ -8,6 +8,7 @@ import type { Clock } from './clock';
 import type { CuePlayer, KeepAwake } from './cues';
 import type { FilePicker, FileSharing } from './files';
 import type { PhotoPicker, ViewCapture } from './images';
+import type { IncomingFiles, TemporaryFiles } from './importFiles';
 import type { LocationSource } from './location';
 import type { MeditationAudio } from './meditationAudio';
 import type { NotificationCenter } from './notifications';
@@ -38,6 +39,8 @@ export interface Adapters extends StorageAdapters {
   systemAppearance: SystemAppearance;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  incomingFiles: IncomingFiles;
+  temporaryFiles: TemporaryFiles;
   photoPicker: PhotoPicker;
   viewCapture: ViewCapture;
   TimePicker: ComponentType<TimePickerProps>;

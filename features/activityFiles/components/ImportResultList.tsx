@@ -11,7 +11,12 @@ import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { useCurrentResults } from '../hooks/useCurrentResults';
-import { filterByStatus, STATUS_LABELS, type ImportProgress, type ListedResult } from '../importProgress';
+import {
+  filterByStatus,
+  STATUS_LABELS,
+  type ImportProgress,
+  type ListedResult,
+} from '../importProgress';
 import { ExplanationRow } from './ExplanationRow';
 import { ImportSummary } from './ImportSummary';
 
@@ -35,7 +40,10 @@ function ResultRow({ result }: { result: ListedResult }) {
         />
       );
     case 'skipped': {
-      const { date, minuteOfDay } = applyUtcOffset(result.run.startedAt, result.run.utcOffsetMinutes);
+      const { date, minuteOfDay } = applyUtcOffset(
+        result.run.startedAt,
+        result.run.utcOffsetMinutes,
+      );
       return (
         <ExplanationRow
           title={result.fileName}

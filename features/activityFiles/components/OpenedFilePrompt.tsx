@@ -14,7 +14,8 @@ export function OpenedFilePrompt() {
   const navigation = useStackNavigation();
 
   const offerImport = useEffectEvent(async (files: CachedFile[]) => {
-    const subject = files.length === 1 ? `“${await files[0]?.readName()}”` : `these ${files.length} files`;
+    const subject =
+      files.length === 1 ? `“${await files[0]?.readName()}”` : `these ${files.length} files`;
     const isConfirmed = await showDialog({
       title: 'Import runs?',
       message: `Daystride will add the runs and walks in ${subject}.`,

@@ -57,7 +57,9 @@ export function useRunImport() {
 
   async function pickAndImportFiles() {
     setIsPicking(true);
-    await startJob(await filePicker.pickFiles({ isMultiple: true }).finally(() => setIsPicking(false)));
+    await startJob(
+      await filePicker.pickFiles({ isMultiple: true }).finally(() => setIsPicking(false)),
+    );
   }
 
   const importOpenedFiles = useEffectEvent(() => {

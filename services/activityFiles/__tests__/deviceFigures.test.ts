@@ -52,27 +52,77 @@ async function loadFastestKilometerSeconds(run) {
 
 describe('the true run', () => {
   const lateFixes = { ...SENSOR_TRACK, points: TRACK.points.slice(600) };
-  const swappedPoints = TRACK.points.map((_, index) => TRACK.points[index ^ 4] ?? TRACK.points[index]);
-  const lapDistances = SENSOR_TRACK.samples.map((sample, index) => ({ ...sample, distanceMeters: (index % 334) * 3 }));
+  const swappedPoints = TRACK.points.map(
+    (_, index) => TRACK.points[index ^ 4] ?? TRACK.points[index],
+  );
+  const lapDistances = SENSOR_TRACK.samples.map((sample, index) => ({
+    ...sample,
+    distanceMeters: (index % 334) * 3,
+  }));
 
   it.each([
     ['TCX with no positions for 600 s', () => createTcx([lateFixes], TOTALS)],
-    ['TCX with no records for 600 s', () => createTcx([{ ...lateFixes, samples: undefined }], TOTALS)],
-    ['TCX whose distance restarts at each lap', () => createTcx([{ ...TRACK, samples: lapDistances }])],
-    ['TCX whose laps cover two thirds', () => createTcx([SENSOR_TRACK], { deviceMeters: 3600, timerSeconds: 1200 })],
+    [
+      'TCX with no records for 600 s',
+      () => createTcx([{ ...lateFixes, samples: undefined }], TOTALS),
+    ],
+    [
+      'TCX whose distance restarts at each lap',
+      () => createTcx([{ ...TRACK, samples: lapDistances }]),
+    ],
+    [
+      'TCX whose laps cover two thirds',
+      () => createTcx([SENSOR_TRACK], { deviceMeters: 3600, timerSeconds: 1200 }),
+    ],
     ['TCX whose total is in kilometres', () => createTcx([TRACK], { deviceMeters: 5.4 })],
-    ['GPX whose first fix is 2 km off', () => createGpx([changePoint(0, getDestination(TRACK.points[0], 2000, 1))])],
-    ['GPX whose first fix is 50 km off', () => createGpx([changePoint(0, getDestination(TRACK.points[0], 50_000, 1))])],
-    ['GPX with a point an hour ahead', () => createGpx([changePoint(300, { t: TRACK.points[300].t + HOUR_MS })])],
-    ['GPX whose first point is 12 hours early', () => createGpx([changePoint(0, { t: STARTED_AT - 12 * HOUR_MS })])],
+    [
+      'GPX whose first fix is 2 km off',
+      () => createGpx([changePoint(0, getDestination(TRACK.points[0], 2000, 1))]),
+    ],
+    [
+      'GPX whose first fix is 50 km off',
+      () => createGpx([changePoint(0, getDestination(TRACK.points[0], 50_000, 1))]),
+    ],
+    [
+      'GPX with a point an hour ahead',
+      () => createGpx([changePoint(300, { t: TRACK.points[300].t + HOUR_MS })]),
+    ],
+    [
+      'GPX whose first point is 12 hours early',
+      () => createGpx([changePoint(0, { t: STARTED_AT - 12 * HOUR_MS })]),
+    ],
     ['GPX with unordered points', () => createGpx([{ ...TRACK, points: swappedPoints }])],
-    ['GPX with unordered times', () => createGpx([{ ...TRACK, points: TRACK.points.map((point, index) => ({ ...point, t: swappedPoints[index].t })) }])],
-    ['GPX with a gap of 300 s', () => createGpx([createTrack([HALF, { meters: 0, seconds: 300, isPause: true }, HALF])])],
-    ['GPX that stands for 300 s', () => createGpx([createTrack([HALF, { meters: 0, seconds: 300 }, HALF])])],
-    ['GPX with a tunnel', () => createGpx([{ ...TRACK, points: TRACK.points.toSpliced(600, 180) }])],
-    ['FIT whose clock jumps ahead by two days', () => createFit([shiftPoints(900, 48 * HOUR_MS)], TOTALS)],
+    [
+      'GPX with unordered times',
+      () =>
+        createGpx([
+          {
+            ...TRACK,
+            points: TRACK.points.map((point, index) => ({ ...point, t: swappedPoints[index].t })),
+          },
+        ]),
+    ],
+    [
+      'GPX with a gap of 300 s',
+      () => createGpx([createTrack([HALF, { meters: 0, seconds: 300, isPause: true }, HALF])]),
+    ],
+    [
+      'GPX that stands for 300 s',
+      () => createGpx([createTrack([HALF, { meters: 0, seconds: 300 }, HALF])]),
+    ],
+    [
+      'GPX with a tunnel',
+      () => createGpx([{ ...TRACK, points: TRACK.points.toSpliced(600, 180) }]),
+    ],
+    [
+      'FIT whose clock jumps ahead by two days',
+      () => createFit([shiftPoints(900, 48 * HOUR_MS)], TOTALS),
+    ],
     ['FIT whose clock jumps back', () => createFit([shiftPoints(900, -HOUR_MS)], TOTALS)],
-    ['treadmill FIT', () => createFit([{ ...SENSOR_TRACK, points: [] }], { ...TOTALS, subSport: 'treadmill' })],
+    [
+      'treadmill FIT',
+      () => createFit([{ ...SENSOR_TRACK, points: [] }], { ...TOTALS, subSport: 'treadmill' }),
+    ],
   ])('comes from %s, within two steps', async (_, createContent) => {
     const run = await importRun(createContent());
 
@@ -86,13 +136,23 @@ describe('a FIT file with a relative clock', () => {
   const track = shiftPoints(0, FIT_EPOCH + HOUR_MS - STARTED_AT);
 
   it('is dated by its creation time', async () => {
-    expect(await importContent(services, createFit([track], { createdAt: STARTED_AT }))).toMatchObject([
-      { meters: 5400, seconds: 1800, startedAt: '2027-01-09T08:00:00.000Z' },
+    expect(
+      await importContent(services, createFit([track], { createdAt: STARTED_AT })),
+    ).toMatchObject([{ meters: 5400, seconds: 1800, startedAt: '2027-01-09T08:00:00.000Z' }]);
+  });
+
+  it('is dated by the local time of its summary', async () => {
+    const utcOffsetMinutes = (STARTED_AT - track.points[0].t) / 60_000;
+
+    expect(await importContent(services, createFit([track], { utcOffsetMinutes }))).toMatchObject([
+      { startedAt: '2027-01-09T08:00:00.000Z', utcOffsetMinutes: 0 },
     ]);
   });
 
   it('is rejected if nothing dates it', async () => {
-    expect(await importContent(services, createFit([track]))).toEqual([IMPORT_ERROR_MESSAGES.noTimes]);
+    expect(await importContent(services, createFit([track]))).toEqual([
+      IMPORT_ERROR_MESSAGES.noTimes,
+    ]);
   });
 });
 
@@ -123,7 +183,12 @@ describe('totals', () => {
 
     const run = await importRun(createGpx([TRACK], '').replace('</gpx>', `${info}$&`));
 
-    expect(run).toMatchObject({ distanceMeters: 5500, movingSeconds: 1790, elevationGainMeters: 70, runType: 'walk' });
+    expect(run).toMatchObject({
+      distanceMeters: 5500,
+      movingSeconds: 1790,
+      elevationGainMeters: 70,
+      runType: 'walk',
+    });
   });
 
   it.each([
@@ -144,7 +209,9 @@ it.each([
   ['running', 700, 'run'],
   ['hiking', 400, 'walk'],
 ])('reads the type "%s" at %d s/km as a %s', async (type, seconds, runType) => {
-  expect(await importRun(createGpx([createTrack([{ meters: 1000, seconds }])], type))).toMatchObject({ runType });
+  expect(
+    await importRun(createGpx([createTrack([{ meters: 1000, seconds }])], type)),
+  ).toMatchObject({ runType });
 });
 
 it('imports a 12:35 5 km that declares no sport', async () => {

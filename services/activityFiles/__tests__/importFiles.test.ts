@@ -8,7 +8,6 @@ import { importAllFiles, importContent, importFileContent } from '@/dev/testing/
 import { createTask } from '@/repositories/planner/tasks';
 import { deleteRun } from '@/repositories/runs/runWrites';
 
-
 const TRACK = createSampleTrack({ segmentMeters: [600, 600] });
 const EVENING_TRACK = createSampleTrack({ startedAt: Date.parse('2027-01-10T18:00:00Z') });
 const GPX = createGpx([TRACK]);
@@ -136,7 +135,9 @@ describe('duplicates', () => {
   ])('adds no run for %s', async (_, content) => {
     await importContent(services, FIT);
 
-    expect(await importContent(services, content)).toEqual([expect.stringMatching(/skipped|updated/)]);
+    expect(await importContent(services, content)).toEqual([
+      expect.stringMatching(/skipped|updated/),
+    ]);
   });
 
   it('skips a file that adds nothing', async () => {
@@ -157,7 +158,10 @@ describe('duplicates', () => {
   it('imports a long run that a short one overlaps', async () => {
     await importContent(services, GPX);
 
-    const results = await importContent(services, createGpx([createSampleTrack({ segmentMeters: [10_000] })]));
+    const results = await importContent(
+      services,
+      createGpx([createSampleTrack({ segmentMeters: [10_000] })]),
+    );
 
     expect(results).toMatchObject([{ meters: 10_000 }]);
   });

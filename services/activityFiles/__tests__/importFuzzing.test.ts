@@ -19,8 +19,18 @@ import { deleteRun } from '@/repositories/runs/runWrites';
 import { formatGpx } from '../formatGpx';
 import { IMPORT_ERROR_MESSAGES } from '../importError';
 
-const TRACK = addSensorSamples(createSampleTrack({ segmentMeters: [300, 300], intervalSeconds: 15 }));
-const RUN = { name: 'Hills', note: null, runType: 'run', distanceMeters: 600, elevationGainMeters: 6, averageHeartRateBpm: 150, utcOffsetMinutes: 60 };
+const TRACK = addSensorSamples(
+  createSampleTrack({ segmentMeters: [300, 300], intervalSeconds: 15 }),
+);
+const RUN = {
+  name: 'Hills',
+  note: null,
+  runType: 'run',
+  distanceMeters: 600,
+  elevationGainMeters: 6,
+  averageHeartRateBpm: 150,
+  utcOffsetMinutes: 60,
+};
 const TCX = createTcx([TRACK], { timerSeconds: 170 });
 const FIT = createFit([TRACK], { utcOffsetMinutes: 60 });
 /** These two stand for an unexpected exception, which no content may cause. */
@@ -49,7 +59,12 @@ it.each([
   ],
   ['gzip bytes', createByteMutations(gzipSync(TCX))],
   ['ZIP bytes', createByteMutations(createZip({ 'a.fit': FIT, 'b.zip': createZip({}) }))],
-  ['CSV numbers', createNumberMutations(formatCsv(createStravaRows())).map((csv) => createZip({ 'activities.csv': csv }))],
+  [
+    'CSV numbers',
+    createNumberMutations(formatCsv(createStravaRows())).map((csv) =>
+      createZip({ 'activities.csv': csv }),
+    ),
+  ],
 ])('gives a valid run or a clear rejection for mutated %s', async (_, mutations) => {
   const services = await createTestServices();
   const initialRows = await selectAllRows(services.adapters.connection);

@@ -80,8 +80,16 @@ it.each([
   ['other XML', '<kml></kml>', IMPORT_ERROR_MESSAGES.unknownFormat],
   ['plain text', 'distance,time\n5,25', IMPORT_ERROR_MESSAGES.unknownFormat],
   ['a ride that declares no sport', createGpx([FAST_TRACK], ''), IMPORT_ERROR_MESSAGES.tooFast],
-  ['a Samsung ride', createGpx([TRACK], '').replace('</gpx>', `${SAMSUNG_RIDE}$&`), RIDE_ERROR_MESSAGE],
-  ['a swim with no route', createTcx([NO_POINTS], { sport: 'Other', deviceMeters: 400 }), IMPORT_ERROR_MESSAGES.unknownSport],
+  [
+    'a Samsung ride',
+    createGpx([TRACK], '').replace('</gpx>', `${SAMSUNG_RIDE}$&`),
+    RIDE_ERROR_MESSAGE,
+  ],
+  [
+    'a swim with no route',
+    createTcx([NO_POINTS], { sport: 'Other', deviceMeters: 400 }),
+    IMPORT_ERROR_MESSAGES.unknownSport,
+  ],
   ['FIT with 101 sessions', createFit(Array(101).fill(NO_POINTS)), IMPORT_ERROR_MESSAGES.corrupt],
   [
     'gzip that expands past 50 MB',
@@ -119,7 +127,10 @@ it('gives one reason once for a file with two rides', async () => {
 
 it('reports a file that cannot be opened', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  const file = { ...createInputFile('run.gpx', GPX), readBytes: () => Promise.reject(new Error('EIO')) };
+  const file = {
+    ...createInputFile('run.gpx', GPX),
+    readBytes: () => Promise.reject(new Error('EIO')),
+  };
 
   expect(await importAllFiles(services, [file])).toMatchObject([
     { reason: IMPORT_ERROR_MESSAGES.unreadable },

@@ -6,7 +6,9 @@ import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 
 import { shareRunGpx } from '../shareRunGpx';
 
-const { points, segments, samples } = addSensorSamples(createSampleTrack({ segmentMeters: [600, 600] }));
+const { points, segments, samples } = addSensorSamples(
+  createSampleTrack({ segmentMeters: [600, 600] }),
+);
 
 async function exportRun(overrides = {}) {
   const services = await createTestServices();
@@ -51,7 +53,9 @@ it('carries the name, the note, the type and the device’s totals', async () =>
 
   const { file } = await exportRun(details);
 
-  expect(await importFileContent(await createTestServices(), file.blob)).toMatchObject([{ run: details }]);
+  expect(await importFileContent(await createTestServices(), file.blob)).toMatchObject([
+    { run: details },
+  ]);
 });
 
 it('writes the altitude and heart rate of a point', async () => {

@@ -53,7 +53,10 @@ export function createArchiveSession(options: ArchiveOptions, readableBytes: num
     },
     /** `pendingBytes` is the finished part of a member that is still being read. */
     createStep(results: ImportResult[], pendingBytes = 0): ImportStep {
-      return { fraction: Math.min(1, (finishedBytes + pendingBytes) / readableBytes || 0), results };
+      return {
+        fraction: Math.min(1, (finishedBytes + pendingBytes) / readableBytes || 0),
+        results,
+      };
     },
 
     readMemberActivities: async (member: Member) =>

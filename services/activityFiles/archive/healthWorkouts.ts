@@ -49,7 +49,10 @@ function createWorkout(attributes: Attributes): Workout {
   activity.sport = findListedSport(type.replace(/\B[A-Z]/g, '_$&'));
   activity.totals.timerSeconds = parseQuantity(attributes.duration, attributes.durationUnit);
   // Before iOS 16, the distance was an attribute.
-  activity.totals.distanceMeters = parseQuantity(attributes.totalDistance, attributes.totalDistanceUnit);
+  activity.totals.distanceMeters = parseQuantity(
+    attributes.totalDistance,
+    attributes.totalDistanceUnit,
+  );
   return {
     activity,
     startedAt: parseInstant(attributes.startDate),

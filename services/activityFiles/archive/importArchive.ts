@@ -47,7 +47,10 @@ function importMember(session: ArchiveSession, member: Member, row: StravaRow | 
   });
 }
 
-function importRow(session: ArchiveSession, row: StravaRow): ImportResult[] | Promise<ImportResult[]> {
+function importRow(
+  session: ArchiveSession,
+  row: StravaRow,
+): ImportResult[] | Promise<ImportResult[]> {
   const fileName = row.name || 'activities.csv';
   return row.sport === null || isOtherSport(row.sport)
     ? [{ fileName, status: 'otherSport' }]
@@ -150,7 +153,9 @@ export async function* importArchive(
   const limits = createArchiveLimits(file.sizeBytes);
   let hasListedResult = false;
   for await (const step of importMembers({ services, limits, isBulk }, file, 0)) {
-    hasListedResult ||= step.results.some(({ status }) => status !== 'otherSport' && status !== 'otherFile');
+    hasListedResult ||= step.results.some(
+      ({ status }) => status !== 'otherSport' && status !== 'otherFile',
+    );
     yield step;
   }
   if (!hasListedResult) {

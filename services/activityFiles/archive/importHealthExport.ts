@@ -81,7 +81,9 @@ export async function* importHealthExport(
   for (const workout of workouts) {
     const members = [...new Set(workout.routeFileNames)].flatMap((name) => routes.get(name) ?? []);
     // Two workouts that name one route would otherwise read it twice, beyond the expansion limit.
-    members.filter(session.isFinished).forEach(({ sizeBytes }) => session.limits.addExpandedBytes(sizeBytes));
+    members
+      .filter(session.isFinished)
+      .forEach(({ sizeBytes }) => session.limits.addExpandedBytes(sizeBytes));
     const results = await importWorkout(session, workout, members);
     for (const route of members) {
       session.markFinished(route);

@@ -55,9 +55,13 @@ function parseCsv(text: string): Promise<string[][]> {
       skipEmptyLines: 'greedy',
       chunkSize: CSV_CHUNK_LENGTH,
       chunk({ data }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        data.forEach((row) => rows.push(row.slice(0, USED_COLUMN_COUNT).map((field) => field.trim())));
+        data.forEach((row) =>
+          rows.push(row.slice(0, USED_COLUMN_COUNT).map((field) => field.trim())),
+        );
         parser.pause();
-        yieldToEventLoop().then(() => parser.resume()).catch(reject);
+        yieldToEventLoop()
+          .then(() => parser.resume())
+          .catch(reject);
       },
       complete: () => resolve(rows),
     });
@@ -110,7 +114,9 @@ function readTotals({ fields, fileColumn }: StravaRow): DeviceTotals {
   const elapsedSeconds = readTotal('elapsed');
   // A spreadsheet that expects a decimal comma reads 1428.0 as 14280.
   if (elapsedSeconds === 10 * parseStravaNumber(fields[COLUMNS.elapsed])) {
-    throw new ImportError('csvValue', { detail: 'The list’s numbers have lost their decimal points.' });
+    throw new ImportError('csvValue', {
+      detail: 'The list’s numbers have lost their decimal points.',
+    });
   }
   return {
     timerSeconds: readTotal('moving') ?? elapsedSeconds,
@@ -122,7 +128,8 @@ function readTotals({ fields, fileColumn }: StravaRow): DeviceTotals {
 
 /** Gives `activity` the name and type that it has on Strava, and the totals that its file lacks. */
 export function applyStravaRow(activity: Activity, row: StravaRow): Activity {
-  const hasTotals = activity.totals.timerSeconds !== null && activity.totals.distanceMeters !== null;
+  const hasTotals =
+    activity.totals.timerSeconds !== null && activity.totals.distanceMeters !== null;
   return {
     ...activity,
     name: toRunName(row.name) ?? activity.name,

@@ -15,7 +15,10 @@ const DATE_FORMATS = ['MMM D YYYY', 'D MMM YYYY', 'DD.MM.YYYY', 'YYYY-MM-DD'].fl
 
 /** Returns the epoch milliseconds of a date in Strava's list, which is in UTC. */
 export function parseStravaDate(text: string): number {
-  const normalizedText = text.replace(/[\s,]+/g, ' ').replace('Sept ', 'Sep ').trim();
+  const normalizedText = text
+    .replace(/[\s,]+/g, ' ')
+    .replace('Sept ', 'Sep ')
+    .trim();
   const format = DATE_FORMATS.find((other) => dayjs.utc(normalizedText, other, true).isValid());
   if (format === undefined) {
     throw new ImportError('csvValue', { detail: `The date “${text}” can’t be read.` });

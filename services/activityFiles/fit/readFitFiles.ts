@@ -43,6 +43,8 @@ export interface FitFile {
   createdAt?: number;
   /** When the device wrote its summary, which is after the activity. */
   savedAt?: number;
+  /** The wall clock at `savedAt`, read as UTC. */
+  savedAtLocalTime?: number;
   sport?: FitSport;
   utcOffsetMinutes?: number | null;
   sessions: FitSession[];
@@ -159,6 +161,7 @@ export async function readFitFiles(bytes: Uint8Array): Promise<FitFile[]> {
         break;
       case MESSAGES.activity:
         file.savedAt ??= toInstant(message.timestamp);
+        file.savedAtLocalTime ??= toInstant(readFitField(message, FIELDS.activityLocalTimestamp));
         file.utcOffsetMinutes ??= readUtcOffset(message);
     }
   }

@@ -44,19 +44,22 @@ export function repairFitClock(file: FitFile): FitFile {
     return records.length === 0 ? file : { ...file, records };
   }
   // A clock is set when the device finds the satellites, so its last reading is the most reliable.
-  const startedAt = [
+  const utcStartTime = [
     ...impliedStartTimes.reverse(),
     session?.startedAt,
     file.createdAt,
     (file.savedAt ?? NaN) - (lastTime - firstTime),
   ].find(isRecordedTime);
-  if (startedAt === undefined) {
+  const startedAt = utcStartTime ?? (file.savedAtLocalTime ?? NaN) - (lastTime - firstTime);
+  if (!isRecordedTime(startedAt)) {
     return file;
   }
   return {
     ...file,
     sessions: session ? [{ ...session, startedAt }] : [],
     timerEvents: [],
+    // With only a local time, an offset of zero shows the time that the device showed.
+    utcOffsetMinutes: utcStartTime === undefined ? 0 : file.utcOffsetMinutes,
     records: closedRecords.map((record) => ({ ...record, t: record.t - firstTime + startedAt })),
   };
 }

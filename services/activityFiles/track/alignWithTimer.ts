@@ -59,10 +59,16 @@ function assignPauses(
   return remainingMs;
 }
 
+/** The runner can have covered a stop at twice the average speed, but no faster. */
+function getMinTravelMs({ travelMs }: PauseCandidate): number {
+  return Math.ceil(travelMs / 2);
+}
+
 /** The distance of a stop is covered before its pause, unless the timer leaves no time for it. */
-function toPause({ from, to, travelMs, pauseMs }: PauseCandidate): Pause {
+function toPause(candidate: PauseCandidate): Pause {
+  const { from, to, travelMs, pauseMs } = candidate;
   const startedAt = to.t - pauseMs;
-  const hasTravelTime = travelMs > 0 && 2 * (startedAt - from.t) >= travelMs;
+  const hasTravelTime = travelMs > 0 && startedAt - from.t >= getMinTravelMs(candidate);
   return { startedAt, endedAt: to.t, travel: hasTravelTime ? { from, to } : undefined };
 }
 
@@ -77,6 +83,7 @@ function insertPauses(segments: readonly Segment[], excessMs: number, averageSpe
   const allEnds = parts.flatMap(({ ends }) => ends);
   let remainingMs = assignPauses(allStops, excessMs, ({ travelMs }) => travelMs);
   remainingMs = assignPauses(allEnds, remainingMs, () => 0);
+  remainingMs = assignPauses(allStops, remainingMs, getMinTravelMs);
   assignPauses(allStops, remainingMs, () => 0);
   return parts.flatMap(({ segment, stops, ends }) => {
     const pauses = [...stops, ...ends].filter(({ pauseMs }) => pauseMs > 0).map(toPause);

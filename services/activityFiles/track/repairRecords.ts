@@ -16,7 +16,9 @@ const DISTANCE_SLACK_METERS = 50;
 function dropPlaceholderFixes(fixes: TrackRecord[]): TrackRecord[] {
   const otherFixes = fixes.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
   const [firstFix] = otherFixes;
-  return firstFix && getDistanceMeters(ORIGIN, firstFix) > ORIGIN_RADIUS_METERS ? otherFixes : fixes;
+  return firstFix && getDistanceMeters(ORIGIN, firstFix) > ORIGIN_RADIUS_METERS
+    ? otherFixes
+    : fixes;
 }
 
 /** Removes the position of each record that the GPS rules discard. Its other values stay. */

@@ -11,10 +11,7 @@ function isContinuation(previous: Activity, next: Activity): boolean {
   const isSameSport =
     previous.sport === next.sport || !(isOtherSport(previous.sport) || isOtherSport(next.sport));
   const isUntimed = Number.isNaN(previousEnd) && Number.isNaN(nextStart);
-  return (
-    isSameSport &&
-    (isUntimed || Math.abs(nextStart - previousEnd) <= MAX_PAUSE_MS)
-  );
+  return isSameSport && (isUntimed || Math.abs(nextStart - previousEnd) <= MAX_PAUSE_MS);
 }
 
 /**

@@ -68,7 +68,9 @@ export function createTcxVisitor(): XmlVisitor<Activity[]> {
 
   function closeActivity(closedActivity: Activity) {
     const totals = sumTotals(laps.filter((lap) => lap.timerSeconds !== null));
-    activities.push(coversTrack(totals, closedActivity) ? { ...closedActivity, totals } : closedActivity);
+    activities.push(
+      coversTrack(totals, closedActivity) ? { ...closedActivity, totals } : closedActivity,
+    );
     activity = null;
   }
 

@@ -1,6 +1,5 @@
 import { Parser } from 'saxen';
 
-
 import { ImportError } from '../importError';
 import { decodeEntities } from './xmlText';
 
@@ -12,7 +11,11 @@ const MAX_TOKEN_LENGTH = 1_000_000;
 /** Builds a result from elements. Names have no namespace prefix. */
 export interface XmlVisitor<Result> {
   getResult(): Result;
-  openElement(name: string, getAttributes: () => Partial<Record<string, string>>, parentName: string | undefined): void;
+  openElement(
+    name: string,
+    getAttributes: () => Partial<Record<string, string>>,
+    parentName: string | undefined,
+  ): void;
   closeElement(name: string, text: string, parentName: string | undefined): void;
 }
 
@@ -20,7 +23,9 @@ export interface XmlVisitor<Result> {
  * Returns a streaming reader that selects its visitor by the name of the root element.
  * It decodes only XML's predefined entities, and loads no DTD.
  */
-export function createXmlReader<Result>(visitorFactories: ReadonlyMap<string, () => XmlVisitor<Result>>) {
+export function createXmlReader<Result>(
+  visitorFactories: ReadonlyMap<string, () => XmlVisitor<Result>>,
+) {
   const parser = new Parser();
   const openNames: string[] = [];
   let visitor: XmlVisitor<Result> | undefined;

@@ -22,7 +22,9 @@ function waitForCopies() {
 async function launchApp(initialUrl = null) {
   let emitEvent;
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
-  jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => (emitEvent = listener));
+  jest
+    .spyOn(Linking, 'addEventListener')
+    .mockImplementation((_, listener) => (emitEvent = listener));
   const files = [];
   createDeviceIncomingFiles().subscribe((newFiles) => files.push(...newFiles));
   await waitForCopies();

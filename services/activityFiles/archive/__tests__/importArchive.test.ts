@@ -48,9 +48,20 @@ async function writeZip(name, content, options) {
 
 describe('Strava', () => {
   const RUNS = [
-    { name: 'Parkrun, "PB"', note: 'Cold.\nThen café.', runType: 'run', distanceMeters: 5000, movingSeconds: 1500 },
+    {
+      name: 'Parkrun, "PB"',
+      note: 'Cold.\nThen café.',
+      runType: 'run',
+      distanceMeters: 5000,
+      movingSeconds: 1500,
+    },
     { name: 'Box Hill', runType: 'walk', distanceMeters: 3000, movingSeconds: 900 },
-    { name: 'Hotel treadmill', distanceMeters: 4000.5, movingSeconds: 1200, startedAt: Date.UTC(2027, 0, 5, 7) },
+    {
+      name: 'Hotel treadmill',
+      distanceMeters: 4000.5,
+      movingSeconds: 1200,
+      startedAt: Date.UTC(2027, 0, 5, 7),
+    },
   ];
   const ROWS = createStravaRows();
 
@@ -62,39 +73,74 @@ describe('Strava', () => {
     ['English', formatCsv(ROWS)],
     ['German', formatCsv(createStravaRows('de'))],
     ['a spreadsheet’s format', `\uFEFF${formatCsv(ROWS, ';', '\r\n')}`],
-    ['decimal commas', formatCsv(changeFields((field) => field.replace(/^(\d+)\.(\d+)$/, '$1,$2')), ';')],
+    [
+      'decimal commas',
+      formatCsv(
+        changeFields((field) => field.replace(/^(\d+)\.(\d+)$/, '$1,$2')),
+        ';',
+      ),
+    ],
     ['the layout of 2021', formatCsv(ROWS.map((row) => row.toSpliced(10, 2)))],
   ])('imports names, types and totals from a list in %s', async (_, csv) => {
     expect(await importRuns(createStravaArchive(csv))).toMatchObject(RUNS);
   });
 
   it('reads the ten columns of 2019', async () => {
-    const csv = formatCsv(ROWS.map((row) => [...row.slice(0, 9), row[12]]).map((row) => row.with(6, row[6].replace('4.001', '4'))));
+    const csv = formatCsv(
+      ROWS.map((row) => [...row.slice(0, 9), row[12]]).map((row) =>
+        row.with(6, row[6].replace('4.001', '4')),
+      ),
+    );
 
-    expect((await importRuns(createStravaArchive(csv))).at(-1)).toMatchObject({ name: 'Hotel treadmill', distanceMeters: 4000 });
+    expect((await importRuns(createStravaArchive(csv))).at(-1)).toMatchObject({
+      name: 'Hotel treadmill',
+      distanceMeters: 4000,
+    });
   });
 
   it('counts the ride, the photo and the planned route', async () => {
-    expect(await listStatuses(createStravaArchive())).toEqual(['imported', 'imported', 'imported', 'otherFile', 'otherFile', 'otherSport']);
+    expect(await listStatuses(createStravaArchive())).toEqual([
+      'imported',
+      'imported',
+      'imported',
+      'otherFile',
+      'otherFile',
+      'otherSport',
+    ]);
   });
 
   it('lets the file decide a type that is not understood', async () => {
     const csv = formatCsv(ROWS.map((row) => row.with(3, 'ランニング')));
 
-    expect(await importRuns(createStravaArchive(csv))).toMatchObject([{ name: 'Parkrun, "PB"' }, { name: 'Box Hill' }]);
+    expect(await importRuns(createStravaArchive(csv))).toMatchObject([
+      { name: 'Parkrun, "PB"' },
+      { name: 'Box Hill' },
+    ]);
   });
 
   it.each([
-    ['an ambiguous date', formatCsv(ROWS).replace('Jan 5, 2027, 7:00:00 AM', '01/05/2027 07:00'), /^The date “01\/05\/2027 07:00”/],
-    ['lost decimal points', formatCsv(ROWS).replaceAll('1200.0', '12000'), /lost their decimal points/],
+    [
+      'an ambiguous date',
+      formatCsv(ROWS).replace('Jan 5, 2027, 7:00:00 AM', '01/05/2027 07:00'),
+      /^The date “01\/05\/2027 07:00”/,
+    ],
+    [
+      'lost decimal points',
+      formatCsv(ROWS).replaceAll('1200.0', '12000'),
+      /lost their decimal points/,
+    ],
     ['another encoding', Buffer.from(formatCsv(ROWS), 'latin1'), /UTF-8/],
     ['other columns', formatCsv(ROWS.map((row) => row.toReversed())), /columns/],
   ])('names the cause for %s', async (_, csv, expectedReason) => {
-    expect(await listRejections(createStravaArchive(csv))).toEqual([expect.stringMatching(expectedReason)]);
+    expect(await listRejections(createStravaArchive(csv))).toEqual([
+      expect.stringMatching(expectedReason),
+    ]);
   });
 
   it('reads a list whose quoted fields span chunks', async () => {
-    const rides = Array.from({ length: 400 }, () => ROWS[2].with(4, 'a,"b"\n'.repeat(30)).with(12, ''));
+    const rides = Array.from({ length: 400 }, () =>
+      ROWS[2].with(4, 'a,"b"\n'.repeat(30)).with(12, ''),
+    );
 
     const statuses = await listStatuses(createStravaArchive(formatCsv([...ROWS, ...rides])));
 
@@ -104,11 +150,18 @@ describe('Strava', () => {
 
 describe('Garmin', () => {
   it('imports the runs of nested archives, and counts the rest', async () => {
-    expect(await listStatuses(createGarminArchive())).toEqual(['imported', 'imported', ...Array(4).fill('otherFile'), 'otherSport']);
+    expect(await listStatuses(createGarminArchive())).toEqual([
+      'imported',
+      'imported',
+      ...Array(4).fill('otherFile'),
+      'otherSport',
+    ]);
   });
 
   it('deletes the copies of nested archives when the import is ended early', async () => {
-    for await (const { results } of importFiles(services, [createInputFile('a.zip', createGarminArchive())])) {
+    for await (const { results } of importFiles(services, [
+      createInputFile('a.zip', createGarminArchive()),
+    ])) {
       if (results.some(({ run }) => run)) {
         break;
       }
@@ -134,7 +187,12 @@ describe('Apple Health', () => {
   });
 
   it('counts the ride once, with its route', async () => {
-    expect(await listStatuses(createHealthArchive())).toEqual(['imported', 'imported', 'otherFile', 'otherSport']);
+    expect(await listStatuses(createHealthArchive())).toEqual([
+      'imported',
+      'imported',
+      'otherFile',
+      'otherSport',
+    ]);
   });
 });
 
@@ -146,12 +204,16 @@ describe.each([
   it('changes nothing when it is imported again', async () => {
     const firstStatuses = await listStatuses(createArchive());
 
-    expect(await listStatuses(createArchive())).toEqual(firstStatuses.map((status) => status.replace('imported', 'skipped')).sort());
+    expect(await listStatuses(createArchive())).toEqual(
+      firstStatuses.map((status) => status.replace('imported', 'skipped')).sort(),
+    );
   });
 
   it('reports progress that rises to the end', async () => {
     const fractions = [];
-    for await (const { fraction } of importFiles(services, [createInputFile('a.zip', createArchive())])) {
+    for await (const { fraction } of importFiles(services, [
+      createInputFile('a.zip', createArchive()),
+    ])) {
       fractions.push(fraction);
     }
 
@@ -160,7 +222,11 @@ describe.each([
   });
 
   it('completes no old task', async () => {
-    await createTask(services, { title: 'Run', dueDate: '2027-01-02', activity: { kind: 'run', distanceMeters: 1000 } });
+    await createTask(services, {
+      title: 'Run',
+      dueDate: '2027-01-02',
+      activity: { kind: 'run', distanceMeters: 1000 },
+    });
 
     const results = await importFileContent(services, createArchive());
 
@@ -173,14 +239,24 @@ describe('any ZIP', () => {
     const options = { zip64: true, dataDescriptor: true };
     const inner = await writeZip('run.fit', FIT, options);
 
-    expect(await importContent(services, await writeZip('part.zip', inner, { ...options, level: 0 }))).toEqual([RUN]);
+    expect(
+      await importContent(services, await writeZip('part.zip', inner, { ...options, level: 0 })),
+    ).toEqual([RUN]);
   });
 
   it('continues after a corrupt member', async () => {
-    const archive = createZip({ 'a.fit': FIT, 'b.fit': FIT.slice(0, 99), 'c.zip': 'PK', 'd.fit': FIT });
+    const archive = createZip({
+      'a.fit': FIT,
+      'b.fit': FIT.slice(0, 99),
+      'c.zip': 'PK',
+      'd.fit': FIT,
+    });
     archive[30 + 'a.fit'.length] = 0xff; // The first byte of a.fit's compressed data.
 
-    expect(await importContent(services, archive)).toEqual([...Array(3).fill(IMPORT_ERROR_MESSAGES.corrupt), RUN]);
+    expect(await importContent(services, archive)).toEqual([
+      ...Array(3).fill(IMPORT_ERROR_MESSAGES.corrupt),
+      RUN,
+    ]);
   });
 
   it('only displays a name that leaves the archive', async () => {
@@ -190,12 +266,17 @@ describe('any ZIP', () => {
   });
 
   it('does not read a photo', async () => {
-    const file = createInputFile('a.zip', createZip({ 'a.jpg': new Uint8Array(5e6), 'run.fit': FIT }, 0));
+    const file = createInputFile(
+      'a.zip',
+      createZip({ 'a.jpg': new Uint8Array(5e6), 'run.fit': FIT }, 0),
+    );
     const readBytes = jest.spyOn(file, 'readBytes');
 
     await importAllFiles(services, [file]);
 
-    expect(readBytes.mock.calls.reduce((sum, [, byteCount]) => sum + byteCount, 0)).toBeLessThan(500_000);
+    expect(readBytes.mock.calls.reduce((sum, [, byteCount]) => sum + byteCount, 0)).toBeLessThan(
+      500_000,
+    );
   });
 
   function createExpandingZip() {
@@ -207,7 +288,9 @@ describe('any ZIP', () => {
 
   function createGzipBombs() {
     const bomb = gzipSync(new Uint8Array(45 * 2 ** 20));
-    return createZip(Object.fromEntries([1, 2, 3, 4, 5, 6].map((index) => [`${index}.fit.gz`, bomb])));
+    return createZip(
+      Object.fromEntries([1, 2, 3, 4, 5, 6].map((index) => [`${index}.fit.gz`, bomb])),
+    );
   }
 
   async function createCrowdedZip() {
@@ -220,7 +303,11 @@ describe('any ZIP', () => {
   it.each([
     ['noArchivedActivity', () => createZip({ 'a.jpg': 'photo' })],
     ['encrypted', () => writeZip('run.fit', FIT, { password: 'secret' })],
-    ['nestedTooDeep', () => [1, 2, 3].reduce((inner) => createZip({ 'a.zip': inner }), createZip({ 'run.fit': FIT }))],
+    [
+      'nestedTooDeep',
+      () =>
+        [1, 2, 3].reduce((inner) => createZip({ 'a.zip': inner }), createZip({ 'run.fit': FIT })),
+    ],
     ['expandsTooMuch', createExpandingZip],
     ['expandsTooMuch', createGzipBombs],
     ['tooManyMembers', createCrowdedZip],

@@ -14,6 +14,8 @@ it('names every indoor sub-sport as fit-file-parser does', () => {
   const entries = ENUM_VALUES.map((value) => [value, getFitSubSportName(value)]);
 
   expect(INDOOR_SUB_SPORTS).toEqual(
-    Object.fromEntries(entries.filter(([, name]) => /^(treadmill|indoor_(running|walking))$/.test(name))),
+    Object.fromEntries(
+      entries.filter(([, name]) => /^(treadmill|indoor_(running|walking))$/.test(name)),
+    ),
   );
 });

@@ -13,7 +13,10 @@ function createSegment(steps) {
   const fixes = [{ ...createTrackRecord(0), lat: 50, lon: 0 }];
   for (const [seconds, meters] of steps) {
     const lastFix = fixes.at(-1);
-    fixes.push({ ...createTrackRecord(lastFix.t + seconds * 1000), ...getDestination(lastFix, meters, 0) });
+    fixes.push({
+      ...createTrackRecord(lastFix.t + seconds * 1000),
+      ...getDestination(lastFix, meters, 0),
+    });
   }
   return fixes;
 }
@@ -83,7 +86,10 @@ it('counts the time in which the timer ran before the first fix', () => {
 it('drops time without a fix before it drops time with one', () => {
   const segment = [createTrackRecord(-40_000), ...createSegment(RUNNING)];
 
-  expect(describeSegments(alignSegment(segment, 100_000))).toEqual({ meters: 300, segmentSeconds: [100] });
+  expect(describeSegments(alignSegment(segment, 100_000))).toEqual({
+    meters: 300,
+    segmentSeconds: [100],
+  });
 });
 
 it('does not follow a timer that is far shorter than the running', () => {
@@ -103,7 +109,9 @@ it.each([
   ['a tunnel of 3 minutes', [...RUNNING, [180, 540], ...RUNNING], [380]],
   ['a gap at a traffic light', [...RUNNING, [60, 9], ...RUNNING], [100, 100]],
 ])('finds the moving time of %s without a timer', (_, steps, expectedSeconds) => {
-  expect(describeSegments(removeStops([createSegment(steps)])).segmentSeconds).toEqual(expectedSeconds);
+  expect(describeSegments(removeStops([createSegment(steps)])).segmentSeconds).toEqual(
+    expectedSeconds,
+  );
 });
 
 it('follows the timer and keeps the distance for any unmarked pauses', () => {
