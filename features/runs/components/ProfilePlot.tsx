@@ -76,7 +76,7 @@ export function ProfilePlot(props: ProfilePlotProps) {
     return (
       <G key={value}>
         <Line x1={PLOT_LEFT} x2={width} y1={y} y2={y} stroke={colors.border} />
-        <SvgText {...labelProps} y={Math.max(FONT_SIZE, y + FONT_SIZE / 3)}>
+        <SvgText {...labelProps} dy={Math.max(FONT_SIZE, y + FONT_SIZE / 3)}>
           {metric.formatValue(value)}
         </SvgText>
       </G>
@@ -87,7 +87,12 @@ export function ProfilePlot(props: ProfilePlotProps) {
     const x = Math.min(width - LABEL_MARGIN, PLOT_LEFT + (plotWidth * value) / distance);
     const text = formatter.formatNumber(value, index === 0 ? 0 : fractionDigits);
     return (
-      <SvgText key={value} {...labelProps} x={x} y={PLOT_HEIGHT + 16} textAnchor="middle">
+      <SvgText
+        key={value}
+        {...labelProps}
+        transform={`translate(${x} ${PLOT_HEIGHT + 16})`}
+        textAnchor="middle"
+      >
         {index === distanceLabels.length - 1 ? `${text} ${units}` : text}
       </SvgText>
     );
