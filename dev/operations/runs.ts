@@ -102,7 +102,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
     },
     {
       name: `deleteRun${nameSuffix}`,
-      kind: 'write',
+      ...RARE_WRITE,
       async prepare(services) {
         const runId = await insertRun(services, distanceMeters);
         return () => deleteRun(services, runId);
