@@ -6,6 +6,7 @@ import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
 import { saveNote } from '@/repositories/notes/notes';
+import { setItemChecked } from '@/repositories/planner/checklists';
 import { saveFocus } from '@/repositories/planner/focus';
 import { generateMissingOccurrences } from '@/repositories/planner/occurrences';
 import { moveTask } from '@/repositories/planner/taskMoves';
@@ -72,11 +73,14 @@ async function addSamplePlan(context: RepositoryContext): Promise<void> {
   await saveMissionDraft(context, 'Do careful work. '.repeat(120));
   await finishReview(context);
   await saveFocus(context, dueDate, 'Finish the proposal');
+  const itemId = context.generateId();
   const oats = await createTask(context, {
     title: 'Buy oats',
     notes: 'Rolled, not "quick"',
+    checklist: [{ id: itemId, text: 'Two bags' }],
     dueDate: addDays(dueDate, -1),
   });
+  await setItemChecked(context, oats.id, itemId, true);
   await moveTask(context, oats.id, dueDate);
   await createTask(context, {
     title: 'Easy 5 km',

@@ -1,6 +1,5 @@
 export type { TitleFields } from './applyTitleDetails';
 export { DetailChips } from './components/DetailChips';
 export { TitleSuggestions } from './components/TitleSuggestions';
-export type { TitleContext } from './parseTaskTitle';
 export { readQuickAddText, type RemovedDetails } from './readQuickAddText';
 export { splitTaskLines } from './splitTaskLines';

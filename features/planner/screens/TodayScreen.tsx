@@ -23,7 +23,7 @@ import { QuickAdd } from '../components/today/QuickAdd';
 import { StatusBarBackdrop } from '../components/today/StatusBarBackdrop';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { WeekStrip } from '../components/today/WeekStrip';
-import { useRevealListEnd } from '../hooks/useRevealListEnd';
+import { useAutoScroll } from '../hooks/useAutoScroll';
 import { useSelectedDate } from '../hooks/useSelectedDate';
 
 export function TodayScreen(props: TabScreenProps<'Today'>) {
@@ -31,7 +31,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
   const { selectedDate, selectDate } = useSelectedDate(props);
   const [earlierLimit, setEarlierLimit] = useState(EARLIER_PAGE_SIZE);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const { requestReveal, handleViewportLayout, handleListLayout } = useRevealListEnd(scrollRef);
+  const autoScroll = useAutoScroll(scrollRef);
   const toastClearance = useToastClearance();
   const query = useLiveQuery(loadDayPlan, selectedDate, today, earlierLimit);
   const mantraQuery = useMantraStatus();
@@ -44,7 +44,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
         ref={scrollRef}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onLayout={handleViewportLayout}
+        onLayout={autoScroll.handleViewportLayout}
         contentContainerStyle={[styles.content, toastClearance]}
       >
         <TodayHeader date={selectedDate} onSelectDate={selectDate} />
@@ -56,8 +56,14 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
         />
         {plan ? (
           <>
-            <View style={[styles.section, styles.intentions]}>
-              <FocusField date={plan.date} focus={plan.focus} />
+            <View style={[styles.section, styles.focus]} onLayout={autoScroll.handleFocusLayout}>
+              <FocusField
+                date={plan.date}
+                focus={plan.focus}
+                onEditingChange={autoScroll.handleFocusEditingChange}
+              />
+            </View>
+            <View style={[styles.section, styles.cards]}>
               {plan.date === today && <MantraCard query={mantraQuery} />}
               {plan.hasMissingOccurrences && (
                 <Banner
@@ -69,7 +75,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
                 </Banner>
               )}
             </View>
-            <View style={styles.section} onLayout={handleListLayout}>
+            <View style={styles.section} onLayout={autoScroll.handleListLayout}>
               {plan.hasAnyTask ? (
                 <DayTasks
                   key={plan.date}
@@ -96,7 +102,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
           <QueryFallback query={query} />
         )}
       </Animated.ScrollView>
-      <QuickAdd date={selectedDate} onAppend={requestReveal} />
+      <QuickAdd date={selectedDate} onAppend={autoScroll.handleAppend} />
       <StatusBarBackdrop scrollRef={scrollRef} />
     </KeyboardAvoidingView>
   );
@@ -107,5 +113,6 @@ const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.md },
   section: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, paddingTop: SPACING.md },
-  intentions: { gap: SPACING.sm, paddingTop: SPACING.lg },
+  focus: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  cards: { gap: SPACING.sm },
 });

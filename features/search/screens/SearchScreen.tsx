@@ -34,7 +34,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         />
       </View>
       <ScopeChips value={scope} onChange={setScope} />
-      <ResultList query={debouncedQuery} scope={scope} />
+      {/* The first word remounts the list, whose empty result would flash "Nothing found". */}
+      <ResultList key={String(debouncedQuery.trim() === '')} query={debouncedQuery} scope={scope} />
     </View>
   );
 }

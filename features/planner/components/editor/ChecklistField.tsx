@@ -8,6 +8,7 @@ import { loadCheckedItemIds, setItemChecked } from '@/repositories/planner/check
 import { FieldError } from '@/shared/components/FieldError';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
+import { showToast } from '@/shared/components/overlays/toastStore';
 import { Text } from '@/shared/components/Text';
 import { TextInput } from '@/shared/components/TextInput';
 import { Touchable } from '@/shared/components/Touchable';
@@ -97,6 +98,10 @@ export function ChecklistField({ control, taskId }: ChecklistFieldProps) {
   const [focusedItemId, setFocusedItemId] = useState<string>();
 
   function insertItems(currentItems: ChecklistItem[], index: number, texts: string[]) {
+    if (currentItems.length + texts.length > MAX_CHECKLIST_ITEM_COUNT) {
+      showToast(`A checklist holds up to ${MAX_CHECKLIST_ITEM_COUNT} items.`);
+      return;
+    }
     const newItems = texts.map((text) => ({ id: services.generateId(), text }));
     onChange([...currentItems.slice(0, index), ...newItems, ...currentItems.slice(index)]);
     setFocusedItemId(newItems.at(-1)?.id);
@@ -107,7 +112,7 @@ export function ChecklistField({ control, taskId }: ChecklistFieldProps) {
     const hasLineBreak = /[\r\n]/.test(input);
     const [text = '', ...otherTexts] = hasLineBreak ? splitTaskLines(input) : [input];
     const nextItems = items.map((item, other) => (other === index ? { ...item, text } : item));
-    insertItems(nextItems, index + 1, otherTexts.slice(0, MAX_CHECKLIST_ITEM_COUNT));
+    insertItems(nextItems, index + 1, /[\r\n]$/.test(input) ? [...otherTexts, ''] : otherTexts);
   }
 
   const removeItem = (item: ChecklistItem) => onChange(items.filter((other) => other !== item));
@@ -132,7 +137,6 @@ export function ChecklistField({ control, taskId }: ChecklistFieldProps) {
           onRemove={() => removeItem(item)}
         />
       ))}
-      <FieldError message={errors?.message ?? errors?.root?.message} />
       {checkedItemQuery.hasError && (
         <FieldError message="The ticks didn’t load. Open the task again." />
       )}

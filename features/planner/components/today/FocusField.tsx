@@ -21,8 +21,14 @@ import { formatDateInSentence } from '../../formatDateInSentence';
 
 const COUNTER_THRESHOLD = MAX_FOCUS_LENGTH - 20;
 
+interface FocusFieldProps {
+  date: LocalDate;
+  focus: string | null;
+  onEditingChange: (isEditing: boolean) => void;
+}
+
 /** The day's focus, edited inline. Typing that spans midnight stays with the date it began on. */
-export function FocusField({ date, focus }: { date: LocalDate; focus: string | null }) {
+export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
   const services = useServices();
   const { today, formatter } = useLocalContext();
   const autosave = useAutosave();
@@ -46,6 +52,11 @@ export function FocusField({ date, focus }: { date: LocalDate; focus: string | n
       inputRef.current?.blur();
     }
   });
+
+  function changeEditing(hasCursor: boolean) {
+    setIsEditing(hasCursor);
+    onEditingChange(hasCursor);
+  }
 
   function changeText(input: string) {
     const text = truncateText(toSingleLine(input), MAX_FOCUS_LENGTH);
@@ -79,9 +90,9 @@ export function FocusField({ date, focus }: { date: LocalDate; focus: string | n
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
           onChangeText={changeText}
-          onFocus={() => setIsEditing(true)}
+          onFocus={() => changeEditing(true)}
           onBlur={() => {
-            setIsEditing(false);
+            changeEditing(false);
             void autosave.flush();
           }}
           style={[styles.input, shown.text === '' && styles.placeholder]}
