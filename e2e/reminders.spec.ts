@@ -1,4 +1,4 @@
-import { getTaskCheckbox, pickOption, saveEditor } from './support/planner';
+import { getTaskButton, getTaskCheckbox, pickOption, quickAddTask, saveEditor } from './support/planner';
 import {
   getNotificationState,
   listPendingNotifications,
@@ -33,6 +33,13 @@ test('the first reminder asks for permission, and reminds the chosen while befor
 
   await expect.poll(() => listPendingNotifications(app)).toEqual(['14:00 Dentist']);
   expect((await getNotificationState(app)).promptCount).toBe(1);
+});
+
+test('a time typed in quick add shows on the row, and asks for permission', async ({ app }) => {
+  await quickAddTask(app, 'Dentist 14:30');
+
+  await expect(getTaskButton(app, 'Dentist')).toHaveAccessibleName(/14:30/);
+  await expect.poll(() => listPendingNotifications(app)).toEqual(['14:30 Dentist']);
 });
 
 test('Done checks the task off from a cold start, and twice is the same as once', async ({

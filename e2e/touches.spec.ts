@@ -1,4 +1,6 @@
 import { openLogSegment } from './support/log';
+import { addTask } from './support/planner';
+import { openRunSetup, prepareRoute } from './support/recording';
 import { expect, test } from './support/test';
 
 test('a double tap on Save does not open the form that is under it', async ({ app }) => {
@@ -9,6 +11,39 @@ test('a double tap on Save does not open the form that is under it', async ({ ap
   await app.doubleTap(app.getButton('Save'));
 
   await expect(app.getButton(/^Today, 15 minutes/)).toBeVisible();
+});
+
+test('a double tap on Start leaves the run recording', async ({ app }) => {
+  await prepareRoute(app, '1.2 km in 6:00');
+  await openRunSetup(app);
+
+  await app.doubleTap(app.getButton('Start'));
+
+  await expect(app.getButton('Pause')).toBeVisible();
+  expect(await app.selectRows('SELECT state FROM Run')).toEqual([{ state: 'recording' }]);
+});
+
+test('a double tap on a checkbox in a life area completes one task', async ({ app, page }) => {
+  await app.loadDemoData();
+  await app.openTab('Direction');
+  await app.tapButton(/^Work/);
+  const countCompleted = async () =>
+    (await app.selectRows('SELECT id FROM Task WHERE completedAt IS NOT NULL')).length;
+  const initialCount = await countCompleted();
+
+  await app.doubleTap(page.getByRole('checkbox', { checked: false }).first());
+
+  expect(await countCompleted()).toBe(initialCount + 1);
+});
+
+test('a double tap on Earlier’s arrow moves one task', async ({ app }) => {
+  await addTask(app, 'Shop');
+  await addTask(app, 'Call');
+  await app.setTime('2027-01-22T09:00:00Z');
+
+  await app.doubleTap(app.getButton(/^Move \w+ to today$/).first());
+
+  expect(await app.selectRows(`SELECT id FROM Task WHERE dueDate = '2027-01-22'`)).toHaveLength(1);
 });
 
 test('a double tap on a row leaves its sheet open, and a later tap outside closes it', async ({
