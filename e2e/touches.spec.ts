@@ -41,7 +41,7 @@ test('a double tap on Earlier’s arrow moves one task', async ({ app }) => {
   await addTask(app, 'Call');
   await app.setTime('2027-01-22T09:00:00Z');
 
-  await app.doubleTap(app.getButton(/^Move \w+ to today$/).first());
+  await app.doubleTap(app.getButton(/^Move (Shop|Call) to today$/).first());
 
   expect(await app.selectRows(`SELECT id FROM Task WHERE dueDate = '2027-01-22'`)).toHaveLength(1);
 });

@@ -16,15 +16,15 @@ async function createTimedTask(services: TestServices) {
   return { taskId: id, dueDate };
 }
 
-export const REMINDER_OPERATIONS: Operation[] = [
-  {
-    // The work after each commit to a task, at its largest: the summary reads every open task.
-    name: 'planNotifications',
+/** Returns the work that follows each commit to a task, once notifications are allowed. */
+function createPlanOperation(name: string, morningSummaryMinute: number | null): Operation {
+  return {
+    name,
     kind: 'read',
     async prepare(services) {
       const { clock, adapters } = services;
       const today = getToday(clock);
-      await updateSettings(services, { morningSummaryMinute: 480, mantraReminderMinute: 1200 });
+      await updateSettings(services, { morningSummaryMinute });
       return async () =>
         planNotifications(await loadReminderData(services, today), {
           now: clock.getTime(),
@@ -32,7 +32,12 @@ export const REMINDER_OPERATIONS: Operation[] = [
           formatter: createFormatter(adapters.getLocale(), today),
         });
     },
-  },
+  };
+}
+
+export const REMINDER_OPERATIONS: Operation[] = [
+  createPlanOperation('planNotifications', null),
+  createPlanOperation('planNotificationsWithSummary', 480),
   {
     name: 'loadHasReminders',
     kind: 'read',

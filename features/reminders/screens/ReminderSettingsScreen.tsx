@@ -25,7 +25,7 @@ interface RoutineRowsProps {
   setting: 'morningSummaryMinute' | 'mantraReminderMinute' | 'reviewReminderMinute';
   title: string;
   subtitle: string;
-  /** Labels the time, such as "Every day at". */
+  /** Labels the time, such as "Daily". */
   timeTitle: string;
   defaultHour: number;
   icon: IconName;
@@ -91,7 +91,7 @@ export function ReminderSettingsScreen() {
             setting="morningSummaryMinute"
             title="Morning summary"
             subtitle="The tasks of your day"
-            timeTitle="Every day at"
+            timeTitle="Daily"
             defaultHour={8}
             icon="sunrise"
             color={PALETTE.amber.light}
@@ -100,7 +100,7 @@ export function ReminderSettingsScreen() {
             setting="mantraReminderMinute"
             title="Mantra"
             subtitle={lacksMantra ? 'Starts once you write one' : 'Silent once you’ve read it'}
-            timeTitle="Every day at"
+            timeTitle="Daily"
             defaultHour={20}
             icon="feather"
             color={PALETTE.violet.light}
@@ -109,7 +109,7 @@ export function ReminderSettingsScreen() {
             setting="reviewReminderMinute"
             title="Weekly review"
             subtitle="A look back at your week"
-            timeTitle="Sundays at"
+            timeTitle="Sundays"
             defaultHour={18}
             icon="compass"
             color={PALETTE.green.light}
