@@ -1,4 +1,10 @@
-import { getTaskButton, getTaskCheckbox, pickOption, quickAddTask, saveEditor } from './support/planner';
+import {
+  getTaskButton,
+  getTaskCheckbox,
+  pickOption,
+  quickAddTask,
+  saveEditor,
+} from './support/planner';
 import {
   getNotificationState,
   listPendingNotifications,

@@ -4,7 +4,7 @@ import type { TimeOfDay } from '@/shared/domain/timeOfDay';
 export const LANDSCAPE_REGIONS = {
   header: { x: 0, y: 0, width: 390, height: 216 },
   square: { x: 190, y: 62, width: 150, height: 150 },
-  card: { x: 0, y: 0, width: 280, height: 235 },
+  card: { x: 0, y: -14, width: 280, height: 235 },
   poster: { x: 90, y: -30, width: 240, height: 300 },
 };
 
