@@ -1,3 +1,4 @@
+import { createWatchPayload } from '../dev/samples/watchPayloads';
 import {
   addTreadmillRun,
   addWeeklyRuns,
@@ -13,6 +14,7 @@ import {
   selectMenuAction,
 } from './support/runs';
 import { expect, test } from './support/test';
+import { sendWatchFile } from './support/watch';
 
 /** The route's rectangle in the exported image, with the overlay at the bottom. */
 const ROUTE_AREA = [732, 894, 1008, 1170];
@@ -229,5 +231,35 @@ test.describe('Run Detail', () => {
     await app.tapButton('Undo');
 
     await expect(app.getControl('group', 'Moving time, 26:34')).toBeVisible();
+  });
+});
+
+test.describe('a watch run', () => {
+  test('without GPS is saved with a typed distance', async ({ app }) => {
+    await sendWatchFile(app, { ...createWatchPayload(), points: [] });
+    await app.tapDialogButton('No GPS? Type the distance');
+
+    await app.getField('Distance (km)').fill('1.3');
+    await app.tapButton('Save');
+    await app.selectOption('Good');
+    await app.tapButton('Save');
+
+    await app.tapButton(/^1\.30 km.*Watch$/);
+    await expect(app.getText('Felt good')).toBeVisible();
+  });
+
+  test('that was recorded twice offers to remove one', async ({ app }) => {
+    await app.openTab('Run');
+    await sendWatchFile(app, createWatchPayload());
+    await sendWatchFile(app, createWatchPayload({ id: '0b9f6c52-6a57-4c0e-8f5d-2f3c1d7a9e10' }));
+    await app
+      .getButton(/Recorded twice\?$/)
+      .first()
+      .tap();
+
+    await app.tapButton('Remove one');
+    await app.tapDialogButton('Remove this one');
+
+    await expect(app.getButton(/^1\.20 km.*Watch$/)).toHaveCount(1);
   });
 });

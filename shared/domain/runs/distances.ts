@@ -14,7 +14,7 @@ const MIN_TOLERANCE_METERS = 5;
 const TOLERANCE_FRACTION = 0.0025;
 
 /** Returns how far a run may fall short of `meters` and still count as that distance. */
-export function getDistanceToleranceMeters(meters: number): number {
+function getDistanceToleranceMeters(meters: number): number {
   return Math.max(MIN_TOLERANCE_METERS, TOLERANCE_FRACTION * meters);
 }
 

@@ -10,7 +10,7 @@ export const RUN_FEELINGS = ['hard', 'okay', 'good', 'great'] as const;
 export type RunFeeling = (typeof RUN_FEELINGS)[number];
 export type RunType = (typeof RUN_TYPES)[number];
 export type RunSource = (typeof RUN_SOURCES)[number];
-export type RunMode = (typeof RUN_MODES)[number];
+type RunMode = (typeof RUN_MODES)[number];
 type RunState = (typeof RUN_STATES)[number];
 
 export interface Run {

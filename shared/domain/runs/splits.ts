@@ -21,12 +21,12 @@ export interface CompletedSplit {
 export const NO_SPLIT: CompletedSplit = { count: 0, startSeconds: 0, endSeconds: 0 };
 
 /** Returns the distance at which the split after `lastSplit` ends. */
-export function getNextSplitMeters(lastSplit: CompletedSplit, units: Units): number {
+function getNextSplitMeters(lastSplit: CompletedSplit, units: Units): number {
   return (lastSplit.count + 1) * METERS_PER_UNIT[units];
 }
 
 /** Returns the split after `lastSplit` if the step from `from` to `to` completes it, or null. */
-export function getNextSplit(
+function getNextSplit(
   lastSplit: CompletedSplit,
   from: Progress,
   to: Progress,
