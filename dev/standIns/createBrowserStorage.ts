@@ -19,14 +19,21 @@ const STATE_KEY = 'daystride.backupState';
 // Bytes 18 and 19 of the header are 2 in WAL mode, which a database in memory cannot open.
 const JOURNAL_MODE_OFFSET = 18;
 
-function openMemoryDatabase(fileBytes?: Uint8Array) {
-  const options = { useNewConnection: true };
-  return fileBytes
-    ? deserializeDatabaseAsync(
-        fileBytes.fill(1, JOURNAL_MODE_OFFSET, JOURNAL_MODE_OFFSET + 2),
-        options,
-      )
-    : openDatabaseAsync(':memory:', options);
+const NEW_CONNECTION = { useNewConnection: true };
+
+async function openMemoryDatabase(fileBytes?: Uint8Array) {
+  const destDatabase = await openDatabaseAsync(':memory:', NEW_CONNECTION);
+  if (!fileBytes) {
+    return destDatabase;
+  }
+  fileBytes.fill(1, JOURNAL_MODE_OFFSET, JOURNAL_MODE_OFFSET + 2);
+  const sourceDatabase = await deserializeDatabaseAsync(fileBytes, NEW_CONNECTION);
+  // The web build hangs when a deserialized database grows, so the caller gets a copy. A file that
+  // cannot be copied is returned as it is, and its first query reports why.
+  const [copy] = await Promise.allSettled([backupDatabaseAsync({ sourceDatabase, destDatabase })]);
+  const isCopied = copy.status === 'fulfilled';
+  await (isCopied ? sourceDatabase : destDatabase).closeAsync();
+  return isCopied ? destDatabase : sourceDatabase;
 }
 
 async function readCommittedBytes(liveDatabase: LiveDatabase): Promise<Uint8Array> {
@@ -80,8 +87,10 @@ function createEngine(liveDatabase: LiveDatabase): SqliteEngine {
       await backupDatabaseAsync({ sourceDatabase, destDatabase: await liveDatabase.open() });
       await sourceDatabase.closeAsync();
     },
-    computeDigest: async (bytes) =>
-      new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource)).join(),
+    async computeDigest(bytes) {
+      const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource));
+      return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    },
   };
 }
 

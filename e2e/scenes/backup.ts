@@ -27,6 +27,7 @@ export const BACKUP_SCENES = {
     await app.tapButton(/^Today, /);
     await app.tapButton('Replace all data');
     await expect(app.getText('Backup restored')).toBeVisible();
+    await app.restart();
     for (const units of ['mi', 'km']) {
       await app.updateSettings({ units });
       await advanceDays(app, 1);

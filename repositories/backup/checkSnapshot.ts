@@ -8,6 +8,7 @@ import type { SqlExecutor } from '@/shared/types/sqlConnection';
 import { createTransaction, selectBrokenReference, type Reader } from '../database';
 import { migrateDatabase, MIGRATIONS, selectDatabaseVersion } from '../migrations/migrateDatabase';
 import { isCorruptionError } from '../sqliteErrors';
+import { deleteStaleTimer } from './staleTimer';
 
 const UNREADABLE_CAUSE = 'part of it can’t be read';
 
@@ -44,8 +45,10 @@ async function runChecks(connection: SqlExecutor, emptyConnection: SqlExecutor):
   ) {
     throw createCorruptBackupError('another program has changed it');
   }
-  const result = await reader.getFirst<{ integrity_check: string }>('PRAGMA integrity_check(1)');
-  if (result?.integrity_check !== 'ok' || (await selectBrokenReference(reader))) {
+  // Unlike `integrity_check`, this accepts an index that disagrees with its table. The rows are
+  // still worth keeping then, and a restore rebuilds every index.
+  const result = await reader.getFirst<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (result?.quick_check !== 'ok' || (await selectBrokenReference(reader))) {
     throw createCorruptBackupError(UNREADABLE_CAUSE);
   }
 }
@@ -61,4 +64,10 @@ export function checkSnapshot(
   return runChecks(connection, emptyConnection).catch((error: unknown) => {
     throw isCorruptionError(error) ? createCorruptBackupError(UNREADABLE_CAUSE) : error;
   });
+}
+
+/** Readies a checked and migrated snapshot to become the live database. */
+export async function prepareSnapshotForUse(connection: SqlExecutor, now: number): Promise<void> {
+  await connection.execAsync('REINDEX');
+  await deleteStaleTimer(createTransaction(connection), now);
 }

@@ -1,5 +1,4 @@
 import type { RecordCounts } from '@/shared/domain/backup/backupFormat';
-import { parseSnapshotName } from '@/shared/domain/backup/snapshotName';
 import type { InputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 
@@ -31,10 +30,9 @@ async function prepareSnapshot(
   source: SnapshotLocation | InputFile,
   options?: ProgressOptions,
 ): Promise<PreparedRestore> {
-  const name = 'location' in source ? source.name : await source.readName();
-  const { stagedName, counts } = await stageSnapshot(adapters, source, options);
+  const { stagedName, counts, createdAt } = await stageSnapshot(adapters, source, options);
   return {
-    createdAt: parseSnapshotName(name)?.createdAt ?? null,
+    createdAt,
     counts,
     replaceData({ onProgress }) {
       onProgress?.(0.5);

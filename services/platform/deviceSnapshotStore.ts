@@ -4,6 +4,7 @@ import { backupDatabaseAsync, defaultDatabaseDirectory, openDatabaseAsync } from
 import type { SnapshotStore } from '@/shared/types/backupStorage';
 import type { InputFile } from '@/shared/types/files';
 import { copyFileContent } from '@/shared/utils/copyFileContent';
+import { logError } from '@/shared/utils/errors';
 
 import type { LiveDatabase } from './deviceDatabase';
 import { readFileBytes } from './readFileBytes';
@@ -78,7 +79,8 @@ export function createDeviceSnapshotStore(liveDatabase: LiveDatabase): SnapshotS
       try {
         await backupDatabaseAsync({ sourceDatabase, destDatabase: await liveDatabase.open() });
       } finally {
-        await sourceDatabase.closeAsync();
+        // A rejection tells the caller that nothing was replaced.
+        await sourceDatabase.closeAsync().catch(logError);
       }
     },
     async replaceLiveFile(name, displacedName) {

@@ -17,7 +17,7 @@ export interface SnapshotStore {
   listFiles(): Promise<StoredFile[]>;
   /** Copies the last commit of the live database, without blocking its reads or writes. */
   copyLiveDatabase(name: string): Promise<void>;
-  /** Makes `name` the content of the open live database, in one commit. */
+  /** Makes `name` the content of the open live database, in one commit, or rejects. */
   overwriteLiveDatabase(name: string): Promise<void>;
   /** Closes the live database, renames its file to `displacedName`, and moves `name` to its path. */
   replaceLiveFile(name: string, displacedName: string): Promise<void>;
@@ -28,6 +28,7 @@ export interface SnapshotStore {
   importFile(file: InputFile, name: string): Promise<void>;
   copyFile(name: string, newName: string): Promise<void>;
   renameFile(name: string, newName: string): Promise<void>;
+  /** Resolves to the file's SHA-256 digest, in lower-case hexadecimal. */
   computeDigest(name: string): Promise<string>;
   /** Has no effect if the file does not exist. */
   deleteFile(name: string): Promise<void>;

@@ -69,7 +69,7 @@ export function BackupHeadline(props: BackupHeadlineProps) {
   const { colors } = useTheme();
   const { icon, tone, title, message } = getHeadline(props, useLocalContext());
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View aria-live="polite" collapsable={false} style={styles.container}>
       <View style={[styles.badge, { backgroundColor: getTint(colors[tone]) }]}>
         <Icon name={icon} size={32} color={tone} />
       </View>

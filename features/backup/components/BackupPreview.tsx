@@ -10,7 +10,7 @@ import { Introduction } from './Introduction';
 import { RecordCountTable } from './RecordCountTable';
 
 const EFFECT_MESSAGE =
-  'It replaces everything on this phone. What’s here now is kept in Backups, so you can go back.';
+  'It replaces everything on this phone. Any data here now is kept in Backups, so you can go back.';
 
 /** Compares a backup's record counts with those on the phone. */
 export function BackupPreview({ restore: { createdAt, counts } }: { restore: PreparedRestore }) {

@@ -36,6 +36,11 @@ const TITLE = 'Recently deleted';
 const EXPLANATION = `Notes, tasks, runs, training and meditations that you delete stay here for ${RETENTION_DAYS} days.`;
 const MAX_SHEET_TITLE_LENGTH = 60;
 
+function shortenTitle(title: string): string {
+  const start = truncateText(title, MAX_SHEET_TITLE_LENGTH);
+  return start === title ? title : `${start.trimEnd()}…`;
+}
+
 export function RecentlyDeletedScreen() {
   const services = useServices();
   const { units } = useSettings();
@@ -108,10 +113,7 @@ export function RecentlyDeletedScreen() {
       />
       {selectedRecord && (
         <Sheet
-          title={truncateText(
-            describeDeletedRecord(selectedRecord, units, formatter).title,
-            MAX_SHEET_TITLE_LENGTH,
-          )}
+          title={shortenTitle(describeDeletedRecord(selectedRecord, units, formatter).title)}
           isVisible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
         >

@@ -59,6 +59,18 @@ describe('a picked snapshot', () => {
     });
   });
 
+  it('is refused if one letter of a note has changed', async () => {
+    const { file } = await createSampleBackup();
+    const bytes = Buffer.from(await file.readBytes(0, file.sizeBytes));
+    bytes.write('S', bytes.lastIndexOf('soup'));
+
+    const changedFile = createInputFile(await file.readName(), bytes);
+
+    await expect(restoreSource(await createTestServices(), changedFile)).rejects.toThrow(
+      'it has changed since it was made',
+    );
+  });
+
   it('starts no meditation timer weeks later', async () => {
     const { file } = await createSampleBackup();
     const target = await createTestServices({ time: '2027-02-09T09:00Z' });

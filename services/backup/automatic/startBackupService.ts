@@ -112,7 +112,7 @@ export async function startBackupService(
     },
     answerReminder: () => store.applyChanges({ reminderAnsweredAt: clock.getTime() }),
     async resetState() {
-      await store.applyChanges(INITIAL_BACKUP_STATE);
+      await store.commitChanges(INITIAL_BACKUP_STATE);
       await adapters.backupDirectory.releaseDirectory();
     },
   };

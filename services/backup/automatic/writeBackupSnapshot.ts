@@ -1,5 +1,5 @@
 import { sumRecordCounts } from '@/shared/domain/backup/backupFormat';
-import { createSnapshotName, filterSnapshots } from '@/shared/domain/backup/snapshotName';
+import { addChecksum, createSnapshotName, filterSnapshots } from '@/shared/domain/backup/snapshotName';
 import { getToday } from '@/shared/domain/timeZone';
 import { logError } from '@/shared/utils/errors';
 
@@ -17,14 +17,20 @@ async function deleteUnverifiedBackup(adapters: SnapshotAdapters, store: BackupS
   }
 }
 
-/** Checks a new snapshot, writes it as `name`, and reads it back. Resolves to its record count. */
-async function writeVerifiedFile(adapters: SnapshotAdapters, name: string): Promise<number> {
-  const { snapshots, backupDirectory } = adapters;
-  const { counts, digest } = await withTemporaryFile(adapters, async (snapshotName) => {
+/** Checks a new snapshot, writes it to the directory, and reads it back. */
+async function writeVerifiedFile(adapters: SnapshotAdapters, store: BackupStateStore, createdAt: number) {
+  const { snapshots, backupDirectory, generateId } = adapters;
+  const baseName = createSnapshotName('backup', createdAt, generateId());
+  // A commit from here on may be missing from the snapshot, and sets `hasChanges` again.
+  await store.commitChanges({ pendingName: baseName, hasChanges: false });
+  const { name, counts, digest } = await withTemporaryFile(adapters, async (snapshotName) => {
     await snapshots.copyLiveDatabase(snapshotName);
     const counts = await verifySnapshot(adapters, snapshotName);
+    const digest = await snapshots.computeDigest(snapshotName);
+    const name = addChecksum(baseName, digest);
+    await store.commitChanges({ pendingName: name });
     await backupDirectory.writeFile(name, snapshotName);
-    return { counts, digest: await snapshots.computeDigest(snapshotName) };
+    return { name, counts, digest };
   });
   const storedDigest = await withTemporaryFile(adapters, async (copyName) => {
     await backupDirectory.readFile(name, copyName);
@@ -33,7 +39,7 @@ async function writeVerifiedFile(adapters: SnapshotAdapters, name: string): Prom
   if (storedDigest !== digest) {
     throw new Error(`Backup ${name} has the digest ${storedDigest}, expected ${digest}`);
   }
-  return sumRecordCounts(counts);
+  return { name, recordCount: sumRecordCounts(counts) };
 }
 
 async function pruneBackups({ backupDirectory, clock }: SnapshotAdapters, store: BackupStateStore) {
@@ -56,10 +62,7 @@ export async function writeBackupSnapshot(
 ): Promise<void> {
   await deleteUnverifiedBackup(adapters, store);
   const createdAt = adapters.clock.getTime();
-  const name = createSnapshotName('backup', createdAt, adapters.generateId());
-  // A commit from here on may be missing from the snapshot, and sets `hasChanges` again.
-  await store.commitChanges({ pendingName: name, hasChanges: false });
-  const recordCount = await writeVerifiedFile(adapters, name).catch(async (error: unknown) => {
+  const { name, recordCount } = await writeVerifiedFile(adapters, store, createdAt).catch(async (error: unknown) => {
     await deleteUnverifiedBackup(adapters, store).catch(logError);
     throw error;
   });

@@ -1,7 +1,8 @@
-import { deleteStaleTimer } from '@/repositories/backup/staleTimer';
-import { createTransaction } from '@/repositories/database';
+import { prepareSnapshotForUse } from '@/repositories/backup/checkSnapshot';
 import { BackupDirectoryError } from '@/shared/domain/backup/backupDirectoryError';
+import { createCorruptBackupError } from '@/shared/domain/backup/backupErrors';
 import type { RecordCounts } from '@/shared/domain/backup/backupFormat';
+import { matchesChecksum, parseSnapshotName } from '@/shared/domain/backup/snapshotName';
 import type { InputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 import { UserError } from '@/shared/utils/errors';
@@ -21,6 +22,8 @@ export type SnapshotLocation = Pick<StoredSnapshot, 'name' | 'location'>;
 interface StagedSnapshot {
   stagedName: string;
   counts: RecordCounts;
+  /** Null if the file was renamed. */
+  createdAt: number | null;
 }
 
 async function copySource(
@@ -52,12 +55,18 @@ export async function stageSnapshot(
   try {
     await copySource(adapters, source, stagedName);
     onProgress?.(0.5);
+    const name = 'location' in source ? source.name : await source.readName();
+    const digest = await adapters.snapshots.computeDigest(stagedName);
     const counts = await verifySnapshot(adapters, stagedName);
+    // This comes second, because the checks above name a more exact cause.
+    if (!matchesChecksum(name, digest)) {
+      throw createCorruptBackupError('it has changed since it was made');
+    }
     await withConnection(adapters.snapshots, stagedName, (connection) =>
-      deleteStaleTimer(createTransaction(connection), adapters.clock.getTime()),
+      prepareSnapshotForUse(connection, adapters.clock.getTime()),
     );
     signal?.throwIfAborted();
-    return { stagedName, counts };
+    return { stagedName, counts, createdAt: parseSnapshotName(name)?.createdAt ?? null };
   } catch (error) {
     await deleteTemporaryFile(adapters, stagedName);
     throw error;

@@ -1,4 +1,4 @@
-import { createSnapshotName, parseSnapshotName } from '../snapshotName';
+import { addChecksum, createSnapshotName, matchesChecksum, parseSnapshotName } from '../snapshotName';
 
 const TIME = Date.UTC(2027, 0, 21, 7, 12, 4);
 
@@ -28,4 +28,19 @@ it.each([
   'taxes.sqlite',
 ])('takes %s for another file', (name) => {
   expect(parseSnapshotName(name)).toBeNull();
+});
+
+it('adds the start of a digest to a name', () => {
+  expect(addChecksum('daystride-backup-2027-01-21T071204Z-9f86d081.sqlite', '0123abcd99')).toBe(
+    'daystride-backup-2027-01-21T071204Z-9f86d081.0123abcd.sqlite',
+  );
+});
+
+it.each([
+  ['daystride-backup-2027-01-21T071204Z-9f86d081.0123abcd.sqlite', true],
+  ['daystride-backup-2027-01-21T071204Z-9f86d081.ffffffff (1).sqlite', false],
+  ['daystride-backup-2027-01-21T071204Z-9f86d081.sqlite', true],
+  ['renamed.20270121.sqlite', true],
+])('finds that %s matches the digest 0123abcd99: %s', (name, isMatch) => {
+  expect(matchesChecksum(name, '0123abcd99')).toBe(isMatch);
 });
