@@ -3,6 +3,7 @@ import type { Services } from '@/services/createServices';
 import { addDays, listDates } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
+import { generateDeletedRecords } from './generateDeletedRecords';
 import { generateLog } from './generateLog';
 import { generateNotes } from './generateNotes';
 import { generatePlanner } from './generatePlanner';
@@ -28,4 +29,5 @@ export async function generateData(services: Services, options: GeneratorOptions
   await generateLog(context);
   await generateNotes(context);
   await generateRuns(context, options.pointSparsity ?? 1);
+  await generateDeletedRecords(context);
 }

@@ -47,7 +47,8 @@ export function applyRestore(
 
   return services.backups.runExclusively(async () => {
     await services.database.read(assertNoActiveRun);
-    const needsRollback = !isRollbackSkipped && (await loadHasRecords(services).catch(throwRollbackUnavailable));
+    const needsRollback =
+      !isRollbackSkipped && (await loadHasRecords(services).catch(throwRollbackUnavailable));
     await (needsRollback ? runWithRollbackSnapshot(services, replaceData) : replaceData());
   });
 }

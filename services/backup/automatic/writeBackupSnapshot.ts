@@ -1,5 +1,9 @@
 import { sumRecordCounts } from '@/shared/domain/backup/backupFormat';
-import { addChecksum, createSnapshotName, filterSnapshots } from '@/shared/domain/backup/snapshotName';
+import {
+  addChecksum,
+  createSnapshotName,
+  filterSnapshots,
+} from '@/shared/domain/backup/snapshotName';
 import { getToday } from '@/shared/domain/timeZone';
 import { logError } from '@/shared/utils/errors';
 
@@ -18,7 +22,11 @@ async function deleteUnverifiedBackup(adapters: SnapshotAdapters, store: BackupS
 }
 
 /** Checks a new snapshot, writes it to the directory, and reads it back. */
-async function writeVerifiedFile(adapters: SnapshotAdapters, store: BackupStateStore, createdAt: number) {
+async function writeVerifiedFile(
+  adapters: SnapshotAdapters,
+  store: BackupStateStore,
+  createdAt: number,
+) {
   const { snapshots, backupDirectory, generateId } = adapters;
   const baseName = createSnapshotName('backup', createdAt, generateId());
   // A commit from here on may be missing from the snapshot, and sets `hasChanges` again.
@@ -62,10 +70,12 @@ export async function writeBackupSnapshot(
 ): Promise<void> {
   await deleteUnverifiedBackup(adapters, store);
   const createdAt = adapters.clock.getTime();
-  const { name, recordCount } = await writeVerifiedFile(adapters, store, createdAt).catch(async (error: unknown) => {
-    await deleteUnverifiedBackup(adapters, store).catch(logError);
-    throw error;
-  });
+  const { name, recordCount } = await writeVerifiedFile(adapters, store, createdAt).catch(
+    async (error: unknown) => {
+      await deleteUnverifiedBackup(adapters, store).catch(logError);
+      throw error;
+    },
+  );
   await store.commitChanges({
     lastBackup: { name, createdAt, recordCount },
     verifiedNames: [...store.state.getState().verifiedNames, name],

@@ -1,4 +1,9 @@
-import { addChecksum, createSnapshotName, matchesChecksum, parseSnapshotName } from '../snapshotName';
+import {
+  addChecksum,
+  createSnapshotName,
+  matchesChecksum,
+  parseSnapshotName,
+} from '../snapshotName';
 
 const TIME = Date.UTC(2027, 0, 21, 7, 12, 4);
 
