@@ -10,7 +10,7 @@ import {
 } from './support/recording';
 import {
   choosePhoto,
-  countWhitePixels,
+  countBrightPixels,
   createPhoto,
   exportImage,
   getPixel,
@@ -324,6 +324,6 @@ test('acceptance 8: the share sheet receives a PNG of the photo with distance, t
     pace: [300, 1155, 600, 1230],
   };
   for (const [name, area] of Object.entries(textAreas)) {
-    expect(countWhitePixels(png, area), name).toBeGreaterThan(1000);
+    expect(countBrightPixels(png, area), name).toBeGreaterThan(1000);
   }
 });

@@ -1,3 +1,4 @@
+import { attachWorkout } from '@/dev/routes/attachWorkout';
 import { createCompletedRun } from '@/dev/routes/createCompletedRun';
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import { createSyntheticSamples } from '@/dev/routes/createSyntheticSamples';
@@ -34,6 +35,7 @@ const DEMO_TEXTS: Record<number, { name: string; note?: string }> = {
   12: { name: 'Half marathon rehearsal along the canal' },
 };
 
+const WORKOUT_DAYS_AGO = 22;
 const SAMPLING_INTERVAL_SECONDS = 4;
 const MIN_PAUSED_RUN_METERS = 15_000;
 const PAUSE_MS = 150_000;
@@ -71,9 +73,12 @@ export async function addDemoRuns(services: Services): Promise<void> {
       },
     );
     const hasSamples = source === 'file' || daysAgo in DEMO_TEXTS;
-    await insertCompletedRun(
+    const result = await insertCompletedRun(
       services,
       hasSamples ? { ...run, samples: createSyntheticSamples(run) } : run,
     );
+    if (result.status === 'inserted' && daysAgo === WORKOUT_DAYS_AGO) {
+      await attachWorkout(services, result.run.id);
+    }
   }
 }

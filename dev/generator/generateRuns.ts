@@ -1,3 +1,4 @@
+import { attachWorkout } from '@/dev/routes/attachWorkout';
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import { createSyntheticSamples } from '@/dev/routes/createSyntheticSamples';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
@@ -7,6 +8,7 @@ import { pickTime, spreadDates, type GeneratorContext } from './generatorContext
 const MARATHON_METERS = 42_300;
 /** One in this many runs, beginning with the marathon, has a name and a sports watch's samples. */
 const RUNS_PER_SAMPLED_RUN = 4;
+const RUNS_PER_WORKOUT = 10;
 
 /** With these distances and paces, 1,500 runs have just over 2 million points. */
 const SAMPLE_INTERVAL_SECONDS = 1.8;
@@ -27,7 +29,7 @@ export async function generateRuns(context: GeneratorContext, sparsity: number):
     const endedAt = points.at(-1)?.t ?? startedAt;
     const track = { segments: [{ segment: 0, startedAt, endedAt }], points };
     const hasSamples = index % RUNS_PER_SAMPLED_RUN === 0;
-    await insertCompletedRun(services, {
+    const result = await insertCompletedRun(services, {
       source: random.pickItem(['phone', 'watch'] as const),
       startedAt,
       endedAt,
@@ -35,5 +37,8 @@ export async function generateRuns(context: GeneratorContext, sparsity: number):
       ...track,
       ...(hasSamples && { name: `Park loop ${index + 1}`, samples: createSyntheticSamples(track) }),
     });
+    if (result.status === 'inserted' && index % RUNS_PER_WORKOUT === 0) {
+      await attachWorkout(services, result.run.id);
+    }
   }
 }

@@ -1,6 +1,9 @@
 import { createSyntheticRoute, getDestination } from '@/dev/routes/createSyntheticRoute';
 import type { TestServices } from '@/dev/testing/createTestServices';
+import { updateSettings } from '@/repositories/settings';
 import { createRecorder } from '@/services/recording/createRecorder';
+import { MS_PER_SECOND } from '@/shared/domain/localDate';
+import { DEFAULT_RUN_SETUP } from '@/shared/domain/recording/runGoal';
 
 import type { Operation } from './operation';
 import { RUN_SIZES, type RunSize } from './runSizes';
@@ -9,6 +12,7 @@ const PACE_SECONDS_PER_KM = 350;
 const FIX_INTERVAL_SECONDS = 2;
 const SECONDS_PER_HOUR = 3600;
 const TYPICAL_RUN_SECONDS = 1800;
+const STOP_SECONDS = 25;
 
 /** Replaces any active run with one that has recorded for `durationSeconds`. */
 async function startRecording(
@@ -38,6 +42,14 @@ function rejectOnStorageFailure({ recorder }: TestServices, action: () => Promis
   };
 }
 
+function getLastPoint({ recorder }: TestServices) {
+  const lastPoint = recorder.activeRun.getState()?.track.lastPoint;
+  if (!lastPoint) {
+    throw new Error('The active run has no lastPoint');
+  }
+  return lastPoint;
+}
+
 function defineRecordFix(name: string, elapsedSeconds: number): Operation {
   return {
     name,
@@ -49,11 +61,8 @@ function defineRecordFix(name: string, elapsedSeconds: number): Operation {
         await startRecording(services, elapsedSeconds);
       }
       clock.advanceSeconds(FIX_INTERVAL_SECONDS);
-      const lastPoint = recorder.activeRun.getState()?.track.lastPoint;
-      if (!lastPoint) {
-        throw new Error(`No point was recorded in ${elapsedSeconds} s`);
-      }
-      const fix = { ...getDestination(lastPoint, 5, 0), t: clock.getTime(), accuracyM: 5 };
+      const position = getDestination(getLastPoint(services), 5, 0);
+      const fix = { ...position, t: clock.getTime(), accuracyM: 5, altitudeMeters: 20 };
       return rejectOnStorageFailure(services, () => recorder.recordFixes([fix]));
     },
   };
@@ -116,6 +125,30 @@ export const RECORDING_OPERATIONS: Operation[] = [
       await startRecording(services, TYPICAL_RUN_SECONDS);
       await services.recorder.pauseRun();
       return rejectOnStorageFailure(services, () => services.recorder.resumeRun());
+    },
+  },
+  {
+    name: 'skipStep',
+    kind: 'write',
+    async prepare(services) {
+      await services.recorder.abortRun();
+      await services.recorder.startRun({ mode: 'workout', workout: DEFAULT_RUN_SETUP.workout });
+      return rejectOnStorageFailure(services, () => services.recorder.skipStep(0));
+    },
+  },
+  {
+    name: 'autoPauseRun',
+    kind: 'write',
+    async prepare(services) {
+      await updateSettings(services, { autoPause: true });
+      await startRecording(services, TYPICAL_RUN_SECONDS, 1);
+      const lastPoint = getLastPoint(services);
+      const fixes = Array.from({ length: STOP_SECONDS }, (_, index) => ({
+        ...lastPoint,
+        t: lastPoint.t + (index + 1) * MS_PER_SECOND,
+      }));
+      services.clock.advanceSeconds(STOP_SECONDS);
+      return rejectOnStorageFailure(services, () => services.recorder.recordFixes(fixes));
     },
   },
   ...RUN_SIZES.flatMap(defineSizedOperations),

@@ -1,3 +1,4 @@
+import { attachWorkout } from '@/dev/routes/attachWorkout';
 import { createSyntheticRoute } from '@/dev/routes/createSyntheticRoute';
 import type { RepositoryContext } from '@/repositories/database';
 import { saveLifeArea } from '@/repositories/direction/lifeAreas';
@@ -20,6 +21,7 @@ import { saveEntryDraft } from '@/repositories/training/entryDrafts';
 import { saveExerciseEntry } from '@/repositories/training/entries';
 import { PALETTE } from '@/shared/constants/colors';
 import { addDays, MS_PER_DAY } from '@/shared/domain/localDate';
+import { DEFAULT_RUN_SETUP } from '@/shared/domain/recording/runGoal';
 import { getToday } from '@/shared/domain/timeZone';
 
 import { addSampleRacePlan } from './racePlanRecords';
@@ -140,6 +142,8 @@ export async function addSampleRecords(context: RepositoryContext): Promise<void
   await updateSettings(context, {
     units: 'mi',
     spokenSplits: true,
+    autoPause: true,
+    runSetup: DEFAULT_RUN_SETUP,
     morningSummaryMinute: 450,
     meditationMinutes: 15,
   });
@@ -156,5 +160,5 @@ export async function addSampleRecords(context: RepositoryContext): Promise<void
     intervalSeconds: 30,
   };
   await deleteRun(context, await addSampleRun(context, run));
-  await addSampleRun(context, run);
+  await attachWorkout(context, await addSampleRun(context, run));
 }

@@ -21,6 +21,9 @@ export const RECORDING_SCENES = {
     await setLocationState(app, { access: 'whileInUse' });
     await app.selectOption('Distance');
     await capture('whileInUseSearching');
+    await app.tapButton(/Allow location all the time$/);
+    await capture('disclosure');
+    await app.tapDialogButton('Not now');
 
     await setLocationState(app, { access: 'always' });
     await setGpsSignal(app, 'ready');

@@ -1,3 +1,4 @@
+import { openNewTask, pickOption } from '../support/planner';
 import { holdToEnd, openRunSetup, prepareRoute, startRun } from '../support/recording';
 import { expect } from '../support/test';
 
@@ -27,6 +28,14 @@ export const WORKOUT_SCENES = {
     await holdToEnd(app);
     await app.getControl('group', /^Fast 3/).scrollIntoViewIfNeeded();
     await capture('steps');
+  },
+
+  async showWorkoutTask(app, capture) {
+    await openNewTask(app, 'Track session');
+    await pickOption(app, 'Activity', 'Run');
+    await app.selectOption('Intervals');
+    await app.getButton(/^Cool down/).scrollIntoViewIfNeeded();
+    await capture('editor');
   },
 
   async showAutoPause(app, capture) {

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { createRecordingServices, runNorth, waitWithoutFixes } from '@/dev/testing/recorderDriver';
 import { loadRunDetail } from '@/repositories/runs/runDetail';
 import { updateSettings } from '@/repositories/settings';
@@ -147,4 +150,38 @@ it('speaks a time target once, with the distance', async () => {
   await runNorth(services, { toMeters: 1200, seconds: 360 });
 
   expect(getSpokenTexts(services)).toEqual(['Target reached. 0.6 miles in 5 minutes.']);
+});
+
+it('gives every step its planned length, whatever the workout and the batches', async () => {
+  const length = fc.oneof(
+    fc.record({ kind: fc.constant('distance'), meters: fc.integer({ min: 50, max: 300 }) }),
+    fc.record({ kind: fc.constant('time'), seconds: fc.integer({ min: 10, max: 90 }) }),
+  );
+  const steps = fc.record({ warmUp: fc.option(length), work: length, recovery: length });
+  const batchSize = fc.integer({ min: 5, max: 200 });
+
+  const property = fc.asyncProperty(steps, batchSize, async (workoutSteps, size) => {
+    const workout = { ...WORKOUT, ...workoutSteps };
+    const services = await createRecordingServices(
+      { mode: 'workout', workout },
+      { minSpacingMeters: 5 },
+    );
+    const startedAt = services.clock.getTime();
+    const fixes = createStraightFixes({ startedAt, toMeters: 1500, seconds: 450 });
+    for (let index = 0; index < fixes.length; index += size) {
+      const batch = fixes.slice(index, index + size);
+      services.clock.setTime(batch.at(-1).t);
+      await services.recorder.recordFixes(batch);
+    }
+
+    const { id } = await services.recorder.endRun();
+
+    for (const { step, meters, seconds } of (await loadRunDetail(services, id)).measuredWorkout
+      .steps) {
+      const isTimed = step.length.kind === 'time';
+      expect(isTimed ? seconds : meters).toBeCloseTo(step.length.seconds ?? step.length.meters, 1);
+    }
+  });
+
+  await fc.assert(property, { numRuns: 15 });
 });
