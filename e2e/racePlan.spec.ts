@@ -66,7 +66,7 @@ test('ends a plan after a restart, and removes its open tasks', async ({ app }) 
   await app.tapButton(/^Race plan/);
 
   await app.tapButton('Plan options');
-  await app.tapDialogButton('End plan');
+  await app.tapDialogButton('End this plan');
   await expect(app.getText('End this plan?')).toBeVisible();
   await app.tapDialogButton('End plan');
 

@@ -48,7 +48,7 @@ export function PlanMenu({ plan }: { plan: RacePlan }) {
         title="Plan options"
         actions={[
           ...(today < plan.raceDate ? rebuildActions : []),
-          { label: 'End plan', icon: 'flag', isDestructive: true, onPress: () => void endPlan() },
+          { label: 'End this plan', icon: 'flag', isDestructive: true, onPress: () => void endPlan() },
         ]}
       />
       <DateSheet
