@@ -25,7 +25,7 @@ function getNewPlanChoices(startDate: LocalDate): Omit<PlanChoices, 'startingMet
 
 /**
  * Returns the initial values of the plan's form. With an active plan they rebuild it from
- * `requestedDate` or today. A new plan starts tomorrow.
+ * `requestedDate` or today. A new plan has whole weeks, so it starts on the first Monday from today.
  */
 export function loadPlanDefaults(
   { database, clock }: RepositoryContext,
@@ -34,7 +34,9 @@ export function loadPlanDefaults(
   return database.read(async (reader) => {
     const today = getToday(clock);
     const plan = await selectRacePlan(reader);
-    const resumeDate = plan ? (requestedDate ?? today) : addDays(today, 1);
+    const resumeDate = plan
+      ? (requestedDate ?? today)
+      : getPeriodRange(addDays(today, DAYS_PER_WEEK - 1), 'week').startDate;
     const dayDistances = await selectDayDistances(reader, {
       startDate: addDays(resumeDate, -VOLUME_WEEK_COUNT * DAYS_PER_WEEK),
       endDate: today,

@@ -1,5 +1,6 @@
 import { useStartMeditation } from '@/features/meditation';
 import { getActivityGoal, type TaskActivity } from '@/shared/domain/planner/task';
+import { IconButton } from '@/shared/components/IconButton';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { RowAction } from './RowAction';
@@ -9,10 +10,12 @@ export function StartActivityButton({
   taskId,
   title,
   activity,
+  isPrimary = false,
 }: {
   taskId: string;
   title: string;
   activity: TaskActivity;
+  isPrimary?: boolean;
 }) {
   const startMeditation = useStartMeditation();
   const navigation = useStackNavigation();
@@ -27,5 +30,10 @@ export function StartActivityButton({
     }
   }
 
-  return <RowAction icon="play" accessibilityLabel={`Start ${title}`} onPress={startActivity} />;
+  const props = {
+    icon: 'play',
+    accessibilityLabel: `Start ${title}`,
+    onPress: startActivity,
+  } as const;
+  return isPrimary ? <IconButton {...props} variant="primary" /> : <RowAction {...props} />;
 }

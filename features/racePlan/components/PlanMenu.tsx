@@ -48,7 +48,12 @@ export function PlanMenu({ plan }: { plan: RacePlan }) {
         title="Plan options"
         actions={[
           ...(today < plan.raceDate ? rebuildActions : []),
-          { label: 'End this plan', icon: 'flag', isDestructive: true, onPress: () => void endPlan() },
+          {
+            label: 'End this plan',
+            icon: 'flag',
+            isDestructive: true,
+            onPress: () => void endPlan(),
+          },
         ]}
       />
       <DateSheet

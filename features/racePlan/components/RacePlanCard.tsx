@@ -60,6 +60,7 @@ export function RacePlanCard() {
       </Touchable>
       {startableTask?.activity && (
         <StartActivityButton
+          isPrimary
           taskId={startableTask.id}
           title={startableTask.title}
           activity={startableTask.activity}

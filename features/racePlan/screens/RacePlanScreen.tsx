@@ -38,7 +38,7 @@ function WeekTasks({ overview }: { overview: PlanOverview }) {
 
   return (
     <View>
-      <SectionHeader title="This week" />
+      <SectionHeader title={today < overview.plan.startDate ? 'First week' : 'This week'} />
       {weekTasks.map((task, index) => (
         <Fragment key={task.id}>
           {index > 0 && <Divider />}
