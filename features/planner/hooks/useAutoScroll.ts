@@ -13,7 +13,7 @@ export function useAutoScroll(scrollRef: AnimatedRef<Animated.ScrollView>) {
   const viewportHeight = useRef(0);
   const focusBottom = useRef(0);
   const isEditingFocus = useRef(false);
-  const isAppendPending = useRef(false);
+  const followsListEnd = useRef(false);
 
   function scrollIntoView(bottom: number) {
     if (bottom > viewportHeight.current) {
@@ -40,12 +40,12 @@ export function useAutoScroll(scrollRef: AnimatedRef<Animated.ScrollView>) {
       isEditingFocus.current = isEditing;
       revealEditedFocus();
     },
-    handleAppend: () => {
-      isAppendPending.current = true;
+    /** The view follows the end of the list until the user touches it or adds a task elsewhere. */
+    setFollowsListEnd: (isFollowing: boolean) => {
+      followsListEnd.current = isFollowing;
     },
     handleListLayout: (event: LayoutChangeEvent) => {
-      if (isAppendPending.current) {
-        isAppendPending.current = false;
+      if (followsListEnd.current) {
         scrollIntoView(getBottom(event));
       }
     },

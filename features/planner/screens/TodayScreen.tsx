@@ -45,6 +45,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onLayout={autoScroll.handleViewportLayout}
+        onTouchStart={() => autoScroll.setFollowsListEnd(false)}
         contentContainerStyle={[styles.content, toastClearance]}
       >
         <TodayHeader date={selectedDate} onSelectDate={selectDate} />
@@ -102,7 +103,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
           <QueryFallback query={query} />
         )}
       </Animated.ScrollView>
-      <QuickAdd date={selectedDate} onAppend={autoScroll.handleAppend} />
+      <QuickAdd date={selectedDate} onAdd={autoScroll.setFollowsListEnd} />
       <StatusBarBackdrop scrollRef={scrollRef} />
     </KeyboardAvoidingView>
   );

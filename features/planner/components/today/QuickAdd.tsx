@@ -24,12 +24,12 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 
 interface QuickAddProps {
   date: LocalDate;
-  /** Called before a task without a priority is added to `date`, at the end of its list. */
-  onAppend: () => void;
+  /** Called before each write. `isAppended` is true if a task goes to the end of `date`'s list. */
+  onAdd: (isAppended: boolean) => void;
 }
 
 /** The field above the tab bar that adds a task to `date`, or to the day that its text names. */
-export function QuickAdd({ date, onAppend }: QuickAddProps) {
+export function QuickAdd({ date, onAdd }: QuickAddProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { today, formatter } = useLocalContext();
@@ -56,9 +56,7 @@ export function QuickAdd({ date, onAppend }: QuickAddProps) {
       return;
     }
     const tasks = lines.map(({ task }) => task);
-    if (tasks.some((task) => task.dueDate === date && !task.priority)) {
-      onAppend();
-    }
+    onAdd(tasks.some((task) => task.dueDate === date && !task.priority));
     // The field clears before the write, so that the next task can be typed at once.
     changeText('');
     if (!(await writeTasks(tasks))) {
