@@ -39,6 +39,17 @@ test.describe('mission', () => {
     await expect(app.getField('Mission')).toHaveValue('x'.repeat(2003));
   });
 
+  test('keeps text over the limit through a kill', async ({ app }) => {
+    await app.getField('Mission').fill('x'.repeat(2003));
+    await expect.poll(() => app.selectRows('SELECT id FROM MissionDraft')).toHaveLength(1);
+
+    await app.restart();
+    await app.openTab('Direction');
+    await app.tapButton('Write your mission');
+
+    await expect(app.getField('Mission')).toHaveValue('x'.repeat(2003));
+  });
+
   test('keeps the last text within the limit after leaving without saving', async ({ app }) => {
     await app.getField('Mission').fill('Be useful.');
     await app.getField('Mission').fill('x'.repeat(2003));

@@ -78,3 +78,14 @@ test.describe('on a Sunday in the en-US locale', () => {
     expect(sunday.y).toBe(monday.y);
   });
 });
+
+test('Undo restores a removed mantra', async ({ app }) => {
+  await writeMantra(app);
+
+  await app.tapButton('Edit mantra');
+  await app.tapButton('Remove mantra');
+  await expect(app.getText('No mantra yet')).toBeVisible();
+  await app.tapButton('Undo');
+
+  await expect(app.getButton('Mark read')).toBeVisible();
+});

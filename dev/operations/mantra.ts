@@ -1,5 +1,6 @@
 import type { TestServices } from '@/dev/testing/createTestServices';
 import {
+  deleteMantra,
   loadLongestStreak,
   loadMantraReadDates,
   loadMantraStatus,
@@ -65,6 +66,14 @@ export const MANTRA_OPERATIONS: Operation[] = [
     name: 'saveMantra',
     kind: 'write',
     prepare: (services) => () => saveMantra(services, 'One step at a time.'),
+  },
+  {
+    name: 'deleteMantra',
+    kind: 'write',
+    async prepare(services) {
+      await saveMantra(services, 'One step at a time.');
+      return () => deleteMantra(services);
+    },
   },
   {
     name: 'markMantraRead',

@@ -1,7 +1,7 @@
 import { writeNote } from '@/dev/testing/directionRecords';
 import type { RepositoryContext } from '@/repositories/database';
 import { loadHasNotes, searchNotes } from '@/repositories/notes/noteLists';
-import { deleteNote, loadNoteDraft, saveNote } from '@/repositories/notes/notes';
+import { deleteNote, loadNoteDraft, saveNote, setNotePinned } from '@/repositories/notes/notes';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
 
 import type { Operation } from './operation';
@@ -57,6 +57,14 @@ export const NOTE_OPERATIONS: Operation[] = [
     name: 'saveLongNote',
     kind: 'write',
     prepare: (services) => prepareEdit(services, LONG_NOTE_ID, LONG_BODY),
+  },
+  {
+    name: 'pinNote',
+    kind: 'write',
+    async prepare(services) {
+      const noteId = await writeNote(services, { body: SHORT_BODY });
+      return () => setNotePinned(services, noteId, true);
+    },
   },
   {
     name: 'deleteNote',

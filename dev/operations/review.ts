@@ -1,9 +1,16 @@
+import type { RepositoryContext } from '@/repositories/database';
 import { loadDay } from '@/repositories/review/day';
+import { finishReview } from '@/repositories/review/lastReview';
+import { loadUnfinishedTasks, loadWeekAhead } from '@/repositories/review/planning';
 import { loadWeeklyReview } from '@/repositories/review/weeklyReview';
-import { addDays } from '@/shared/domain/localDate';
+import { addDays, getPeriodRange } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Operation } from './operation';
+
+function getNextWeek({ clock }: RepositoryContext) {
+  return getPeriodRange(addDays(getToday(clock), 7), 'week');
+}
 
 export const REVIEW_OPERATIONS: Operation[] = [
   {
@@ -19,4 +26,7 @@ export const REVIEW_OPERATIONS: Operation[] = [
       return () => loadWeeklyReview(services, addDays(today, -7), today);
     },
   },
+  { name: 'loadUnfinishedTasks', kind: 'read', prepare: (services) => () => loadUnfinishedTasks(services, getNextWeek(services), getToday(services.clock)) },
+  { name: 'loadWeekAhead', kind: 'read', prepare: (services) => () => loadWeekAhead(services, getNextWeek(services)) },
+  { name: 'finishReview', kind: 'write', prepare: (services) => () => finishReview(services) },
 ];

@@ -11,6 +11,9 @@ import {
   loadExerciseEntries,
   saveExerciseEntry,
 } from '@/repositories/training/entries';
+import { saveEntryDraft } from '@/repositories/training/entryDrafts';
+import { loadBestSets, loadExerciseHistory, loadExerciseSessions, loadLastSession } from '@/repositories/training/exercises';
+import { loadTrainingOverview } from '@/repositories/training/overview';
 import { loadTrainingTotals } from '@/repositories/training/totals';
 import { PALETTE } from '@/shared/constants/colors';
 import { addPeriods, type Period } from '@/shared/domain/localDate';
@@ -38,7 +41,9 @@ function createCategory({ generateId }: TestServices) {
 
 function createInput({ clock }: TestServices, categoryId: string) {
   const dateTime = getInitialDateTime(clock, null);
-  return { categoryId, dateTime, minutes: 30, count: 60, note: 'Squats' };
+  const sets = [5, 5, 5].map((reps) => ({ reps, weight: 80 }));
+  const exercises = ['Squat', 'Bench press', 'Row'].map((name) => ({ name, weightUnit: 'kg' as const, sets }));
+  return { categoryId, dateTime, minutes: 30, count: null, note: 'Felt strong', exercises };
 }
 
 function createTotalsOperation(name: string, period: Period): Operation {
@@ -75,6 +80,31 @@ export const TRAINING_OPERATIONS: Operation[] = [
     async prepare(services) {
       const { id } = await loadSampleEntry(services);
       return () => loadEntryEditorData(services, id);
+    },
+  },
+  { name: 'loadTrainingOverview', kind: 'read', prepare: (services) => () => loadTrainingOverview(services) },
+  {
+    name: 'loadLastSession',
+    kind: 'read',
+    async prepare(services) {
+      const { categoryId } = await loadSampleEntry(services);
+      return () => loadLastSession(services, categoryId);
+    },
+  },
+  {
+    name: 'loadExerciseHistory',
+    kind: 'read',
+    prepare: (services) => () => loadExerciseHistory(services, 'Squat', '', services.clock.getTime()),
+  },
+  { name: 'loadExerciseSessions', kind: 'read', prepare: (services) => () => loadExerciseSessions(services, FIRST_PAGE, 'Squat') },
+  { name: 'loadAllBestSets', kind: 'read', isBounded: false, prepare: (services) => () => loadBestSets(services, 'Squat', 0) },
+  {
+    name: 'saveEntryDraft',
+    kind: 'write',
+    async prepare(services) {
+      const { id, categoryId } = await loadSampleEntry(services);
+      const fields = { ...createInput(services, categoryId), minutes: '30', count: '', exercises: [] };
+      return () => saveEntryDraft(services, { id, taskId: null, fields });
     },
   },
   {

@@ -38,6 +38,13 @@ export const NOTE_SCENES = {
     await app.getField('Note').fill(LONG_BODY);
     await capture('longText');
 
+    await app.tapButton('Note options');
+    await capture('menu');
+    await app.tapButton('Turn a line into a task');
+    await expect(app.getButton(/^We left/)).toBeVisible();
+    await capture('lines');
+    await app.tapButton('Close');
+
     await app.injectFault();
     await app.getField('Title').fill('Coast path');
     await expect(app.getButton('Try again')).toBeVisible();

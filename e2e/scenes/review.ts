@@ -37,4 +37,26 @@ export const REVIEW_SCENES = {
     await app.getButton('Add task to Learning').scrollIntoViewIfNeeded();
     await capture('inactiveAreas');
   },
+
+  async visitWeekPlanning(app, capture) {
+    await app.loadDemoData();
+    await app.openTab('Direction');
+    await addLifeArea(app, 'Friends, neighbours and my community too');
+    await openWeeklyReview(app);
+    await app.tapButton('Plan next week');
+    await app.getButton(/^Next week: /).first().tap();
+    await expect(app.getButton(/^Undo: /)).toBeVisible();
+    await capture('unfinished');
+
+    await app.tapButton('See the week ahead');
+    await expect(app.getButton(/^Thursday, /)).toBeVisible();
+    await capture('weekAhead');
+
+    await app.tapButton(/^Thursday, /);
+    await capture('selectedDay');
+
+    await app.tapButton('Finish review');
+    await expect(app.getText('Last review: Today')).toBeVisible();
+    await capture('finished');
+  },
 };

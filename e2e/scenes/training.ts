@@ -58,6 +58,36 @@ export const TRAINING_SCENES = {
     await capture('duplicateCategory');
   },
 
+  async visitExerciseSets(app, capture) {
+    await app.loadDemoData();
+    await openLogSegment(app, 'Training');
+    await app.tapButton('Add training');
+    await app.selectOption('Strength');
+    await expect(app.getButton(/^Repeat last session/)).toBeVisible();
+    await capture('repeatOffer');
+
+    await app.tapButton(/^Repeat last session/);
+    await app.getField('Squat, set 1, kg').fill('82.5');
+    await expect(app.getText('Heaviest yet')).toBeVisible();
+    await capture('sets');
+
+    await app.tapButton('Add exercise');
+    await app.tapButton('Save');
+    await expect(app.getText('Name this exercise, or remove it.')).toBeVisible();
+    await capture('errors');
+
+    await app.tapButton('Options for Squat');
+    await app.tapButton('See progress');
+    await expect(app.getControl('img', /^Best set over time/)).toBeVisible();
+    await capture('progress');
+
+    await app.setForeground(false);
+    await app.restart();
+    await openLogSegment(app, 'Training');
+    await expect(app.getButton('Continue')).toBeVisible();
+    await capture('draft');
+  },
+
   async visitTrainingLoadFailure(app, capture) {
     await app.injectFault('FROM ExerciseEntry');
     await app.openTab('Log');

@@ -22,3 +22,11 @@ export async function addEntry(app: AppDriver, { minutes, newCategory = '', date
   }
   await saveForm(app, 'New entry');
 }
+
+/** Adds the entry form's first exercise, with one set in kilograms. */
+export async function addExercise(app: AppDriver, name: string, { reps, weight }) {
+  await app.tapButton('Add exercise');
+  await app.getField('Name of exercise 1').fill(name);
+  await app.getField(`${name}, set 1, reps`).fill(reps);
+  await app.getField(`${name}, set 1, kg`).fill(weight);
+}

@@ -1,5 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
+import { loadTask } from '@/dev/testing/plannerHelpers';
 import { deleteSeries } from '@/repositories/planner/series';
 import { setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
 
@@ -33,6 +34,10 @@ describe('loadLifeAreaTasks', () => {
     await addTask({ title: 'Due later', dueDate: '2027-03-01' });
     await addTask({ title: 'Done last' }, true);
     await addTask({ title: 'Due sooner' });
+    await addTask({ title: 'Added second' });
+    await addTask({ title: 'Urgent', priority: 'high' });
+    await addTask({ title: 'Someday', dueDate: null });
+    await addTask({ title: 'Someday too', dueDate: null });
 
     const tasks = [];
     let page;
@@ -42,7 +47,7 @@ describe('loadLifeAreaTasks', () => {
     } while (page.length === limit);
 
     const titles = tasks.map((task) => task.title);
-    expect(titles).toEqual(['Due sooner', 'Due later', 'Done last', 'Done first']);
+    expect(titles).toEqual(['Urgent', 'Due sooner', 'Added second', 'Due later', 'Someday', 'Someday too', 'Done last', 'Done first']);
   });
 
   it('excludes occurrences, and tasks without this area', async () => {
@@ -104,4 +109,14 @@ describe('loadLifeAreaOverview', () => {
   it('returns null for an unknown area', async () => {
     expect(await loadLifeAreaOverview(services, services.generateId(), MONDAY)).toBeNull();
   });
+});
+
+it('lists a series that has only missed occurrences', async () => {
+  await addTask(DAILY_TASK);
+  services.clock.setTime('2027-01-14T09:00Z');
+  await deleteSeries(services, { taskId: (await loadTask(services, '2027-01-14')).id });
+
+  const { series } = await loadLifeAreaOverview(services, lifeAreaId, '2027-01-14');
+
+  expect(series).toMatchObject([{ title: 'Stretch', nextDate: null, doneCount: 0 }]);
 });

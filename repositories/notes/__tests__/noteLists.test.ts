@@ -31,6 +31,8 @@ it.each([
   ['カメラ', 'ｶﾒﾗ'],
   ['한글', '한글날'],
   ["don't", 'Don’t'],
+  ["don't", 'don\u02BCt'],
+  ['バス', 'ﾊﾞｽ'],
   ['oat', 'Buy goats'],
   ['"\\', 'a "\\ b'],
 ])('finds with %j the body %j', async (query, body) => {
@@ -40,6 +42,9 @@ it.each([
 it.each([
   ['कल', 'कुल'],
   ['하', '한'],
+  ['バス', 'パス'],
+  ['ハス', 'バス'],
+  ['ไม่', 'ไม้'],
   ["' OR 1=1 --", 'Buy oats'],
 ])('does not find with %j the body %j', async (query, body) => {
   expect(await findNotes(query, [{ body }])).toEqual([]);

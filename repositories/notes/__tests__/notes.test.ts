@@ -2,7 +2,7 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { writeNote } from '@/dev/testing/directionRecords';
 
 import { loadHasNotes, searchNotes, selectDayNotes } from '../noteLists';
-import { loadNoteDraft, saveNote } from '../notes';
+import { loadNoteDraft, saveNote, setNotePinned } from '../notes';
 
 async function listTitles(services) {
   const notes = await searchNotes(services, { after: null, limit: 10 }, []);
@@ -79,4 +79,44 @@ it('stores a body of 100,000 characters whole', async () => {
   const noteId = await writeNote(services, { body: 'é'.repeat(100_000) });
 
   expect((await loadNoteDraft(services, noteId)).body).toHaveLength(100_000);
+});
+
+it('keeps the indentation of the first line', async () => {
+  const services = await createTestServices();
+
+  const noteId = await writeNote(services, { body: '\n  oats\n  rye\n' });
+
+  expect((await loadNoteDraft(services, noteId)).body).toBe('  oats\n  rye');
+});
+
+it('refuses a body of over a million characters', async () => {
+  const services = await createTestServices();
+
+  await expect(writeNote(services, { body: 'a'.repeat(1_000_001) })).rejects.toThrow('too long');
+});
+
+it('lets a longer note from version 1 be shortened', async () => {
+  const services = await createTestServices();
+  const noteId = await writeNote(services, { body: 'a' });
+  await services.database.write(['notes'], (transaction) =>
+    transaction.run('UPDATE Note SET body = ?', ['a'.repeat(1_000_002)]),
+  );
+
+  await writeNote(services, { body: 'a'.repeat(1_000_001) }, noteId);
+
+  expect((await loadNoteDraft(services, noteId)).body).toHaveLength(1_000_001);
+});
+
+it('lists a pinned note first, also after an edit and across pages', async () => {
+  const services = await createTestServices();
+  const noteId = await writeNote(services, { title: 'Pinned' });
+  await setNotePinned(services, noteId, true);
+  await writeNote(services, { body: 'Edited' }, noteId);
+  services.clock.advanceSeconds(1);
+  await writeNote(services, { title: 'Newer' });
+
+  const [first] = await searchNotes(services, { after: null, limit: 1 }, []);
+  const [second] = await searchNotes(services, { after: first, limit: 1 }, []);
+
+  expect([first.title, second.title]).toEqual(['Pinned', 'Newer']);
 });

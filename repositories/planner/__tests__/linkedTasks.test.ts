@@ -2,6 +2,7 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadTask } from '@/dev/testing/plannerHelpers';
 import { addCategory, addEntry, createEntryInput } from '@/dev/testing/trainingFixtures';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
+import { restoreDeletedRecord } from '@/repositories/recentlyDeleted/restoreDeletedRecord';
 import { addUnsavedRun, createRun } from '@/repositories/runs/__tests__/runFixtures';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { trimRun } from '@/repositories/runs/runTrim';
@@ -169,6 +170,24 @@ describe('a record that was started from a task', () => {
 });
 
 describe('a near miss', () => {
+  it('is offered for a walk', async () => {
+    await addTask('Run', createRunActivity(null));
+
+    const { linkedTask } = await insertCompletedRun(services, createRun({ runType: 'walk' }));
+
+    expect(linkedTask.status).toBe('offered');
+  });
+
+  it.each([
+    [10, 'completed'],
+    [12, 'offered'],
+    [20, undefined],
+  ])('leaves a task of %i minutes %s after 10 minutes', async (minutes, expectedStatus) => {
+    await addTask('Sit', { ...MEDITATION, minutes });
+
+    expect((await meditate())?.status).toBe(expectedStatus);
+  });
+
   it.each([YESTERDAY, '2027-01-12'])('is offered for a run task of %s', async (dueDate) => {
     await addTask('Long run', createRunActivity(1000), { dueDate });
 
@@ -236,6 +255,17 @@ describe('a changed record', () => {
 });
 
 describe('a deleted record', () => {
+  it('completes the task that it was started from again when it is restored', async () => {
+    const { categoryId } = await addTrainingTask('Morning');
+    const taskId = await addTask('Evening', { kind: 'training', categoryId });
+    const entryId = services.generateId();
+    await saveExerciseEntry(services, entryId, createEntryInput(categoryId), taskId);
+
+    await restoreDeletedRecord(services, await deleteExerciseEntry(services, entryId));
+
+    expect(await loadDoneTitles()).toEqual(['Evening']);
+  });
+
   it('reopens its task', async () => {
     const { categoryId } = await addTrainingTask('Strength');
 

@@ -3,7 +3,8 @@ import { addFirstTask, addLifeArea, writeNote } from '@/dev/testing/directionRec
 import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { saveFocus } from '@/repositories/planner/focus';
-import { setTaskCompleted } from '@/repositories/planner/tasks';
+import { moveTask } from '@/repositories/planner/taskMoves';
+import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
 import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { saveExerciseCategory } from '@/repositories/training/categories';
 import { saveExerciseEntry } from '@/repositories/training/entries';
@@ -104,12 +105,12 @@ describe('loadWeeklyReview', () => {
     });
   });
 
-  it('counts a task completed late in the week that it was due', async () => {
+  it('counts a task completed late in the week that it was due and the week that it was done', async () => {
     await addDoneTask('2027-01-15', TODAY);
 
     const { doneCount } = await loadWeeklyReview(services, TODAY, TODAY);
 
-    expect(doneCount).toEqual({ current: 0, previous: 1 });
+    expect(doneCount).toEqual({ current: 1, previous: 1 });
   });
 
   it.each([
@@ -168,4 +169,35 @@ describe('loadWeeklyReview', () => {
 
     expect((await loadWeeklyReview(services, TODAY, TODAY)).hasReflection).toBe(true);
   });
+});
+
+describe('a task finished late', () => {
+  beforeEach(() => addDoneTask('2027-01-05', TODAY));
+
+  it('is on the page of the day that it was finished', async () => {
+    expect((await loadDay(services, TODAY)).lateTasks).toMatchObject([{ dueDate: '2027-01-05' }]);
+  });
+
+  it('counts in the review of that week, and in its life area', async () => {
+    expect(await loadWeeklyReview(services, TODAY, TODAY)).toMatchObject({
+      doneCount: { current: 1 },
+      areas: [{ doneCount: { current: 1 } }],
+    });
+  });
+});
+
+it('lists a task as moved on the page of the day that it left', async () => {
+  const { id } = await createTask(services, { title: 'Bike', dueDate: '2027-01-20' });
+  setDate(TODAY);
+
+  await moveTask(services, id, TODAY);
+
+  expect((await loadDay(services, '2027-01-20')).movedTasks).toMatchObject([{ title: 'Bike' }]);
+});
+
+it('does not call an area unused whose series starts in two weeks', async () => {
+  setDate(TODAY);
+  await createTask(services, { title: 'Swim', dueDate: '2027-02-04', lifeAreaId, repeat: { rule: 'daily' } });
+
+  expect((await loadWeeklyReview(services, TODAY, TODAY)).unusedAreas).toEqual([]);
 });
