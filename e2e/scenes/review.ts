@@ -1,4 +1,5 @@
 import { addLifeArea } from '../support/direction';
+import { pickOption, saveEditor } from '../support/planner';
 import { openDayPage, openWeeklyReview } from '../support/review';
 import { expect } from '../support/test';
 
@@ -49,11 +50,15 @@ export const REVIEW_SCENES = {
     await capture('unfinished');
 
     await app.tapButton('See the week ahead');
-    await expect(app.getButton(/^Thursday, /)).toBeVisible();
-    await capture('weekAhead');
-
     await app.tapButton(/^Thursday, /);
+    await app.tapButton('Add a task on Thursday');
+    await app.getField('Title').fill('Tempo run');
+    await pickOption(app, 'Activity', 'Run');
+    await saveEditor(app);
     await capture('selectedDay');
+
+    await app.tapButton(/^Thursday, .*with a run$/);
+    await capture('weekAhead');
 
     await app.tapButton('Finish review');
     await expect(app.getText('Last review: Today')).toBeVisible();

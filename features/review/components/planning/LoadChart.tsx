@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { PlannedDay, WeekAhead } from '@/repositories/review/planning';
 import { Card } from '@/shared/components/Card';
@@ -14,10 +14,12 @@ import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 import { describeLoad } from '../../weekAhead';
 
 /** The height of one task's block with its gap, until the fullest day needs smaller ones. */
-const BLOCK_PITCH = 10;
-const MIN_PLOT_HEIGHT = 30;
+const BLOCK_PITCH = 13;
+const MIN_PLOT_HEIGHT = 52;
 const MAX_PLOT_HEIGHT = 110;
 const BLOCK_GAP_FRACTION = 0.2;
+/** Below this screen width, seven touch targets fit only if the card extends into the gutter. */
+const NARROW_WIDTH = 360;
 
 interface LoadChartProps {
   week: WeekAhead;
@@ -30,6 +32,7 @@ export function LoadChart({ week: { days, areas }, selectedDate, onSelect }: Loa
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { formatter } = useLocalContext();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const maxCount = Math.max(1, ...days.map(({ tasks }) => tasks.length));
   const pitch = Math.min(BLOCK_PITCH, MAX_PLOT_HEIGHT / maxCount);
   const groups = [
@@ -96,7 +99,7 @@ export function LoadChart({ week: { days, areas }, selectedDate, onSelect }: Loa
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.wideCard]}>
       <View style={styles.days}>{days.map(renderDay)}</View>
       <Text variant="detail">{describeLoad(days, formatter)}</Text>
       <View style={styles.legend}>
@@ -115,6 +118,7 @@ export function LoadChart({ week: { days, areas }, selectedDate, onSelect }: Loa
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  wideCard: { marginHorizontal: -SPACING.md },
   days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SPACING.sm },
   day: {
     flex: 1,

@@ -108,6 +108,6 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1, minWidth: 0, minHeight: TARGET_SIZE },
 });

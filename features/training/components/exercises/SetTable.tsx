@@ -1,5 +1,5 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/FieldError';
@@ -27,7 +27,7 @@ interface SetTableProps {
   lastTime: Exercise | null;
 }
 
-function ColumnTitle({ title, style }: { title: string; style: object }) {
+function ColumnTitle({ title, style }: { title: string; style: StyleProp<TextStyle> }) {
   return (
     <Text
       variant="caption"
@@ -87,7 +87,7 @@ export function SetTable({ control, exerciseIndex, exercise, label, lastTime }: 
   }
 
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, styles.margin]}>
       <View style={styles.row}>
         <ColumnTitle title="Set" style={styles.number} />
         <ColumnTitle title="Last time" style={styles.lastTime} />
@@ -122,6 +122,7 @@ export function SetTable({ control, exerciseIndex, exercise, label, lastTime }: 
 
 const styles = StyleSheet.create({
   table: { gap: SPACING.xs + 2 },
+  margin: { marginTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   number: { width: SPACING.xxxl },
   lastTime: { flex: 1 },
