@@ -24,11 +24,13 @@ test('one tap settles each unfinished task, and Undo reverts it', async ({ app }
   for (const name of ['Next week: Bike', 'Done: Dentist', 'Someday: Photos', 'Delete: Taxes']) {
     await app.tapButton(name);
   }
-  await expect.poll(() => app.selectRows(SELECT_TASKS)).toEqual([
-    { title: 'Bike', dueDate: '2027-01-28', isDone: 0 },
-    { title: 'Dentist', dueDate: '2027-01-21', isDone: 1 },
-    { title: 'Photos', dueDate: null, isDone: 0 },
-  ]);
+  await expect
+    .poll(() => app.selectRows(SELECT_TASKS))
+    .toEqual([
+      { title: 'Bike', dueDate: '2027-01-28', isDone: 0 },
+      { title: 'Dentist', dueDate: '2027-01-21', isDone: 1 },
+      { title: 'Photos', dueDate: null, isDone: 0 },
+    ]);
 
   for (const { title } of expectedRows) {
     await app.tapButton(`Undo: ${title}`);

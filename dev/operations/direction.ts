@@ -6,7 +6,11 @@ import {
   saveLifeArea,
 } from '@/repositories/direction/lifeAreas';
 import { loadLifeAreaOverview, loadLifeAreaTasks } from '@/repositories/direction/lifeAreaTasks';
-import { loadMissionEditorText, saveMission, saveMissionDraft } from '@/repositories/direction/mission';
+import {
+  loadMissionEditorText,
+  saveMission,
+  saveMissionDraft,
+} from '@/repositories/direction/mission';
 import { loadDirection } from '@/repositories/direction/roadmap';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
 import { getToday } from '@/shared/domain/timeZone';
@@ -29,7 +33,11 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     kind: 'read',
     prepare: (services) => () => loadDirection(services, getToday(services.clock)),
   },
-  { name: 'loadMission', kind: 'read', prepare: (services) => () => loadMissionEditorText(services) },
+  {
+    name: 'loadMission',
+    kind: 'read',
+    prepare: (services) => () => loadMissionEditorText(services),
+  },
   { name: 'loadLifeAreas', kind: 'read', prepare: (services) => () => loadLifeAreas(services) },
   {
     name: 'loadLifeAreaOverview',
@@ -63,7 +71,11 @@ export const DIRECTION_OPERATIONS: Operation[] = [
     kind: 'write',
     prepare: (services) => () => saveMission(services, `Mission ${services.generateId()}`),
   },
-  { name: 'saveMissionDraft', kind: 'write', prepare: (services) => () => saveMissionDraft(services, services.generateId().repeat(60)) },
+  {
+    name: 'saveMissionDraft',
+    kind: 'write',
+    prepare: (services) => () => saveMissionDraft(services, services.generateId().repeat(60)),
+  },
   {
     name: 'saveLifeArea',
     kind: 'write',

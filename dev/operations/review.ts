@@ -26,7 +26,16 @@ export const REVIEW_OPERATIONS: Operation[] = [
       return () => loadWeeklyReview(services, addDays(today, -7), today);
     },
   },
-  { name: 'loadUnfinishedTasks', kind: 'read', prepare: (services) => () => loadUnfinishedTasks(services, getNextWeek(services), getToday(services.clock)) },
-  { name: 'loadWeekAhead', kind: 'read', prepare: (services) => () => loadWeekAhead(services, getNextWeek(services)) },
+  {
+    name: 'loadUnfinishedTasks',
+    kind: 'read',
+    prepare: (services) => () =>
+      loadUnfinishedTasks(services, getNextWeek(services), getToday(services.clock)),
+  },
+  {
+    name: 'loadWeekAhead',
+    kind: 'read',
+    prepare: (services) => () => loadWeekAhead(services, getNextWeek(services)),
+  },
   { name: 'finishReview', kind: 'write', prepare: (services) => () => finishReview(services) },
 ];

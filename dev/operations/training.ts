@@ -12,7 +12,12 @@ import {
   saveExerciseEntry,
 } from '@/repositories/training/entries';
 import { saveEntryDraft } from '@/repositories/training/entryDrafts';
-import { loadBestSets, loadExerciseHistory, loadExerciseSessions, loadLastSession } from '@/repositories/training/exercises';
+import {
+  loadBestSets,
+  loadExerciseHistory,
+  loadExerciseSessions,
+  loadLastSession,
+} from '@/repositories/training/exercises';
 import { loadTrainingOverview } from '@/repositories/training/overview';
 import { loadTrainingTotals } from '@/repositories/training/totals';
 import { PALETTE } from '@/shared/constants/colors';
@@ -42,7 +47,11 @@ function createCategory({ generateId }: TestServices) {
 function createInput({ clock }: TestServices, categoryId: string) {
   const dateTime = getInitialDateTime(clock, null);
   const sets = [5, 5, 5].map((reps) => ({ reps, weight: 80 }));
-  const exercises = ['Squat', 'Bench press', 'Row'].map((name) => ({ name, weightUnit: 'kg' as const, sets }));
+  const exercises = ['Squat', 'Bench press', 'Row'].map((name) => ({
+    name,
+    weightUnit: 'kg' as const,
+    sets,
+  }));
   return { categoryId, dateTime, minutes: 30, count: null, note: 'Felt strong', exercises };
 }
 
@@ -82,7 +91,11 @@ export const TRAINING_OPERATIONS: Operation[] = [
       return () => loadEntryEditorData(services, id);
     },
   },
-  { name: 'loadTrainingOverview', kind: 'read', prepare: (services) => () => loadTrainingOverview(services) },
+  {
+    name: 'loadTrainingOverview',
+    kind: 'read',
+    prepare: (services) => () => loadTrainingOverview(services),
+  },
   {
     name: 'loadLastSession',
     kind: 'read',
@@ -94,16 +107,31 @@ export const TRAINING_OPERATIONS: Operation[] = [
   {
     name: 'loadExerciseHistory',
     kind: 'read',
-    prepare: (services) => () => loadExerciseHistory(services, 'Squat', '', services.clock.getTime()),
+    prepare: (services) => () =>
+      loadExerciseHistory(services, 'Squat', '', services.clock.getTime()),
   },
-  { name: 'loadExerciseSessions', kind: 'read', prepare: (services) => () => loadExerciseSessions(services, FIRST_PAGE, 'Squat') },
-  { name: 'loadAllBestSets', kind: 'read', isBounded: false, prepare: (services) => () => loadBestSets(services, 'Squat', 0) },
+  {
+    name: 'loadExerciseSessions',
+    kind: 'read',
+    prepare: (services) => () => loadExerciseSessions(services, FIRST_PAGE, 'Squat'),
+  },
+  {
+    name: 'loadAllBestSets',
+    kind: 'read',
+    isBounded: false,
+    prepare: (services) => () => loadBestSets(services, 'Squat', 0),
+  },
   {
     name: 'saveEntryDraft',
     kind: 'write',
     async prepare(services) {
       const { id, categoryId } = await loadSampleEntry(services);
-      const fields = { ...createInput(services, categoryId), minutes: '30', count: '', exercises: [] };
+      const fields = {
+        ...createInput(services, categoryId),
+        minutes: '30',
+        count: '',
+        exercises: [],
+      };
       return () => saveEntryDraft(services, { id, taskId: null, fields });
     },
   },

@@ -45,7 +45,10 @@ export const REVIEW_SCENES = {
     await addLifeArea(app, 'Friends, neighbours and my community too');
     await openWeeklyReview(app);
     await app.tapButton('Plan next week');
-    await app.getButton(/^Next week: /).first().tap();
+    await app
+      .getButton(/^Next week: /)
+      .first()
+      .tap();
     await expect(app.getButton(/^Undo: /)).toBeVisible();
     await capture('unfinished');
 

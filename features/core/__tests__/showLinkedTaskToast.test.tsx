@@ -12,7 +12,9 @@ it.each([
 ] as const)('words a task that is %s and due on %s', async (status, dueDate, expectedMessage) => {
   const record = { kind: 'run', id: 'run' } as const;
 
-  showLinkedTaskToast(await createTestServices(), [{ id: 'task', title: 'Long run', dueDate, status, record }]);
+  showLinkedTaskToast(await createTestServices(), [
+    { id: 'task', title: 'Long run', dueDate, status, record },
+  ]);
 
   expect(useToastStore.getState().toasts.at(-1)?.message).toBe(expectedMessage);
 });

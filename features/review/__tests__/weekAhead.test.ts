@@ -28,7 +28,10 @@ it.each([
   [[8, 8, 8, 8, 8, 8, 8], '56 tasks, and no day stands out.'],
   [[0, 0, 0, 0, 0, 0, 0], 'The whole week is free.'],
 ])('describes the task counts %j as %j', (taskCounts, expectedText) => {
-  const days = taskCounts.map((count, index) => ({ date: addDays('2027-01-25', index), tasks: new Array(count) }));
+  const days = taskCounts.map((count, index) => ({
+    date: addDays('2027-01-25', index),
+    tasks: new Array(count),
+  }));
 
   expect(describeLoad(days, FORMATTER)).toBe(expectedText);
 });

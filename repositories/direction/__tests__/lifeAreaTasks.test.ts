@@ -47,7 +47,16 @@ describe('loadLifeAreaTasks', () => {
     } while (page.length === limit);
 
     const titles = tasks.map((task) => task.title);
-    expect(titles).toEqual(['Urgent', 'Due sooner', 'Added second', 'Due later', 'Someday', 'Someday too', 'Done last', 'Done first']);
+    expect(titles).toEqual([
+      'Urgent',
+      'Due sooner',
+      'Added second',
+      'Due later',
+      'Someday',
+      'Someday too',
+      'Done last',
+      'Done first',
+    ]);
   });
 
   it('excludes occurrences, and tasks without this area', async () => {

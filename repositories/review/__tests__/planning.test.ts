@@ -39,7 +39,11 @@ describe('loadUnfinishedTasks', () => {
 });
 
 it('brings a deleted occurrence back on undo', async () => {
-  const id = await addFirstTask(services, { title: 'Rent', dueDate: TODAY, repeat: { rule: 'daily' } });
+  const id = await addFirstTask(services, {
+    title: 'Rent',
+    dueDate: TODAY,
+    repeat: { rule: 'daily' },
+  });
   const undo = await applyTaskDecision(services, id, { kind: 'delete' });
 
   await undo();
@@ -57,9 +61,16 @@ describe('loadWeekAhead', () => {
   });
 
   it('reports an area with nothing planned, and when its last task was done', async () => {
-    const [healthId, workId] = [await addLifeArea(services, 'Health'), await addLifeArea(services, 'Work')];
+    const [healthId, workId] = [
+      await addLifeArea(services, 'Health'),
+      await addLifeArea(services, 'Work'),
+    ];
     await createTask(services, { title: 'Report', dueDate: '2027-01-26', lifeAreaId: workId });
-    const { id } = await createTask(services, { title: 'Swim', dueDate: TODAY, lifeAreaId: healthId });
+    const { id } = await createTask(services, {
+      title: 'Swim',
+      dueDate: TODAY,
+      lifeAreaId: healthId,
+    });
     await setTaskCompleted(services, id, true);
 
     expect((await loadWeekAhead(services, NEXT_WEEK)).unplannedAreas).toMatchObject([

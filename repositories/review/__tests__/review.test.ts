@@ -197,7 +197,12 @@ it('lists a task as moved on the page of the day that it left', async () => {
 
 it('does not call an area unused whose series starts in two weeks', async () => {
   setDate(TODAY);
-  await createTask(services, { title: 'Swim', dueDate: '2027-02-04', lifeAreaId, repeat: { rule: 'daily' } });
+  await createTask(services, {
+    title: 'Swim',
+    dueDate: '2027-02-04',
+    lifeAreaId,
+    repeat: { rule: 'daily' },
+  });
 
   expect((await loadWeeklyReview(services, TODAY, TODAY)).unusedAreas).toEqual([]);
 });

@@ -6,9 +6,19 @@ import { restoreDeletedRecord } from '@/repositories/recentlyDeleted/restoreDele
 import { createFormatter } from '@/shared/domain/formatter';
 import { parseSetFields } from '@/shared/domain/training/exercise';
 
-import { deleteExerciseEntry, loadEntryEditorData, loadExerciseEntries, saveExerciseEntry } from '../entries';
+import {
+  deleteExerciseEntry,
+  loadEntryEditorData,
+  loadExerciseEntries,
+  saveExerciseEntry,
+} from '../entries';
 import { saveEntryDraft } from '../entryDrafts';
-import { loadExerciseHistory, loadExerciseSessions, loadLastSession, loadLatestExercises } from '../exercises';
+import {
+  loadExerciseHistory,
+  loadExerciseSessions,
+  loadLastSession,
+  loadLatestExercises,
+} from '../exercises';
 
 const FIRST_PAGE = { after: null, limit: 10 };
 
@@ -43,7 +53,10 @@ it('reads a weight back as it was typed, in either unit and any locale', async (
     fc.constantFrom('kg', 'lb'),
     fc.constantFrom('en-GB', 'de-DE', 'ar-EG'),
     async (thousandths, weightUnit, languageTag) => {
-      const { formatDecimal } = createFormatter({ languageTag, uses24HourClock: null }, '2027-01-11');
+      const { formatDecimal } = createFormatter(
+        { languageTag, uses24HourClock: null },
+        '2027-01-11',
+      );
       const { weight } = parseSetFields({ reps: '5', weight: formatDecimal(thousandths / 1000) });
       const exercises = [createExercise(weight, { weightUnit })];
 
@@ -62,7 +75,12 @@ it('gives the latest session before an entry as its last time, whatever the case
   const entryId = await addSession(3, createExercise(95));
   await addSession(4, createExercise(100));
 
-  const history = await loadExerciseHistory(services, 'squat ', entryId, Date.parse('2027-01-03T07:00Z'));
+  const history = await loadExerciseHistory(
+    services,
+    'squat ',
+    entryId,
+    Date.parse('2027-01-03T07:00Z'),
+  );
 
   expect(history).toMatchObject({ lastTime: createExercise(70), heaviestKilograms: 90 });
 });
@@ -115,5 +133,7 @@ it('lists entries from the end of an earlier period', async () => {
   await addSession(3);
   await addSession(4);
 
-  expect(await loadExerciseEntries(services, FIRST_PAGE, '2027-01-03')).toMatchObject([{ date: '2027-01-03' }]);
+  expect(await loadExerciseEntries(services, FIRST_PAGE, '2027-01-03')).toMatchObject([
+    { date: '2027-01-03' },
+  ]);
 });
