@@ -13,7 +13,7 @@ const LIGHT_COLORS = {
   onAccent: WHITE,
   accentText: '#2C6C54',
   accentSurface: '#E4F1EA',
-  accentMuted: '#9DBBAF',
+  accentMuted: '#A3CDB8',
   danger: '#C81E1E',
   warning: '#A84D08',
   info: '#2563EB',
@@ -90,9 +90,44 @@ export function resolveColor(storedColor: string, scheme: ColorScheme): string {
   return PALETTE_COLORS.find((color) => color.light === storedColor)?.[scheme] ?? storedColor;
 }
 
-/** Returns a translucent background for text or an icon in `color`, which must be `#RRGGBB`. */
+/** Chart fills by stored colour. Neighbours in the palette alternate between dark and light. */
+const CHART_FILLS: Partial<Record<string, Record<ColorScheme, string>>> = {
+  [PALETTE.green.light]: { light: '#2F7D5F', dark: '#3E9E78' },
+  [PALETTE.blue.light]: { light: '#6C9FF5', dark: '#8FBFFC' },
+  [PALETTE.violet.light]: { light: '#6D3FD0', dark: '#8B6BEA' },
+  [PALETTE.amber.light]: { light: '#EDA02B', dark: '#FBC94A' },
+  [PALETTE.rose.light]: { light: '#C9304F', dark: '#E5566F' },
+  [PALETTE.teal.light]: { light: '#45C4C9', dark: '#86E9E6' },
+  [PALETTE.magenta.light]: { light: '#A32FB0', dark: '#C45BD6' },
+  [PALETTE.olive.light]: { light: '#9DBD42', dark: '#C3E27A' },
+  [PALETTE.sky.light]: { light: '#1479B0', dark: '#2F9BD0' },
+  [PALETTE.slate.light]: { light: '#9AA7B8', dark: '#C3CCD9' },
+};
+
+/** Returns the colour of a bar or a legend's dot for `storedColor`. It is not for text. */
+export function getChartFill(storedColor: string, scheme: ColorScheme): string {
+  return CHART_FILLS[storedColor]?.[scheme] ?? storedColor;
+}
+
+/** The light scheme's text colours are too dark to give a clean tint through transparency. */
+const LIGHT_TINTS: Partial<Record<string, string>> = {
+  [PALETTE.green.light]: '#DDF2E6',
+  [PALETTE.blue.light]: '#E1EBFF',
+  [PALETTE.violet.light]: '#EEE6FE',
+  [PALETTE.amber.light]: '#FEEFCD',
+  [PALETTE.rose.light]: '#FFE4E9',
+  [PALETTE.teal.light]: '#D4F4F2',
+  [PALETTE.magenta.light]: '#FAE3FC',
+  [PALETTE.olive.light]: '#EAF5CF',
+  [PALETTE.sky.light]: '#DBF0FC',
+  [PALETTE.slate.light]: '#E8EDF3',
+  [LIGHT_COLORS.warning]: '#FFF4D6',
+  [LIGHT_COLORS.danger]: '#FEEAEA',
+};
+
+/** Returns the background for text or an icon in `color`, which must be `#RRGGBB`. */
 export function getTint(color: string): string {
-  return `${color}1F`;
+  return LIGHT_TINTS[color] ?? `${color}1F`;
 }
 
 /** Returns the first palette colour that is not in `usedColors`, cycling once all are used. */

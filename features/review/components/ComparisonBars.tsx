@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Comparison } from '@/repositories/review/weeklyReview';
-import { resolveColor } from '@/shared/constants/colors';
+import { getChartFill } from '@/shared/constants/colors';
 import { RADII } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
@@ -21,7 +21,7 @@ export function ComparisonBars({ comparison, maxValue, color }: ComparisonBarsPr
   const getBarStyle = (value: number) =>
     ({
       width: `${(value / Math.max(1, maxValue)) * 100}%`,
-      backgroundColor: resolveColor(color, scheme),
+      backgroundColor: getChartFill(color, scheme),
     }) as const;
   return (
     <View aria-hidden style={styles.bars}>

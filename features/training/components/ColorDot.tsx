@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { resolveColor } from '@/shared/constants/colors';
+import { getChartFill } from '@/shared/constants/colors';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 /** `color` is a stored colour. */
 export function ColorDot({ color }: { color: string }) {
   const { scheme } = useTheme();
-  return <View style={[styles.dot, { backgroundColor: resolveColor(color, scheme) }]} />;
+  return <View style={[styles.dot, { backgroundColor: getChartFill(color, scheme) }]} />;
 }
 
 const styles = StyleSheet.create({

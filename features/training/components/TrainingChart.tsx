@@ -1,5 +1,5 @@
 import { PeriodChart } from '@/shared/components/periods/PeriodChart';
-import { resolveColor } from '@/shared/constants/colors';
+import { getChartFill } from '@/shared/constants/colors';
 import type { TrainingTotals } from '@/shared/domain/training/trainingTotals';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
@@ -11,7 +11,7 @@ export function TrainingChart({ totals }: { totals: TrainingTotals }) {
     startDate,
     parts: totals.categories.map((category, index) => ({
       value: minutesByCategory[index] ?? 0,
-      color: resolveColor(category.color, scheme),
+      color: getChartFill(category.color, scheme),
     })),
   }));
   return (

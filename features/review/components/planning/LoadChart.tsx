@@ -5,7 +5,7 @@ import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { resolveColor } from '@/shared/constants/colors';
+import { getChartFill } from '@/shared/constants/colors';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -36,7 +36,7 @@ export function LoadChart({ week: { days, areas }, selectedDate, onSelect }: Loa
   const maxCount = Math.max(1, ...days.map(({ tasks }) => tasks.length));
   const pitch = Math.min(BLOCK_PITCH, MAX_PLOT_HEIGHT / maxCount);
   const groups = [
-    ...areas.map(({ name, color }) => ({ name, label: name, color: resolveColor(color, scheme) })),
+    ...areas.map(({ name, color }) => ({ name, label: name, color: getChartFill(color, scheme) })),
     { name: undefined, label: 'No life area', color: colors.switchOff },
   ];
   const countByGroup = (tasks: PlannedDay['tasks']) =>
