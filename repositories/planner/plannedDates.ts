@@ -20,7 +20,7 @@ export async function selectPlannedDates(
   }
   const storedRows = await reader.getAll<{ dueDate: LocalDate }>(
     `SELECT DISTINCT dueDate FROM Task LEFT JOIN RepeatSeries ON RepeatSeries.id = seriesId
-     WHERE dueDate BETWEEN ? AND ? AND +completedAt IS NULL AND deletedAt IS NULL
+     WHERE dueDate BETWEEN ? AND ? AND completedAt IS NULL AND deletedAt IS NULL
        AND NOT ${IS_DAILY_RULE}`,
     [startDate, endDate],
   );

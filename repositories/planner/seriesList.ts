@@ -23,7 +23,7 @@ export function selectCurrentVersions(reader: Reader, today: LocalDate): Promise
     `SELECT ${columns}, originId, lifeAreaId, startDate, endDate, skipUntil, generatedUntil,
        (SELECT dueDate FROM Task
         WHERE seriesId = RepeatSeries.id AND dueDate >= ?1
-          AND +completedAt IS NULL AND deletedAt IS NULL
+          AND completedAt IS NULL AND deletedAt IS NULL
         ORDER BY dueDate LIMIT 1) AS nextStoredDate
      FROM RepeatSeries ${joins}
      WHERE endDate IS NULL OR endDate >= max(?1, startDate)

@@ -24,7 +24,7 @@ export async function addStreakCounts(
            SELECT ifnull(max((
              SELECT dueDate FROM Task
              WHERE seriesId = Version.id AND dueDate < ?1
-               AND +completedAt IS NULL AND deletedAt IS NULL
+               AND completedAt IS NULL AND deletedAt IS NULL
              ORDER BY dueDate DESC LIMIT 1)), '')
            FROM RepeatSeries AS Version WHERE originId = Own.originId)
      ) AS streakCount

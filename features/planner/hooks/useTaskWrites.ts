@@ -88,7 +88,7 @@ export function useTaskWrites(subject: EditorSubject | null, initialDate: LocalD
       announceDate('Saved for', values.dueDate);
     } else if (isDateChanged || !isDeepEqual(values.repeat, seriesSubject.repeat)) {
       if (nextDate === null || values.repeat === null) {
-        showToast('It no longer repeats');
+        showToast('It stops repeating');
       } else {
         announceDate('Next due', nextDate);
       }

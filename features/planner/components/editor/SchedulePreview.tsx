@@ -43,7 +43,7 @@ export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
   const dateTexts = preview.dates.map((date) => formatDateInSentence(date, formatter));
   return (
     <View style={styles.preview}>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         {!isDeepEqual(preview.repeat, input.repeat) && (
           <Text variant="caption" color="textSecondary">
             {`All future: ${describeRepeat(preview.repeat, formatter)}`}
