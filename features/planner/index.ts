@@ -1,4 +1,3 @@
-export { DueDateSheet } from './components/DueDateSheet';
 export { LifeAreaRow } from './components/editor/LifeAreaRow';
 export { PickerRow } from './components/editor/PickerRow';
 export { MovedTasks } from './components/MovedTasks';
