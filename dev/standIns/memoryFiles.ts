@@ -37,7 +37,10 @@ export function createMemoryFileSharing(onShare?: (file: SharedFile) => void): M
 
   return {
     sharedFiles,
-    shareText: (text) => Promise.resolve(addFile('message.txt', 'text/plain', [text])),
+    shareText(text) {
+      addFile('message.txt', 'text/plain', [text]);
+      return Promise.resolve();
+    },
     async shareFile(output) {
       const chunks: Blob[] = [];
       await output.writeContent((chunk) => {

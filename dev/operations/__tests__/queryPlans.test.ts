@@ -12,6 +12,7 @@ const SMALL_TABLES = [
   'Mantra',
   'MeditationTimer',
   'LifeArea',
+  'EntryDraft',
   'ExerciseCategory',
   'RepeatSeries',
   'RacePlan',

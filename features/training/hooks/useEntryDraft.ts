@@ -31,7 +31,7 @@ export function useEntryDraft<Output>(
   return {
     /** Call it before saving the entry, whose write deletes the draft. */
     cancelPendingSave: autosave.cancel,
-    discardDraft() {
+    discardDraft: () => {
       autosave.cancel();
       return deleteEntryDraft(services, key.id);
     },

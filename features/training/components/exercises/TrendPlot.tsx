@@ -54,7 +54,7 @@ export function TrendPlot({ points, selectedIndex, accessibilityLabel, onSelect 
       <G key={value}>
         <Line x1={PLOT_LEFT - PLOT_MARGIN} x2={width} y1={y} y2={y} stroke={colors.border} />
         <SvgText
-          y={y + FONT_SIZE / 3}
+          transform={`translate(0 ${y + FONT_SIZE / 3})`}
           fill={colors.textSecondary}
           fontFamily={FONTS.regular}
           fontSize={FONT_SIZE}
