@@ -55,6 +55,8 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
   const optionQueries = combineQueries([lifeAreaQuery, categoryQuery]);
   const lifeAreas = lifeAreaQuery.data ?? [];
   const categories = categoryQuery.data ?? [];
+  // Until the lists arrive, a tag would be offered as a new life area.
+  const isLoadingOptions = !optionQueries.hasError && !(lifeAreaQuery.data && categoryQuery.data);
   const form = useForm({ defaultValues: initialValues, resolver: valibotResolver(taskFormSchema) });
   const { control } = form;
   const editor = useEditor(form);
@@ -113,22 +115,24 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
       <TitleFields
         control={control}
         isNew={subject === null}
-        renderSuggestions={(title) => (
-          <TitleSuggestions
-            values={{
-              title,
-              dueDate: dueDate.value,
-              repeat: repeat.value,
-              time: time.value,
-              priority: priority.value,
-              lifeAreaId: lifeAreaId.value,
-              activity: activity.value,
-            }}
-            lifeAreas={lifeAreas}
-            categories={categories}
-            onChange={applySuggestion}
-          />
-        )}
+        renderSuggestions={(title) =>
+          !isLoadingOptions && (
+            <TitleSuggestions
+              values={{
+                title,
+                dueDate: dueDate.value,
+                repeat: repeat.value,
+                time: time.value,
+                priority: priority.value,
+                lifeAreaId: lifeAreaId.value,
+                activity: activity.value,
+              }}
+              lifeAreas={lifeAreas}
+              categories={categories}
+              onChange={applySuggestion}
+            />
+          )
+        }
       />
       <ChecklistField control={control} taskId={subject?.task?.id ?? null} />
       {optionQueries.hasError && (
