@@ -87,8 +87,8 @@ test('drops a deleted run from the results of an archive', async ({ app }) => {
 
   await app.tapButton(/5\.00 km/);
   await app.tapButton('Run options');
-  await app.tapDialogButton(/^Delete/);
-  await app.tapDialogButton(/^Delete/);
+  await app.tapDialogButton('Delete run');
+  await app.tapDialogButton('Delete');
 
   await expect(app.getText('1 run imported')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { appendFileSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { appendFile, open } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
@@ -33,7 +33,7 @@ const diskTemporaryFiles: TemporaryFiles = {
       get sizeBytes() {
         return statSync(path).size;
       },
-      append: (chunk) => Promise.resolve(appendFileSync(path, chunk)),
+      append: (chunk) => appendFile(path, chunk),
       deleteCopy: () => rmSync(directory, { recursive: true }),
     };
   },

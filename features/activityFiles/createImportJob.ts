@@ -17,6 +17,15 @@ export function createImportJob(
   let progress = createProgress(files.length);
   let isStopRequested = false;
 
+  async function runStep(): Promise<ImportProgress> {
+    const next = await steps.next();
+    if (next.done) {
+      return { ...progress, state: 'finished' };
+    }
+    const isStopped = isStopRequested && next.value.fraction < 1;
+    return { ...addStep(progress, next.value), state: isStopped ? 'stopped' : 'importing' };
+  }
+
   return {
     /** Runs until the end or until `stop`, and returns the progress at that point. */
     async run(): Promise<ImportProgress> {
@@ -25,13 +34,9 @@ export function createImportJob(
       onProgress(progress);
       let reportedAt = performance.now();
       while (progress.state === 'importing') {
-        const { done, value: step } = await steps.next();
-        const isNewFile = !done && step.fileName !== progress.fileName;
-        progress = done ? { ...progress, state: 'finished' } : addStep(progress, step);
-        if (isStopRequested && !done && step.fraction < 1) {
-          progress = { ...progress, state: 'stopped' };
-        }
-        if (isNewFile || performance.now() - reportedAt >= REPORT_INTERVAL_MS) {
+        const previousFileName = progress.fileName;
+        progress = await runStep();
+        if (progress.fileName !== previousFileName || performance.now() - reportedAt >= REPORT_INTERVAL_MS) {
           reportedAt = performance.now();
           onProgress(progress);
         }

@@ -47,8 +47,16 @@ function isListed(result: ImportResult): result is ListedResult {
   return result.status in STATUS_LABELS;
 }
 
+/** A second file of a run that this import has already listed would show that run twice. */
+function hideRepeatedRun(result: ListedResult, { results }: ImportProgress): ListedResult {
+  const isRepeated =
+    result.status === 'updated' &&
+    results.some((other) => other.status !== 'skipped' && 'run' in other && other.run.id === result.run.id);
+  return isRepeated ? { ...result, status: 'skipped' } : result;
+}
+
 export function addStep(progress: ImportProgress, { results, ...step }: FileStep): ImportProgress {
-  const listedResults = results.filter(isListed);
+  const listedResults = results.filter(isListed).map((result) => hideRepeatedRun(result, progress));
   return {
     ...progress,
     ...step,

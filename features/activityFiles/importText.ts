@@ -62,7 +62,7 @@ export function describeImport(
 export function describeLeftOut(progress: ImportProgress, formatter: Formatter): string | null {
   const { otherSportCount, otherFileCount } = progress;
   const parts = [
-    otherSportCount > 0 && `${formatter.formatCount(otherSportCount, 'workout')} in other sports`,
+    otherSportCount > 0 && `${formatter.formatCount(otherSportCount, 'workout')} of another sport`,
     otherFileCount > 0 &&
       `${formatter.formatCount(otherFileCount, 'other file')}, such as photos and health data`,
   ].filter(Boolean);

@@ -31,7 +31,7 @@ const SOURCES: { title: string; explanation: string; icon: IconName; color: stri
   },
   {
     title: 'Any other app',
-    explanation: 'Export a run as FIT, TCX or GPX, and open the file with Daystride.',
+    explanation: 'Export a run and open it with Daystride.',
     icon: 'share',
     color: PALETTE.slate.light,
   },
@@ -43,7 +43,7 @@ export function ImportGuide() {
       <EmptyState
         icon="download"
         title="Bring your runs with you"
-        message="Choose your whole archive as a ZIP, or any GPX, TCX or FIT files. Nothing is added twice."
+        message="Choose your whole archive as a ZIP, or any GPX, TCX or FIT files."
       />
       <View style={styles.section}>
         <SectionHeader title="Where to find your files" />

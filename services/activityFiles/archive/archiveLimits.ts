@@ -30,19 +30,21 @@ export function createArchiveLimits(sizeBytes: number) {
     }
   }
 
+  /** Counts the content of a gzip member, whose size the archive does not state. */
+  async function* countChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+    for await (const chunk of chunks) {
+      addExpandedBytes(chunk.length);
+      yield chunk;
+    }
+  }
+
   return {
     addExpandedBytes,
+    countChunks,
     addMembers(memberCount: number): void {
       remainingMemberCount -= memberCount;
       if (remainingMemberCount < 0) {
         throw new ImportError('tooManyMembers');
-      }
-    },
-    /** Counts the content of a gzip member, whose size the archive does not state. */
-    async *countChunks(this: void, chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-      for await (const chunk of chunks) {
-        addExpandedBytes(chunk.length);
-        yield chunk;
       }
     },
   };
