@@ -2,17 +2,26 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { measureBlocking } from '@/dev/bench/timing';
+import { measureBlocking, type OffThreadRunner } from '@/dev/bench/timing';
 import { createLargeStravaArchive } from '@/dev/samples/largeArchive';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { importFiles } from '@/services/activityFiles/importFiles';
 import type { ImportResult } from '@/services/activityFiles/importResult';
+import type { SqlExecutor } from '@/shared/types/sqlConnection';
 
 import { openDiskFile } from './diskFiles';
 import { runCommand } from './runCommand';
 
 const DEFAULT_RUN_COUNTS = [300, 1500];
 const BYTES_PER_MB = 1e6;
+
+/** sql.js runs a statement on the calling thread, and expo-sqlite on its own. */
+function moveStatementsOffThread(connection: SqlExecutor, runOffThread: OffThreadRunner) {
+  const original = { ...connection };
+  connection.execAsync = (sql) => runOffThread(() => original.execAsync(sql));
+  connection.runAsync = (sql, params) => runOffThread(() => original.runAsync(sql, params));
+  connection.getAllAsync = (sql, params) => runOffThread(() => original.getAllAsync(sql, params));
+}
 
 async function measureImport(path: string) {
   const services = await createTestServices();
@@ -22,7 +31,8 @@ async function measureImport(path: string) {
   globalThis.gc?.();
   const initialBytes = process.memoryUsage().heapUsed;
   let peakBytes = initialBytes;
-  const { totalMs, longestBlockMs } = await measureBlocking(async () => {
+  const { totalMs, longestBlockMs } = await measureBlocking(async (runOffThread) => {
+    moveStatementsOffThread(services.adapters.connection, runOffThread);
     for await (const step of importFiles(services, [file])) {
       results.push(...step.results);
       peakBytes = Math.max(peakBytes, process.memoryUsage().heapUsed);

@@ -2,6 +2,7 @@ import { createSampleTrack } from '@/dev/samples/sampleTrack';
 import type { TestServices } from '@/dev/testing/createTestServices';
 import { insertCompletedRun, type CompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { loadRunTrack } from '@/repositories/runs/runRows';
+import { loadRunsById } from '@/repositories/runs/runsById';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { shareRunGpx } from '@/services/activityFiles/shareRunGpx';
 import type { RunSource } from '@/shared/domain/runs/run';
@@ -11,6 +12,7 @@ import { MARATHON, MARATHON_BUDGET_MS, RUN_SIZES, type RunSize } from './runSize
 
 /** A point each second, before any generated run. */
 const SAMPLE = { startedAt: Date.UTC(2001, 0, 1), intervalSeconds: 1 };
+const RESULT_COUNT = 100;
 
 /** Returns the sample run, after deleting the copy that an earlier measurement stored. */
 async function prepareSampleRun(
@@ -75,9 +77,27 @@ function defineShareOperation(size: RunSize): Operation {
   };
 }
 
-export const ACTIVITY_FILE_OPERATIONS: Operation[] = RUN_SIZES.flatMap((size) => [
+/** Reloads the rows of an import's results. */
+const LOAD_RESULTS_OPERATION: Operation = {
+  name: 'loadRunsById',
+  kind: 'read',
+  async prepare(services) {
+    const rows = await services.database.read((reader) =>
+      reader.getAll<{ id: string }>('SELECT id FROM Run ORDER BY key LIMIT ?', [RESULT_COUNT]),
+    );
+    const runIds = rows.map(({ id }) => id);
+    return () => loadRunsById(services, runIds);
+  },
+};
+
+const RUN_SIZE_OPERATIONS = RUN_SIZES.flatMap((size) => [
   defineStoreOperation('storeImportedRun', 'file', size),
   defineStoreOperation('storeWatchRun', 'watch', size),
   defineLoadTrackOperation(size),
   defineShareOperation(size),
 ]);
+
+export const ACTIVITY_FILE_OPERATIONS: Operation[] = [
+  ...RUN_SIZE_OPERATIONS,
+  LOAD_RESULTS_OPERATION,
+];

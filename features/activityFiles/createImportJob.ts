@@ -36,7 +36,10 @@ export function createImportJob(
       while (progress.state === 'importing') {
         const previousFileName = progress.fileName;
         progress = await runStep();
-        if (progress.fileName !== previousFileName || performance.now() - reportedAt >= REPORT_INTERVAL_MS) {
+        if (
+          progress.fileName !== previousFileName ||
+          performance.now() - reportedAt >= REPORT_INTERVAL_MS
+        ) {
           reportedAt = performance.now();
           onProgress(progress);
         }

@@ -51,7 +51,9 @@ function isListed(result: ImportResult): result is ListedResult {
 function hideRepeatedRun(result: ListedResult, { results }: ImportProgress): ListedResult {
   const isRepeated =
     result.status === 'updated' &&
-    results.some((other) => other.status !== 'skipped' && 'run' in other && other.run.id === result.run.id);
+    results.some(
+      (other) => other.status !== 'skipped' && 'run' in other && other.run.id === result.run.id,
+    );
   return isRepeated ? { ...result, status: 'skipped' } : result;
 }
 
