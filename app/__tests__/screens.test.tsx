@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { loadDemoData } from '@/dev/demo/loadDemoData';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { addSampleRacePlan, createSamplePlanRequest } from '@/dev/testing/racePlanRecords';
 import { runNorth } from '@/dev/testing/recorderDriver';
 import { startMeditationTimer } from '@/repositories/meditation/timer';
 import { showToast } from '@/shared/components/overlays/toastStore';
@@ -81,6 +82,12 @@ const ROUTE_CASES = {
   RunTrim: { prepare: selectRunParams, text: /^5\.21/ },
   ShareComposer: { prepare: selectRunParams, text: /^5\.21/ },
   TreadmillRunEditor: { text: 'Distance (km)' },
+  RacePlan: { prepare: addSampleRacePlan, text: 'Week 1 of 4' },
+  RacePlanEditor: { prepare: () => ({}), text: 'Running days' },
+  RacePlanPreview: {
+    prepare: async (services) => ({ request: await createSamplePlanRequest(services) }),
+    text: '12 weeks',
+  },
   RunImport: { text: 'Choose files' },
   ExerciseEntryEditor: {
     prepare: async (services) => ({
