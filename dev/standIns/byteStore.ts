@@ -45,6 +45,8 @@ export function createBrowserByteStore(cacheName: string): ByteStore {
     },
     writeBytes: async (name, bytes) =>
       (await openCache()).put(`/${name}`, new Response(new Blob([bytes as BlobPart]))),
-    deleteFile: async (name) => void (await (await openCache()).delete(`/${name}`)),
+    async deleteFile(name) {
+      await (await openCache()).delete(`/${name}`);
+    },
   };
 }

@@ -109,7 +109,7 @@ export function createBrowserStorage(databaseName: string): StorageAdapters {
     backupDirectory,
     backupStateStorage: {
       readText: () => Promise.resolve(localStorage.getItem(STATE_KEY)),
-      writeText: (text) => Promise.resolve(localStorage.setItem(STATE_KEY, text)),
+      writeText: (text) => Promise.resolve().then(() => localStorage.setItem(STATE_KEY, text)),
     },
   };
 }

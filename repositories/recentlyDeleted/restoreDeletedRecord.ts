@@ -7,7 +7,7 @@ import { UserError } from '@/shared/utils/errors';
 import {
   ENTITIES,
   type EntityName,
-  type RecordBatch,
+ 
   type RowEntityName,
 } from '../backup/entities';
 import type { RowEntity } from '../backup/entity';
@@ -74,7 +74,7 @@ async function insertRecords(restoration: Restoration, entityName: EntityName, r
       }
     }
   }
-  await insertBatch(transaction, { entityName, records } as RecordBatch, getRunKey);
+  await insertBatch(transaction, { entityName, records }, getRunKey);
 }
 
 async function insertChildren(restoration: Restoration, parentName: EntityName): Promise<void> {
