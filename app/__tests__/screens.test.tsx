@@ -124,9 +124,11 @@ const ROUTE_CASES = {
     value: 'Books to find',
   },
   Settings: { text: 'Kilometres' },
+  Backups: { text: 'Keep your data safe' },
   Export: { text: 'Everything in one file' },
   Restore: { text: 'Bring your data back' },
   Erase: { text: 'Erase everything?' },
+  RecentlyDeleted: { text: /stay here for 30 days/ },
 };
 
 prepareAppRendering();

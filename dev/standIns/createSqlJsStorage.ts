@@ -20,7 +20,8 @@ function createEngine(liveConnection: SqlJsConnection): SqliteEngine {
     },
     vacuumLiveDatabase: () => liveConnection.vacuumToBytes(),
     readLiveBytes: () => Promise.resolve(liveConnection.exportBytes()),
-    writeLiveBytes: (fileBytes) => Promise.resolve().then(() => liveConnection.importBytes(fileBytes)),
+    writeLiveBytes: (fileBytes) =>
+      Promise.resolve().then(() => liveConnection.importBytes(fileBytes)),
     computeDigest: (bytes) => Promise.resolve(createHash('sha256').update(bytes).digest('hex')),
   };
 }

@@ -4,12 +4,7 @@ import type { DeletedRecord } from '@/shared/domain/recentlyDeleted/deletedRecor
 import type { SqlValue } from '@/shared/types/sqlConnection';
 import { UserError } from '@/shared/utils/errors';
 
-import {
-  ENTITIES,
-  type EntityName,
- 
-  type RowEntityName,
-} from '../backup/entities';
+import { ENTITIES, type EntityName, type RowEntityName } from '../backup/entities';
 import type { RowEntity } from '../backup/entity';
 import { insertBatch } from '../backup/insertBatch';
 import type { Reader, RepositoryContext, Transaction } from '../database';
