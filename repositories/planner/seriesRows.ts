@@ -9,7 +9,7 @@ import type { Reader, RepositoryContext, Transaction } from '../database';
 import { insertRecord, selectRecords, updateRecords } from '../records';
 import { toRepeat, toRepeatFields, toTemplate, toTemplateRecord } from './columns';
 import { clampToHorizon, createOccurrences } from './occurrences';
-import { SERIES_TABLE, TASK_TABLE } from './tables';
+import { SERIES_TABLE, TASK_TABLE, TEMPLATE_FIELDS } from './tables';
 import { recordMoves } from './taskMoves';
 
 // Converts between a Series and its RepeatSeries and Task rows.
@@ -106,6 +106,28 @@ async function saveVersions(transaction: Transaction, series: Series, generateId
   return versionIds;
 }
 
+/** Uses one statement, since compiling one for each of up to 60 rows would take most of the write. */
+async function updateOccurrences(
+  transaction: Transaction,
+  occurrences: Occurrence[],
+  versionIds: string[],
+) {
+  const rows = occurrences.map(({ id, versionIndex, occurrenceDate, dueDate, template }) => {
+    const link =
+      versionIndex === null
+        ? { seriesId: null, occurrenceDate: null }
+        : { seriesId: versionIds[versionIndex], occurrenceDate };
+    return TASK_TABLE.toColumns({ id, ...link, dueDate, ...toTemplateRecord(template) });
+  });
+  const assignments = ['seriesId', 'occurrenceDate', 'dueDate', ...TEMPLATE_FIELDS].map(
+    (column) => `${column} = value ->> '${column}'`,
+  );
+  await transaction.run(
+    `UPDATE Task SET ${assignments.join()} FROM json_each(?) WHERE Task.id = value ->> 'id'`,
+    [JSON.stringify(rows)],
+  );
+}
+
 /** Replaces `stored`, which this transaction read, by `edited`. */
 export async function saveSeries(
   { clock, generateId }: RepositoryContext,
@@ -123,14 +145,7 @@ export async function saveSeries(
   const storedById = new Map(stored.occurrences.map((occurrence) => [occurrence.id, occurrence]));
   const changed = edited.occurrences.filter((row) => !isDeepEqual(row, storedById.get(row.id)));
   await recordMoves(transaction, changed, today);
-  for (const { id, versionIndex, occurrenceDate, dueDate, template } of changed) {
-    const link =
-      versionIndex === null
-        ? { seriesId: null, occurrenceDate: null }
-        : { seriesId: versionIds[versionIndex], occurrenceDate };
-    const changes = { ...link, dueDate, ...toTemplateRecord(template) };
-    await updateRecords(transaction, TASK_TABLE, changes, 'id = ?', [id]);
-  }
+  await updateOccurrences(transaction, changed, versionIds);
 
   // A reader takes each date after generatedUntil to be free, so no stored row may lie beyond it.
   const lastDate = edited.occurrences.map((row) => row.occurrenceDate).reduce(getLaterDate, today);

@@ -225,6 +225,15 @@ describe('a changed field', () => {
     });
   });
 
+  it('reaches a stored occurrence when it is nested, such as a checklist', async () => {
+    await loadTask(services, TOMORROW);
+    const checklist = [{ id: services.generateId(), text: 'The "big" mat' }];
+
+    await editAllFuture(services, TODAY, { checklist });
+
+    expect((await loadTemplate(TOMORROW)).checklist).toEqual(checklist);
+  });
+
   it('does not spread a one-off title', async () => {
     await editThisOne(services, TODAY, { title: 'Yoga' });
 
