@@ -31,6 +31,8 @@ export const IMPORT_ERROR_MESSAGES = {
     'This list isn’t saved as UTF-8, so names and manual runs are missing. Use the archive as Strava sent it.',
   csvLayout:
     'This list’s columns aren’t as Strava writes them, so names and manual runs are missing. Use the archive as Strava sent it.',
+  csvType:
+    'Daystride can’t tell whether that is a run. If it is, export again with Strava set to English.',
   csvValue: 'Use the archive as Strava sent it: a spreadsheet can change dates and numbers.',
 };
 

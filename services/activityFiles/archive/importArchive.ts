@@ -52,7 +52,7 @@ function importRow(
   row: StravaRow,
 ): ImportResult[] | Promise<ImportResult[]> {
   const fileName = row.name || 'activities.csv';
-  return row.sport === null || isOtherSport(row.sport)
+  return isOtherSport(row.sport)
     ? [{ fileName, status: 'otherSport' }]
     : session.importActivities(fileName, () => [createStravaActivity(row)]);
 }

@@ -27,7 +27,7 @@ const USED_COLUMN_COUNT = USUAL_FILE_COLUMN + TOTAL_COLUMN_OFFSETS.heartRate + 1
 
 const FILE_NAME = /^activities\/[^/\s]+$/;
 /** A spreadsheet may write an id as 1,21E+10. */
-const ACTIVITY_ID = /^\d[\d.,]*(E\+\d+)?$/i;
+const ACTIVITY_ID = /^\d[\d\s.,]*(E\+\d+)?$/i;
 /** Without a JIT, this much takes about a frame. */
 const CSV_CHUNK_LENGTH = 32 * 1024;
 
@@ -80,10 +80,11 @@ function findStravaSport(type: string): Sport | null {
 
 /** Reads the `activities.csv` of a Strava export. */
 export async function readStravaList(bytes: Uint8Array): Promise<StravaRow[]> {
-  const allRows = await parseCsv(decodeText(bytes));
+  // The parser expects one kind of line end, and an edited file can have several.
+  const allRows = await parseCsv(decodeText(bytes).replace(/\r\n?/g, '\n'));
   const rows = allRows.filter((row) => ACTIVITY_ID.test(row[COLUMNS.id] ?? ''));
   const fileColumn = findFileColumn(rows);
-  const hasDates = rows.every((row) => /\d:\d\d|\d{4}/.test(row[COLUMNS.date] ?? ''));
+  const hasDates = rows.some((row) => /\d:\d\d|\d{4}/.test(row[COLUMNS.date] ?? ''));
   if (allRows.length > 1 && (fileColumn <= COLUMNS.distance || !hasDates)) {
     throw new ImportError('csvLayout');
   }
@@ -142,7 +143,14 @@ export function applyStravaRow(activity: Activity, row: StravaRow): Activity {
 /** Returns the activity of a row that has no file. */
 export function createStravaActivity(row: StravaRow): Activity {
   const activity = applyStravaRow(createActivity(), row);
+  if (activity.totals.distanceMeters === null) {
+    activity.totals = readEarlyTotals(row);
+  }
+  if (row.sport === null) {
+    throw activity.totals.distanceMeters === null
+      ? new ImportError('unknownSport')
+      : new ImportError('csvType', { detail: `Its type is “${row.fields[COLUMNS.type]}”.` });
+  }
   addRecord(activity, createTrackRecord(parseStravaDate(row.fields[COLUMNS.date] ?? '')));
-  const hasTotals = activity.totals.distanceMeters !== null;
-  return hasTotals ? activity : { ...activity, totals: readEarlyTotals(row) };
+  return activity;
 }

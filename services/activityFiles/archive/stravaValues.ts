@@ -31,7 +31,7 @@ export function parseStravaNumber(text = ''): number {
   if (text === '') {
     return NaN;
   }
-  const value = Number(text.replace(',', '.'));
+  const value = Number(text.replace(/\s/g, '').replace(',', '.'));
   if (Number.isNaN(value)) {
     throw new ImportError('csvValue', { detail: `The number “${text}” can’t be read.` });
   }

@@ -80,6 +80,7 @@ describe('Strava', () => {
         ';',
       ),
     ],
+    ['mixed line ends', formatCsv(ROWS.slice(0, 2), ',', '\r\n') + formatCsv(ROWS.slice(2))],
     ['the layout of 2021', formatCsv(ROWS.map((row) => row.toSpliced(10, 2)))],
   ])('imports names, types and totals from a list in %s', async (_, csv) => {
     expect(await importRuns(createStravaArchive(csv))).toMatchObject(RUNS);
@@ -129,6 +130,7 @@ describe('Strava', () => {
       formatCsv(ROWS).replaceAll('1200.0', '12000'),
       /lost their decimal points/,
     ],
+    ['a manual run of an unknown type', formatCsv(ROWS).replace('treadmill,Run', 'treadmill,Бег'), /“Бег”/],
     ['another encoding', Buffer.from(formatCsv(ROWS), 'latin1'), /UTF-8/],
     ['other columns', formatCsv(ROWS.map((row) => row.toReversed())), /columns/],
   ])('names the cause for %s', async (_, csv, expectedReason) => {
