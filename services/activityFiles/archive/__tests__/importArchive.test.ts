@@ -130,7 +130,11 @@ describe('Strava', () => {
       formatCsv(ROWS).replaceAll('1200.0', '12000'),
       /lost their decimal points/,
     ],
-    ['a manual run of an unknown type', formatCsv(ROWS).replace('treadmill,Run', 'treadmill,Бег'), /“Бег”/],
+    [
+      'a manual run of an unknown type',
+      formatCsv(ROWS).replace('treadmill,Run', 'treadmill,Бег'),
+      /“Бег”/,
+    ],
     ['another encoding', Buffer.from(formatCsv(ROWS), 'latin1'), /UTF-8/],
     ['other columns', formatCsv(ROWS.map((row) => row.toReversed())), /columns/],
   ])('names the cause for %s', async (_, csv, expectedReason) => {
