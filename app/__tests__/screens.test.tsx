@@ -15,6 +15,7 @@ import { SCREENS } from '../screens';
 import { prepareAppRendering } from './prepareAppRendering';
 
 const TIME = '2027-01-21T09:00:00Z';
+const WEEK_AHEAD = { startDate: '2027-01-25', endDate: '2027-01-31' };
 
 async function selectId({ database }, source) {
   const row = await database.read((reader) => reader.getFirst(`SELECT id FROM ${source}`));
@@ -110,6 +111,9 @@ const ROUTE_CASES = {
   },
   Meditation: { prepare: startTimer, text: 'Slow is smooth, smooth is fast.' },
   MeditationTimerEditor: { prepare: startTimer, text: 'How long did you meditate?' },
+  Exercise: { prepare: () => ({ name: 'Squat' }), text: /×/ },
+  UnfinishedTasks: { prepare: () => ({ weekAhead: WEEK_AHEAD }), text: 'Book dentist' },
+  WeekAhead: { prepare: () => ({ weekAhead: WEEK_AHEAD }), text: /Nothing planned yet|Someday/ },
   ReminderSettings: { text: 'Morning summary' },
   MantraEditor: { value: 'Slow is smooth, smooth is fast.' },
   MissionEditor: { value: /^Do careful work/ },
