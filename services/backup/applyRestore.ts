@@ -45,10 +45,12 @@ export function applyRestore(
     await restore.replaceData(options);
   }
 
-  return services.backups.runExclusively(async () => {
-    await services.database.read(assertNoActiveRun);
-    const needsRollback =
-      !isRollbackSkipped && (await loadHasRecords(services).catch(throwRollbackUnavailable));
-    await (needsRollback ? runWithRollbackSnapshot(services, replaceData) : replaceData());
-  });
+  return services.backups.runExclusively(() =>
+    services.recorder.replaceStoredData(async () => {
+      await services.database.read(assertNoActiveRun);
+      const needsRollback =
+        !isRollbackSkipped && (await loadHasRecords(services).catch(throwRollbackUnavailable));
+      await (needsRollback ? runWithRollbackSnapshot(services, replaceData) : replaceData());
+    }),
+  );
 }

@@ -39,8 +39,7 @@ async function deleteRemainingCopies(services: Services): Promise<void> {
 export function eraseAllData(services: Services): Promise<void> {
   return services.backups.runExclusively(async () => {
     await services.watchReceiver.waitUntilIdle();
-    await eraseRecords(services);
-    await services.recorder.abortRun();
+    await services.recorder.replaceStoredData(() => eraseRecords(services));
     await deleteRemainingCopies(services);
   });
 }

@@ -45,6 +45,11 @@ export interface Recorder {
   abortRun(): Promise<void>;
   /** Tries at once to commit what a storage failure left in memory. */
   retryStorage(): Promise<void>;
+  /**
+   * Runs `replace`, an erase or a restore, while no run can start or change. If it succeeds, the
+   * active run becomes the one that the new data holds, if any.
+   */
+  replaceStoredData(replace: () => Promise<void>): Promise<void>;
 }
 
 /**
@@ -195,6 +200,13 @@ export async function createRecorder(
     }
   }
 
+  async function replaceStoredData(replace: () => Promise<void>) {
+    await replace();
+    await closeSession();
+    // A rejection would tell the caller that nothing was replaced. The next launch tries again.
+    await recoverRun().catch(logError);
+  }
+
   await recoverRun();
   return {
     activeRun,
@@ -206,5 +218,6 @@ export async function createRecorder(
     endRun: () => enqueue(endRun),
     abortRun: () => enqueue(abortRun),
     retryStorage: () => enqueue(async () => session?.commitChanges()),
+    replaceStoredData: (replace) => enqueue(() => replaceStoredData(replace)),
   };
 }

@@ -112,6 +112,18 @@ describe('a picked snapshot', () => {
   });
 });
 
+it('restores the run that a snapshot caught in progress as interrupted', async () => {
+  const services = await createBackedUpServices();
+  await services.recorder.startRun({ mode: 'open' });
+  services.clock.advanceSeconds(60);
+  await services.backups.backUpNow();
+  await services.recorder.abortRun();
+
+  await restoreSource(services, (await listStoredSnapshots(services))[0]);
+
+  expect(services.recorder.activeRun.getState()).toMatchObject({ isInterrupted: true });
+});
+
 describe('the safety copy of a restore', () => {
   let services;
   let backup;
