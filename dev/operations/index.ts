@@ -1,5 +1,6 @@
 import { ACTIVITY_FILE_OPERATIONS } from './activityFiles';
 import { BACKUP_OPERATIONS } from './backup';
+import { CHECKLIST_OPERATIONS } from './checklists';
 import { DIRECTION_OPERATIONS } from './direction';
 import { MANTRA_OPERATIONS } from './mantra';
 import { MEDITATION_OPERATIONS } from './meditation';
@@ -31,6 +32,7 @@ export const OPERATIONS: Operation[] = [
   ...REVIEW_OPERATIONS,
   ...ACTIVITY_FILE_OPERATIONS,
   ...RUN_OPERATIONS,
+  ...CHECKLIST_OPERATIONS,
   ...SEARCH_OPERATIONS,
   ...STARTUP_OPERATIONS,
 ];
