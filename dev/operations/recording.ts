@@ -93,7 +93,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
       kind: 'read',
       async prepare(services) {
         await startRecording(services, durationSeconds, 1);
-        return () => createRecorder(services, services.adapters);
+        return () => createRecorder(services, services.adapters, () => []);
       },
     },
   ];

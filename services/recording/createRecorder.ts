@@ -59,7 +59,7 @@ export interface Recorder {
 export async function createRecorder(
   context: RepositoryContext,
   { location, cues }: Pick<Adapters, 'location' | 'cues'>,
-  takeLaunchFixes: () => LocationFix[] = () => [],
+  takeLaunchFixes: () => LocationFix[],
 ): Promise<Recorder> {
   const enqueue = createSerialQueue();
   const activeRun = createStore<ActiveRun | null>(() => null);
@@ -159,7 +159,7 @@ export async function createRecorder(
     const activeSession = requireSession('skipStep', 'recording', 'paused');
     const run = activeSession.getRun();
     if (run.goal.mode === 'workout' && !run.isGoalReached && run.stepIndex === stepIndex) {
-      await updateWithCues(activeSession, activeSession.skipStep);
+      await updateWithCues(activeSession, () => activeSession.skipStep());
     }
   }
 

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { createIntegerSchema } from '@/shared/domain/fieldSchemas';
 
-export const STEP_METERS_RANGE = { min: 50, max: 50_000 };
-export const STEP_SECONDS_RANGE = { min: 10, max: 7200 };
+const STEP_METERS_RANGE = { min: 50, max: 50_000 };
+const STEP_SECONDS_RANGE = { min: 10, max: 7200 };
 export const MAX_REPEAT_COUNT = 50;
 
 const stepLengthSchema = v.variant('kind', [
@@ -57,7 +57,7 @@ const PACE_FACTORS: Record<Workout['style'], Record<StepRole, number>> = {
 };
 
 /** The easy pace that estimates use when the runner's own is unknown. */
-export const DEFAULT_PACE_SECONDS_PER_KM = 360;
+const DEFAULT_PACE_SECONDS_PER_KM = 360;
 
 export function createIntervalWorkout(repeatCount: number, work: StepLength): Workout {
   return {

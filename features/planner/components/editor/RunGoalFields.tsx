@@ -83,7 +83,7 @@ export function RunGoalFields({ value, onChange, ...fieldProps }: RunGoalFieldsP
   const [drafts, setDrafts] = useState({
     target: OPEN_RUN,
     time: OPEN_RUN,
-    workout: { ...OPEN_RUN, workout: (runSetup ?? DEFAULT_RUN_SETUP).workout } as RunActivity,
+    workout: { ...OPEN_RUN, workout: (runSetup ?? DEFAULT_RUN_SETUP).workout },
   });
 
   function selectMode(nextMode: typeof mode) {
