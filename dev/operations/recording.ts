@@ -3,9 +3,8 @@ import type { TestServices } from '@/dev/testing/createTestServices';
 import { updateSettings } from '@/repositories/settings';
 import { createRecorder } from '@/services/recording/createRecorder';
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
-import { DEFAULT_RUN_SETUP } from '@/shared/domain/recording/runGoal';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 import { RUN_SIZES, type RunSize } from './runSizes';
 
 const PACE_SECONDS_PER_KM = 350;
@@ -13,6 +12,7 @@ const FIX_INTERVAL_SECONDS = 2;
 const SECONDS_PER_HOUR = 3600;
 const TYPICAL_RUN_SECONDS = 1800;
 const STOP_SECONDS = 25;
+const DEPARTURE_SECONDS = 10;
 
 /** Replaces any active run with one that has recorded for `durationSeconds`. */
 async function startRecording(
@@ -74,6 +74,7 @@ function defineSizedOperations({ nameSuffix, distanceMeters }: RunSize): Operati
     {
       name: `endRun${nameSuffix}`,
       kind: 'write',
+      ...(nameSuffix === 'Marathon' && RARE_WRITE),
       async prepare(services) {
         await startRecording(services, durationSeconds, 1);
         await services.recorder.pauseRun();
@@ -128,26 +129,19 @@ export const RECORDING_OPERATIONS: Operation[] = [
     },
   },
   {
-    name: 'skipStep',
-    kind: 'write',
-    async prepare(services) {
-      await services.recorder.abortRun();
-      await services.recorder.startRun({ mode: 'workout', workout: DEFAULT_RUN_SETUP.workout });
-      return rejectOnStorageFailure(services, () => services.recorder.skipStep(0));
-    },
-  },
-  {
-    name: 'autoPauseRun',
+    // The batch holds the stop and the departure, so it plays no cue.
+    name: 'autoPauseAndResumeRun',
     kind: 'write',
     async prepare(services) {
       await updateSettings(services, { autoPause: true });
       await startRecording(services, TYPICAL_RUN_SECONDS, 1);
       const lastPoint = getLastPoint(services);
-      const fixes = Array.from({ length: STOP_SECONDS }, (_, index) => ({
+      const fixes = Array.from({ length: STOP_SECONDS + DEPARTURE_SECONDS }, (_, index) => ({
         ...lastPoint,
+        ...getDestination(lastPoint, Math.max(0, index - STOP_SECONDS) * 3, 0),
         t: lastPoint.t + (index + 1) * MS_PER_SECOND,
       }));
-      services.clock.advanceSeconds(STOP_SECONDS);
+      services.clock.advanceSeconds(fixes.length);
       return rejectOnStorageFailure(services, () => services.recorder.recordFixes(fixes));
     },
   },
