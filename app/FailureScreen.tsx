@@ -22,8 +22,7 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
       <SafeAreaView style={styles.screen}>
         <ScrollView contentContainerStyle={styles.content}>
           <EmptyState
-            icon="alert-triangle"
-            timeOfDay="night"
+            motif="error"
             title={title}
             message={message}
             action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}

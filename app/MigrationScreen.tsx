@@ -14,7 +14,7 @@ export function MigrationScreen({ fraction }: { fraction: number }) {
     <ThemedRoot appearance="system">
       <View style={styles.screen}>
         <EmptyState
-          icon="refresh-cw"
+          motif="backup"
           title={TITLE}
           message="This happens once after an update, and keeps everything as it was."
         />

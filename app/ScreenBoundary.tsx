@@ -17,8 +17,7 @@ function FailureContent({ onRetry }: { onRetry: () => void }) {
   return (
     <ScrollContent style={styles.content}>
       <EmptyState
-        icon="alert-triangle"
-        timeOfDay="night"
+        motif="error"
         title="This screen didn’t open"
         message="Everything you saved is still on this phone."
         action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}

@@ -37,8 +37,7 @@ interface QueryFallbackProps {
 export function QueryFallback({ query }: QueryFallbackProps) {
   return query.hasError ? (
     <EmptyState
-      icon="alert-triangle"
-      timeOfDay="night"
+      motif="error"
       title="This didn’t load"
       message="Your data is still on this phone."
       action={{ label: 'Try again', icon: 'refresh-cw', onPress: query.retry }}

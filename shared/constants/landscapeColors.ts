@@ -29,3 +29,31 @@ export const LANDSCAPE_COLORS: Record<ColorScheme, Record<TimeOfDay, LandscapeCo
     night: { ...DARK_GROUND, skyTop: '#13172B', skyBottom: '#3B3D61', sun: '#F4E4BF' },
   },
 };
+
+const OBJECT_COLORS = {
+  light: {
+    foliage: '#4F9479',
+    wood: '#7A5C44',
+    paper: '#FFFDF7',
+    sand: '#F6E3BC',
+    water: '#8FA5D6',
+    cloud: '#8797AB',
+  },
+  dark: {
+    foliage: '#3C7B66',
+    wood: '#9A7B5F',
+    paper: '#CFD6D4',
+    sand: '#7D7660',
+    water: '#1D2748',
+    cloud: '#8496AC',
+  },
+};
+
+/** The colours that the shapes of a motif refer to. */
+export function getMotifColors(scheme: ColorScheme, timeOfDay: TimeOfDay) {
+  const { hills, ...colors } = LANDSCAPE_COLORS[scheme][timeOfDay];
+  const [farHill, middleHill, nearHill] = hills;
+  return { ...colors, ...OBJECT_COLORS[scheme], farHill, middleHill, nearHill };
+}
+
+export type MotifColor = keyof ReturnType<typeof getMotifColors>;

@@ -41,7 +41,6 @@ export function ImportGuide() {
   return (
     <ScrollContent style={styles.content}>
       <EmptyState
-        icon="download"
         title="Bring your runs with you"
         message="Choose your whole archive as a ZIP, or any GPX, TCX or FIT files."
       />

@@ -63,12 +63,7 @@ export function RestoreScreen({ navigation, route: { params: snapshot } }: Scree
     if (errorMessage !== null) {
       return (
         <View role="alert">
-          <EmptyState
-            icon="alert-triangle"
-            timeOfDay="night"
-            title="Nothing was changed"
-            message={errorMessage}
-          />
+          <EmptyState motif="error" title="Nothing was changed" message={errorMessage} />
         </View>
       );
     }
@@ -77,13 +72,13 @@ export function RestoreScreen({ navigation, route: { params: snapshot } }: Scree
     }
     return percent === null ? (
       <EmptyState
-        icon="download"
+        motif="backup"
         title="Bring your data back"
         message="Choose a backup or an export. You’ll see what’s in it before anything on this phone changes."
       />
     ) : (
       <EmptyState
-        icon="search"
+        motif="backup"
         title="Reading your backup"
         message="Every record is being checked. With years of runs this takes a while, so keep Daystride open."
       />

@@ -60,8 +60,7 @@ export function MantraSegment() {
     return (
       <ScrollContent style={styles.empty}>
         <EmptyState
-          icon="feather"
-          timeOfDay="evening"
+          motif="mantra"
           title="No mantra yet"
           message="Write a few words to come back to. Read them each day to build a streak."
           action={{

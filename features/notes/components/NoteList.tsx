@@ -41,8 +41,7 @@ function SearchResults({ query }: { query: string }) {
         terms.length > 0 ? (
           <View style={styles.noResults}>
             <EmptyState
-              icon="search"
-              timeOfDay="evening"
+              motif="search"
               title="No matching notes"
               message="Check the spelling, or try fewer words."
             />

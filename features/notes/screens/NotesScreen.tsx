@@ -39,8 +39,7 @@ export function NotesScreen() {
       {hasNotes.data === false && (
         <ScrollContent style={styles.empty}>
           <EmptyState
-            icon="edit-3"
-            timeOfDay="evening"
+            motif="notes"
             title="No notes yet"
             message="Catch an idea or look back on the day. Notes save as you type."
             action={{ label: 'Write a note', icon: 'plus', onPress: openNewNote }}

@@ -109,8 +109,7 @@ export function SeriesScreen({ navigation, route: { params } }: ScreenProps<'Ser
       {overview === null && (
         <ScrollContent style={styles.ended}>
           <EmptyState
-            icon="repeat"
-            timeOfDay="evening"
+            motif="planner"
             title="This task no longer repeats"
             message="The days you did it stay in History."
           />

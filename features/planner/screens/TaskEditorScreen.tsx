@@ -50,7 +50,11 @@ function StoredTaskEditor({ subjectKey }: { subjectKey: SubjectKey }) {
   return (
     <StackScreen title="Edit task" isModal>
       {subject === null ? (
-        <EmptyState title="This task is gone" message="It was deleted, or no longer repeats." />
+        <EmptyState
+          motif="error"
+          title="This task is gone"
+          message="It was deleted, or no longer repeats."
+        />
       ) : (
         <QueryFallback query={query} />
       )}

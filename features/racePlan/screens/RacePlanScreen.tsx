@@ -110,7 +110,7 @@ export function RacePlanScreen({ navigation }: ScreenProps<'RacePlan'>) {
       {overview === null && (
         <ScrollContent>
           <EmptyState
-            icon="flag"
+            motif="runs"
             title="Train for a race"
             message="Pick a distance and a date. Each run lands in your task list, ready to start."
             action={{

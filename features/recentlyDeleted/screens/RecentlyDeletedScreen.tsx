@@ -81,7 +81,7 @@ export function RecentlyDeletedScreen() {
       <StackScreen title={TITLE}>
         <ScrollContent style={styles.centered}>
           {records ? (
-            <EmptyState icon="rotate-ccw" title="Nothing here" message={EXPLANATION} />
+            <EmptyState motif="backup" title="Nothing here" message={EXPLANATION} />
           ) : (
             <QueryFallback query={query} />
           )}

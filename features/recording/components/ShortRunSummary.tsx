@@ -53,7 +53,7 @@ export function ShortRunSummary(props: ShortRunSummaryProps) {
       <ScrollContent style={styles.content}>
         <View>
           <EmptyState
-            timeOfDay="evening"
+            motif="runs"
             title={onTypeDistance ? 'No distance recorded' : 'Too short to save'}
             message={
               onTypeDistance

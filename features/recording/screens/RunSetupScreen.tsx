@@ -119,7 +119,11 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
         {access === 'whileInUse' && <BackgroundAccessBanner />}
         <View style={styles.goal}>
           {mode === 'open' && (
-            <EmptyState title="Just run" message="No target. Go as far as feels good today." />
+            <EmptyState
+              motif="runs"
+              title="Just run"
+              message="No target. Go as far as feels good today."
+            />
           )}
           {mode === 'target' && (
             <TargetPicker

@@ -44,8 +44,7 @@ export function DaySections({ day }: { day: DayRecords }) {
   if (focus === null && sections.every((items) => items.length === 0)) {
     return (
       <EmptyState
-        icon="calendar"
-        timeOfDay="day"
+        motif="planner"
         title={date < today ? 'Nothing recorded' : 'Nothing here yet'}
         message="This day’s focus, tasks, runs, training, calm and notes gather here."
         action={{

@@ -32,8 +32,7 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
         </View>
       ) : (
         <EmptyState
-          icon="calendar"
-          timeOfDay="evening"
+          motif="direction"
           title="A quiet week"
           message="Tasks you finish, runs, training, calm and mantra days gather here."
         />

@@ -32,8 +32,7 @@ export function UnfinishedTasksScreen({ route, navigation }: ScreenProps<'Unfini
       {!tasks && <QueryFallback query={query} />}
       {tasks?.length === 0 && (
         <EmptyState
-          icon="check"
-          timeOfDay="evening"
+          motif="direction"
           title="Nothing left over"
           message="The week ahead starts with a clear list."
         />

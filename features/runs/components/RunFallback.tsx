@@ -16,7 +16,7 @@ export function RunFallback({ title, isModal, query }: RunFallbackProps) {
     <StackScreen title={title} isModal={isModal}>
       <ScrollContent>
         {query.data === null ? (
-          <EmptyState icon="trash-2" title="This run is gone" message="It has been deleted." />
+          <EmptyState motif="error" title="This run is gone" message="It has been deleted." />
         ) : (
           <QueryFallback query={query} />
         )}

@@ -28,7 +28,7 @@ export function PersonalBestsScreen() {
         )) ?? <QueryFallback query={query} />}
         {query.data?.length === 0 && (
           <EmptyState
-            icon="award"
+            motif="runs"
             title={range ? 'No bests in this year' : 'No bests yet'}
             message="The fastest 1 km, 5 km, 10 km, half marathon and marathon within your recorded runs appear here."
           />

@@ -47,7 +47,7 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
     <View style={styles.empty}>
       <RacePlanCard />
       <EmptyState
-        icon="activity"
+        motif="runs"
         title={hasActiveRun ? 'Your first run is under way' : 'No runs yet. Start one.'}
         message="Your routes, splits and personal bests will gather here."
         action={startAction}

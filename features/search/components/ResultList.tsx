@@ -21,15 +21,13 @@ function NoResults({ hasTerms, scope }: { hasTerms: boolean; scope: SearchScope 
   const advice = scope === 'all' ? 'try fewer words' : 'search in All';
   return hasTerms ? (
     <EmptyState
-      icon="search"
-      timeOfDay="evening"
+      motif="search"
       title="Nothing found"
       message={`Check the spelling, or ${advice}.`}
     />
   ) : (
     <EmptyState
-      icon="search"
-      timeOfDay="day"
+      motif="search"
       title="Find anything"
       message="Tasks, focus lines, notes, runs, training and meditation, on one timeline."
     />

@@ -53,8 +53,7 @@ export function TrainingSegment() {
       <ScrollContent style={styles.empty}>
         <DraftBanners drafts={overview.drafts} />
         <EmptyState
-          icon="zap"
-          timeOfDay="day"
+          motif="training"
           title="No training yet"
           message="Log any exercise in your own categories, and watch the minutes add up."
           action={{

@@ -62,8 +62,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'ExerciseCategories
         {!categories && <QueryFallback query={query} />}
         {categories?.length === 0 && (
           <EmptyState
-            icon="tag"
-            timeOfDay="day"
+            motif="training"
             title="No categories yet"
             message="Name the kinds of exercise you do, such as Strength, Yoga or Swimming."
             action={{

@@ -55,8 +55,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
           ListHeaderComponent={latest && <BestSetCard latest={latest} />}
           ListEmptyComponent={
             <EmptyState
-              icon="trending-up"
-              timeOfDay="day"
+              motif="training"
               title="No sets left"
               message="Add this exercise to a training entry, and its sets gather here."
             />

@@ -21,7 +21,7 @@ export function RepeatingList({ onAddTask }: SegmentProps) {
       )}
       ItemSeparatorComponent={Divider}
       emptyState={{
-        icon: 'repeat',
+        motif: 'planner',
         title: 'Nothing repeats yet',
         message: 'Set a task to repeat, and it comes back on the days you choose.',
         action: { label: 'Add a repeating task', icon: 'plus', onPress: onAddTask },

@@ -15,8 +15,7 @@ export function SomedayList({ onAddTask }: SegmentProps) {
       renderItem={({ item }) => <PlanTaskRow task={item} />}
       ItemSeparatorComponent={Divider}
       emptyState={{
-        icon: 'cloud',
-        timeOfDay: 'evening',
+        motif: 'search',
         title: 'Room for someday',
         message: 'Keep what has no date yet here. It is never overdue.',
         action: { label: 'Add a task for someday', icon: 'plus', onPress: onAddTask },

@@ -76,7 +76,7 @@ export function UpcomingList({ onAddTask }: SegmentProps) {
       }
       ItemSeparatorComponent={Separator}
       emptyState={{
-        icon: 'calendar',
+        motif: 'planner',
         title: 'The days ahead are open',
         message: 'Tasks for later days gather here. Daily ones are under Repeating.',
         action: { label: 'Plan tomorrow', icon: 'plus', onPress: onAddTask },

@@ -28,7 +28,7 @@ export function EmptyDay({ date, isCompact }: EmptyDayProps) {
   const { height } = useWindowDimensions();
   const message = getMessage(countDaysBetween(today, date));
   return height >= MIN_ILLUSTRATED_HEIGHT && !isCompact ? (
-    <EmptyState title="A clear day" message={message} />
+    <EmptyState motif="planner" title="A clear day" message={message} />
   ) : (
     <View style={styles.message}>
       <Text color="textSecondary">{message}</Text>
