@@ -35,7 +35,7 @@ export interface CompletedRun extends RunTrack {
   distanceMeters?: number | null;
   elevationGainMeters?: number | null;
   averageHeartRateBpm?: number | null;
-  /** A run of a bulk import completes no task. */
+  /** A run of a bulk import completes and reopens no task. */
   isBulkImport?: boolean;
 }
 

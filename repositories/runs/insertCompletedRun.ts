@@ -1,4 +1,4 @@
-import type { RunListItem } from '@/shared/domain/runs/run';
+import type { RunListItem, RunRecording } from '@/shared/domain/runs/run';
 import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
 
@@ -10,7 +10,7 @@ import { storeRunAnalysis } from './finalizeRun';
 import { mergeImportedRun } from './mergeImportedRun';
 import { selectDuplicateRun, selectOverlappingRun } from './runOverlaps';
 import { storeRecording } from './runRecording';
-import { selectExistingRun, selectRun } from './runRows';
+import { selectExistingRun, selectRun, type StoredRun } from './runRows';
 import { DELETED_RUN_TABLE } from './tables';
 
 export type { CompletedRun };
@@ -23,7 +23,7 @@ export type InsertRunResult =
       overlappingRun: RunListItem | null;
     }
   /** The app already has the run. It is `updated` if the input added to it. */
-  | { status: 'updated' | 'duplicate'; run: RunListItem }
+  | { status: 'updated' | 'duplicate'; run: RunListItem; linkedTask: LinkedTask | null }
   | { status: 'deleted' | 'tooShort' };
 
 async function insertRunRow(
@@ -42,6 +42,27 @@ async function insertRunRow(
   return lastInsertRowId;
 }
 
+async function mergeIntoDuplicate(
+  context: RepositoryContext,
+  transaction: Transaction,
+  duplicate: StoredRun,
+  input: CompletedRun,
+  recording: RunRecording,
+): Promise<InsertRunResult> {
+  let status: 'updated' | 'duplicate' = 'duplicate';
+  async function mergeRun() {
+    status = await mergeImportedRun(transaction, duplicate, input, recording);
+  }
+  let linkedTask: LinkedTask | null = null;
+  if (input.isBulkImport) {
+    await mergeRun();
+  } else {
+    const key = { kind: 'run', id: duplicate.id } as const;
+    linkedTask = await editLinkedRecord(context, transaction, key, mergeRun);
+  }
+  return { status, linkedTask, run: await selectExistingRun(transaction, duplicate.id) };
+}
+
 /**
  * Analyses and saves a run that was not recorded by this phone's recorder. A watch run below the
  * saveable limits is stored as finished, so that the user decides; any other is rejected. A file
@@ -58,7 +79,7 @@ export function insertCompletedRun(
     }
     const storedRun = await selectRun(transaction, runId);
     if (storedRun) {
-      return { status: 'duplicate', run: storedRun };
+      return { status: 'duplicate', run: storedRun, linkedTask: null };
     }
     const recording = toRecording(input);
     const timeline = createRunTimeline(recording);
@@ -68,11 +89,7 @@ export function insertCompletedRun(
     }
     const duplicate = input.source === 'file' && (await selectDuplicateRun(transaction, input));
     if (duplicate) {
-      let status: 'updated' | 'duplicate' = 'duplicate';
-      await editLinkedRecord(context, transaction, { kind: 'run', id: duplicate.id }, async () => {
-        status = await mergeImportedRun(transaction, duplicate, input, recording);
-      });
-      return { status, run: await selectExistingRun(transaction, duplicate.id) };
+      return mergeIntoDuplicate(context, transaction, duplicate, input, recording);
     }
 
     const key = await insertRunRow(transaction, runId, input, isSaveable ? 'saved' : 'finished');

@@ -46,7 +46,7 @@ export async function importActivity(
     case 'inserted':
       return { fileName, status: 'imported', run: result.run, linkedTask: result.linkedTask };
     case 'updated':
-      return { fileName, status: 'updated', run: result.run };
+      return { fileName, status: 'updated', run: result.run, linkedTask: result.linkedTask };
     case 'duplicate':
       return { fileName, status: 'skipped', run: result.run };
     default:

@@ -4,14 +4,15 @@ import { getUserMessage, logError } from '@/shared/utils/errors';
 
 import { IMPORT_ERROR_MESSAGES, ImportError, type ImportErrorCode } from './importError';
 
-export type ImportResult = { fileName: string } & (
-  | { status: 'imported'; run: RunListItem; linkedTask: LinkedTask | null }
-  /** The app already had `run`. If it is updated, the file added to it or changed its figures. */
-  | { status: 'updated' | 'skipped'; run: RunListItem }
-  | { status: 'rejected'; reason: string }
-  /** Only in an archive, where these are too many to be listed. */
-  | { status: 'otherSport' | 'otherFile' }
-);
+export type ImportResult = { fileName: string } &
+  /** The app already had an updated `run`, and the file added to it or changed its figures. */
+  (
+    | { status: 'imported' | 'updated'; run: RunListItem; linkedTask: LinkedTask | null }
+    | { status: 'skipped'; run: RunListItem }
+    | { status: 'rejected'; reason: string }
+    /** Only in an archive, where these are too many to be listed. */
+    | { status: 'otherSport' | 'otherFile' }
+  );
 
 /** An import can be stopped after any step. */
 export interface ImportStep {

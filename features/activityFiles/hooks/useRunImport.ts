@@ -35,13 +35,12 @@ export function useRunImport() {
 
   async function runJob(previousResultCount: number) {
     const results = (await job.current?.run())?.results.slice(previousResultCount) ?? [];
-    const importedResults = results.filter((result) => result.status === 'imported');
-    if (importedResults.length > 0) {
+    if (results.some(({ status }) => status === 'imported')) {
       haptics.playFeedback('success');
     }
     showLinkedTaskToast(
       services,
-      importedResults.map(({ linkedTask }) => linkedTask),
+      results.map((result) => ('linkedTask' in result ? result.linkedTask : null)),
     );
   }
 

@@ -1,10 +1,19 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { loadDayPlan } from '@/repositories/planner/plans';
+import { createTask } from '@/repositories/planner/tasks';
 
 import { insertCompletedRun } from '../insertCompletedRun';
 import { loadRunDetail } from '../runDetail';
 import { keepOverlappingRuns } from '../runOverlaps';
 import { trimRun } from '../runTrim';
-import { addSamples, addSavedRun, createRun, editRun, listRuns } from './runFixtures';
+import {
+  addSamples,
+  addSavedRun,
+  createRun,
+  editRun,
+  FIVE_KILOMETERS,
+  listRuns,
+} from './runFixtures';
 
 const WATCH_FILE = addSamples(
   createRun({ source: 'file', name: 'Tempo', distanceMeters: 5100 }),
@@ -44,6 +53,53 @@ describe('a file of a stored run', () => {
     expect(await insertCompletedRun(services, createRun({ source: 'file' }))).toMatchObject({
       status: 'duplicate',
       run: { distanceMeters: 5100, averageHeartRateBpm: 150 },
+    });
+  });
+
+  it.each([
+    ['end', '2027-01-11T07:00Z'],
+    ['start', '2027-01-11T07:02:30Z'],
+  ])('keeps the longer figures when its %s is cropped', async (_, start) => {
+    const services = await createTestServices();
+    await addSavedRun(services, { source: 'file' });
+    const croppedFile = createRun({
+      source: 'file',
+      start,
+      legs: [{ meters: 4500, seconds: 1350 }],
+    });
+
+    expect(await insertCompletedRun(services, croppedFile)).toMatchObject({
+      status: 'duplicate',
+      run: { movingSeconds: 1500 },
+    });
+  });
+
+  it('updates the figures when it lacks only a stop at the end', async () => {
+    const services = await createTestServices();
+    const legs = [...FIVE_KILOMETERS, { meters: 20, seconds: 200 }];
+    await addSavedRun(services, { source: 'file', legs });
+
+    expect((await insertCompletedRun(services, WATCH_FILE)).run.movingSeconds).toBe(1500);
+  });
+
+  describe('whose new distance reaches an open task', () => {
+    let services;
+
+    beforeEach(async () => {
+      services = await createTestServices();
+      await addSavedRun(services, { source: 'file' });
+      const activity = { kind: 'run', distanceMeters: 5100 };
+      await createTask(services, { title: 'Tempo', dueDate: '2027-01-11', activity });
+    });
+
+    it('completes the task', async () => {
+      expect((await insertCompletedRun(services, WATCH_FILE)).linkedTask.status).toBe('completed');
+    });
+
+    it('leaves the task open in a bulk import', async () => {
+      await insertCompletedRun(services, { ...WATCH_FILE, isBulkImport: true });
+
+      expect((await loadDayPlan(services, '2027-01-11')).tasks[0].isCompleted).toBe(false);
     });
   });
 

@@ -1,5 +1,8 @@
 import type { RunPoint, RunRecording, RunSample, RunSegment, RunSource } from './run';
+import { createRunTimeline } from './runTimeline';
 import { SAMPLE_FIELDS, type SampleField } from './series';
+import { sumMovingSeconds } from './timeline';
+import { getMovingSecondsAt, getTrimmedMeters } from './trim';
 
 interface Interval {
   startedAt: number;
@@ -7,6 +10,10 @@ interface Interval {
 }
 
 const MIN_DUPLICATE_FRACTION = 0.8;
+/** Two complete recordings of one run can differ by this much moving time at their ends. */
+const MAX_END_DIFFERENCE_SECONDS = 30;
+/** Below this speed, a stretch is the drift of standing still. */
+const MIN_MOVING_METERS_PER_SECOND = 1;
 
 /** Returns true if two activities share most of the duration of the longer one. */
 export function coversSameTime(first: Interval, second: Interval): boolean {
@@ -84,9 +91,24 @@ function fillRecording(primary: RunRecording, secondary: RunRecording): RunRecor
   };
 }
 
+/** Returns true if the runner was moving in `stored` before `imported` starts or after it ends. */
+function isCropped(imported: RunRecording, stored: RunRecording): boolean {
+  const startSeconds = getMovingSecondsAt(stored.segments, imported.segments[0]?.startedAt ?? 0);
+  const endSeconds = getMovingSecondsAt(stored.segments, imported.segments.at(-1)?.endedAt ?? 0);
+  const missingSeconds = sumMovingSeconds(stored.segments) - (endSeconds - startSeconds);
+  if (missingSeconds <= MAX_END_DIFFERENCE_SECONDS) {
+    return false;
+  }
+  const { samples } = createRunTimeline(stored);
+  const sharedMeters =
+    getTrimmedMeters(samples, endSeconds) - getTrimmedMeters(samples, startSeconds);
+  const missingMeters = (samples.at(-1)?.meters ?? 0) - sharedMeters;
+  return missingMeters >= MIN_MOVING_METERS_PER_SECOND * missingSeconds;
+}
+
 /**
  * Combines a stored run with a file of the same activity. The file's figures replace those of a
- * run that came from a file, unless only the stored ones are the device's own.
+ * run that came from a file, unless only the stored ones are the device's own or the file is cropped.
  */
 export function mergeRecordings(
   stored: RunRecording,
@@ -94,6 +116,8 @@ export function mergeRecordings(
   imported: RunRecording,
 ): RunRecording {
   const isReplaced =
-    storedSource === 'file' && (hasDeviceDistance(imported) || !hasDeviceDistance(stored));
+    storedSource === 'file' &&
+    (hasDeviceDistance(imported) || !hasDeviceDistance(stored)) &&
+    !isCropped(imported, stored);
   return isReplaced ? fillRecording(imported, stored) : fillRecording(stored, imported);
 }
