@@ -7,7 +7,7 @@ import type { Units } from '@/shared/domain/settings';
 
 const PRIORITY_COLORS = { high: 'danger', medium: 'warning', low: 'info' } as const;
 
-export type RowSummary = TaskSummary & Partial<Pick<TaskListItem, 'streakCount'>>;
+export type RowSummary = TaskSummary & Partial<Pick<TaskListItem, 'streakCount' | 'planName'>>;
 
 /** One fact below a row's title. */
 export interface RowDetail {
@@ -62,8 +62,10 @@ export function listRowDetails(
   units: Units,
   formatter: Formatter,
 ): RowDetail[] {
-  const { priority, hasNotes } = summary;
-  const activityText = describeActivity(summary, units, formatter);
+  const { priority, hasNotes, planName } = summary;
+  const activityText = [describeActivity(summary, units, formatter), planName]
+    .filter(Boolean)
+    .join(' · ');
   const details: (RowDetail | null)[] = [
     priority === 'none'
       ? null

@@ -2,9 +2,11 @@ import type { Reader } from '@/repositories/database';
 import { defineQuery } from '@/repositories/defineQuery';
 import { selectSeriesListItems } from '@/repositories/planner/seriesList';
 import { selectTaskListItems, TASK_ORDER } from '@/repositories/planner/taskListItems';
+import { IS_PLAN_RUN } from '@/repositories/racePlan/planTasks';
 import type { LifeAreaProgress, LifeAreaSeries } from '@/shared/domain/direction/lifeArea';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskListItem } from '@/shared/domain/planner/task';
+import { getToday } from '@/shared/domain/timeZone';
 import type { PageRequest } from '@/shared/types/page';
 
 import { loadRoadmap } from './roadmap';
@@ -20,6 +22,11 @@ export interface LifeAreaOverview {
 // In these statements ?1 is the id of the life area.
 const IS_IN_AREA = 'Task.lifeAreaId = ?1';
 const IS_SINGLE_TASK_IN_AREA = `${IS_IN_AREA} AND Task.seriesId IS NULL AND Task.deletedAt IS NULL`;
+
+/** Like a missed occurrence, a missed run of the race plan is only in History. */
+function createMissedRunCondition(todayParameter: string): string {
+  return `(Task.completedAt IS NULL AND ifnull(Task.dueDate < ${todayParameter}, FALSE) AND ${IS_PLAN_RUN})`;
+}
 
 /**
  * Summarizes the area's stored occurrences by series. Each is represented by its next open
@@ -73,8 +80,8 @@ export const loadLifeAreaOverview = defineQuery(
     return context.database.read(async (reader) => {
       const counts = await reader.getFirst<{ openCount: number; doneCount: number }>(
         `SELECT count(*) - count(completedAt) AS openCount, count(completedAt) AS doneCount
-       FROM Task WHERE ${IS_SINGLE_TASK_IN_AREA}`,
-        [lifeAreaId],
+       FROM Task WHERE ${IS_SINGLE_TASK_IN_AREA} AND NOT ${createMissedRunCondition('?2')}`,
+        [lifeAreaId, today],
       );
       return {
         area,
@@ -89,13 +96,19 @@ export const loadLifeAreaOverview = defineQuery(
 /** Matches the tasks that follow the task ?2 in a day's order. */
 const IS_AFTER_IN_DAY = `(${TASK_ORDER}) > (SELECT ${TASK_ORDER} FROM Task WHERE id = ?2)`;
 
-function selectDatedTasks(reader: Reader, lifeAreaId: string, page: PageRequest<TaskListItem>) {
+function selectDatedTasks(
+  reader: Reader,
+  lifeAreaId: string,
+  page: PageRequest<TaskListItem>,
+  today: LocalDate,
+) {
   return selectTaskListItems(
     reader,
     `WHERE ${IS_SINGLE_TASK_IN_AREA} AND Task.completedAt IS NULL
        AND Task.dueDate >= ?3 AND (Task.dueDate > ?3 OR ${IS_AFTER_IN_DAY})
+       AND NOT ${createMissedRunCondition('?5')}
      ORDER BY Task.dueDate, ${TASK_ORDER} LIMIT ?4`,
-    [lifeAreaId, page.after?.id ?? null, page.after?.dueDate ?? '', page.limit],
+    [lifeAreaId, page.after?.id ?? null, page.after?.dueDate ?? '', page.limit, today],
   );
 }
 
@@ -133,7 +146,7 @@ function getSection({ isCompleted, dueDate }: TaskListItem): (typeof SECTIONS)[n
 export const loadLifeAreaTasks = defineQuery(
   ['tasks', 'training'],
   (
-    { database },
+    { database, clock },
     { after, limit }: PageRequest<TaskListItem>,
     lifeAreaId: string,
   ): Promise<TaskListItem[]> =>
@@ -142,7 +155,7 @@ export const loadLifeAreaTasks = defineQuery(
       const tasks: TaskListItem[] = [];
       for (const [index, selectSection] of sections.entries()) {
         const page = { after: index === 0 ? after : null, limit: limit - tasks.length };
-        tasks.push(...(await selectSection(reader, lifeAreaId, page)));
+        tasks.push(...(await selectSection(reader, lifeAreaId, page, getToday(clock))));
       }
       return tasks;
     }),

@@ -3,6 +3,7 @@ import type { TaskListItem } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { Reader, RepositoryContext } from '../database';
+import { IS_PLAN_RUN } from '../racePlan/planTasks';
 import { selectTaskListItems, TASK_ORDER } from './taskListItems';
 import { appendTasks, SELECT_POSITIONS, type TaskPosition } from './taskMoves';
 
@@ -21,8 +22,7 @@ const EARLIER_CLAUSES = `
       SELECT rowid FROM Task INDEXED BY SingleTaskByCompletion
       WHERE seriesId IS NULL AND deletedAt IS NULL AND dueDate < ?1 AND completedAt IS NULL
         -- The race plan handles its own missed runs.
-        AND NOT EXISTS (
-          SELECT 1 FROM PlanRun JOIN RacePlan ON RacePlan.id = planId WHERE taskId = Task.id)
+        AND NOT ${IS_PLAN_RUN}
       ORDER BY dueDate DESC, ${TASK_ORDER} LIMIT +?2
     )
     UNION ALL

@@ -18,6 +18,7 @@ import {
 import { toInstant } from '@/shared/domain/timeZone';
 
 import type { Reader } from '../database';
+import { selectPlanMemberships } from '../racePlan/planTasks';
 import { IS_DAILY_RULE, toSchedule } from './columns';
 import { tryEnsureOccurrences } from './occurrences';
 import { selectCurrentVersions } from './seriesList';
@@ -50,12 +51,16 @@ async function selectStoredEntries(reader: Reader, today: LocalDate): Promise<Up
     [today],
   );
   const seriesIds = new Map(regularRows.map(({ id, originId }) => [id, originId]));
-  return tasks.map((task) => ({
-    kind: 'task',
-    task,
-    date: String(task.dueDate),
-    key: seriesIds.get(task.id) ?? task.id,
-  }));
+  const planMemberships = await selectPlanMemberships(reader, today);
+  return tasks.map((task) => {
+    const membership = planMemberships.get(task.id);
+    return {
+      kind: 'task',
+      task: membership ? { ...task, planName: membership.planName } : task,
+      date: String(task.dueDate),
+      key: seriesIds.get(task.id) ?? membership?.key ?? task.id,
+    };
+  });
 }
 
 /** Computes each series' first unstored occurrence in each of the next twelve months. */

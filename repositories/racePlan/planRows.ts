@@ -4,7 +4,7 @@ import type { DateRange } from '@/shared/domain/localDate';
 import { taskTemplateSchema, type TaskInput } from '@/shared/domain/planner/task';
 import type { DayDistance } from '@/shared/domain/racePlan/adaptation';
 import {
-  getRunTitle,
+  getPlanRunTitle,
   type PlanChoices,
   type PlanRun,
   type RacePlan,
@@ -25,7 +25,7 @@ export async function selectRacePlan(reader: Reader): Promise<RacePlan | null> {
 /** Returns the task that the plan writes for `run`. */
 export function toTaskInput(run: ScheduledRun, { race, lifeAreaId }: PlanChoices): TaskInput {
   return {
-    title: getRunTitle(run, race),
+    title: getPlanRunTitle(run, race),
     dueDate: run.date,
     lifeAreaId,
     activity: run.workout
@@ -44,7 +44,9 @@ function isTaskEdited(taskRow: Row, run: ScheduledRun, plan: RacePlan): boolean 
 /** Returns the plan's runs in the order of their planned dates. */
 export async function selectPlanRuns(reader: Reader, plan: RacePlan): Promise<PlanRun[]> {
   const rows = await reader.getAll<Row>(
-    `SELECT PlanRun.*, Task.* FROM PlanRun CROSS JOIN Task ON Task.id = taskId
+    `SELECT PlanRun.*, Task.*,
+       EXISTS (SELECT 1 FROM TaskLink WHERE taskId = Task.id AND isActive) AS isLinked
+     FROM PlanRun CROSS JOIN Task ON Task.id = taskId
      WHERE planId = ? AND deletedAt IS NULL ORDER BY date`,
     [plan.id],
   );
@@ -52,8 +54,10 @@ export async function selectPlanRuns(reader: Reader, plan: RacePlan): Promise<Pl
     const run = PLAN_RUN_TABLE.toRecord(row);
     return {
       ...run,
+      meters: (row.activityMeters as number | null) ?? run.meters,
       dueDate: row.dueDate as PlanRun['dueDate'],
       isCompleted: row.completedAt !== null,
+      isCheckedByHand: row.completedAt !== null && row.isLinked === 0,
       isEdited: isTaskEdited(row, run, plan),
     };
   });

@@ -1,6 +1,6 @@
 import { parseInput } from '@/shared/domain/fieldSchemas';
 import type { LocalDate } from '@/shared/domain/localDate';
-import { isAdjustable, omitConflicts } from '@/shared/domain/racePlan/adaptation';
+import { isAdjustable, toCurrentDates } from '@/shared/domain/racePlan/adaptation';
 import {
   planChoicesSchema,
   type PlanRun,
@@ -24,11 +24,16 @@ async function selectPlanChange(reader: Reader, request: PlanRequest, today: Loc
   const storedRuns = plan ? await selectPlanRuns(reader, plan) : [];
   const isReplaced = (run: PlanRun) => isAdjustable(run) && run.date >= today;
   const keptRuns = storedRuns.filter((run) => !isReplaced(run));
+  const isMissed = ({ isCompleted, dueDate }: PlanRun) =>
+    !isCompleted && dueDate !== null && dueDate < today;
   return {
-    planId: plan?.id,
+    plan,
     keptRuns,
     removedRuns: storedRuns.filter(isReplaced),
-    addedRuns: omitConflicts(scheduleRuns(request), keptRuns),
+    addedRuns: scheduleRuns(
+      request,
+      keptRuns.filter((run) => !isMissed(run)),
+    ),
   };
 }
 
@@ -46,7 +51,9 @@ export async function loadPlanPreview(
   const { keptRuns, addedRuns } = await database.read((reader) =>
     selectPlanChange(reader, request, getToday(clock)),
   );
-  return [...keptRuns, ...addedRuns].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  return [...toCurrentDates(keptRuns), ...addedRuns].sort(
+    (a, b) => Date.parse(a.date) - Date.parse(b.date),
+  );
 }
 
 /**
@@ -60,10 +67,18 @@ export function saveRacePlan(context: RepositoryContext, request: PlanRequest): 
       throw new UserError('A plan doesn’t fit before this race date. Choose another date.');
     }
     const change = await selectPlanChange(transaction, request, getToday(context.clock));
-    const planId = change.planId ?? context.generateId();
+    const planId = change.plan?.id ?? context.generateId();
     const { startDate, resumeDate } = request;
-    const plan = { id: planId, ...choices, startDate, resumeDate, reviewedDate: resumeDate };
-    await upsertRecord(transaction, RACE_PLAN_TABLE, plan);
+    // The stored distance stands for the weeks before `startDate` in every later rebuild.
+    const { startingMeters } = change.plan && resumeDate > startDate ? change.plan : choices;
+    await upsertRecord(transaction, RACE_PLAN_TABLE, {
+      ...choices,
+      id: planId,
+      startingMeters,
+      startDate,
+      resumeDate,
+      reviewedDate: resumeDate,
+    });
     await deleteTasks(transaction, change.removedRuns);
     for (const run of change.addedRuns) {
       const task = await insertTask(context, transaction, toTaskInput(run, choices));

@@ -1,8 +1,10 @@
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
+import { loadLifeAreaTasks } from '@/repositories/direction/lifeAreaTasks';
 import { loadDayPlan } from '@/repositories/planner/plans';
 import { createTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+import { loadUpcoming } from '@/repositories/planner/upcoming';
 
 import { loadPlanDefaults } from '../planDefaults';
 import { loadPlanOverview } from '../planOverview';
@@ -44,6 +46,12 @@ function addRun(date, distanceMeters) {
   return addSampleRun(services, { startedAt, distanceMeters, intervalSeconds: 10 });
 }
 
+async function addLifeArea() {
+  const lifeAreaId = services.generateId();
+  await saveLifeArea(services, lifeAreaId, { name: 'Health', color: '#2C6C54', description: null });
+  return lifeAreaId;
+}
+
 describe('a new plan', () => {
   it('starts from the mean of the last four weeks', async () => {
     await addRun('2026-12-01', 9000);
@@ -52,6 +60,26 @@ describe('a new plan', () => {
     const { startingMeters } = await loadPlanDefaults(services, null);
 
     expect(startingMeters / 1000).toBeCloseTo(2, 1);
+  });
+
+  it('does not count the days until its first Monday as days off', async () => {
+    setDate('2027-01-12');
+    await addRun('2026-12-16', 8000);
+
+    const { startingMeters } = await loadPlanDefaults(services, null);
+
+    expect(startingMeters / 1000).toBeCloseTo(2, 1);
+  });
+
+  it('keeps its start and distance when it is changed before it begins', async () => {
+    setDate('2027-01-12');
+    await createPlan();
+
+    expect(await loadPlanDefaults(services, null)).toMatchObject({
+      startDate: '2027-01-18',
+      resumeDate: '2027-01-18',
+      startingMeters: 24_000,
+    });
   });
 
   it('writes each run as a task with its activity', async () => {
@@ -128,6 +156,73 @@ describe('an active plan', () => {
     expect((await selectTasks())[0].dueDate).toBe('2027-01-21');
   });
 
+  it('keeps the days off when it is changed during a break', async () => {
+    await saveRacePlan(services, await createRequest({}, '2027-01-21'));
+
+    expect((await createRequest()).resumeDate).toBe('2027-01-21');
+  });
+
+  it('proposes the same distance for a second rebuild', async () => {
+    setDate('2027-01-18');
+    await saveRacePlan(services, await createRequest());
+
+    expect((await createRequest()).startingMeters).toBe(18_000);
+  });
+
+  it('rebuilds from the runs that were checked off by hand', async () => {
+    for (const { id } of (await selectTasks()).slice(0, 3)) {
+      await setTaskCompleted(services, id, true);
+    }
+    setDate('2027-01-18');
+
+    expect((await createRequest()).startingMeters).toBe(24_000);
+  });
+
+  it('counts the done runs toward the week in which its days change', async () => {
+    for (const { id } of (await selectTasks()).slice(0, 2)) {
+      await setTaskCompleted(services, id, true);
+    }
+    setDate('2027-01-15');
+
+    await createPlan({ weekdays: [5, 6, 7] });
+
+    expect((await loadPlanOverview(services, SUNDAY)).weeks[0].plannedMeters).toBe(24_000);
+  });
+
+  it('plans a week with the distance that the user gave a run', async () => {
+    const [{ id, title, dueDate }] = await selectTasks();
+
+    await updateTask(services, id, {
+      title,
+      dueDate,
+      activity: { kind: 'run', distanceMeters: 4000 },
+    });
+
+    expect((await loadPlanOverview(services, MONDAY)).weeks[0].plannedMeters).toBe(22_000);
+  });
+
+  it('keeps missed runs out of its life area', async () => {
+    await endRacePlan(services);
+    const lifeAreaId = await addLifeArea();
+    await createPlan({ lifeAreaId });
+    setDate('2027-01-18');
+
+    const [task] = await loadLifeAreaTasks(services, { after: null, limit: 1 }, lifeAreaId);
+
+    expect(task.dueDate).toBe('2027-01-19');
+  });
+
+  it('has its next week, one run a month and the race in Upcoming', async () => {
+    const items = await loadUpcoming(services, MONDAY);
+
+    expect(items.flatMap(({ task }) => (task ? [[task.dueDate, task.planName]] : []))).toEqual(
+      ['01-12', '01-14', '01-17', '01-19', '02-02', '03-02', '04-01', '04-04'].map((day) => [
+        `2027-${day}`,
+        '10K plan',
+      ]),
+    );
+  });
+
   it('stores the dates that the preview of a rebuild showed', async () => {
     setDate('2027-01-20');
     const request = await createRequest();
@@ -168,8 +263,7 @@ describe('an active plan', () => {
 });
 
 it('does not count the deletion of its life area as an edit', async () => {
-  const lifeAreaId = services.generateId();
-  await saveLifeArea(services, lifeAreaId, { name: 'Health', color: '#2C6C54', description: null });
+  const lifeAreaId = await addLifeArea();
   await createPlan({ lifeAreaId });
   await deleteLifeArea(services, lifeAreaId);
 

@@ -138,6 +138,8 @@ export interface TaskListItem extends TaskSummary {
   isCompleted: boolean;
   /** The days done in a row. Set only on today's list, and only from two. */
   streakCount: number | null;
+  /** The race plan that the task belongs to. Set only in Upcoming. */
+  planName?: string;
 }
 
 export interface SeriesListItem extends TaskSummary {

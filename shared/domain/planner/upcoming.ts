@@ -7,7 +7,7 @@ export const UPCOMING_DAY_COUNT = 7;
 /** A stored task, or an occurrence beyond 60 days, whose `series.id` is the series' id. */
 export type UpcomingEntry = {
   date: LocalDate;
-  /** A month lists only the first entry with this key: a series' id, or else the task's id. */
+  /** A month lists only the first entry with this key: the id of its series, plan or task. */
   key: string;
 } & ({ kind: 'task'; task: TaskListItem } | { kind: 'occurrence'; series: TaskSummary });
 

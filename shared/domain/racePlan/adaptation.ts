@@ -1,7 +1,13 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../localDate';
 import { EASY_DAY_COUNT_BEFORE_RACE } from './planRules';
 import { getWeekNumber, isInRange, sumMeters } from './planWeeks';
-import { isHardRun, type PlanRun, type RacePlan, type ScheduledRun } from './racePlan';
+import {
+  isHardRun,
+  MAX_STARTING_METERS,
+  type PlanRun,
+  type RacePlan,
+  type ScheduledRun,
+} from './racePlan';
 
 const MIN_BUSY_TASK_COUNT = 6;
 const MAX_FREE_TASK_COUNT = 2;
@@ -9,7 +15,8 @@ const MAX_FREE_TASK_COUNT = 2;
 /** A week counts as missed if less than this fraction of its planned distance was run. */
 const MISSED_WEEK_FRACTION = 1 / 3;
 
-export const VOLUME_WEEK_COUNT = 4;
+const VOLUME_WEEK_COUNT = 4;
+export const VOLUME_DAY_COUNT = VOLUME_WEEK_COUNT * DAYS_PER_WEEK;
 
 /** The distance that was really run on one date. */
 export interface DayDistance {
@@ -99,6 +106,20 @@ export function findMoveSuggestion(
   return null;
 }
 
+/**
+ * Returns `dayDistances` with the planned distance of each run that was checked off by hand, on a
+ * day without a recording.
+ */
+export function addCheckedRuns(
+  dayDistances: readonly DayDistance[],
+  runs: readonly PlanRun[],
+): DayDistance[] {
+  const checkedRuns = toCurrentDates(runs).filter(
+    (run) => run.isCheckedByHand && !dayDistances.some(({ date }) => date === run.date),
+  );
+  return [...dayDistances, ...checkedRuns];
+}
+
 /** Returns true if the runner did little or nothing of the seven days before `today`. */
 export function hasMissedWeek(
   plan: RacePlan,
@@ -111,7 +132,7 @@ export function hasMissedWeek(
     return false;
   }
   const plannedRuns = toCurrentDates(runs).filter(({ date }) => isInRange(date, range));
-  // A run that was checked by hand has no recording, and still counts as done.
+  // A completed run counts as planned, also if its recording is shorter or missing.
   const doneMeters = Math.max(
     sumMeters(dayDistances.filter(({ date }) => isInRange(date, range))),
     sumMeters(plannedRuns.filter(({ isCompleted }) => isCompleted)),
@@ -128,7 +149,7 @@ export function getRecentWeeklyMeters(
   date: LocalDate,
   plan: RacePlan | null,
 ): number {
-  const windowStartDate = addDays(date, -VOLUME_WEEK_COUNT * DAYS_PER_WEEK);
+  const windowStartDate = addDays(date, -VOLUME_DAY_COUNT);
   const assumedDayCount = plan ? Math.max(0, countDaysBetween(windowStartDate, plan.startDate)) : 0;
   const assumedMeters = (assumedDayCount * (plan?.startingMeters ?? 0)) / DAYS_PER_WEEK;
   const range = {
@@ -136,5 +157,6 @@ export function getRecentWeeklyMeters(
     endDate: addDays(date, -1),
   };
   const recordedMeters = sumMeters(dayDistances.filter((day) => isInRange(day.date, range)));
-  return Math.round((assumedMeters + recordedMeters) / VOLUME_WEEK_COUNT);
+  const meanMeters = Math.round((assumedMeters + recordedMeters) / VOLUME_WEEK_COUNT);
+  return Math.min(meanMeters, MAX_STARTING_METERS);
 }

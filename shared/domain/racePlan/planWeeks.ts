@@ -29,6 +29,11 @@ export function sumMeters(items: readonly { meters: number }[]): number {
   return items.reduce((sum, { meters }) => sum + meters, 0);
 }
 
+/** Returns the distance of the `runs` within `range`, without the race. */
+export function sumTrainingMeters(runs: readonly ScheduledRun[], range: DateRange): number {
+  return sumMeters(runs.filter(({ date, kind }) => kind !== 'race' && isInRange(date, range)));
+}
+
 /** Returns every week from `startDate` to `raceDate`, with the distance that `runs` plan in it. */
 export function listPlanWeeks(
   { startDate, raceDate }: { startDate: LocalDate; raceDate: LocalDate },
@@ -36,7 +41,6 @@ export function listPlanWeeks(
 ): PlanWeek[] {
   return Array.from({ length: getWeekNumber(startDate, raceDate) }, (_, index) => {
     const range = getPeriodRange(addDays(startDate, index * DAYS_PER_WEEK), 'week');
-    const trainingRuns = runs.filter(({ date, kind }) => kind !== 'race' && isInRange(date, range));
-    return { ...range, weekNumber: index + 1, plannedMeters: sumMeters(trainingRuns) };
+    return { ...range, weekNumber: index + 1, plannedMeters: sumTrainingMeters(runs, range) };
   });
 }

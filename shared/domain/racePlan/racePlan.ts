@@ -50,7 +50,7 @@ export type PlanChoices = v.InferOutput<typeof planChoicesSchema>;
 export const racePlanSchema = v.object({
   id: idSchema,
   ...planChoicesSchema.entries,
-  /** Week 1 contains this date. A rebuild keeps it. */
+  /** Week 1 contains this date. A rebuild from a later date keeps it, and `startingMeters`. */
   startDate: localDateSchema,
   /** The first date of the latest build: `startDate`, or the day on which a rebuild resumes. */
   resumeDate: localDateSchema,
@@ -77,12 +77,14 @@ export const planRunSchema = v.object({
   ...scheduledRunSchema.entries,
 });
 
-/** A stored run with the present state of its task. */
+/** A stored run with the present state of its task, whose distance it has. */
 export interface PlanRun extends ScheduledRun {
   taskId: string;
   /** Differs from `date` if the user moved the task. Null for Someday. */
   dueDate: LocalDate | null;
   isCompleted: boolean;
+  /** True if it is completed, and no saved run completed it. */
+  isCheckedByHand: boolean;
   isEdited: boolean;
 }
 
@@ -93,7 +95,7 @@ const RUN_TITLES = {
   long: 'Long run',
 };
 
-export function getRunTitle({ kind }: ScheduledRun, race: Race): string {
+export function getPlanRunTitle({ kind }: ScheduledRun, race: Race): string {
   return kind === 'race' ? `Race day: ${RACE_NAMES[race]}` : RUN_TITLES[kind];
 }
 

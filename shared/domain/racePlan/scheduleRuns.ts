@@ -6,6 +6,7 @@ import {
   type LocalDate,
 } from '../localDate';
 import type { Units } from '../settings';
+import { omitConflicts, toCurrentDates } from './adaptation';
 import {
   EASY_DAY_COUNT_BEFORE_RACE,
   FLOOR_WEEKLY_METERS,
@@ -15,9 +16,9 @@ import {
   RACE_RULES,
   WEEKLY_GROWTH_FACTOR,
 } from './planRules';
-import { listPlanWeeks, sumMeters, type PlanWeek } from './planWeeks';
+import { listPlanWeeks, sumMeters, sumTrainingMeters, type PlanWeek } from './planWeeks';
 import { createFastWorkout, createRunWalkWorkout } from './planWorkouts';
-import { getRaceMeters, type PlanChoices, type ScheduledRun } from './racePlan';
+import { getRaceMeters, type PlanChoices, type PlanRun, type ScheduledRun } from './racePlan';
 import { countSteps, divideWeek, getMaxWeeklyMeters, getStepMeters } from './weeklyDistances';
 
 export interface ScheduleRequest extends PlanChoices {
@@ -79,22 +80,59 @@ function createRun(
   return { date, meters, kind: workout ? 'intervals' : 'easy', workout };
 }
 
-function scheduleWeek(request: ScheduleRequest, week: TrainingWeek): ScheduledRun[] {
+/** Returns the run of `date`, rounded down, or none if that is too short to be worth a task. */
+function createRoundedRun(
+  request: ScheduleRequest,
+  week: TrainingWeek,
+  date: LocalDate,
+  exactMeters: number,
+): ScheduledRun[] {
+  const stepMeters = getStepMeters(week.fullMeters, request.units);
+  const meters = Math.round(countSteps(exactMeters, stepMeters) * stepMeters);
+  return meters < MIN_RUN_METERS ? [] : [createRun(request, week, date, meters)];
+}
+
+/** Returns the runs from Monday to Sunday, also those before `resumeDate`. */
+function scheduleWholeWeek(request: ScheduleRequest, week: TrainingWeek): ScheduledRun[] {
   const stepMeters = getStepMeters(week.fullMeters, request.units);
   const metersByWeekday = divideWeek(request, week.fullMeters, stepMeters);
   const weekFactor = isLightWeek(week) ? LIGHT_WEEK_FACTOR : 1;
   return listDates(week)
-    .filter((date) => date >= request.resumeDate && countDaysBetween(date, request.raceDate) > 1)
+    .filter((date) => countDaysBetween(date, request.raceDate) > 1)
     .flatMap((date) => {
       const fullMeters = metersByWeekday.get(getWeekday(date)) ?? 0;
       const reducedMeters = fullMeters * weekFactor * getTaperFactor(request, date);
-      const meters = Math.round(countSteps(reducedMeters, stepMeters) * stepMeters);
-      return meters < MIN_RUN_METERS ? [] : [createRun(request, week, date, meters)];
+      return createRoundedRun(request, week, date, reducedMeters);
     });
 }
 
-/** Returns the runs from `resumeDate` to the race, in date order. */
-export function scheduleRuns(request: ScheduleRequest): ScheduledRun[] {
+/** Shortens the week's new runs until they and its `keptRuns` together are no longer than the week. */
+function scheduleWeek(request: ScheduleRequest, week: TrainingWeek, keptRuns: readonly PlanRun[]) {
+  const wholeWeekRuns = scheduleWholeWeek(request, week);
+  const maxMeters = sumMeters(wholeWeekRuns);
+  const keptMeters = Math.min(maxMeters, sumTrainingMeters(toCurrentDates(keptRuns), week));
+  const newRuns = omitConflicts(
+    wholeWeekRuns.filter(({ date }) => date >= request.resumeDate),
+    keptRuns,
+  );
+  const factor = (maxMeters - keptMeters) / sumMeters(newRuns);
+  const runs =
+    factor < 1
+      ? newRuns.flatMap(({ date, meters }) =>
+          createRoundedRun(request, week, date, meters * factor),
+        )
+      : newRuns;
+  return { runs, weekMeters: keptMeters + sumMeters(runs) };
+}
+
+/**
+ * Returns the new runs from `resumeDate` to the race, in date order. In a rebuild they are planned
+ * around `keptRuns`, which are done or still to come.
+ */
+export function scheduleRuns(
+  request: ScheduleRequest,
+  keptRuns: readonly PlanRun[] = [],
+): ScheduledRun[] {
   const { race, raceDate, resumeDate, startingMeters } = request;
   const maxWeeklyMeters = getMaxWeeklyMeters(request);
   const weeks = listPlanWeeks(request, []).filter(({ endDate }) => endDate >= resumeDate);
@@ -107,9 +145,10 @@ export function scheduleRuns(request: ScheduleRequest): ScheduledRun[] {
       const grownMeters = Math.min(highestWeekMeters * WEEKLY_GROWTH_FACTOR, maxWeeklyMeters);
       fullMeters = Math.max(fullMeters, grownMeters);
     }
-    const weekRuns = scheduleWeek(request, { ...week, weekIndex, fullMeters });
-    highestWeekMeters = Math.max(highestWeekMeters, sumMeters(weekRuns));
-    runs.push(...weekRuns);
+    const scheduledWeek = scheduleWeek(request, { ...week, weekIndex, fullMeters }, keptRuns);
+    highestWeekMeters = Math.max(highestWeekMeters, scheduledWeek.weekMeters);
+    runs.push(...scheduledWeek.runs);
   }
-  return [...runs, { date: raceDate, kind: 'race', meters: getRaceMeters(race), workout: null }];
+  runs.push({ date: raceDate, kind: 'race', meters: getRaceMeters(race), workout: null });
+  return omitConflicts(runs, keptRuns);
 }

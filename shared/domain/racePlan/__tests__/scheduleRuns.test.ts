@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { addDays, countDaysBetween, getWeekday } from '../../localDate';
 import { estimateWorkout, workoutSchema } from '../../recording/workout';
-import { listPlanWeeks, sumMeters } from '../planWeeks';
+import { listPlanWeeks, sumMeters, sumTrainingMeters } from '../planWeeks';
 import { isHardRun, RACES } from '../racePlan';
 import { canPrepare, findAlternatives } from '../readiness';
 import { scheduleRuns } from '../scheduleRuns';
@@ -51,6 +51,11 @@ function assertForEveryPlan(check) {
   fc.assert(property, { numRuns: 100 });
 }
 
+function getMinHardDayGap(runs) {
+  const dates = runs.filter(isHardRun).map(({ date }) => date);
+  return Math.min(...dates.slice(1).map((date, index) => countDaysBetween(dates[index], date)));
+}
+
 describe('every plan', () => {
   it('exceeds its highest earlier week by at most 10%', () => {
     assertForEveryPlan(({ request, weeklyMeters }) => {
@@ -72,9 +77,7 @@ describe('every plan', () => {
 
   it('has no adjacent hard days', () => {
     assertForEveryPlan(({ runs }) => {
-      const dates = runs.filter(isHardRun).map(({ date }) => date);
-      const gaps = dates.slice(1).map((date, index) => countDaysBetween(dates[index], date));
-      expect(Math.min(...gaps)).toBeGreaterThan(1);
+      expect(getMinHardDayGap(runs)).toBeGreaterThan(1);
     });
   });
 
@@ -119,6 +122,43 @@ describe('every plan', () => {
       expect(canPrepare({ ...nearRequest, raceDate: laterDate })).toBe(true);
     });
     fc.assert(property, { numRuns: 20 });
+  });
+});
+
+describe('every rebuild', () => {
+  /** Rebuilds with other choices from a day of the first three weeks, when the earlier runs are done. */
+  function assertForEveryRebuild(check) {
+    const property = fc.property(
+      requestArbitrary,
+      requestArbitrary,
+      fc.nat(20),
+      (first, second, dayCount) => {
+        const resumeDate = addDays(first.startDate, dayCount);
+        const request = { ...second, resumeDate };
+        const keptRuns = scheduleRuns(first)
+          .filter(({ date }) => date < resumeDate)
+          .map((run) => ({ ...run, dueDate: run.date, isCompleted: true }));
+        check({ request, keptRuns, newRuns: scheduleRuns(request, keptRuns) });
+      },
+    );
+    fc.assert(property, { numRuns: 100 });
+  }
+
+  it('adds runs to a week only up to 10% above the highest week since it resumed', () => {
+    assertForEveryRebuild(({ request, keptRuns, newRuns }) => {
+      const weeks = listPlanWeeks(request, [...keptRuns, ...newRuns]);
+      let highestMeters = Math.max(6000, request.startingMeters);
+      for (const week of weeks.filter((other) => sumTrainingMeters(newRuns, other) > 0)) {
+        expect(week.plannedMeters).toBeLessThanOrEqual(1.1 * highestMeters);
+        highestMeters = Math.max(highestMeters, week.plannedMeters);
+      }
+    });
+  });
+
+  it('has no adjacent hard days before the race', () => {
+    assertForEveryRebuild(({ keptRuns, newRuns }) => {
+      expect(getMinHardDayGap([...keptRuns, ...newRuns.slice(0, -1)])).toBeGreaterThan(1);
+    });
   });
 });
 
