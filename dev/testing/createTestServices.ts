@@ -1,3 +1,5 @@
+import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
+import { migrateDatabase } from '@/repositories/migrations/migrateDatabase';
 import type { Services } from '@/services/createServices';
 import { createServicesLoader } from '@/services/createServicesLoader';
 
@@ -20,6 +22,18 @@ async function startServices(adapters: TestAdapters): Promise<TestServices> {
   };
 }
 
-export async function createTestServices(options?: TestOptions): Promise<TestServices> {
-  return startServices(await createTestAdapters(options));
+async function createEmptyDatabase(): Promise<Uint8Array> {
+  const connection = await openSqlJsConnection();
+  await migrateDatabase(connection);
+  const databaseBytes = connection.exportBytes();
+  connection.close();
+  return databaseBytes;
+}
+
+// The migrations take longer than most tests, so each test file runs them once.
+let emptyDatabase: Promise<Uint8Array> | undefined;
+
+export async function createTestServices(options: TestOptions = {}): Promise<TestServices> {
+  const databaseBytes = options.databaseBytes ?? (await (emptyDatabase ??= createEmptyDatabase()));
+  return startServices(await createTestAdapters({ ...options, databaseBytes }));
 }
