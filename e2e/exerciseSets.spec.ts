@@ -66,6 +66,32 @@ test('an entry being filled in survives a kill, until it is discarded', async ({
   expect(await app.selectRows('SELECT id FROM EntryDraft')).toEqual([]);
 });
 
+test('an exercise that is left empty neither blocks the save nor drops the count', async ({
+  app,
+}) => {
+  await openLogSegment(app, 'Training');
+  await app.tapButton('Add training');
+  await createCategoryInline(app, 'Strength');
+  await app.tapButton('45 minutes');
+  await app.getField('Reps or count').fill('30');
+  await app.tapButton('Add exercise');
+
+  await saveForm(app, 'New entry');
+
+  await expect(app.getButton(/^Strength, 45 minutes, .*30 reps$/)).toBeVisible();
+  expect(await app.selectRows('SELECT id FROM EntryDraft')).toEqual([]);
+});
+
+test('the Undo of a removed exercise closes with its form', async ({ app }) => {
+  await fillSquatSession(app);
+  await app.tapButton('Options for Squat');
+  await app.tapButton('Remove exercise');
+
+  await saveForm(app, 'New entry');
+
+  await expect(app.getText('Exercise removed')).toBeHidden({ timeout: 1000 });
+});
+
 test('an entry completes the task that it was started from', async ({ app }) => {
   await fillSquatSession(app);
   await saveForm(app, 'New entry');

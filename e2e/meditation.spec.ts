@@ -1,7 +1,8 @@
 import { getFigure, openLogSegment, saveForm, selectDate } from './support/log';
 import { writeMantra } from './support/mantra';
 import { startTimer, stopTimer } from './support/meditation';
-import { openNewTask, pickOption, saveEditor } from './support/planner';
+import { openNewTask, pickOption, quickAddTask, saveEditor } from './support/planner';
+import { listPendingNotifications } from './support/reminders';
 import { expect, test } from './support/test';
 
 test.describe('meditation', () => {
@@ -104,6 +105,26 @@ test.describe('meditation', () => {
     expect(await app.selectRows('SELECT date, minutes FROM MeditationSession')).toEqual([
       { date: '2027-01-21', minutes: 25 },
     ]);
+  });
+
+  test('Start on a task from yesterday does not reuse its old timer', async ({ app }) => {
+    await quickAddTask(app, 'Meditate');
+    await app.tapButton('Start Meditate');
+    await app.tapButton('Minimise');
+    await app.setTime('2027-01-22T09:00:00Z');
+    await app.tapButton('Move Meditate to today');
+
+    await app.tapButton('Start Meditate');
+
+    await expect(app.getText('Finish your last session first?')).toBeVisible();
+  });
+
+  test('a timed session asks to notify, in case its bell is interrupted', async ({ app }) => {
+    await startTimer(app, '10 minutes');
+
+    await expect
+      .poll(() => listPendingNotifications(app))
+      .toEqual([expect.stringMatching(/^09:1\d Your meditation has ended$/)]);
   });
 
   test('a manual session counts in the totals of its date', async ({ app }) => {

@@ -82,10 +82,10 @@ test('a notification opens its task once, from a cold start', async ({ app, page
   await expect(getTaskCheckbox(app, 'Dentist')).toBeVisible();
 });
 
-test('the weekly reminder opens the review from a cold start', async ({ app }) => {
-  await launchFromNotification(app, 'open', { kind: 'review' });
+test('the weekly reminder opens the review of its own week from a cold start', async ({ app }) => {
+  await launchFromNotification(app, 'open', { kind: 'review', date: '2027-01-17' });
 
-  await expect(app.getControl('heading', /review/i).first()).toBeVisible();
+  await expect(app.getText('11 Jan – 17 Jan')).toBeVisible();
 });
 
 test('after a refusal, the editor and Settings say so and lead to the system setting', async ({

@@ -17,6 +17,10 @@ export function toExerciseFields(exercise: Exercise, { formatDecimal }: Formatte
   };
 }
 
+export function areSetsBlank({ sets }: ExerciseFields): boolean {
+  return sets.every(({ reps, weight }) => reps === '' && weight === '');
+}
+
 /** Returns "5 × 80 kg", or "8" for a set without a weight. A null `unit` is left out. */
 export function formatSet(
   { reps, weight }: ExerciseSet,

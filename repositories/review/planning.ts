@@ -2,42 +2,61 @@ import { defineQuery } from '@/repositories/defineQuery';
 import { selectLifeAreaProgress } from '@/repositories/direction/roadmap';
 import { selectEarlierTasks } from '@/repositories/planner/earlierTasks';
 import { tryEnsureOccurrences } from '@/repositories/planner/occurrences';
-import {
-  selectDayTasks,
-  selectTaskListItems,
-  TASK_ORDER,
-} from '@/repositories/planner/taskListItems';
+import { selectTaskListItems, TASK_ORDER } from '@/repositories/planner/taskListItems';
+import { IS_PLAN_RUN } from '@/repositories/racePlan/planTasks';
 import type { LifeArea } from '@/shared/domain/direction/lifeArea';
-import { listDates, type DateRange, type LocalDate } from '@/shared/domain/localDate';
+import { addDays, listDates, type DateRange, type LocalDate } from '@/shared/domain/localDate';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 
-import type { RepositoryContext } from '../database';
+import type { Reader, RepositoryContext } from '../database';
 import { selectLastCompletionTime } from './inactiveAreas';
 
 /** The most tasks that one review goes through. Years of open tasks would never let it end. */
 export const MAX_UNFINISHED_COUNT = 50;
+/** Leaves room for the rows of the Earlier section that the review omits. */
+const EARLIER_READ_COUNT = 2 * MAX_UNFINISHED_COUNT;
+
+/** Returns the ids of the series versions whose series has an occurrence in `range`. */
+async function selectRecurringSeriesIds(reader: Reader, range: DateRange): Promise<Set<string>> {
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT DISTINCT Version.id FROM Task CROSS JOIN RepeatSeries AS Own CROSS JOIN RepeatSeries AS Version
+     WHERE dueDate BETWEEN ? AND ? AND deletedAt IS NULL
+       AND Own.id = seriesId AND Version.originId = Own.originId`,
+    [range.startDate, range.endDate],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
 
 /**
- * Returns the open tasks from before `weekAhead` that are due by now, newest first: those of the
- * Earlier section, and today's that do not repeat.
+ * Returns the open tasks from before `weekAhead` that are due by now, newest first. Omits what has
+ * its own schedule: race plan runs, and occurrences of a series that recurs by the week's end.
  */
-export function loadUnfinishedTasks(
-  { database }: RepositoryContext,
+export async function loadUnfinishedTasks(
+  context: RepositoryContext,
   weekAhead: DateRange,
   today: LocalDate,
 ): Promise<TaskListItem[]> {
-  return database.read(async (reader) => {
-    const todayTasks = (await selectDayTasks(reader, today)).filter(
-      (task) => task.seriesId === null,
+  await tryEnsureOccurrences(context, weekAhead.endDate);
+  return context.database.read(async (reader) => {
+    const todayTasks = await selectTaskListItems(
+      reader,
+      `WHERE Task.dueDate = ? AND Task.deletedAt IS NULL AND NOT ${IS_PLAN_RUN}
+       ORDER BY ${TASK_ORDER}`,
+      [today],
     );
     const earlierTasks = await selectEarlierTasks(
       reader,
       today,
       Number.MAX_SAFE_INTEGER,
-      MAX_UNFINISHED_COUNT,
+      EARLIER_READ_COUNT,
     );
+    const recurringIds = await selectRecurringSeriesIds(reader, {
+      startDate: addDays(today, 1),
+      endDate: weekAhead.endDate,
+    });
     return [...todayTasks, ...earlierTasks]
       .filter(({ isCompleted, dueDate }) => !isCompleted && String(dueDate) < weekAhead.startDate)
+      .filter(({ seriesId }) => seriesId === null || !recurringIds.has(seriesId))
       .slice(0, MAX_UNFINISHED_COUNT);
   });
 }

@@ -16,17 +16,20 @@ export const MANTRA_CONTENT: NotificationContent = {
   target: { kind: 'mantra' },
 };
 
-export const REVIEW_CONTENT: NotificationContent = {
-  title: 'Weekly review',
-  body: 'Look back on your week, and ahead to the next.',
-  target: { kind: 'review' },
-};
-
 export const MEDITATION_CONTENT: NotificationContent = {
   title: 'Your meditation has ended',
   body: 'Take your time.',
   target: { kind: 'meditation' },
 };
+
+/** The target has `date`, so that a tap on the following Monday opens the week that has ended. */
+export function describeReview(date: LocalDate): NotificationContent {
+  return {
+    title: 'Weekly review',
+    body: 'Look back on your week, and ahead to the next.',
+    target: { kind: 'review', date },
+  };
+}
 
 /** Returns the content of the notification for `task` that arrives on `fireDate`. */
 export function describeTask(

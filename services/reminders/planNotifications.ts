@@ -19,11 +19,11 @@ import type { LocalNotification } from '@/shared/types/notifications';
 
 import {
   describeDay,
+  describeReview,
   describeTask,
   LAST_REMINDER_TEXT,
   MANTRA_CONTENT,
   MEDITATION_CONTENT,
-  REVIEW_CONTENT,
   type NotificationContent,
 } from './notificationText';
 
@@ -99,7 +99,7 @@ function listReminders(data: ReminderData, today: LocalDate, formatter: Formatte
     ...repeatReminder(
       settings.reviewReminderMinute,
       { startDate: getPeriodRange(today, 'week').endDate, intervalDays: DAYS_PER_WEEK },
-      () => REVIEW_CONTENT,
+      describeReview,
     ),
   ];
 }

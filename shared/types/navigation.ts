@@ -82,7 +82,8 @@ interface FeatureRoutes {
   /** Creates the note with this id at the first keystroke if none exists. */
   NoteEditor: { noteId: string; initialTitle?: string };
   Day: { date: LocalDate };
-  WeeklyReview: undefined;
+  /** Opens on the week of `date`, which defaults to today. */
+  WeeklyReview: { date: LocalDate } | undefined;
   /** The review's second and third steps. */
   UnfinishedTasks: { weekAhead: DateRange };
   WeekAhead: { weekAhead: DateRange };

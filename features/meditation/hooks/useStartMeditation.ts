@@ -6,9 +6,12 @@ import {
 } from '@/repositories/meditation/timer';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
+import type { LocalDate } from '@/shared/domain/localDate';
 import type { MeditationTimer, TimerOptions } from '@/shared/domain/meditation/meditationTimer';
+import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+import { logError } from '@/shared/utils/errors';
 
 import { describeTimerStart } from '../describeTimerStart';
 
@@ -16,6 +19,12 @@ interface StartOptions {
   /** Defaults to the duration that was last chosen on Calm. */
   minutes?: number;
   taskId?: string;
+}
+
+/** Returns true if `timer` was started today from the task in `options`. */
+function isSameSession(timer: MeditationTimer, { taskId }: TimerOptions, today: LocalDate) {
+  const startDate = applyUtcOffset(timer.startedAt, timer.utcOffsetMinutes).date;
+  return taskId !== null && taskId === timer.taskId && startDate === today;
 }
 
 /** Returns a function that starts a session and opens it. It first settles an earlier timer. */
@@ -60,9 +69,13 @@ export function useStartMeditation(): (options?: StartOptions) => void {
   }
 
   async function startTimer(options: TimerOptions) {
+    // A notification replaces an end bell that a call has paused. Asking first keeps the prompt
+    // out of the session's time.
+    if (options.plannedMinutes !== null) {
+      await services.reminders.requestAccess().catch(logError);
+    }
     const runningTimer = await startMeditationTimer(services, options);
-    const isSameTask = options.taskId !== null && options.taskId === runningTimer?.taskId;
-    if (runningTimer && !isSameTask) {
+    if (runningTimer && !isSameSession(runningTimer, options, today)) {
       await settleTimer(runningTimer, options);
     } else {
       services.adapters.haptics.playFeedback('light');

@@ -54,7 +54,7 @@ export function NotificationResponder() {
     } else if (target.kind === 'summary') {
       navigation.popTo('Tabs', { screen: 'Today', params: { date: today } });
     } else if (target.kind === 'review') {
-      navigation.navigate('WeeklyReview');
+      navigation.navigate('WeeklyReview', { date: target.date });
     } else if (target.kind === 'mantra') {
       navigation.popTo('Tabs', { screen: 'Log', params: { segment: 'mantra' } });
     }

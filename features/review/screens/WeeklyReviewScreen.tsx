@@ -17,9 +17,9 @@ import type { ScreenProps } from '@/shared/types/navigation';
 import { WeekSummary } from '../components/WeekSummary';
 import { getWeekAhead } from '../weekAhead';
 
-export function WeeklyReviewScreen({ navigation }: ScreenProps<'WeeklyReview'>) {
+export function WeeklyReviewScreen({ route, navigation }: ScreenProps<'WeeklyReview'>) {
   const { today, formatter } = useLocalContext();
-  const [date, setDate] = useState(today);
+  const [date, setDate] = useState(route.params?.date ?? today);
   const review = useLiveQuery(loadWeeklyReview, date, today);
   const week = getPeriodRange(date, 'week');
   const weekAhead = getWeekAhead(week, today);

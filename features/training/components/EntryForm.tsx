@@ -21,7 +21,7 @@ import {
 } from '@/shared/domain/training/exerciseEntry';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { toExerciseFields } from '../exerciseText';
+import { areSetsBlank, toExerciseFields } from '../exerciseText';
 import { useCategoryCreation } from '../hooks/useCategoryCreation';
 import { useEntryDraft } from '../hooks/useEntryDraft';
 import { EntryDetails } from './EntryDetails';
@@ -73,6 +73,16 @@ export function EntryForm(props: EntryFormProps) {
     showLinkedTaskToast(services, [await saveExerciseEntry(services, entryId, input, taskId)]);
   }
 
+  /** An exercise that was added and left empty must not block the save. */
+  function submitForm() {
+    const allExercises = form.getValues('exercises');
+    const usedExercises = allExercises.filter((item) => item.name.trim() || !areSetsBlank(item));
+    if (usedExercises.length < allExercises.length) {
+      form.setValue('exercises', usedExercises, { shouldDirty: true });
+    }
+    editor.save(saveEntry);
+  }
+
   async function deleteEntry() {
     await discardDraft();
     showDeletionToast(services, await deleteExerciseEntry(services, entryId), (count) =>
@@ -81,7 +91,7 @@ export function EntryForm(props: EntryFormProps) {
   }
 
   return (
-    <FormScreen title={entry ? 'Edit entry' : 'New entry'} onSave={() => editor.save(saveEntry)}>
+    <FormScreen title={entry ? 'Edit entry' : 'New entry'} onSave={submitForm}>
       {hasExercises ? (
         <SessionRows {...sharedProps} />
       ) : (

@@ -38,6 +38,32 @@ describe('loadUnfinishedTasks', () => {
   });
 });
 
+describe('loadUnfinishedTasks with a missed occurrence', () => {
+  async function addMissedSeries(repeat) {
+    setToday(services, '2027-01-19');
+    await addFirstTask(services, { title: 'Missed', dueDate: '2027-01-19', repeat });
+    setToday(services, TODAY);
+  }
+
+  it('omits a daily one although no screen has created today’s', async () => {
+    await addMissedSeries({ rule: 'daily' });
+
+    expect(await loadUnfinishedTitles()).toEqual([]);
+  });
+
+  it('omits a weekly one, which a move to next week would double', async () => {
+    await addMissedSeries({ rule: 'weekly', weekdays: [2] });
+
+    expect(await loadUnfinishedTitles()).toEqual([]);
+  });
+
+  it('has one whose series recurs only after the week ahead', async () => {
+    await addMissedSeries({ rule: 'everyN', intervalDays: 30 });
+
+    expect(await loadUnfinishedTitles()).toEqual(['Missed']);
+  });
+});
+
 it('brings a deleted occurrence back on undo', async () => {
   const id = await addFirstTask(services, {
     title: 'Rent',

@@ -313,6 +313,12 @@ describe('the optional reminders', () => {
 
     expect((await listPendingTimes()).slice(0, 2)).toEqual(['01-24T18:00', '01-31T18:00']);
   });
+
+  it('name the week to review', async () => {
+    await updateSettings(services, { reviewReminderMinute: 18 * 60 });
+
+    expect((await listPending())[0].target).toEqual({ kind: 'review', date: '2027-01-24' });
+  });
 });
 
 describe('a timed meditation', () => {

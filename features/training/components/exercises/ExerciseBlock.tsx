@@ -18,7 +18,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import type { EntryControl } from '../../entryControl';
-import { toExerciseFields } from '../../exerciseText';
+import { areSetsBlank, toExerciseFields } from '../../exerciseText';
 import { HeaviestBadge } from './HeaviestBadge';
 import { NameSuggestions } from './NameSuggestions';
 import { SetTable } from './SetTable';
@@ -47,7 +47,6 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
   const history = useLiveQuery(loadExerciseHistory, name, entry.id, entry.at);
   const { lastTime = null, heaviestKilograms = null } = history.data ?? {};
   const label = name.trim() || `Exercise ${index + 1}`;
-  const isBlank = exercise.sets.every(({ reps, weight }) => reps === '' && weight === '');
   const isHeaviest = exercise.sets.some((set) =>
     isHeaviestYet(
       toKilograms(parseSetFields(set).weight ?? 0, exercise.weightUnit),
@@ -92,7 +91,7 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
         <ActionMenu title={`Options for ${label}`} actions={actions.filter((action) => !!action)} />
       </View>
       <FieldError message={fieldState.error?.message} />
-      {isBlank && (
+      {areSetsBlank(exercise) && (
         <NameSuggestions text={name} exercises={suggestions} onSelect={selectSuggestion} />
       )}
       <SetTable

@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import { Button } from '@/shared/components/Button';
-import { showToast } from '@/shared/components/overlays/toastStore';
+import { hideToast, showToast } from '@/shared/components/overlays/toastStore';
 import { SPACING } from '@/shared/constants/layout';
 import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 import { toInstant } from '@/shared/domain/timeZone';
@@ -18,6 +19,8 @@ import { toNameKey } from '@/shared/utils/text';
 import type { EntryControl } from '../../entryControl';
 import { ExerciseBlock } from './ExerciseBlock';
 import { EMPTY_SET } from './SetTable';
+
+const REMOVAL_MESSAGE = 'Exercise removed';
 
 interface ExerciseListProps {
   control: EntryControl;
@@ -38,6 +41,9 @@ export function ExerciseList({ control, entryId, latestExercises }: ExerciseList
   // The form has no seconds, so an earlier entry of the same minute is before this one.
   const entry = { id: entryId, at: toInstant(dateTime, timeZone) + MS_PER_MINUTE - 1 };
 
+  // Undo changes the form, so it has no effect once the form has closed.
+  useEffect(() => () => hideToast(REMOVAL_MESSAGE), []);
+
   function listSuggestions(index: number) {
     const usedKeys = exercises
       .filter((_, other) => other !== index)
@@ -56,7 +62,7 @@ export function ExerciseList({ control, entryId, latestExercises }: ExerciseList
 
   function removeExercise(index: number, exercise: ExerciseFields) {
     remove(index);
-    showToast('Exercise removed', {
+    showToast(REMOVAL_MESSAGE, {
       label: 'Undo',
       onPress: () => insert(index, exercise, { shouldFocus: false }),
     });
