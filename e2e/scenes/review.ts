@@ -26,6 +26,7 @@ export const REVIEW_SCENES = {
     await capture('empty');
 
     await app.loadDemoData();
+    await app.updateSettings({ weeklyGoalMeters: 30_000 });
     await expect(app.getControl('group', /^Running/)).toBeVisible();
     await capture('filled');
 

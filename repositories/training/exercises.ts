@@ -74,7 +74,7 @@ export const loadLatestExercises = defineQuery(
     ),
 );
 
-export interface ExerciseHistory {
+interface ExerciseHistory {
   lastTime: Exercise | null;
   /** Null if the exercise has not been done before. */
   heaviestKilograms: number | null;

@@ -29,7 +29,7 @@ interface SkyCardProps {
 export function SkyCard({ colors, isNight, children }: SkyCardProps) {
   const gradientId = useId();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { backgroundColor: colors.skyBottom }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>

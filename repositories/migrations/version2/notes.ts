@@ -7,6 +7,7 @@ const PAGE_SIZE = 200;
 
 export const NOTE_STEPS: MigrationStep[] = [
   'ALTER TABLE Note ADD COLUMN isPinned INTEGER NOT NULL DEFAULT 0 CHECK (isPinned IN (0, 1))',
+  'DROP INDEX NoteByUpdate',
   'CREATE INDEX NoteByPin ON Note (isPinned, updatedAt, id)',
   upgradeSearchText,
 ];

@@ -9,7 +9,7 @@ import {
 } from '@/shared/domain/fieldSchemas';
 
 /** In UTF-16 code units. A version 1 note can be longer, and may then only become shorter. */
-export const MAX_NOTE_LENGTH = 1_000_000;
+const MAX_NOTE_LENGTH = 1_000_000;
 
 export const NOTE_LENGTH_MESSAGE = 'That text is too long. The limit is a million characters.';
 

@@ -71,7 +71,7 @@ export const exerciseFieldsSchema = v.object({
 });
 
 export type ExerciseFields = v.InferOutput<typeof exerciseFieldsSchema>;
-export type SetFields = ExerciseFields['sets'][number];
+type SetFields = ExerciseFields['sets'][number];
 
 export function parseSetFields({ reps, weight }: SetFields): ExerciseSet {
   return { reps: parseDecimal(reps), weight: weight.trim() === '' ? null : parseDecimal(weight) };
