@@ -52,7 +52,7 @@ const STRAVA_ACTIVITIES = [
   { day: 5, type: 'run', name: 'Hotel treadmill', note: '', meters: 4000.5, file: '' },
 ] as const;
 
-export type StravaLanguage = keyof typeof STRAVA_LANGUAGES;
+type StravaLanguage = keyof typeof STRAVA_LANGUAGES;
 
 /** Returns the rows of `activities.csv`: a run, a ride, a hike and a run that was typed in. */
 export function createStravaRows(language: StravaLanguage = 'en'): string[][] {

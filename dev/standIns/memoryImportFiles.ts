@@ -3,7 +3,7 @@ import type { IncomingFiles, TemporaryFiles } from '@/shared/types/importFiles';
 
 import { createInputFile } from './memoryFiles';
 
-export interface MemoryIncomingFiles extends IncomingFiles {
+interface MemoryIncomingFiles extends IncomingFiles {
   /** Acts as another app that opens these files. Before a subscription, that is a cold start. */
   openFiles(contentsByName: Record<string, Blob | Uint8Array | string>): void;
 }

@@ -33,7 +33,7 @@ import { toRunRecording } from './track/toRunRecording';
 /** A device's distance that is a smaller part of another measure is broken, or in another unit. */
 const MIN_DISTANCE_FRACTION = 0.5;
 
-export interface ConvertedRun extends RunRecording, Interval {
+interface ConvertedRun extends RunRecording, Interval {
   runType: RunType;
 }
 

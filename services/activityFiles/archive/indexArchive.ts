@@ -26,7 +26,7 @@ export function getDirectoryPrefix(name: string): string {
   return name.slice(0, name.lastIndexOf('/') + 1);
 }
 
-export interface ArchiveIndex {
+interface ArchiveIndex {
   /** Members that may describe the others: Strava's list, and XML files. */
   catalogs: Member[];
   /** The number of members that are activity files, archives or catalogs. */
