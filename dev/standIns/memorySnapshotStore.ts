@@ -4,7 +4,7 @@ import type { SqlExecutor } from '@/shared/types/sqlConnection';
 import { readBytes, type ByteStore } from './byteStore';
 import { createInputFile } from './memoryFiles';
 
-export interface MemoryDatabase extends SqlExecutor {
+interface MemoryDatabase extends SqlExecutor {
   /** Closes the database, and returns its file. */
   closeToBytes(): Promise<Uint8Array>;
 }

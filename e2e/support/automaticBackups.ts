@@ -2,9 +2,9 @@ import type { AppDriver } from './AppDriver';
 import { openSettings } from './settings';
 import { expect } from './test';
 
-export const SECONDS_PER_DAY = 86_400;
+const SECONDS_PER_DAY = 86_400;
 
-export async function waitForBackup(app: AppDriver) {
+async function waitForBackup(app: AppDriver) {
   await app.page.evaluate(async () => {
     const { backups } = await globalThis.devTools.loadServices();
     await backups.waitUntilIdle();

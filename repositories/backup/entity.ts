@@ -5,7 +5,7 @@ import type { SqlValue } from '@/shared/types/sqlConnection';
 
 import type { RecordSchema, Row, Table } from '../defineTable';
 
-export type RunIdsByKey = ReadonlyMap<SqlValue | undefined, string>;
+type RunIdsByKey = ReadonlyMap<SqlValue | undefined, string>;
 
 export type RunKeyAllocator = (runId: string) => number;
 
