@@ -1,6 +1,6 @@
 const LAYERS = ['app', 'features', 'services', 'repositories', 'shared'];
 const DEVICE_PACKAGES =
-  'node_modules/(expo-(audio|crypto|file-system|haptics|image-picker|keep-awake|localization|location|notifications|sharing|speech|sqlite|system-ui|task-manager)|react-native-view-shot|@react-native-community/datetimepicker)/';
+  'node_modules/(expo-(audio|crypto|document-picker|file-system|haptics|image-picker|keep-awake|localization|location|notifications|sharing|speech|sqlite|system-ui|task-manager)|react-native-view-shot|@react-native-community/datetimepicker)/';
 
 module.exports = {
   forbidden: [

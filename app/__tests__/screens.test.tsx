@@ -59,7 +59,7 @@ const ROUTE_CASES = {
   },
   History: { text: 'Call Mum' },
   Search: { text: 'Find anything' },
-  PlanAhead: { text: 'Change the water filter' },
+  PlanAhead: { text: /Tomorrow$/ },
   Series: {
     prepare: async (services) => ({
       seriesId: await selectId(services, `RepeatSeries WHERE title = 'Stretch'`),
