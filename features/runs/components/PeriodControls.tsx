@@ -7,12 +7,11 @@ import { SPACING } from '@/shared/constants/layout';
 import { getPeriodRange } from '@/shared/domain/localDate';
 import type { TotalsPeriod } from '@/shared/domain/periods';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-
-import type { usePeriodSelection } from '../hooks/usePeriodSelection';
+import type { PeriodSelection } from '@/shared/hooks/usePeriodSelection';
 
 interface PeriodControlsProps<Value extends TotalsPeriod> {
   periods: readonly Value[];
-  selection: ReturnType<typeof usePeriodSelection<Value>>;
+  selection: PeriodSelection<Value>;
 }
 
 export function PeriodControls<Value extends TotalsPeriod>(props: PeriodControlsProps<Value>) {

@@ -8,10 +8,10 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SPACING } from '@/shared/constants/layout';
 import { getPeriodRange } from '@/shared/domain/localDate';
+import { usePeriodSelection } from '@/shared/hooks/usePeriodSelection';
 
 import { BestHistoryCard } from '../components/BestHistoryCard';
 import { PeriodControls } from '../components/PeriodControls';
-import { usePeriodSelection } from '../hooks/usePeriodSelection';
 
 const PERIODS = ['allTime', 'year'] as const;
 

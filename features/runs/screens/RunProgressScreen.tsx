@@ -17,13 +17,13 @@ import { getPeriodRange } from '@/shared/domain/localDate';
 import type { TotalsPeriod } from '@/shared/domain/periods';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { usePeriodSelection } from '@/shared/hooks/usePeriodSelection';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { PeriodControls } from '../components/PeriodControls';
 import { PersonalBestsLink } from '../components/PersonalBestsLink';
 import { ProgressCard } from '../components/ProgressCard';
 import { RunRow } from '../components/RunRow';
-import { usePeriodSelection } from '../hooks/usePeriodSelection';
 import { formatTotalDistance } from '../runText';
 
 const PERIODS: TotalsPeriod[] = ['week', 'month', 'year', 'allTime'];

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
@@ -12,15 +11,16 @@ import { RecyclerList } from '@/shared/components/RecyclerList';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { addPeriods, getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
+import { getPeriodRange, type LocalDate, type Period } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import { usePeriodSelection } from '@/shared/hooks/usePeriodSelection';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { formatRecordDate } from '@/shared/utils/formatRecordDate';
 
 import { DraftBanners } from './DraftBanners';
 import { ExerciseEntryRow } from './ExerciseEntryRow';
 import { ExerciseLinks } from './exercises/ExerciseLinks';
-import { TrainingTotalsCard, type PeriodSelection } from './TrainingTotalsCard';
+import { TrainingTotalsCard } from './TrainingTotalsCard';
 
 function DateHeader({ date }: { date: LocalDate }) {
   const { today, formatter } = useLocalContext();
@@ -33,13 +33,10 @@ function DateHeader({ date }: { date: LocalDate }) {
 
 export function TrainingSegment() {
   const navigation = useStackNavigation();
-  const { today } = useLocalContext();
-  const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', offset: 0 });
-  const periodDate = addPeriods(today, selection.offset, selection.period);
-  const totalsQuery = useLiveQuery(loadTrainingTotals, periodDate, selection.period);
-  const isCurrentPeriod = selection.offset === 0;
-  const { endDate } = getPeriodRange(periodDate, selection.period);
-  const entryQuery = usePagedQuery(loadExerciseEntries, isCurrentPeriod ? undefined : endDate);
+  const selection = usePeriodSelection<Period>('week');
+  const totalsQuery = useLiveQuery(loadTrainingTotals, selection.date, selection.period);
+  const { endDate } = getPeriodRange(selection.date, selection.period);
+  const entryQuery = usePagedQuery(loadExerciseEntries, selection.hasNext ? endDate : undefined);
   const overviewQuery = useLiveQuery(loadTrainingOverview);
   const overview = overviewQuery.data;
   const totals = totalsQuery.data;
@@ -78,7 +75,7 @@ export function TrainingSegment() {
       ListHeaderComponent={
         <>
           <DraftBanners drafts={overview.drafts} />
-          <TrainingTotalsCard totals={totals} selection={selection} onSelect={setSelection} />
+          <TrainingTotalsCard totals={totals} selection={selection} />
           <ExerciseLinks exercises={overview.latestExercises} />
         </>
       }

@@ -9,43 +9,33 @@ import { SPACING } from '@/shared/constants/layout';
 import type { Period } from '@/shared/domain/localDate';
 import type { TrainingTotals } from '@/shared/domain/training/trainingTotals';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
+import type { PeriodSelection } from '@/shared/hooks/usePeriodSelection';
 
 import { TrainingChart } from './TrainingChart';
 import { TrainingLegend } from './TrainingLegend';
-
-export interface PeriodSelection {
-  period: Period;
-  /** The number of periods after the current one, so that the card follows the date. At most 0. */
-  offset: number;
-}
 
 const PERIODS: Period[] = ['week', 'month', 'year'];
 
 interface TrainingTotalsCardProps {
   totals: TrainingTotals;
-  selection: PeriodSelection;
-  onSelect: (selection: PeriodSelection) => void;
+  selection: PeriodSelection<Period>;
 }
 
-export function TrainingTotalsCard({ totals, selection, onSelect }: TrainingTotalsCardProps) {
+export function TrainingTotalsCard({ totals, selection }: TrainingTotalsCardProps) {
   const { formatter } = useLocalContext();
-  const { period, offset } = selection;
+  const { period, hasNext, selectPeriod, stepPeriod } = selection;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Figure variant="display" value={formatter.formatNumber(totals.minutes)} unit="min" />
-        <PeriodSelector
-          periods={PERIODS}
-          value={period}
-          onChange={(value) => onSelect({ period: value, offset: 0 })}
-        />
+        <PeriodSelector periods={PERIODS} value={period} onChange={selectPeriod} />
       </View>
       <View style={styles.stepper}>
         <PeriodStepper
           period={period}
           title={formatPeriodTitle(totals.period, totals.range, formatter)}
-          hasNext={offset < 0}
-          onStep={(periodCount) => onSelect({ period, offset: offset + periodCount })}
+          hasNext={hasNext}
+          onStep={stepPeriod}
         />
       </View>
       <TrainingChart totals={totals} />

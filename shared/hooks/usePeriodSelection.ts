@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { addPeriods, type LocalDate } from '@/shared/domain/localDate';
 import type { TotalsPeriod } from '@/shared/domain/periods';
-import { useLocalContext } from '@/shared/hooks/useLocalContext';
+
+import { useLocalContext } from './useLocalContext';
 
 /** A period that can be stepped back from today. `date` is a day within the selected one. */
 export function usePeriodSelection<Value extends TotalsPeriod>(initialPeriod: Value) {
@@ -17,3 +18,7 @@ export function usePeriodSelection<Value extends TotalsPeriod>(initialPeriod: Va
     stepPeriod: (periodCount: number) => setSelection({ period, offset: offset + periodCount }),
   };
 }
+
+export type PeriodSelection<Value extends TotalsPeriod> = ReturnType<
+  typeof usePeriodSelection<Value>
+>;
