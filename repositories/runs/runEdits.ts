@@ -82,11 +82,16 @@ export function updateTypedRun(
       segments = [{ segment: 0, startedAt, endedAt }];
     }
     // The few fixes that a watch gets indoors are noise, which must not become a route or splits.
+    // A heart rate from an imported file stays.
     const recording = {
       ...storedRecording,
       segments,
       points: [],
-      samples: [],
+      samples: storedRecording.samples.flatMap(({ t, heartRateBpm }) =>
+        heartRateBpm === null
+          ? []
+          : { t, heartRateBpm, distanceMeters: null, altitudeMeters: null },
+      ),
       reportedMeters: distance,
     };
     await storeRecording(transaction, run.key, recording, storedRecording);

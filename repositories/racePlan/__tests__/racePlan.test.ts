@@ -3,8 +3,9 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { loadLifeAreaTasks } from '@/repositories/direction/lifeAreaTasks';
 import { loadDayPlan } from '@/repositories/planner/plans';
-import { createTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
+import { createTask, deleteTask, setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
 import { loadUpcoming } from '@/repositories/planner/upcoming';
+import { restoreDeletedRecord } from '@/repositories/recentlyDeleted/restoreDeletedRecord';
 
 import { loadPlanDefaults } from '../planDefaults';
 import { loadPlanOverview } from '../planOverview';
@@ -199,6 +200,23 @@ describe('an active plan', () => {
     });
 
     expect((await loadPlanOverview(services, MONDAY)).weeks[0].plannedMeters).toBe(22_000);
+  });
+
+  it('takes back a run that is restored from Recently deleted', async () => {
+    const [{ id }] = await selectTasks();
+
+    await restoreDeletedRecord(services, await deleteTask(services, id));
+
+    expect((await loadPlanOverview(services, MONDAY)).weeks[0].plannedMeters).toBe(24_000);
+  });
+
+  it('restores a deleted run as an ordinary task after it has ended', async () => {
+    const deletionId = await deleteTask(services, (await selectTasks())[0].id);
+    await endRacePlan(services);
+    await restoreDeletedRecord(services, deletionId);
+    setDate('2027-01-18');
+
+    expect((await loadDayPlan(services, '2027-01-18')).earlierTasks).toHaveLength(1);
   });
 
   it('keeps missed runs out of its life area', async () => {

@@ -103,6 +103,15 @@ describe('a file of a stored run', () => {
     });
   });
 
+  it('gives its distance to a watch run with only a few indoor fixes', async () => {
+    const services = await createTestServices();
+    await addSavedRun(services, { source: 'watch', legs: [{ meters: 12, seconds: 1500 }] });
+
+    const { run } = await insertCompletedRun(services, { ...WATCH_FILE, points: [] });
+
+    expect(run.distanceMeters).toBe(5100);
+  });
+
   it('adds its route to a run that has only totals', async () => {
     const services = await createTestServices();
     await addSavedRun(services, { source: 'file', points: [], distanceMeters: 5100 });

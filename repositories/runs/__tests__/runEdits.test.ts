@@ -2,7 +2,7 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 
 import { loadRun, updateTypedRun } from '../runEdits';
 import { saveRun } from '../runWrites';
-import { addSavedRun, editRun } from './runFixtures';
+import { addSamples, addSavedRun, createRun, editRun } from './runFixtures';
 
 const TREADMILL_RUN = { source: 'manual', points: [], distanceMeters: 5000 };
 const TYPED_INPUT = {
@@ -81,6 +81,19 @@ describe('updateTypedRun', () => {
       movingSeconds: 1500,
       thumbnailPath: null,
     });
+  });
+
+  it('keeps the heart rate of a watch run', async () => {
+    const services = await createTestServices();
+    const indoorRun = createRun({ source: 'watch', legs: [{ meters: 12, seconds: 1500 }] });
+    const { id } = await addSavedRun(
+      services,
+      addSamples(indoorRun, () => ({ heartRateBpm: 150 })),
+    );
+
+    await updateTypedRun(services, id, TYPED_INPUT, 'km');
+
+    expect((await loadRun(services, id)).averageHeartRateBpm).toBe(150);
   });
 
   it('names the shortest distance in feet when units is mi', async () => {

@@ -1,7 +1,8 @@
 import type { RunPoint, RunRecording, RunSample, RunSegment, RunSource } from './run';
 import { createRunTimeline } from './runTimeline';
+import { MIN_SAVEABLE_METERS } from './saveable';
 import { SAMPLE_FIELDS, type SampleField } from './series';
-import { sumMovingSeconds } from './timeline';
+import { coversDistance, createTimeline, sumMovingSeconds } from './timeline';
 import { getMovingSecondsAt, getTrimmedMeters } from './trim';
 
 interface Interval {
@@ -71,7 +72,8 @@ function addSampleFields(
 
 /** Returns `primary` with whatever it lacks taken from `secondary`. Its time and distance stay. */
 function fillRecording(primary: RunRecording, secondary: RunRecording): RunRecording {
-  const hasRoute = primary.points.length > 0;
+  // The few fixes that a watch gets indoors are no route.
+  const hasRoute = coversDistance(createTimeline(primary).distanceMeters, MIN_SAVEABLE_METERS);
   const missingFields = SAMPLE_FIELDS.filter(
     (field) =>
       !hasValues(primary, field) &&
