@@ -15,9 +15,11 @@ const SECONDS_PER_MINUTE = 60;
 const MAX_JULIAN_DAY = 10_000_000;
 /** Each term is a parameter and a level of the SQL expression, and SQLite limits both. */
 const MAX_TERM_COUNT = 50;
+/** SQLite rejects a pattern of over 50,000 bytes. */
+const MAX_TERM_LENGTH = 1000;
 
 // In the page's statement ?1 is today, ?2 the UTC offset in seconds, ?3 to ?5 the rank, kind and id
-// that the page follows, and ?6 the row limit. The terms follow.
+// that the page follows, and ?6 the row limit. The terms' patterns follow.
 const FIRST_TERM_PARAMETER = 7;
 
 /** What is to come, soonest first; then what has no date; then the past, newest first. */
@@ -26,9 +28,15 @@ const RANK = `CASE
   WHEN isPending AND date >= ?1 THEN julianday(date) - ${MAX_JULIAN_DAY}
   ELSE ${MAX_JULIAN_DAY} - julianday(date) END`;
 
+/** Returns the pattern of any text that contains `term`. GLOB scans about twice as fast as instr. */
+function toGlobPattern(term: string): string {
+  const prefix = Array.from(term).slice(0, MAX_TERM_LENGTH).join('');
+  return `*${prefix.replace(/[*?[]/g, '[$&]')}*`;
+}
+
 function getPageSql(scope: SearchScope, terms: readonly string[]): string {
   const getCondition = (column: string) =>
-    terms.map((_, index) => `instr(${column}, ?${FIRST_TERM_PARAMETER + index}) > 0`).join(' AND ');
+    terms.map((_, index) => `(${column}) GLOB ?${FIRST_TERM_PARAMETER + index}`).join(' AND ');
   const selects = Object.entries(SEARCH_SOURCES)
     .filter(([, source]) => scope === 'all' || source.scope === scope)
     .map(
@@ -84,7 +92,13 @@ export const searchRecords = defineQuery(
     const usedTerms = terms.slice(0, MAX_TERM_COUNT);
     const offsetMinutes = getUtcOffsetMinutes(clock.getTime(), clock.getTimeZone());
     const cursor = after ? [after.rank, after.kind, after.id] : [-MAX_JULIAN_DAY, '', ''];
-    const params = [today, offsetMinutes * SECONDS_PER_MINUTE, ...cursor, limit, ...usedTerms];
+    const params = [
+      today,
+      offsetMinutes * SECONDS_PER_MINUTE,
+      ...cursor,
+      limit,
+      ...usedTerms.map(toGlobPattern),
+    ];
     return database.read(async (reader) => {
       const matches = await reader.getAll<Match>(getPageSql(scope, usedTerms), params);
       return addDetails(reader, matches, firstTerm);

@@ -239,3 +239,16 @@ it('gives the same results in pages of any size', async () => {
     { numRuns: 6 },
   );
 });
+
+it.each(['a*c', 'a?c', 'a[b]c'])('matches the pattern characters of %s as text', async (title) => {
+  await addTask('abc');
+  await addTask(title);
+
+  expect(await searchTitles(title)).toEqual([title]);
+});
+
+it('finds nothing for a pasted word of 60,000 characters', async () => {
+  await addTask('Knee scan');
+
+  expect(await searchTitles('k'.repeat(60_000))).toEqual([]);
+});
