@@ -7,7 +7,7 @@ import { deleteRun } from '@/repositories/runs/runWrites';
 import { shareRunGpx } from '@/services/activityFiles/shareRunGpx';
 import type { RunSource } from '@/shared/domain/runs/run';
 
-import type { Operation } from './operation';
+import { RARE_WRITE, type Operation } from './operation';
 import { MARATHON, MARATHON_BUDGET_MS, RUN_SIZES, type RunSize } from './runSizes';
 
 /** A point each second, before any generated run. */
@@ -45,6 +45,7 @@ function defineStoreOperation(name: string, source: RunSource, size: RunSize): O
   return {
     name: name + size.nameSuffix,
     kind: 'write',
+    budgetMs: size === MARATHON ? RARE_WRITE.budgetMs : undefined,
     async prepare(services) {
       const run = await prepareSampleRun(services, source, size);
       return () => storeRun(services, run);

@@ -60,7 +60,13 @@ beforeEach(() => {
   mockFiles.clear();
   databases = [];
   openDatabaseAsync.mockImplementation(async (name, options, directory) => {
-    databases.push({ name, options, directory, runAsync: jest.fn(), closeAsync: jest.fn() });
+    databases.push({
+      name,
+      options,
+      directory,
+      runAsync: jest.fn(),
+      closeAsync: jest.fn().mockResolvedValue(),
+    });
     return databases.at(-1);
   });
   nativeModule = { setDirectory: jest.fn(), listFiles: jest.fn(), writeFile: jest.fn() };
