@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from '@/shared/domain/localDate';
 import { getToday } from '@/shared/domain/timeZone';
 import type { SqlValue } from '@/shared/types/sqlConnection';
+import { UserError } from '@/shared/utils/errors';
 
 import type { Reader, RepositoryContext, Transaction } from '../database';
 import { selectRecords, upsertRecord } from '../records';
@@ -64,7 +65,8 @@ async function selectCandidates(
   return selectTasks(
     transaction,
     `dueDate BETWEEN ? AND ? AND +completedAt IS NULL AND activityKind = ?
-     ORDER BY dueDate <> ?, dueDate, activityMeters DESC NULLS LAST, ${TASK_ORDER}`,
+     ORDER BY dueDate <> ?, dueDate, activityMeters DESC NULLS LAST, activityWorkout IS NULL,
+       ifnull(activitySeconds, activityMinutes) DESC NULLS LAST, ${TASK_ORDER}`,
     [addDays(date, -1), addDays(date, 1), kind, date],
   );
 }
@@ -175,13 +177,18 @@ async function evaluateLinks(
   if (!record) {
     return reopenedTask;
   }
-  const formerTask = heldLinks.find((link) => !link.task.isCompleted)?.task;
+  // A record that just lost its task is as free as a new one.
+  const unlinkedRecord = activeLinks.length > 0 ? null : previousRecord;
+  const formerTask = heldLinks.find(
+    (link) =>
+      !link.task.isCompleted && !(unlinkedRecord && holdsLink(link.task, unlinkedRecord, link)),
+  )?.task;
   if (formerTask) {
     return completeTask(context, transaction, formerTask, record);
   }
   const linkedTask = await linkRecord(context, transaction, record, {
     startedTaskId: key.taskId,
-    previousRecord: activeLinks.length > 0 ? null : previousRecord,
+    previousRecord: unlinkedRecord,
   });
   return linkedTask ?? reopenedTask;
 }
@@ -210,14 +217,15 @@ export async function editLinkedRecord(
   return evaluateLinks(context, transaction, key, previousRecord);
 }
 
-/** Completes an offered task with its record. Does nothing if either has changed since the offer. */
+/** Completes an offered task with its record. Rejects if either has changed since the offer. */
 export function acceptLinkedTask(context: RepositoryContext, offer: LinkedTask): Promise<void> {
   return context.database.write(['tasks'], async (transaction) => {
     const task = await selectTask(transaction, offer.id);
     const record = await selectActivityRecord(transaction, offer.record);
-    if (task && record && !task.isCompleted && isNearMiss(task, record)) {
-      await completeTask(context, transaction, task, record);
+    if (!task || !record || task.isCompleted || !isNearMiss(task, record)) {
+      throw new UserError('The task or the activity has changed, so nothing was checked off.');
     }
+    await completeTask(context, transaction, task, record);
   });
 }
 

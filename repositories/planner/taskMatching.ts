@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/shared/domain/localDate';
-import type { TaskActivity } from '@/shared/domain/planner/task';
+import type { RunActivity, TaskActivity } from '@/shared/domain/planner/task';
+import type { StepLength } from '@/shared/domain/recording/workout';
 import { reachesDistance } from '@/shared/domain/runs/distances';
 
 import type { ActivityRecord } from './activityRecords';
@@ -16,16 +17,29 @@ export interface ActivityTask {
   activity: TaskActivity | null;
 }
 
-function getRunCoverage(
-  { distanceMeters, durationSeconds }: Extract<TaskActivity, { kind: 'run' }>,
-  record: ActivityRecord,
-): number {
-  if (durationSeconds !== undefined) {
-    return Math.min(1, record.seconds / durationSeconds);
+/** A workout requires only its work steps, since a runner may skip the others. */
+function getRequiredLength(activity: RunActivity): StepLength | null {
+  const { distanceMeters, durationSeconds, workout } = activity;
+  if (workout) {
+    const { work, repeatCount } = workout;
+    return work.kind === 'distance'
+      ? { ...work, meters: work.meters * repeatCount }
+      : { ...work, seconds: work.seconds * repeatCount };
   }
-  return distanceMeters === null || reachesDistance(record.distanceMeters, distanceMeters)
+  if (durationSeconds !== undefined) {
+    return { kind: 'time', seconds: durationSeconds };
+  }
+  return distanceMeters === null ? null : { kind: 'distance', meters: distanceMeters };
+}
+
+function getRunCoverage(activity: RunActivity, record: ActivityRecord): number {
+  const length = getRequiredLength(activity);
+  if (length?.kind === 'time') {
+    return Math.min(1, record.seconds / length.seconds);
+  }
+  return length === null || reachesDistance(record.distanceMeters, length.meters)
     ? 1
-    : record.distanceMeters / distanceMeters;
+    : record.distanceMeters / length.meters;
 }
 
 /** Returns the share of `task` that `record` covers, from 0 for another activity to 1. */

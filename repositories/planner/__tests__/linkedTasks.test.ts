@@ -8,6 +8,7 @@ import { insertCompletedRun } from '@/repositories/runs/insertCompletedRun';
 import { trimRun } from '@/repositories/runs/runTrim';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { deleteExerciseEntry, saveExerciseEntry } from '@/repositories/training/entries';
+import { createIntervalWorkout } from '@/shared/domain/recording/workout';
 
 import { acceptLinkedTask, reopenLinkedTasks, updateTaskLink } from '../linkedTasks';
 import { loadDayPlan } from '../plans';
@@ -127,6 +128,33 @@ describe('a new record', () => {
     expect(await loadDoneTitles()).toEqual(['5 km']);
   });
 
+  it('prefers the longest meditation that the session reaches', async () => {
+    await addTask('5 min', { ...MEDITATION, minutes: 5 });
+    await addTask('10 min', { ...MEDITATION, minutes: 10 });
+
+    expect((await meditate()).title).toBe('10 min');
+  });
+
+  it('prefers the longest time that the run reaches', async () => {
+    await addTask('10 min', { ...createRunActivity(null), durationSeconds: 600 });
+    await addTask('20 min', { ...createRunActivity(null), durationSeconds: 1200 });
+
+    expect((await addRun(5000)).linkedTask.title).toBe('20 min');
+  });
+
+  it.each([
+    [{ kind: 'distance', meters: 800 }, 1000, undefined],
+    [{ kind: 'distance', meters: 800 }, 4000, 'offered'],
+    [{ kind: 'distance', meters: 800 }, 4800, 'completed'],
+    [{ kind: 'time', seconds: 120 }, 1000, undefined],
+    [{ kind: 'time', seconds: 120 }, 2400, 'completed'],
+  ] as const)('for 6 intervals of %j, of %i m, is %s', async (work, meters, expectedStatus) => {
+    const workout = createIntervalWorkout(6, work);
+    await addTask('Intervals', { ...createRunActivity(null), workout });
+
+    expect((await addRun(meters)).linkedTask?.status).toBe(expectedStatus);
+  });
+
   it('completes an occurrence that no screen has created, after midnight', async () => {
     await addTask('Sit', MEDITATION, { repeat: { rule: 'daily' } });
     services.clock.setTimeZone('Pacific/Auckland');
@@ -204,6 +232,14 @@ describe('a near miss', () => {
     expect(await loadDoneTitles()).toEqual(['Long run']);
   });
 
+  it('is refused once its run is deleted', async () => {
+    await addTask('Long run', createRunActivity(1100));
+    const { run, linkedTask } = await addRun(1000);
+    await deleteRun(services, run.id);
+
+    await expect(acceptLinkedTask(services, linkedTask)).rejects.toThrow('nothing was checked off');
+  });
+
   it('reopens the task when its run is deleted', async () => {
     await addTask('Long run', createRunActivity(1100));
     const { run, linkedTask } = await addRun(1000);
@@ -255,6 +291,19 @@ describe('a changed record', () => {
 });
 
 describe('a deleted record', () => {
+  it('does not check a task that the user unchecked, when it is restored and edited', async () => {
+    const { categoryId, taskId } = await addTrainingTask('Strength');
+    const entryId = await addEntry(services, categoryId);
+    const deletionId = await deleteExerciseEntry(services, entryId);
+    await setTaskCompleted(services, taskId, true);
+    await restoreDeletedRecord(services, deletionId);
+    await setTaskCompleted(services, taskId, false);
+
+    await saveExerciseEntry(services, entryId, createEntryInput(categoryId, { note: 'Tired' }));
+
+    expect(await loadDoneTitles()).toEqual([]);
+  });
+
   it('completes the task that it was started from again when it is restored', async () => {
     const { categoryId } = await addTrainingTask('Morning');
     const taskId = await addTask('Evening', { kind: 'training', categoryId });

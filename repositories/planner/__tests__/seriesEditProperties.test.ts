@@ -4,6 +4,7 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { setToday } from '@/dev/testing/plannerHelpers';
 import { addDays } from '@/shared/domain/localDate';
 import { previewSchedule } from '@/shared/domain/planner/schedulePreview';
+import { createTaskTime } from '@/shared/domain/planner/taskTime';
 import { getToday } from '@/shared/domain/timeZone';
 
 import { loadEditorSubject } from '../editorSubject';
@@ -12,7 +13,7 @@ import { deleteSeries, setSeriesBreak, updateSeries } from '../series';
 import { createTask, deleteTask, setTaskCompleted, updateTask } from '../tasks';
 
 const START_DATE = '2027-01-21';
-const FIELD_NAMES = ['title', 'notes', 'priority'];
+const FIELD_NAMES = ['title', 'notes', 'priority', 'time'];
 
 const repeatArbitrary = fc.oneof(
   fc.constantFrom({ rule: 'daily' }, { rule: 'weekdays' }),
@@ -35,6 +36,7 @@ const stepArbitrary = fc.record({
       title: fc.constantFrom('A', 'B', 'C'),
       notes: fc.constantFrom(null, 'X', 'Y'),
       priority: fc.constantFrom('high', 'low'),
+      time: fc.constantFrom(null, createTaskTime(540), createTaskTime(600)),
       repeat: repeatArbitrary,
       isEndDateRemoved: fc.constant(true),
     },

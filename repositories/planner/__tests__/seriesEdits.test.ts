@@ -313,6 +313,16 @@ describe('an end date', () => {
     ]);
   });
 
+  it('restores every later day when it is removed, also one with a deleted row', async () => {
+    await editAllFuture(services, key, { isEndDateRemoved: true });
+    await deleteTask(services, (await loadTask(services, MONDAY)).id);
+    await deleteSeries(services, await loadTaskKey(services, '2027-01-24'));
+
+    await editAllFuture(services, key, { isEndDateRemoved: true });
+
+    expect(await loadTitles(services, MONDAY)).toEqual(['Stretch']);
+  });
+
   it('moves to a Next date beyond it', async () => {
     await editAllFuture(services, key, { dueDate: NEXT_THURSDAY });
 

@@ -128,6 +128,14 @@ describe('a break until the 24th', () => {
     });
   });
 
+  it('lasts through a change of the rule after a later occurrence moved', async () => {
+    await editAllFuture(services, toDate(26), { dueDate: toDate(27) });
+
+    await editAllFuture(services, { seriesId }, { repeat: { rule: 'weekdays' } });
+
+    expect((await loadOverview()).skipUntil).toBe(toDate(24));
+  });
+
   it('can be ended early', async () => {
     setToday(services, toDate(22));
 

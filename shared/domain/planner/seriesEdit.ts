@@ -5,10 +5,10 @@ import { getEarlierDate, getLaterDate } from './dateOrder';
 import { findCycleDate, findMatchingDate, type Repeat, type Schedule } from './repeat';
 import { moveRepeat } from './repeatFromDate';
 import {
+  findVersion,
   getEndDate,
   getVersion,
   isException,
-  listVersionsFrom,
   type Occurrence,
   type Series,
   type SeriesVersion,
@@ -21,11 +21,10 @@ import {
   listKeptOccurrences,
   rescheduleVersions,
 } from './seriesVersions';
-import type { SeriesSubject, SeriesValues, TaskTemplate } from './task';
+import type { SeriesSubject, SeriesValues } from './task';
+import { applyChanges, getChanges, type TemplateChanges } from './templateChanges';
 
 // "All future" as pure functions. The editor previews their result, and the repository stores it.
-
-type TemplateChanges = Partial<TaskTemplate>;
 
 interface Edit {
   subject: SeriesSubject;
@@ -36,23 +35,10 @@ interface Edit {
   today: LocalDate;
 }
 
-function pickFields(source: TemplateChanges, names: (keyof TaskTemplate)[]): TemplateChanges {
-  return Object.fromEntries(names.map((name) => [name, source[name]]));
-}
-
-function listFieldNames(fields: TemplateChanges) {
-  return Object.keys(fields) as (keyof TaskTemplate)[];
-}
-
-function getChanges(template: TaskTemplate, values: TaskTemplate): TemplateChanges {
-  const isChanged = (name: keyof TaskTemplate) => !isDeepEqual(template[name], values[name]);
-  return pickFields(values, listFieldNames(template).filter(isChanged));
-}
-
 /** Applies `changes`, except to a field that differs from the version and so is a one-off edit. */
 function followChanges(series: Series, occurrence: Occurrence, changes: TemplateChanges) {
   const oneOffEdits = getChanges(getVersion(series, occurrence).template, occurrence.template);
-  return { ...occurrence, template: { ...occurrence.template, ...changes, ...oneOffEdits } };
+  return { ...occurrence, template: applyChanges(occurrence.template, { ...changes, ...oneOffEdits }) };
 }
 
 function findOpenTask({ series, task }: SeriesSubject): Occurrence | undefined {
@@ -108,7 +94,7 @@ function getNewSchedule(edit: Edit): Schedule | null {
   const isRuleChanged = !isDeepEqual(edit.repeat, subject.repeat);
   const endDate = getEndDate(subject.series, today);
   if (newDate === null) {
-    const skipUntil = listVersionsFrom(subject.series, today).at(-1)?.schedule.skipUntil;
+    const skipUntil = findVersion(subject.series, today, today)?.schedule.skipUntil;
     return isRuleChanged
       ? { repeat: edit.repeat, startDate: getStartOfNewRule(edit), endDate, skipUntil }
       : null;
@@ -130,14 +116,17 @@ function removeEndDate(versions: SeriesVersion[]): SeriesVersion[] {
 function createSuccessors(edit: Edit, fromDate: LocalDate, changes: TemplateChanges) {
   const copies = copyVersionsFrom(edit.subject.series, fromDate).map((version) => ({
     ...version,
-    template: { ...version.template, ...changes },
+    template: applyChanges(version.template, changes),
   }));
   const schedule = getNewSchedule(edit);
   const versions = schedule ? rescheduleVersions(copies, schedule) : copies;
   return edit.isEndDateRemoved ? removeEndDate(versions) : versions;
 }
 
-/** True for a row that holds a date which the edit gives back to the schedule. */
+/**
+ * True for a row that holds a date which the edit gives back to the schedule. That includes the
+ * deleted rows after the end date, which is how release 1.0 stored a deletion of "All future".
+ */
 function isSuperseded(occurrence: Occurrence, { subject, newDate, today }: Edit): boolean {
   const { status, occurrenceDate } = occurrence;
   const endDate = getEndDate(subject.series, today);
@@ -158,9 +147,9 @@ function continueSeries(edit: Edit, changes: TemplateChanges): Series {
   const successors = createSuccessors(edit, fromDate, changes);
   const openTask = findOpenTask(subject);
   const moved = newDate && (subject.task ? openTask : findNextException(subject));
-  const applyChanges = (occurrence: Occurrence) =>
+  const editOccurrence = (occurrence: Occurrence) =>
     occurrence === openTask
-      ? { ...occurrence, template: { ...occurrence.template, ...changes } }
+      ? { ...occurrence, template: applyChanges(occurrence.template, changes) }
       : followChanges(series, occurrence, changes);
 
   const others = listKeptOccurrences(series, fromDate, successors).filter(
@@ -169,8 +158,8 @@ function continueSeries(edit: Edit, changes: TemplateChanges): Series {
   const isFollower = (occurrence: Occurrence) =>
     occurrence === openTask || isOpenFrom(occurrence, fromDate);
   const followers = [
-    ...(moved ? [{ ...applyChanges(moved), occurrenceDate: newDate, dueDate: newDate }] : []),
-    ...others.filter(isFollower).map(applyChanges),
+    ...(moved ? [{ ...editOccurrence(moved), occurrenceDate: newDate, dueDate: newDate }] : []),
+    ...others.filter(isFollower).map(editOccurrence),
   ];
   return {
     id: series.id,
@@ -206,7 +195,7 @@ function stopRepeating(subject: SeriesSubject, values: SeriesValues, today: Loca
   if (!openTask) {
     return series;
   }
-  const template = { ...openTask.template, ...getChanges(subject.template, values) };
+  const template = applyChanges(openTask.template, getChanges(subject.template, values));
   const singleTask = { ...openTask, versionIndex: null, dueDate: values.dueDate, template };
   return { ...series, occurrences: [...series.occurrences, singleTask] };
 }

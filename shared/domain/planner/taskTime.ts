@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { createIntegerSchema, minuteOfDaySchema } from '../fieldSchemas';
 import { MINUTES_PER_DAY } from '../localDate';
 
+export const DEFAULT_REMINDER_LEAD_MINUTES = 0;
+
 const reminderLeadMinutesSchema = createIntegerSchema(
   0,
   MINUTES_PER_DAY,
@@ -20,7 +22,7 @@ export type TaskTime = v.InferOutput<typeof taskTimeSchema>;
 
 /** Returns a time with the default reminder, which is at that time. */
 export function createTaskTime(minuteOfDay: number): TaskTime {
-  return { minuteOfDay, reminderLeadMinutes: 0 };
+  return { minuteOfDay, reminderLeadMinutes: DEFAULT_REMINDER_LEAD_MINUTES };
 }
 
 export function hasReminder(time: TaskTime | null | undefined): boolean {
