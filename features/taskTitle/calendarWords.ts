@@ -8,23 +8,32 @@ export const MONTH =
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b)';
 export const ORDINAL = '(?:\\d{1,2}(?:st|nd|rd|th))';
 
+export const TOMORROW = '(?:tomorrow|tmrw?)';
+export const DAY_PART = '(?:morning|afternoon|evening|night)';
+
+const DAY = `(?:${ORDINAL}|\\d{1,2})`;
+
+/** Such as "3 March", "the 3rd of March" or "Mar. 3". */
+export const DAY_AND_MONTH = `(?:(?:the )?${DAY}(?: of)? ${MONTH}|${MONTH}\\.? (?:the )?${DAY})`;
+
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNTS_BY_WORD: Record<string, number> = {
+  ...Object.fromEntries(NUMBER_WORDS.map((word, index) => [word, index + 1])),
   a: 1,
-  one: 1,
   other: 2,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  ten: 10,
 };
 
-export const COUNT = `(?:\\d{1,3}|${Object.keys(COUNTS_BY_WORD).join('|')})`;
+export const COUNT = `(?:\\d{1,3}|a|${NUMBER_WORDS.join('|')})`;
 
+/** The count after "every". */
+export const INTERVAL = `(?:${COUNT}|other)`;
+
+/** Returns the number of a `COUNT` or an `INTERVAL`. */
 export function parseCount(text: string): number {
   return COUNTS_BY_WORD[text.toLowerCase()] ?? Number(text);
 }
+
+export const WEEKEND_DAYS = [6, 7];
 
 const WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 

@@ -108,8 +108,10 @@ export function matchActivity(
 ): TitleMatch<TaskActivity> | undefined {
   const measuredMatch = matchPattern(title, AMOUNT, (match, { before, after }) => {
     const [, repeatCountText, amountText = '', unit = ''] = match;
-    const length = parseLength(amountText, unit);
-    const activity = createMeasuredActivity(getSubject(before + after), length, repeatCountText);
+    const subject = getSubject(before + after);
+    const isMinutes = /^m$/i.test(unit) && MEDITATION_WORDS.includes(subject);
+    const length = parseLength(amountText, isMinutes ? 'min' : unit);
+    const activity = createMeasuredActivity(subject, length, repeatCountText);
     return v.is(taskInputSchema.entries.activity, activity) ? activity : undefined;
   });
   const value = findNamedActivity(title) ?? findTraining(title, categories);

@@ -9,24 +9,22 @@ import {
   type LocalDate,
   type Period,
 } from '@/shared/domain/localDate';
-import { findMatchingDate, LAST_DAY_OF_MONTH } from '@/shared/domain/planner/repeat';
+import { findCycleDate, LAST_DAY_OF_MONTH } from '@/shared/domain/planner/repeat';
 
-import { COUNT, MONTH, ORDINAL, parseCount, parseWeekday, WEEKDAY } from './calendarWords';
+import { COUNT, DAY_AND_MONTH, ORDINAL, parseCount, parseWeekday, TOMORROW, WEEKDAY, WEEKEND_DAYS } from './calendarWords';
 import { isModifier, isSubject } from './phraseContext';
 import { createPhrasePattern, matchPattern, type TitleMatch } from './titleMatch';
-
-const DAY = `(?:${ORDINAL}|\\d{1,2})`;
-const CALENDAR_DATE = `(?:(?:the )?${DAY}(?: of)? ${MONTH}|${MONTH} ${DAY})(?:,? \\d{4})?`;
 
 // chrono reads the numbers around a date as its time, so it receives only a phrase of this grammar.
 // A numeric date is not part of it, because its day and month could be either way round.
 const DATE_PHRASE = [
-  `(?:${WEEKDAY},? )?${CALENDAR_DATE}`,
+  `(?:${WEEKDAY},? )?${DAY_AND_MONTH}(?:,? (?:19|20)\\d\\d)?`,
   '\\d{4}-\\d\\d-\\d\\d',
+  `(?:${WEEKDAY} (?:the )?|(?<=(?:on|by|due) )the )${ORDINAL}`,
   `(?:this |next )?${WEEKDAY}(?<!days)(?: next week)?`,
   `in ${COUNT} (?:day|week|month|year)s?`,
-  `(?<=(?:on|by|due) )the ${ORDINAL}`,
-  'today|tonight|(?:the )?day after tomorrow|tomorrow|next week|next month|some ?day',
+  `today|tonight|this (?:morning|afternoon|evening)|(?:the )?day after tomorrow|${TOMORROW}`,
+  'this weekend|next (?:week|month|year)|(?:at )?(?:the )?end of (?:the )?month|some ?day',
 ].join('|');
 
 const PREPOSITION = 'due on|due by|due|on|by|for';
@@ -36,10 +34,12 @@ const START_DATE = createPhrasePattern(
 );
 
 const RELATIVE_DATE = new RegExp(`^(?:in (${COUNT})|next) (day|week|month|year)`, 'i');
-const DAY_OF_MONTH = new RegExp(`^the (${ORDINAL})$`, 'i');
+const DAY_OF_MONTH = new RegExp(`^(?:${WEEKDAY} )?(?:the )?(${ORDINAL})$`, 'i');
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY}`, 'i');
 /** Without a preposition these are ordinary words. */
-const AMBIGUOUS_WEEKDAY = /^(?:sat|sun|wed)$/i;
+const AMBIGUOUS_WEEKDAY = /^(?:sun|SUN|SAT)$/;
+/** After a repeat, as in "every day next week", this limits it instead of starting it. */
+const LIMITING_PERIOD = /^(?:for )?(?:this weekend|next (?:week|month|year))$/i;
 
 function parseWithChrono(phrase: string, today: LocalDate): LocalDate | undefined {
   const reference = { instant: new Date(`${today}T08:00:00Z`), timezone: 0 };
@@ -52,9 +52,7 @@ function parseWithChrono(phrase: string, today: LocalDate): LocalDate | undefine
   const date = fromEpochDay(
     Date.UTC(getPart('year'), getPart('month') - 1, getPart('day')) / MS_PER_DAY,
   );
-  const contradictsWeekday =
-    LEADING_WEEKDAY.test(phrase) && parseWeekday(phrase) !== getWeekday(date);
-  return date < today || contradictsWeekday ? undefined : date;
+  return date < today ? undefined : date;
 }
 
 function findDayOfMonth(dayOfMonth: number, today: LocalDate): LocalDate | undefined {
@@ -62,7 +60,7 @@ function findDayOfMonth(dayOfMonth: number, today: LocalDate): LocalDate | undef
     return undefined;
   }
   const repeat = { rule: 'monthly', intervalMonths: 1, dayOfMonth } as const;
-  return findMatchingDate({ repeat, startDate: today, endDate: null }, today);
+  return findCycleDate(repeat, today, today);
 }
 
 /** Returns null for Someday, and undefined if `phrase` names no date from `today` on. */
@@ -73,13 +71,24 @@ function parseDate(phrase: string, today: LocalDate): LocalDate | null | undefin
   if (/day after tomorrow$/i.test(phrase)) {
     return addDays(today, 2);
   }
+  if (/^this weekend$/i.test(phrase)) {
+    return findCycleDate({ rule: 'weekly', weekdays: WEEKEND_DAYS }, today, today);
+  }
+  if (/end of/i.test(phrase)) {
+    return findDayOfMonth(LAST_DAY_OF_MONTH, today);
+  }
   const [, countText = '1', unit] = RELATIVE_DATE.exec(phrase.toLowerCase()) ?? [];
   if (unit) {
     const count = parseCount(countText);
     return unit === 'day' ? addDays(today, count) : addPeriods(today, count, unit as Period);
   }
   const [, ordinal] = DAY_OF_MONTH.exec(phrase) ?? [];
-  return ordinal ? findDayOfMonth(parseInt(ordinal), today) : parseWithChrono(phrase, today);
+  const date = ordinal
+    ? findDayOfMonth(parseInt(ordinal), today)
+    : parseWithChrono(phrase.replace(/ the /i, ' '), today);
+  const contradictsWeekday =
+    date && LEADING_WEEKDAY.test(phrase) && parseWeekday(phrase) !== getWeekday(date);
+  return contradictsWeekday ? undefined : date;
 }
 
 /** Matches a due date, or the start of a repeating task. A null value is Someday. */
@@ -98,6 +107,6 @@ export function matchDueDate(
       return undefined;
     }
     const date = parseDate(phrase, today);
-    return date === null && isRepeating ? undefined : date;
+    return isRepeating && (date === null || LIMITING_PERIOD.test(text)) ? undefined : date;
   });
 }

@@ -10,13 +10,16 @@ import {
 import { createRepeat } from '@/shared/domain/planner/repeatFromDate';
 
 import {
-  COUNT,
+  DAY_AND_MONTH,
+  DAY_PART,
+  INTERVAL,
   ORDINAL,
   parseCount,
   parseWeekday,
   parseWeekdayList,
   WEEKDAY,
   WEEKDAY_LIST,
+  WEEKEND_DAYS,
 } from './calendarWords';
 import { isModifier, isSubject } from './phraseContext';
 import { createPhrasePattern, matchPattern, type TitleMatch } from './titleMatch';
@@ -30,22 +33,22 @@ export interface TypedRepeat {
 
 const DAILY: Repeat = { rule: 'daily' };
 const WORKING_WEEK = [1, 2, 3, 4, 5];
-const WEEKEND = [6, 7];
 const WEEKS_OF_MONTH = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th', 'last'];
+const DAYS_OF_MONTH_BY_WORD: Record<string, number> = { first: 1, last: LAST_DAY_OF_MONTH };
 
 const EVERY = '(?:every|each)';
 const EXCEPTION = `,? (?:except|but|but not|except on|except for) (weekends?|${WEEKDAY_LIST})`;
-const WEEKS = `(?:${EVERY} (?:(${COUNT}) )?weeks?|weekly)`;
-const MONTHS = `(?:${EVERY} (?:(${COUNT}) )?months?|monthly)`;
+const WEEKS = `(?:${EVERY} (?:(${INTERVAL}) )?weeks?|weekly)`;
+const MONTHS = `(?:${EVERY} (?:(${INTERVAL}) )?months?|monthly)`;
 const NTH_WEEKDAY = `(?:${WEEKS_OF_MONTH.join('|')}) ${WEEKDAY}`;
-const DAY_OF_MONTH = `(${NTH_WEEKDAY}|${ORDINAL}|last day)`;
+const DAY_OF_MONTH = `(${NTH_WEEKDAY}|${ORDINAL}(?: day)?|(?:first|last) day|first(?= of ))`;
 
 function createFixedRule(repeat: Repeat): TypedRepeat {
   return { startRule: repeat, getRepeat: () => repeat };
 }
 
 function createWeekdayRule(typedWeekdays: number[], exceptionText = ''): TypedRepeat {
-  const exceptions = /^weekend/i.test(exceptionText) ? WEEKEND : parseWeekdayList(exceptionText);
+  const exceptions = /^weekend/i.test(exceptionText) ? WEEKEND_DAYS : parseWeekdayList(exceptionText);
   const weekdays = [...new Set(typedWeekdays)].filter((day) => !exceptions.includes(day)).sort();
   if (weekdays.length === DAYS_PER_WEEK) {
     return createFixedRule(DAILY);
@@ -75,7 +78,7 @@ function createWeeklyRule(countText = '1', weekdayText = ''): TypedRepeat | unde
 function parseMonthlyRepeat(dayText: string, intervalMonths: number): Repeat {
   const [position = '', unit = 'day'] = dayText.toLowerCase().split(' ');
   if (unit === 'day') {
-    const dayOfMonth = position === 'last' ? LAST_DAY_OF_MONTH : parseInt(position);
+    const dayOfMonth = DAYS_OF_MONTH_BY_WORD[position] ?? parseInt(position);
     return { rule: 'monthly', intervalMonths, dayOfMonth };
   }
   const weekOfMonth = WEEKS_OF_MONTH.findIndex((names) => names.includes(position)) + 1;
@@ -103,32 +106,34 @@ type RuleParser = (...groups: (string | undefined)[]) => TypedRepeat | undefined
 /** The first phrase that matches counts, so a phrase precedes the shorter ones that it contains. */
 const PHRASES: [source: string, parseRule: RuleParser][] = [
   [
-    `(?:on )?(?:the |${EVERY} )?${DAY_OF_MONTH} (?:of the month|(?:of )?${MONTHS})`,
+    `(?:on |by )?(?:the |${EVERY} )?${DAY_OF_MONTH} (?:of the month|(?:of )?${MONTHS})`,
     (day, count) => createMonthlyRule(count, day),
   ],
-  [`${MONTHS}(?: on the ${DAY_OF_MONTH})?`, createMonthlyRule],
-  [`${EVERY} (${NTH_WEEKDAY})`, (day) => createMonthlyRule('1', day)],
-  [`${EVERY} year|yearly|annually`, () => YEARLY_RULE],
+  [`(?:at |by )?(?:the )?end of ${MONTHS}`, (count) => createMonthlyRule(count, 'last day')],
+  [`${MONTHS}(?: on (?:the )?${DAY_OF_MONTH})?`, createMonthlyRule],
+  [`${EVERY} quarter|quarterly`, () => createMonthlyRule('3')],
+  [`${EVERY} year|yearly|annually|${EVERY}(?= ${DAY_AND_MONTH})`, () => YEARLY_RULE],
+  [`${EVERY} (${NTH_WEEKDAY}|${ORDINAL})`, (day) => createMonthlyRule('1', day)],
   [`(?:on )?(${WEEKDAY_LIST}) ${WEEKS}`, (days, count) => createWeeklyRule(count, days)],
   [`${WEEKS}(?: on (${WEEKDAY_LIST}))?`, createWeeklyRule],
   [`every (other) (${WEEKDAY})`, createWeeklyRule],
   [`every fortnight|fortnightly`, () => createWeeklyRule('2')],
   [
-    `every (${COUNT}) days?`,
+    `every (${INTERVAL}) days?`,
     (count = '') => createFixedRule({ rule: 'everyN', intervalDays: parseCount(count) }),
   ],
   [
-    `(?:${EVERY} day|everyday|daily)(?:${EXCEPTION})?`,
-    (exception) => createWeekdayRule([...WORKING_WEEK, ...WEEKEND], exception),
+    `(?:${EVERY} (?:day|${DAY_PART})|everyday|daily|nightly)(?:${EXCEPTION})?`,
+    (exception) => createWeekdayRule([...WORKING_WEEK, ...WEEKEND_DAYS], exception),
   ],
   [
-    `(?:${EVERY} weekday|(?:on )?weekdays)(?:${EXCEPTION})?`,
+    `(?:${EVERY} (?:weekday|work ?day)|(?:on )?weekdays)(?:${EXCEPTION})?`,
     (exception) => createWeekdayRule(WORKING_WEEK, exception),
   ],
-  [`${EVERY} weekend|(?:on|at) weekends`, () => createWeekdayRule(WEEKEND)],
+  [`${EVERY} weekend|(?:on|at) weekends`, () => createWeekdayRule(WEEKEND_DAYS)],
   [
-    // Without "every", only "on Tuesdays" and "Mon/Wed/Fri" are repeats.
-    `(?:${EVERY} |on (?=[a-z]+days\\b)|(?:on )?(?=${WEEKDAY} ?/))(${WEEKDAY_LIST})`,
+    // Without "every", only "on Tuesdays", "Mondays and Fridays" and "Mon/Wed/Fri" are repeats.
+    `(?:${EVERY} |on (?=[a-z]+days\\b)|(?=[a-z]+days(?:,| and| &) [a-z]+days\\b)|(?:on )?(?=${WEEKDAY} ?/))(${WEEKDAY_LIST})`,
     (days = '') => createWeekdayRule(parseWeekdayList(days)),
   ],
 ];

@@ -1,3 +1,4 @@
+import { DAY_PART, TOMORROW } from './calendarWords';
 import { isSubject } from './phraseContext';
 import { createPhrasePattern, matchPattern, type TitleMatch } from './titleMatch';
 
@@ -6,9 +7,15 @@ const NOON_HOUR = 12;
 /** "2:30" without "am" or "pm" is rarely at night, and is often a verse, a score or a pace. */
 const MIN_UNPADDED_HOUR = 7;
 
-const DAY_PART = '(?<=day |tomorrow )(?:morning|afternoon|evening|night) ';
+/** The hours of the day that a word in the title allows. */
+const DAY_PART_HOURS = [
+  { pattern: /\bmorning\b/i, minHour: 1, maxHour: 11 },
+  { pattern: /\bafternoon\b/i, minHour: 12, maxHour: 18 },
+  { pattern: /\b(?:evening|night|tonight)\b/i, minHour: 17, maxHour: 23 },
+];
+
 const TIME = createPhrasePattern(
-  `(?:${DAY_PART})?(?:(?:at|by|@) ?)?(\\d{1,2})(?::([0-5]\\d)|(?:[:.]([0-5]\\d))? ?([ap])(?:m|\\.m\\.?))(?! [ap]\\.?m\\b|[:.]\\d)|` +
+  `(?:(?<=day |${TOMORROW} )${DAY_PART} )?(?:(?:at|by|@) ?)?(\\d{1,2})(?::([0-5]\\d)|(?:[:.]([0-5]\\d))? ?([ap])(?:m|\\.m\\.?))(?! [ap]\\.?m\\b|[:.]\\d)|` +
     'at (?:noon|midday)',
 );
 
@@ -22,8 +29,11 @@ function parseHour(hourText: string, meridiem: string | undefined, title: string
     return hour >= 1 && hour <= NOON_HOUR ? (hour % NOON_HOUR) + offset : undefined;
   }
   const isPadded = hourText.startsWith('0');
-  if (!isPadded && hour < NOON_HOUR && /\b(?:afternoon|evening|night|tonight)\b/i.test(title)) {
-    return hour + NOON_HOUR;
+  const dayPart = DAY_PART_HOURS.find(({ pattern }) => pattern.test(title));
+  if (dayPart && !isPadded && hour <= NOON_HOUR) {
+    return [hour, hour + NOON_HOUR].find(
+      (candidate) => candidate >= dayPart.minHour && candidate <= dayPart.maxHour,
+    );
   }
   return (isPadded || hour >= MIN_UNPADDED_HOUR) && hour < 2 * NOON_HOUR ? hour : undefined;
 }

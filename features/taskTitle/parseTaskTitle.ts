@@ -64,7 +64,8 @@ function matchSchedule(title: string, today: LocalDate): ScheduleDetails {
   if (matches.some((match) => match && isPartlyRead(getSurroundings(unreadText, match)))) {
     return {};
   }
-  return !dueDate && !repeat && hasUnreadDay(unreadText) ? {} : { dueDate, repeat, time };
+  const isDayUnknown = dueDate ? dueDate.value === null : !repeat && hasUnreadDay(unreadText);
+  return time && isDayUnknown ? {} : { dueDate, repeat, time };
 }
 
 /** Returns what `typedTitle` says about its task. A title that says nothing else has no details. */

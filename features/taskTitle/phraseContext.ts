@@ -1,12 +1,12 @@
-import { COUNT, MONTH, ORDINAL, WEEKDAY } from './calendarWords';
+import { COUNT, DAY_AND_MONTH, DAY_PART, MONTH, ORDINAL, TOMORROW, WEEKDAY } from './calendarWords';
 import { MASK, type Surroundings } from './titleMatch';
 
 // Rules that tell from the words around a date, time or repeat phrase whether it is the task's own.
 
 const PERIOD = '(?:day|week|weekday|weekend|fortnight|month|year)s?';
-const DAY_WORD = `(?:${WEEKDAY}|today|tonight|tomorrow|every|each|daily|weekly|monthly|yearly)`;
-const DAY_AND_MONTH = `(?:\\d+ ${MONTH}|${MONTH} \\d+)`;
+const DAY_WORD = `(?:${WEEKDAY}|today|tonight|${TOMORROW}|every|each|daily|weekly|monthly|yearly)`;
 const CLOCK_TIME = '(?:\\d{1,2}:\\d\\d|\\d{1,2} ?[ap]m)';
+const TIME_ZONE = '(?:[ecmp][sd]t|et|bst|ces?t|gmt|utc|(?:uk|us|eastern|pacific) time)';
 
 const CONNECTIVE =
   '(?:about|after|and|at|because|before|by|for|from|if|in|next|on|please|re|so|starting|then|' +
@@ -16,7 +16,7 @@ const CLAUSE_END = new RegExp(
   'iu',
 );
 const TITLE_START = new RegExp(`^[ ,${MASK}]*$`);
-const OPENING_PHRASE = /^(?:by|due|each|every|in|on|some ?day|today|tomorrow|tonight)\b/i;
+const OPENING_PHRASE = /^(?:by|due|each|every|in|on|some ?day|today|tomorrow|tmrw?|tonight)\b/i;
 
 /** Returns true if `phrase` describes the word after it, as "Monday" does in "Monday meeting". */
 export function isModifier(phrase: string, { before, after }: Surroundings): boolean {
@@ -26,24 +26,26 @@ export function isModifier(phrase: string, { before, after }: Surroundings): boo
 
 const OWN_PREPOSITION = /^(?:at|by|due|each|every|on) /i;
 const SUBJECT_PREFIX =
-  /\b(?:a|about|after|before|black|from|good|last|my|of|since|the|till|to|until) $/i;
+  /\b(?:a|about|after|around|before|ending|ends|from|last|my|of|re|since|the|till|to|until) $/i;
+/** As in "Black Friday" or "Easter Sunday". */
+const HOLIDAY_PREFIX = /\b(?:ash|black|cyber|easter|good|palm) $/i;
 
 /** Returns true if `phrase` is the task's subject or limit, as in "Ask about Friday". */
 export function isSubject(phrase: string, { before }: Surroundings): boolean {
-  return !OWN_PREPOSITION.test(phrase) && SUBJECT_PREFIX.test(before);
+  return !OWN_PREPOSITION.test(phrase) && (SUBJECT_PREFIX.test(before) || HOLIDAY_PREFIX.test(before));
 }
 
 const LINKS =
   '(?:[ ,&/–-]|\\b(?:\\d+|a|after|and|at|before|for|from|in|next|of|on|or|starting|the|this|through|to)\\b)*';
 const UNREAD_PREFIX = new RegExp(
   `\\b(?:${DAY_WORD}|${ORDINAL}|${DAY_AND_MONTH}|${CLOCK_TIME}|${COUNT} ${PERIOD}|(?:every|each) ${PERIOD}|` +
-    `first|second|third|fourth|fifth|other|once|twice|times|\\d+x|except|not|until)${LINKS}$|` +
+    `first|second|third|fourth|fifth|other|once|twice|times|\\d+x|except|not|until)${LINKS}$|\\bof $|` +
     `\\d(?: ?[-–]| to| or) ?$|${MASK} (?:and|or|to|&) $`,
   'i',
 );
 const UNREAD_SUFFIX = new RegExp(
-  `^[ ,]+(?:but|except|excluding|till|unless|until)\\b|^${LINKS}(?:${DAY_WORD}|${MONTH}|${ORDINAL}|` +
-    `${CLOCK_TIME}|(?:${COUNT} )?${PERIOD}|morning|afternoon|evening|night|times)\\b`,
+  `^[ ,]+(?:but|except|excluding|till|unless|until|${TIME_ZONE})\\b|^${LINKS}(?:${DAY_WORD}|${MONTH}|${ORDINAL}|` +
+    `${CLOCK_TIME}|(?:${COUNT} )?${PERIOD}|${DAY_PART}|times)\\b`,
   'i',
 );
 
@@ -53,7 +55,7 @@ export function isPartlyRead({ before, after }: Surroundings): boolean {
 }
 
 const UNREAD_DAY = new RegExp(
-  `\\b(?:[a-z]+days?(?<=${WEEKDAY})|tomorrow|every|${DAY_AND_MONTH}|${ORDINAL})\\b|\\d/\\d`,
+  `\\b(?:[a-z]+days?(?<=${WEEKDAY})|${TOMORROW}|every|${DAY_AND_MONTH}|${ORDINAL})\\b|\\d/\\d`,
   'i',
 );
 

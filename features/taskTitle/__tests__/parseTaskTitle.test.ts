@@ -71,6 +71,15 @@ describe('a typed date', () => {
     ['Check in on Monday', 'Check in', '2027-01-25'],
     ['Call flat ٧ in ٣ days', 'Call flat ٧', '2027-01-24'],
     ['Movie night on Friday', 'Movie night', '2027-01-22'],
+    ['Call Mum tmrw', 'Call Mum', '2027-01-22'],
+    ['Call Mum this evening', 'Call Mum', '2027-01-21'],
+    ['Clear the shed this weekend', 'Clear the shed', '2027-01-23'],
+    ['Pay tax by the end of the month', 'Pay tax', '2027-01-31'],
+    ['Haircut wed', 'Haircut', '2027-01-27'],
+    ['Haircut Friday the 29th', 'Haircut', '2027-01-29'],
+    ['Haircut March the 3rd', 'Haircut', '2027-03-03'],
+    ['Haircut in eight weeks', 'Haircut', '2027-03-18'],
+    ['Pay rent Feb 1 2500', 'Pay rent 2500', '2027-02-01'],
     ['Print the Monday agenda tomorrow', 'Print the Monday agenda', '2027-01-22'],
   ])('reads "%s"', (typedTitle, title, dueDate) => {
     expect(readTitle(typedTitle)).toEqual({ title, dueDate });
@@ -109,6 +118,14 @@ describe('a typed repeat', () => {
     ['Budget monthly', 'Budget', createMonthly(21), TODAY],
     ['VAT every 3 months on the 7th', 'VAT', createMonthly(7, 3), '2027-02-07'],
     ['Invoice on the last day of every month', 'Invoice', createMonthly(31), '2027-01-31'],
+    ['Rent on the first day of every month', 'Rent', createMonthly(1), '2027-02-01'],
+    ['Rent by the 5th of the month', 'Rent', createMonthly(5), '2027-02-05'],
+    ['Rent every 15th', 'Rent', createMonthly(15), '2027-02-15'],
+    ['Invoice end of every month', 'Invoice', createMonthly(31), '2027-01-31'],
+    ['VAT quarterly', 'VAT', createMonthly(21, 3), TODAY],
+    ['Cake every 3 March', 'Cake', { rule: 'yearly', month: 3, dayOfMonth: 3 }, '2027-03-03'],
+    ['Floss every night', 'Floss', DAILY, TODAY],
+    ['Gym Mondays and Thursdays', 'Gym', createWeekly(1, 4), TODAY],
     ['Quiz every last Friday of the month', 'Quiz', createNthWeekday(5, 5), '2027-01-29'],
   ])('reads "%s"', (typedTitle, title, repeat, dueDate) => {
     expect(readTitle(typedTitle)).toEqual({ title, repeat, dueDate });
@@ -131,6 +148,9 @@ describe('a typed time', () => {
     ['9am tomorrow vet', 'vet', { time: createTime(9), dueDate: '2027-01-22' }],
     ['Vet tomorrow morning at 9:15', 'Vet', { time: createTime(9, 15), dueDate: '2027-01-22' }],
     ['Dinner tonight at 7:30', 'Dinner', { time: createTime(19, 30), dueDate: TODAY }],
+    ['Dinner Sat 7pm', 'Dinner', { time: createTime(19), dueDate: '2027-01-23' }],
+    ['Nap this afternoon at 2:30', 'Nap', { time: createTime(14, 30), dueDate: TODAY }],
+    ['Morning swim 6:30', 'Morning swim', { time: createTime(6, 30) }],
     ['Dentist Thursday 14:30', 'Dentist', { time: createTime(14, 30), dueDate: TODAY }],
     [
       'Pay rent on the 1st every month 9am',
@@ -167,6 +187,7 @@ describe('a typed activity', () => {
     ['Meditate', 'Meditate', { kind: 'meditation' }],
     ['Meditate 10 min', 'Meditate', { kind: 'meditation', minutes: 10 }],
     ['Meditate for 10 minutes', 'Meditate', { kind: 'meditation', minutes: 10 }],
+    ['Meditate 10m', 'Meditate', { kind: 'meditation', minutes: 10 }],
     ['Yoga class', 'Yoga class', { kind: 'training', categoryId: 'yoga' }],
     ['Yoga 30 min', 'Yoga 30 min', { kind: 'training', categoryId: 'yoga' }],
   ])('reads "%s"', (typedTitle, title, activity) => {
@@ -220,6 +241,9 @@ it.each([
   'Daily report template',
   'Prepare Friday’s meeting',
   'Black Friday shopping list',
+  'Buy a gift for Cyber Monday',
+  'Email Sam re Friday',
+  'Get some sun',
   'Notes from last Monday',
   'Add 1/2 cup of flour',
   'Read for 30 minutes',
@@ -262,6 +286,16 @@ it.each([
   'Workshop 9am to 5pm',
   'Workshop 14:00-15:00',
   'Call Sam tomorrow morning',
+  'Gym every day next week',
+  'Gym every day ending Friday',
+  'Water every 2nd day',
+  'Invoice in the middle of every month',
+  'Pay myself first every month',
+  'Dentist Friday the 23rd',
+  'Night feed 3:30',
+  'Call around 5pm',
+  'Call at 5pm EST',
+  'Learn Italian someday at 6pm',
 ])('sets nothing for the partly understood "%s"', (typedTitle) => {
   expect(readTitle(typedTitle)).toEqual({ title: typedTitle });
 });

@@ -48,8 +48,10 @@ export function TitleSuggestions({
     applyTitleDetails(parsedTitle, kinds, typedValues.dueDate ?? today);
   // An activity's name stays in the title, so a task that has one is offered only a length.
   const isActivityKnown = typedValues.activity && parsedTitle.details.activity?.text === '';
+  // A repeating task needs a date, so it is not offered Someday.
+  const isDateRefused = typedValues.repeat && parsedTitle.details.dueDate?.value === null;
   const kinds = listDetailKinds(parsedTitle.details).filter(
-    (kind) => kind !== 'activity' || !isActivityKnown,
+    (kind) => !(kind === 'activity' && isActivityKnown) && !(kind === 'dueDate' && isDateRefused),
   );
 
   function selectKinds(nextKinds: DetailKind[]) {
