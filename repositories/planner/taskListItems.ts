@@ -77,7 +77,7 @@ export function toTaskSummary(row: SummaryRow): TaskSummary {
     ),
     repeat: row.rule === null ? null : toRepeat(row),
     lifeArea: name !== null && color !== null ? { name, color } : null,
-    activity: toActivity({ ...row, activityWorkout }),
+    activity: row.activityKind && toActivity({ ...row, activityWorkout }),
     time: toTaskTime(row.time),
   };
 }
@@ -98,11 +98,11 @@ export async function selectTaskListItems(
     params,
   );
   return rows.map((row) => ({
-    ...toTaskSummary(row),
     dueDate: row.dueDate,
     seriesId: row.seriesId,
     isCompleted: row.completedAt !== null,
     streakCount: null,
+    ...toTaskSummary(row),
   }));
 }
 
