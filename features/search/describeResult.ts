@@ -39,7 +39,7 @@ function listFacts(result: SearchResult, formatter: Formatter): string[] {
       return result.isCompleted ? ['Task', `Done ${dateText}`] : ['Task', dateText + timeText];
     }
     case 'series':
-      return result.date === null ? ['Repeating task'] : ['Repeating task', `Until ${dateText}`];
+      return ['Repeating task'];
     case 'focus':
       return ['Focus', dateText];
     default:

@@ -11,7 +11,16 @@ import {
 } from '@/shared/domain/localDate';
 import { findCycleDate, LAST_DAY_OF_MONTH } from '@/shared/domain/planner/repeat';
 
-import { COUNT, DAY_AND_MONTH, ORDINAL, parseCount, parseWeekday, TOMORROW, WEEKDAY, WEEKEND_DAYS } from './calendarWords';
+import {
+  COUNT,
+  DAY_AND_MONTH,
+  ORDINAL,
+  parseCount,
+  parseWeekday,
+  TOMORROW,
+  WEEKDAY,
+  WEEKEND_DAYS,
+} from './calendarWords';
 import { isModifier, isSubject } from './phraseContext';
 import { createPhrasePattern, matchPattern, type TitleMatch } from './titleMatch';
 

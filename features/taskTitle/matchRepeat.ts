@@ -48,7 +48,9 @@ function createFixedRule(repeat: Repeat): TypedRepeat {
 }
 
 function createWeekdayRule(typedWeekdays: number[], exceptionText = ''): TypedRepeat {
-  const exceptions = /^weekend/i.test(exceptionText) ? WEEKEND_DAYS : parseWeekdayList(exceptionText);
+  const exceptions = /^weekend/i.test(exceptionText)
+    ? WEEKEND_DAYS
+    : parseWeekdayList(exceptionText);
   const weekdays = [...new Set(typedWeekdays)].filter((day) => !exceptions.includes(day)).sort();
   if (weekdays.length === DAYS_PER_WEEK) {
     return createFixedRule(DAILY);

@@ -32,7 +32,9 @@ const HOLIDAY_PREFIX = /\b(?:ash|black|cyber|easter|good|palm) $/i;
 
 /** Returns true if `phrase` is the task's subject or limit, as in "Ask about Friday". */
 export function isSubject(phrase: string, { before }: Surroundings): boolean {
-  return !OWN_PREPOSITION.test(phrase) && (SUBJECT_PREFIX.test(before) || HOLIDAY_PREFIX.test(before));
+  return (
+    !OWN_PREPOSITION.test(phrase) && (SUBJECT_PREFIX.test(before) || HOLIDAY_PREFIX.test(before))
+  );
 }
 
 const LINKS =

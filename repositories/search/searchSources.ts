@@ -18,7 +18,9 @@ export interface SearchSource {
   extraColumns?: string[];
 }
 
-/** An occurrence counts only if no version of its series matches, and no later occurrence does. */
+const IS_CURRENT_VERSION = '(endDate IS NULL OR endDate >= max(startDate, ?1))';
+
+/** An occurrence counts only if its series does not appear, and no later occurrence matches. */
 function getTaskMatchSql(getCondition: ConditionBuilder): string {
   // Every row is compared, which is faster in table order than through an index.
   return `SELECT id, completedAt IS NULL AS isPending,
@@ -27,7 +29,9 @@ function getTaskMatchSql(getCondition: ConditionBuilder): string {
     WHERE ${getCondition('searchText')} AND deletedAt IS NULL AND (seriesId IS NULL OR (
       seriesId NOT IN (
         SELECT id FROM RepeatSeries
-        WHERE originId IN (SELECT originId FROM RepeatSeries WHERE ${getCondition('searchText')}))
+        WHERE originId IN (
+          SELECT originId FROM RepeatSeries
+          WHERE ${IS_CURRENT_VERSION} AND ${getCondition('searchText')}))
       AND NOT EXISTS (
         SELECT 1 FROM RepeatSeries AS Own
           CROSS JOIN RepeatSeries AS Version ON Version.originId = Own.originId
@@ -36,14 +40,10 @@ function getTaskMatchSql(getCondition: ConditionBuilder): string {
           AND Later.deletedAt IS NULL AND ${getCondition('Later.searchText')})))`;
 }
 
-/** A series appears as its newest version that matches, and that still has or creates a task. */
+/** A series appears as its newest current version that matches. */
 function getSeriesMatchSql(getCondition: ConditionBuilder): string {
-  return `SELECT id, max(startDate), ifnull(endDate >= ?1, TRUE) AS isPending,
-      iif(endDate < ?1, endDate, NULL) AS date
-    FROM RepeatSeries
-    WHERE ${getCondition('searchText')} AND (ifnull(endDate >= max(startDate, ?1), TRUE)
-      OR EXISTS (SELECT 1 FROM Task WHERE seriesId = RepeatSeries.id AND deletedAt IS NULL))
-    GROUP BY originId`;
+  return `SELECT id, max(startDate), TRUE AS isPending, NULL AS date FROM RepeatSeries
+    WHERE ${IS_CURRENT_VERSION} AND ${getCondition('searchText')} GROUP BY originId`;
 }
 
 const ENTRIES = 'ExerciseEntry CROSS JOIN ExerciseCategory AS Category ON Category.id = categoryId';

@@ -168,6 +168,12 @@ describe('a series', () => {
     expect(await search('knee')).toMatchObject([{ kind: 'task', id }]);
   });
 
+  it('appears as its last occurrence once it has ended', async () => {
+    await deleteSeries(services, { taskId: (await loadTask(services, '2027-01-15')).id });
+
+    expect(await search('stretch')).toMatchObject([{ kind: 'task', date: '2027-01-14' }]);
+  });
+
   it('is not found once it is deleted with all its occurrences', async () => {
     const { id } = await createTask(services, {
       ...DAILY_TASK,

@@ -38,7 +38,10 @@ interface Edit {
 /** Applies `changes`, except to a field that differs from the version and so is a one-off edit. */
 function followChanges(series: Series, occurrence: Occurrence, changes: TemplateChanges) {
   const oneOffEdits = getChanges(getVersion(series, occurrence).template, occurrence.template);
-  return { ...occurrence, template: applyChanges(occurrence.template, { ...changes, ...oneOffEdits }) };
+  return {
+    ...occurrence,
+    template: applyChanges(occurrence.template, { ...changes, ...oneOffEdits }),
+  };
 }
 
 function findOpenTask({ series, task }: SeriesSubject): Occurrence | undefined {

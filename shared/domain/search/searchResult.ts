@@ -6,7 +6,7 @@ export type SearchScope = 'all' | 'tasks' | 'notes' | 'runs' | 'log';
 type KindFields =
   /** `date` is the day of completion, and otherwise the due date, which is null for Someday. */
   | { kind: 'task'; isCompleted: 0 | 1; minuteOfDay: number | null }
-  /** `date` is the end date, and null while the series runs. */
+  /** `date` is null. */
   | { kind: 'series' }
   | { kind: 'focus' }
   | { kind: 'note' }
