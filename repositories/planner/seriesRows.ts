@@ -148,6 +148,13 @@ export async function saveSeries(
   await updateOccurrences(transaction, changed, versionIds);
 
   // A reader takes each date after generatedUntil to be free, so no stored row may lie beyond it.
-  const lastDate = edited.occurrences.map((row) => row.occurrenceDate).reduce(getLaterDate, today);
+  const occurrenceDates = edited.occurrences.map((row) => row.occurrenceDate);
+  const lastDate = occurrenceDates.reduce(getLaterDate, today);
   await createOccurrences(transaction, clampToHorizon(lastDate, today), clock.getTime());
+  // Beyond the horizon, that row is the occurrence that a version starts with.
+  await transaction.run(
+    `UPDATE RepeatSeries SET generatedUntil = startDate
+     WHERE originId = ? AND generatedUntil IS NULL AND startDate IN (SELECT value FROM json_each(?))`,
+    [edited.id, JSON.stringify(occurrenceDates)],
+  );
 }

@@ -186,6 +186,15 @@ describe('a new date', () => {
     expect(await loadDueDates(services, '2027-03-01')).toEqual(['01-25', '02-25']);
   });
 
+  it('does not list a deleted occurrence that was moved beyond 60 days', async () => {
+    await addSeries(createEveryN(30));
+    await editAllFuture(services, TODAY, { dueDate: '2027-06-10' });
+
+    await deleteTask(services, (await loadTask(services, '2027-06-10')).id);
+
+    expect(await loadSeriesList(services, TODAY)).toMatchObject([{ nextDate: '2027-07-10' }]);
+  });
+
   it('takes along a missed occurrence that was moved to today', async () => {
     const key = await addSeries(createEveryN(7), '2027-01-18');
     await moveTasksToToday(services, (await loadTask(services, '2027-01-18')).id);
