@@ -61,7 +61,7 @@ export function EntryForm(props: EntryFormProps) {
     resetOptions: { keepDefaultValues: true },
   });
   const { control } = form;
-  const { cancelPendingSave, discardDraft } = useEntryDraft(form, { id: entryId, taskId });
+  const { submitDraft, discardDraft } = useEntryDraft(form, { id: entryId, taskId });
   const editor = useEditor(form, { onDiscard: discardDraft });
   const category = useController({ control, name: 'categoryId' });
   const onCreateCategory = useCategoryCreation(categories, category.field.onChange);
@@ -69,8 +69,8 @@ export function EntryForm(props: EntryFormProps) {
   const sharedProps = { control, categories, onCreateCategory };
 
   async function saveEntry(input: ExerciseEntryInput) {
-    cancelPendingSave();
-    showLinkedTaskToast(services, [await saveExerciseEntry(services, entryId, input, taskId)]);
+    const linkedTask = await submitDraft(() => saveExerciseEntry(services, entryId, input, taskId));
+    showLinkedTaskToast(services, [linkedTask]);
   }
 
   /** An exercise that was added and left empty must not block the save. */

@@ -16,8 +16,12 @@ export function useEntryDraft<Output>(
   const watchedFields = useWatch({ control: form.control });
   // A resumed draft reaches the form after its first render, which must not delete that draft.
   const wasDirty = useRef(false);
+  const isSubmitted = useRef(false);
 
   const scheduleUpdate = useEffectEvent(() => {
+    if (isSubmitted.current) {
+      return;
+    }
     const draft = { ...key, fields: form.getValues() };
     if (isDirty) {
       wasDirty.current = true;
@@ -29,8 +33,16 @@ export function useEntryDraft<Output>(
   useEffect(() => scheduleUpdate(), [watchedFields, isDirty]);
 
   return {
-    /** Call it before saving the entry, whose write deletes the draft. */
-    cancelPendingSave: autosave.cancel,
+    /** Runs the `write` that replaces the draft. No later change stores one, unless that fails. */
+    submitDraft: <Result>(write: () => Promise<Result>): Promise<Result> => {
+      isSubmitted.current = true;
+      autosave.cancel();
+      return write().catch((error: unknown) => {
+        isSubmitted.current = false;
+        autosave.scheduleSave(() => saveEntryDraft(services, { ...key, fields: form.getValues() }));
+        throw error;
+      });
+    },
     discardDraft: () => {
       autosave.cancel();
       return deleteEntryDraft(services, key.id);

@@ -1,6 +1,7 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
 import { loadTitles, setToday } from '@/dev/testing/plannerHelpers';
+import { addSampleRacePlan } from '@/dev/testing/racePlanRecords';
 import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
 
 import { loadUnfinishedTasks, loadWeekAhead } from '../planning';
@@ -62,6 +63,18 @@ describe('loadUnfinishedTasks with a missed occurrence', () => {
 
     expect(await loadUnfinishedTitles()).toEqual(['Missed']);
   });
+});
+
+it('leaves a race plan’s run of today out of the unfinished tasks', async () => {
+  await addSampleRacePlan(services);
+  const [{ dueDate }] = await services.database.read((reader) =>
+    reader.getAll('SELECT dueDate FROM Task ORDER BY dueDate'),
+  );
+  setToday(services, dueDate);
+
+  const weekAhead = { startDate: '2027-02-01', endDate: '2027-02-07' };
+
+  expect(await loadUnfinishedTasks(services, weekAhead, dueDate)).toEqual([]);
 });
 
 it('brings a deleted occurrence back on undo', async () => {
