@@ -1,3 +1,4 @@
+import { exportFile, restoreFile } from './support/backup';
 import {
   getTaskButton,
   getTaskCheckbox,
@@ -12,6 +13,7 @@ import {
   openTimedTask,
   setNotificationState,
 } from './support/reminders';
+import { openSettings } from './support/settings';
 import { expect, test } from './support/test';
 
 /** Adds a task, lets its reminder arrive, and returns that reminder's target. */
@@ -102,6 +104,18 @@ test('after a refusal, the editor and Settings say so and lead to the system set
   await expect
     .poll(async () => (await getNotificationState(app)).openedSettings)
     .toEqual(['denied']);
+});
+
+test('a restore asks for the permission that its reminders need', async ({ app }) => {
+  await quickAddTask(app, 'Dentist 14:30');
+  await openSettings(app, /^Export all data/);
+  const backup = await exportFile(app);
+  await setNotificationState(app, { access: 'requestable', pending: [] });
+  await app.restart();
+
+  await restoreFile(app, backup);
+
+  await expect.poll(() => listPendingNotifications(app)).toEqual(['14:30 Dentist']);
 });
 
 test('the morning summary is sent once it is turned on', async ({ app }) => {

@@ -1,5 +1,5 @@
 export { NotificationResponder } from './components/NotificationResponder';
 export { ReminderAccessBanner } from './components/ReminderAccessBanner';
 export { ReminderSettingsRow } from './components/ReminderSettingsRow';
-export { requestReminderAccess } from './requestReminderAccess';
+export { requestAccessForStoredReminders, requestReminderAccess } from './requestReminderAccess';
 export { REMINDER_SCREENS } from './routes';

@@ -1,5 +1,7 @@
+import { loadHasReminders } from '@/repositories/reminders/reminderData';
 import type { Services } from '@/services/createServices';
 import { showToast } from '@/shared/components/overlays/toastStore';
+import { getToday } from '@/shared/domain/timeZone';
 import { logError } from '@/shared/utils/errors';
 
 import { REMINDER_WARNINGS, resolveWarning } from './reminderWarnings';
@@ -20,4 +22,11 @@ export async function requestReminderAccess(services: Services): Promise<void> {
   }
   const { title, actionLabel } = REMINDER_WARNINGS[access];
   showToast(title, { label: actionLabel, onPress: () => resolveWarning(services, access) });
+}
+
+/** Call after a restore: a backup brings its reminders, but not the permission. Never rejects. */
+export async function requestAccessForStoredReminders(services: Services): Promise<void> {
+  if (await loadHasReminders(services, getToday(services.clock)).catch(logError)) {
+    await requestReminderAccess(services);
+  }
 }

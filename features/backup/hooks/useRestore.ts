@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/features/core';
+import { requestAccessForStoredReminders } from '@/features/reminders';
 import { applyRestore, RollbackUnavailableError } from '@/services/backup/applyRestore';
 import { prepareRestore, type PreparedRestore } from '@/services/backup/prepareRestore';
 import type { SnapshotLocation } from '@/services/backup/snapshots/stageSnapshot';
@@ -81,12 +82,13 @@ export function useRestore() {
       }, READ_FAILURE_MESSAGE);
     },
     startRestore: (preparedRestore: PreparedRestore) =>
-      startJob((options) => {
+      startJob(async (options) => {
         options.onProgress(0);
-        return replaceData(
+        await replaceData(
           () => applyRestoreOrAsk(services, preparedRestore, options, cancelJob),
           'Backup restored',
         );
+        void requestAccessForStoredReminders(services);
       }, WRITE_FAILURE_MESSAGE),
   };
 }
