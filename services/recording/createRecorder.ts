@@ -120,7 +120,7 @@ export async function createRecorder(
     const now = context.clock.getTime();
     const hasQueuedFixes = continuesTrack(recoveredSession.getRun().track, launchFixes, now);
     if (hasQueuedFixes) {
-      await recordFixes(launchFixes);
+      await updateWithCues(recoveredSession, () => recoveredSession.recordQueuedFixes(launchFixes));
     }
     if (!canReattach(recoveredSession.getRun().track, status, now)) {
       await recoveredSession.interrupt();

@@ -70,11 +70,19 @@ export function createRunSession(
     }
   }
 
+  /** Standing is part of a timed recovery, which must end on time. */
+  function endAutoPauseInRecovery(time: number) {
+    if (log.getTrack().isAutoPaused && milestones.isInTimedRecovery()) {
+      log.startNextSegment(time);
+    }
+  }
+
   function advanceMilestones(time: number) {
     milestones.advanceTo({
       meters: processor.getConfirmedMeters(),
       seconds: getMovingSeconds(time),
     });
+    endAutoPauseInRecovery(time);
   }
 
   function addFixes(fixes: readonly LocationFix[]) {
@@ -83,12 +91,10 @@ export function createRunSession(
       lastSignalTime = now;
       processor.addFix(fix);
       advanceMilestones(Math.min(fix.t, now));
-      // Standing is part of a timed recovery, which must end on time.
       if (isAutoPauseOn && log.getTrack().endedAt === null && !milestones.isInTimedRecovery()) {
         processor.pauseIfStopped(milestones.getStepStartTime());
       }
     }
-    advanceMilestones(now);
   }
 
   function endSegment(time: number) {
@@ -122,7 +128,9 @@ export function createRunSession(
     },
 
     skipStep() {
-      milestones.endStep(getMovingSeconds(runClock.getTime()));
+      const now = runClock.getTime();
+      milestones.endStep(getMovingSeconds(now));
+      endAutoPauseInRecovery(now);
       return commitChanges();
     },
 
@@ -130,12 +138,21 @@ export function createRunSession(
     async recordFixes(fixes: readonly LocationFix[]) {
       if (!isPaused(run)) {
         addFixes(fixes);
+        advanceMilestones(runClock.getTime());
       }
       if (queue.isCommitDue()) {
         await commitChanges();
       } else {
         publishRun();
       }
+    },
+
+    /** Advances only to the last of `fixes`, since tracking may have stopped long before now. */
+    recordQueuedFixes(fixes: readonly LocationFix[]) {
+      if (!isPaused(run)) {
+        addFixes(fixes);
+      }
+      return commitChanges();
     },
 
     /** Stores the paused run as finished. After a rejection it is still paused and complete. */

@@ -239,6 +239,20 @@ describe('fixes that iOS queued before the user opened the app', () => {
     });
   });
 
+  it('reach no time target in the hour after the last of them', async () => {
+    const { adapters, clock } = await createRecordingServices({
+      mode: 'time',
+      targetSeconds: 1800,
+    });
+    const fixes = createStraightFixes({ startedAt: clock.getTime(), seconds: 100, toMeters: 300 });
+    clock.advanceSeconds(3700);
+    const loadServices = createServicesLoader(adapters);
+
+    await Promise.all(fixes.map((fix) => adapters.location.deliverFixes([fix])));
+
+    expect(await (await loadServices()).recorder.endRun()).toMatchObject({ movingSeconds: 100 });
+  });
+
   it('do not include the first fixes of the launch itself', async () => {
     expect((await launchWithQueuedFixes(600, 2)).isInterrupted).toBe(true);
   });

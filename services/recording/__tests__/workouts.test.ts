@@ -63,6 +63,33 @@ it('measures the distance and time of each step', async () => {
 });
 
 describe('a timed recovery', () => {
+  it('ends on time if Next step began it during an auto-pause', async () => {
+    const services = await createRecordingServices(
+      { mode: 'workout', workout: WORKOUT },
+      { settings: { autoPause: true }, minSpacingMeters: 5 },
+    );
+    await runNorth(services, { toMeters: 200, seconds: 50 });
+    await runNorth(services, { fromMeters: 200, toMeters: 200, seconds: 30 });
+    await services.recorder.skipStep(0);
+
+    await runNorth(services, { fromMeters: 200, toMeters: 200, seconds: 60 });
+
+    expect(services.recorder.activeRun.getState().stepIndex).toBe(2);
+  });
+
+  it('ends on time if the last stride before an auto-pause began it', async () => {
+    const services = await createRecordingServices(
+      { mode: 'workout', workout: WORKOUT },
+      { settings: { autoPause: true }, minSpacingMeters: 5 },
+    );
+    await runNorth(services, { toMeters: 396, seconds: 66 });
+    await runNorth(services, { fromMeters: 396, toMeters: 400.5, seconds: 1 });
+
+    await runNorth(services, { fromMeters: 400.5, toMeters: 400.5, seconds: 90 });
+
+    expect(services.recorder.activeRun.getState().stepIndex).toBe(2);
+  });
+
   it.each([
     [59, 1],
     [60, 2],
