@@ -1,12 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { parseRouteFile } from '@/dev/routes/parseRouteFile';
 import { recordRoute } from '@/dev/routes/recordRoute';
+import { recordRouteAsPhone } from '@/dev/routes/recordRouteAsPhone';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { importAllFiles } from '@/dev/testing/importContent';
 import { selectRecording } from '@/repositories/runs/runRecording';
 import { selectExistingRun } from '@/repositories/runs/runRows';
+import { updateSettings } from '@/repositories/settings';
 import { computeEfforts } from '@/shared/domain/runs/efforts';
 import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { computeSplits } from '@/shared/domain/runs/splits';
@@ -40,8 +43,9 @@ async function describeStoredRun({ database }: TestServices, runId: string) {
   };
 }
 
-async function replayRouteFile(services: TestServices, path: string) {
-  const run = await recordRoute(services, parseRouteFile(await readFile(path, 'utf8')));
+async function replayRouteFile(services: TestServices, path: string, isPhone: boolean) {
+  const record = isPhone ? recordRouteAsPhone : recordRoute;
+  const run = await record(services, parseRouteFile(await readFile(path, 'utf8')));
   console.log(JSON.stringify(await describeStoredRun(services, run.id)));
 }
 
@@ -61,15 +65,26 @@ async function replayActivityFile(services: TestServices, path: string) {
   process.exitCode = results.some(({ status }) => status === 'imported') ? 0 : 1;
 }
 
-async function replayRun([inputPath, ...extraArguments]: string[]) {
+async function replayRun(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      phone: { type: 'boolean', default: false },
+      'auto-pause': { type: 'boolean', default: false },
+    },
+  });
+  const [inputPath, ...extraArguments] = positionals;
   if (inputPath === undefined || extraArguments.length > 0) {
     throw new Error('Usage: npm run -s replay-run -- FILE (.route.json, GPX, TCX, FIT or ZIP)');
   }
   // npm runs a script in the package root, and keeps the caller's directory in INIT_CWD.
   const path = resolve(String(process.env.INIT_CWD ?? '.'), inputPath);
   const services = await createTestServices({ time: Date.now() });
-  const replayFile = /\.json$/i.test(path) ? replayRouteFile : replayActivityFile;
-  await replayFile(services, path);
+  await updateSettings(services, { autoPause: values['auto-pause'] });
+  await (/\.json$/i.test(path)
+    ? replayRouteFile(services, path, values.phone)
+    : replayActivityFile(services, path));
 }
 
 runCommand(() => replayRun(process.argv.slice(2)));

@@ -22,16 +22,13 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { addTickListener } from '@/modules/system-clock';
 import { COLORS } from '@/shared/constants/colors';
 import { SIGNAL_TIMEOUT_MS } from '@/shared/domain/recording/gpsStatus';
-import { MAX_ACCURACY_METERS } from '@/shared/domain/runs/gpsFilter';
+import { MAX_ACCURACY_METERS, MIN_SPACING_METERS } from '@/shared/domain/runs/gpsFilter';
 import type { LocationFix } from '@/shared/domain/runs/run';
 import type { FixHandler, LocationAccess, LocationSource } from '@/shared/types/location';
 import { logError } from '@/shared/utils/errors';
 
 // The system keeps a registration across app updates, so this name must not change.
 const TASK_NAME = 'daystride-run-recording';
-
-/** Suppresses the drift of a runner who stands still. */
-const MIN_SPACING_METERS = 5;
 
 const SIGNAL_OPTIONS: LocationOptions = {
   // The default accuracy is 100 m, which the GPS filter would discard entirely.
