@@ -1,8 +1,11 @@
 import { createSyntheticRoute, getDestination } from '@/dev/routes/createSyntheticRoute';
 import type { TestServices } from '@/dev/testing/createTestServices';
+import { loadActiveRun } from '@/repositories/recording/activeRun';
 import { updateSettings } from '@/repositories/settings';
 import { createRecorder } from '@/services/recording/createRecorder';
+import { createRunSession } from '@/services/recording/createRunSession';
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
+import { DEFAULT_RUN_SETUP } from '@/shared/domain/recording/runGoal';
 
 import { RARE_WRITE, type Operation } from './operation';
 import { RUN_SIZES, type RunSize } from './runSizes';
@@ -126,6 +129,25 @@ export const RECORDING_OPERATIONS: Operation[] = [
       await startRecording(services, TYPICAL_RUN_SECONDS);
       await services.recorder.pauseRun();
       return rejectOnStorageFailure(services, () => services.recorder.resumeRun());
+    },
+  },
+  {
+    // The session stores the step. The recorder would also play a cue, which follows the commit.
+    name: 'skipStep',
+    kind: 'write',
+    async prepare(services) {
+      await services.recorder.abortRun();
+      await services.recorder.startRun({ mode: 'workout', workout: DEFAULT_RUN_SETUP.workout });
+      const storedRun = await loadActiveRun(services);
+      if (!storedRun) {
+        throw new Error('startRun stored no active run');
+      }
+      const session = createRunSession(services, storedRun, {
+        minSpacingMeters: 0,
+        isAutoPauseOn: false,
+        onChange: (run) => services.recorder.activeRun.setState(run, true),
+      });
+      return rejectOnStorageFailure(services, () => session.skipStep());
     },
   },
   {
