@@ -109,7 +109,7 @@ test('a restore without room for a safety copy asks first', async ({ app }) => {
   expect(await countRows(app)).toEqual({ Note: 1 });
 });
 
-test('a picked database is refused when cut short, and migrated when whole', async ({ app }) => {
+test('a picked database is rejected when cut short, and migrated when whole', async ({ app }) => {
   const fileBytes = readFileSync(join(__dirname, '../fixtures/database-v1.sqlite'));
   await app.tapButton('Restore a backup');
 

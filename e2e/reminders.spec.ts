@@ -90,7 +90,7 @@ test('the weekly reminder opens the review of its own week from a cold start', a
   await expect(app.getText('11 Jan – 17 Jan')).toBeVisible();
 });
 
-test('after a refusal, the editor and Settings say so and lead to the system setting', async ({
+test('after a denial, the editor and Settings say so and lead to the system setting', async ({
   app,
 }) => {
   await setNotificationState(app, { promptResult: 'denied' });

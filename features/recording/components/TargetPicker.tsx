@@ -22,7 +22,7 @@ interface TargetPickerProps {
   scale: TargetScale;
   /** In metres or seconds. It stays exact until the text changes. */
   initialValue: number;
-  /** True once Start was refused. The error also shows when the field loses focus. */
+  /** True once Start was rejected. The error also shows when the field loses focus. */
   isErrorShown: boolean;
   /** Receives null for text that is not a valid target. */
   onChange: (value: number | null) => void;

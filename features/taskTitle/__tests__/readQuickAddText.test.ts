@@ -54,6 +54,6 @@ it('names the line that is too long', () => {
   );
 });
 
-it('refuses more than 100 lines', () => {
+it('rejects more than 100 lines', () => {
   expect(readText('Oats\n'.repeat(101)).validationError).toBe('Add up to 100 tasks at a time.');
 });

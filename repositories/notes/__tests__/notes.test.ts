@@ -89,7 +89,7 @@ it('keeps the indentation of the first line', async () => {
   expect((await loadNoteDraft(services, noteId)).body).toBe('  oats\n  rye');
 });
 
-it('refuses a body of over a million characters', async () => {
+it('rejects a body of over a million characters', async () => {
   const services = await createTestServices();
 
   await expect(writeNote(services, { body: 'a'.repeat(1_000_001) })).rejects.toThrow('too long');

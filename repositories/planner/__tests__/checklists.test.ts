@@ -40,7 +40,7 @@ it('leaves out an item without text', async () => {
   expect(await loadProgress()).toEqual({ checkedCount: 0, itemCount: 1 });
 });
 
-it('refuses an item of more than 200 characters', async () => {
+it('rejects an item of more than 200 characters', async () => {
   const checklist = [{ ...keys, text: 'a'.repeat(201) }];
 
   await expect(createTask(services, { ...input, checklist })).rejects.toThrow(

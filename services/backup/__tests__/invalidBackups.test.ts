@@ -124,7 +124,7 @@ describe('a current export', () => {
     ['without one task', (backup) => backup.Task.pop(), /its task list has only \d+ of \d+ items/],
     ['without some points', (backup) => backup.RunPoint.splice(3, 5), 'GPS point list has only'],
     ['without its counts', (backup) => delete backup.recordCounts, 'how many records it holds'],
-  ])('is refused %s', async (_, edit, expectedMessage) => {
+  ])('is rejected %s', async (_, edit, expectedMessage) => {
     const services = await createSampleServices();
     const backup = JSON.parse(await (await exportBlob(services)).text());
     edit(backup);

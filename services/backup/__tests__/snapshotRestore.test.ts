@@ -59,7 +59,7 @@ describe('a picked snapshot', () => {
     });
   });
 
-  it('is refused if one letter of a note has changed', async () => {
+  it('is rejected if one letter of a note has changed', async () => {
     const { file } = await createSampleBackup();
     const bytes = Buffer.from(await file.readBytes(0, file.sizeBytes));
     bytes.write('S', bytes.lastIndexOf('soup'));
@@ -101,7 +101,7 @@ describe('a picked snapshot', () => {
     ['only a signature', () => VERSION_1_BYTES.slice(0, 16), 'is damaged'],
     ['without a table', () => editDatabase(VERSION_1_BYTES, 'DROP TABLE Note'), 'another program'],
     ['without a parent row', () => editDatabase(VERSION_1_BYTES, 'DELETE FROM Run'), 'is damaged'],
-  ])('is refused if it is %s, and changes nothing', async (_, createBytes, expectedMessage) => {
+  ])('is rejected if it is %s, and changes nothing', async (_, createBytes, expectedMessage) => {
     const services = await createBackedUpServices();
     const file = createInputFile('backup.sqlite', await createBytes());
 
@@ -176,7 +176,7 @@ describe('the safety copy of a restore', () => {
     expect(await listNoteTitles(services)).toEqual(['First']);
   });
 
-  it('is not made during a run, because the restore is refused', async () => {
+  it('is not made during a run, because the restore is rejected', async () => {
     await services.recorder.startRun({ mode: 'open' });
 
     await expect(restoreSource(services, backup)).rejects.toThrow('until you end your run');

@@ -377,7 +377,7 @@ describe('the system', () => {
     expect((await setTime('2027-01-21T09:20Z')).pending).toHaveLength(1);
   });
 
-  it('has a refusal reported, and the reminder retried', async () => {
+  it('has a rejection reported, and the reminder retried', async () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     jest.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
     await addTask();
