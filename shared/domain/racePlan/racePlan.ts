@@ -18,7 +18,7 @@ export const RACE_NAMES: Record<Race, string> = {
   marathon: 'Marathon',
 };
 
-export const RUNNING_DAY_COUNT_RANGE = { min: 3, max: 5 };
+const RUNNING_DAY_COUNT_RANGE = { min: 3, max: 5 };
 export const MAX_STARTING_METERS = 250_000;
 
 const RUNNING_DAYS_MESSAGE = 'Choose 3 to 5 days.';

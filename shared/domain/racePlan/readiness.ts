@@ -33,7 +33,7 @@ export function canPrepare(request: PlanRequest): boolean {
 }
 
 /** Returns the first date from `raceDate` on, in whole weeks, that leaves enough time. */
-export function findReachableDate(request: PlanRequest): LocalDate | null {
+function findReachableDate(request: PlanRequest): LocalDate | null {
   let candidate = request;
   while (!isTooFar(candidate)) {
     if (canPrepare(candidate)) {
