@@ -8,7 +8,7 @@ export const RACE_PLAN_SCENES = {
     for (const name of ['Shop', 'Cook', 'Bake', 'Iron', 'Pack', 'Vote']) {
       await quickAddTask(app, `${name} on 31 January`);
     }
-    await app.restart();
+    await app.getText('Added to Sun 31 Jan').tap();
     await openPlanForm(app, 'Marathon');
     await expect(app.getText('That date is too near')).toBeVisible();
     await capture('tooNear');
