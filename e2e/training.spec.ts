@@ -28,6 +28,15 @@ test.describe('training', () => {
     await expect(app.getControl('img', 'Training chart: Sunday 40 minutes')).toBeVisible();
   });
 
+  test('a new entry shows although an earlier week was selected', async ({ app }) => {
+    await addEntry(app, { minutes: '40', newCategory: 'Yoga', date: 'Sunday 17 January' });
+    await app.tapButton('Previous week');
+
+    await addEntry(app, { minutes: '25' });
+
+    await expect(app.getButton(/^Yoga, 25 minutes/)).toBeVisible();
+  });
+
   test('the form starts from the last category used', async ({ app }) => {
     await addEntry(app, { minutes: '20', newCategory: 'Cycling' });
     await addEntry(app, { minutes: '20', newCategory: 'Yoga' });

@@ -6,9 +6,9 @@ import { loadLatestExercises } from './exercises';
 export const loadTrainingOverview = defineQuery(['training', 'drafts'], async (context) => ({
   latestExercises: await loadLatestExercises(context),
   ...(await context.database.read(async (reader) => {
-    const row = await reader.getFirst<{ id: string | null }>(
-      'SELECT min(id) AS id FROM ExerciseEntry',
+    const row = await reader.getFirst<{ id: string }>(
+      'SELECT id FROM ExerciseEntry WHERE date = (SELECT max(date) FROM ExerciseEntry) ORDER BY at DESC LIMIT 1',
     );
-    return { hasEntries: Boolean(row?.id), drafts: await selectEntryDrafts(reader) };
+    return { latestEntryId: row?.id ?? null, drafts: await selectEntryDrafts(reader) };
   })),
 }));

@@ -96,7 +96,8 @@ export function BarChart(props: BarChartProps) {
   const [selectedName, setSelectedName] = useState<string>();
   const selectedIndex = bars.findIndex((bar) => bar.name === selectedName);
   const selectedBar = bars[selectedIndex];
-  const fullValue = maxValue ?? getScaleMaximum(Math.max(...bars.map(getBarTotal)));
+  const largestTotal = Math.max(...bars.map(getBarTotal));
+  const fullValue = maxValue ?? getScaleMaximum(largestTotal);
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_FRACTION);
   const spacing = columnWidth - barWidth;
@@ -117,7 +118,8 @@ export function BarChart(props: BarChartProps) {
       >
         <View style={styles.scale}>
           <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatValue(fullValue)}
+            {/* Empty bars have no scale. A non-breaking space keeps the line's height. */}
+            {largestTotal > 0 ? formatValue(fullValue) : '\u00A0'}
           </Text>
           {selectedBar && (
             <Text variant="small" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { combineQueries, useLiveQuery, usePagedQuery } from '@/features/core';
@@ -41,11 +42,16 @@ export function TrainingSegment() {
   const overview = overviewQuery.data;
   const totals = totalsQuery.data;
   const entries = entryQuery.data;
+
+  // An earlier period's list would hide an entry that was just added.
+  const showCurrentPeriod = useEffectEvent(() => selection.selectPeriod(selection.period));
+  useEffect(() => showCurrentPeriod(), [overview?.latestEntryId]);
+
   // The totals are above the entries, and would shift them if they appeared later.
   if (!totals || !entries || !overview) {
     return <QueryFallback query={combineQueries([totalsQuery, entryQuery, overviewQuery])} />;
   }
-  if (!overview.hasEntries) {
+  if (overview.latestEntryId === null) {
     return (
       <ScrollContent style={styles.empty}>
         <DraftBanners drafts={overview.drafts} />
