@@ -39,6 +39,7 @@ export interface PlanSummary {
   weekNumber: number;
   /** The next two open runs from today on. */
   nextTasks: TaskListItem[];
+  hasMissedWeek: boolean;
 }
 
 export interface PlanOverview extends PlanSummary {
@@ -47,18 +48,18 @@ export interface PlanOverview extends PlanSummary {
   dayDistances: DayDistance[];
   finishSeconds: number | null;
   moveSuggestion: MoveSuggestion | null;
-  hasMissedWeek: boolean;
 }
 
 const PLAN_GROUPS = ['tasks', 'lifeAreas', 'runs'] as const;
 
 const IS_PLAN_TASK = 'Task.id IN (SELECT taskId FROM PlanRun WHERE planId = ?)';
 
-async function selectSummary(reader: Reader, today: LocalDate): Promise<PlanSummary | null> {
-  const plan = await selectRacePlan(reader);
-  if (!plan) {
-    return null;
-  }
+async function selectSummary(
+  reader: Reader,
+  plan: RacePlan,
+  runs: readonly PlanRun[],
+  today: LocalDate,
+): Promise<PlanSummary> {
   const weekCount = getWeekNumber(plan.startDate, plan.raceDate);
   const weekNumber = Math.min(Math.max(getWeekNumber(plan.startDate, today), 1), weekCount);
   // The unary plus makes SQLite start from the plan's tasks, not from every later task.
@@ -68,7 +69,15 @@ async function selectSummary(reader: Reader, today: LocalDate): Promise<PlanSumm
        AND Task.deletedAt IS NULL ORDER BY +Task.dueDate LIMIT 2`,
     [plan.id, today],
   );
-  return { plan, weekCount, weekNumber, nextTasks };
+  const lastWeek = { startDate: addDays(today, -DAYS_PER_WEEK), endDate: today };
+  const dayDistances = await selectDayDistances(reader, lastWeek);
+  return {
+    plan,
+    weekCount,
+    weekNumber,
+    nextTasks,
+    hasMissedWeek: hasMissedWeek(plan, runs, dayDistances, today),
+  };
 }
 
 async function selectProgress(reader: Reader, plan: RacePlan, runs: readonly PlanRun[]) {
@@ -106,7 +115,10 @@ async function selectTaskCounts(reader: Reader, plan: RacePlan, today: LocalDate
 
 /** What the Run tab shows of the plan. Null if there is none. */
 export const loadPlanSummary = defineQuery(PLAN_GROUPS, ({ database }, today: LocalDate) =>
-  database.read((reader) => selectSummary(reader, today)),
+  database.read(async (reader) => {
+    const plan = await selectRacePlan(reader);
+    return plan && selectSummary(reader, plan, await selectPlanRuns(reader, plan), today);
+  }),
 );
 
 /** Everything on the plan's screen. Null if there is no plan. */
@@ -114,15 +126,15 @@ export const loadPlanOverview = defineQuery(
   PLAN_GROUPS,
   ({ database }, today: LocalDate): Promise<PlanOverview | null> =>
     database.read(async (reader) => {
-      const summary = await selectSummary(reader, today);
-      if (!summary) {
+      const plan = await selectRacePlan(reader);
+      if (!plan) {
         return null;
       }
-      const { plan, weekNumber } = summary;
       const runs = await selectPlanRuns(reader, plan);
+      const summary = await selectSummary(reader, plan, runs, today);
       const progress = await selectProgress(reader, plan, runs);
       const week = getPeriodRange(
-        addDays(plan.startDate, (weekNumber - 1) * DAYS_PER_WEEK),
+        addDays(plan.startDate, (summary.weekNumber - 1) * DAYS_PER_WEEK),
         'week',
       );
       const taskCounts = await selectTaskCounts(reader, plan, today);
@@ -137,7 +149,6 @@ export const loadPlanOverview = defineQuery(
         ),
         finishSeconds: estimateFinishSeconds(plan.race, await selectRecentEfforts(reader, today)),
         moveSuggestion: findMoveSuggestion(plan, runs, taskCounts, today),
-        hasMissedWeek: hasMissedWeek(plan, runs, progress.dayDistances, today),
       };
     }),
 );

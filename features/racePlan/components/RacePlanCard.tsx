@@ -29,13 +29,15 @@ export function RacePlanCard() {
     return summary.hasError && <QueryFallback query={summary} />;
   }
 
-  const { plan, weekNumber, weekCount, nextTasks } = summary.data;
+  const { plan, weekNumber, weekCount, nextTasks, hasMissedWeek } = summary.data;
   const [nextTask, laterTask] = nextTasks;
   const describeRun = (task: TaskListItem) =>
     `${formatDay(task.dueDate ?? today)}: ${describeActivity(task, units, formatter) ?? task.title}`;
   const overline = `${RACE_NAMES[plan.race]} · Week ${formatter.formatNumber(weekNumber)} of ${formatter.formatNumber(weekCount)}`;
   const title = nextTask ? describeRun(nextTask) : 'Your plan is complete';
-  const detail = [nextTask?.title, laterTask && describeRun(laterTask)].filter(Boolean).join(' · ');
+  const detail = hasMissedWeek
+    ? 'Missed a week? Open the plan to rebuild it.'
+    : [nextTask?.title, laterTask && describeRun(laterTask)].filter(Boolean).join(' · ');
   const startableTask = nextTask?.dueDate === today ? nextTask : null;
 
   return (
