@@ -5,7 +5,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 
 import { Banner } from './Banner';
-import { Button } from './Button';
 
 interface AutosaveContentProps {
   autosave: { status: 'saved' | 'failed'; flush: () => Promise<boolean> };
@@ -19,14 +18,12 @@ export function AutosaveContent({ autosave, children }: AutosaveContentProps) {
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
       <View style={styles.content}>
         {autosave.status === 'failed' && (
-          <Banner tone="danger" icon="alert-triangle" message="Your last changes aren’t saved yet.">
-            <Button
-              label="Try again"
-              variant="neutral"
-              onPress={() => void autosave.flush()}
-              style={styles.retry}
-            />
-          </Banner>
+          <Banner
+            tone="danger"
+            icon="alert-triangle"
+            message="Your last changes aren’t saved yet."
+            actions={[{ label: 'Try again', onPress: () => void autosave.flush() }]}
+          />
         )}
         {children}
       </View>
@@ -42,5 +39,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.sm,
   },
-  retry: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

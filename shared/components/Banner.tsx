@@ -1,23 +1,28 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint } from '@/shared/constants/colors';
 import { RADII, SPACING } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
 
 interface BannerProps {
   tone: 'accentText' | 'warning' | 'danger';
   icon: IconName;
   title?: string;
   message: string;
-  /** Controls below the message. */
-  children?: ReactNode;
+  /** Buttons below the message, of which the first is the primary one. */
+  actions?: readonly BannerAction[];
 }
 
-export function Banner({ tone, icon, title, message, children }: BannerProps) {
+export function Banner({ tone, icon, title, message, actions = [] }: BannerProps) {
   const { colors } = useTheme();
   return (
     <View
@@ -29,7 +34,13 @@ export function Banner({ tone, icon, title, message, children }: BannerProps) {
       <View style={styles.content}>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
         <Text variant="detail">{message}</Text>
-        {children}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action, index) => (
+              <Button key={action.label} {...action} variant={index === 0 ? 'primary' : 'plain'} />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -38,4 +49,5 @@ export function Banner({ tone, icon, title, message, children }: BannerProps) {
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.panel },
   content: { flex: 1, gap: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
 });

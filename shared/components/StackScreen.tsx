@@ -36,6 +36,8 @@ export function StackScreen(props: StackScreenProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // Equal sides keep the title centred. A modal's Save button is wider than an icon button.
+  const sideStyle = [styles.side, isModal && styles.modalSide];
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       {isAboveRoute && <LightStatusBar />}
@@ -47,7 +49,7 @@ export function StackScreen(props: StackScreenProps) {
             isAboveRoute && { backgroundColor: colors.routeGround },
           ]}
         >
-          <View style={styles.side}>
+          <View style={sideStyle}>
             <IconButton
               icon={isModal ? 'x' : 'arrow-left'}
               accessibilityLabel={isModal ? 'Close' : 'Back'}
@@ -65,7 +67,7 @@ export function StackScreen(props: StackScreenProps) {
           >
             {title}
           </Text>
-          <View style={[styles.side, styles.actions]}>{actions}</View>
+          <View style={[sideStyle, styles.actions]}>{actions}</View>
         </View>
       </RouteGroundContext>
       <View style={styles.screen}>{children}</View>
@@ -83,7 +85,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING.sm,
   },
-  side: { minWidth: TARGET_SIZE + SPACING.xxl, flexDirection: 'row', gap: SPACING.sm },
+  side: { minWidth: TARGET_SIZE, flexDirection: 'row', gap: SPACING.sm },
+  modalSide: { minWidth: TARGET_SIZE + SPACING.xxl },
   actions: { justifyContent: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
   footer: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },

@@ -47,7 +47,13 @@ function ActionButton({ action: { label, icon, color }, onPress }: ActionButtonP
     <View style={[styles.action, { backgroundColor: colors[color] }]}>
       <Touchable accessibilityLabel={label} onPress={onPress} style={styles.button}>
         <Icon name={icon} size={18} color="background" />
-        <Text variant="label" color="background" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="small"
+          weight="semibold"
+          color="background"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
           {label}
         </Text>
       </Touchable>

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLiveQuery, useServices, useSettings } from '@/features/core';
 import { loadFirstRecordDate } from '@/repositories/backup/firstRecordDate';
 import type { BackupFailureCode, BackupState } from '@/services/backup/automatic/backupState';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -59,12 +58,11 @@ function Reminder({ state: { lastBackup, reminderAnsweredAt } }: { state: Backup
         icon="shield"
         title="Keep a copy of your data?"
         message="If this phone is lost, what’s on it goes too. Daystride can save a copy every day."
-      >
-        <View style={styles.buttons}>
-          <Button label="Set up backups" onPress={openBackups} />
-          <Button label="Not now" variant="plain" onPress={() => void backups.answerReminder()} />
-        </View>
-      </Banner>
+        actions={[
+          { label: 'Set up backups', onPress: openBackups },
+          { label: 'Not now', onPress: () => void backups.answerReminder() },
+        ]}
+      />
     )
   );
 }
@@ -81,5 +79,4 @@ export function BackupStatusLine() {
 const styles = StyleSheet.create({
   line: { minHeight: TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   lineText: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
 });

@@ -1,5 +1,7 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/shared/components/Divider';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SPACING } from '@/shared/constants/layout';
 import type { TaskListItem } from '@/shared/domain/planner/task';
@@ -32,7 +34,12 @@ export function MovedTasks({ tasks }: { tasks: TaskListItem[] }) {
         <PagedTasks
           tasks={tasks}
           renderTasks={(visibleTasks) =>
-            visibleTasks.map((task) => <MovedTaskRow key={task.id} task={task} />)
+            visibleTasks.map((task, index) => (
+              <Fragment key={task.id}>
+                {index > 0 && <Divider />}
+                <MovedTaskRow task={task} />
+              </Fragment>
+            ))
           }
         />
       </View>

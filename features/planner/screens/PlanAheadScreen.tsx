@@ -51,5 +51,5 @@ export function PlanAheadScreen({ navigation, route }: ScreenProps<'PlanAhead'>)
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
+  segments: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
 });

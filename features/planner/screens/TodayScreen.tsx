@@ -8,7 +8,6 @@ import { useLiveQuery } from '@/features/core';
 import { MantraCard, useMantraStatus } from '@/features/mantra';
 import { EARLIER_PAGE_SIZE, loadDayPlan } from '@/repositories/planner/plans';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { useToastClearance } from '@/shared/components/overlays/toastStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -71,9 +70,8 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
                   tone="warning"
                   icon="alert-triangle"
                   message="Some repeating tasks are missing. Free up some space on your phone."
-                >
-                  <Button label="Try again" variant="neutral" onPress={query.retry} />
-                </Banner>
+                  actions={[{ label: 'Try again', onPress: query.retry }]}
+                />
               )}
             </View>
             <View style={styles.section} onLayout={autoScroll.handleListLayout}>

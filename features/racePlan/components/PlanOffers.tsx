@@ -57,19 +57,11 @@ function RebuildOffer() {
       icon="refresh-cw"
       title="Last week went another way"
       message="That happens. The rest of the plan can start again from what you really ran."
-    >
-      <View style={[styles.row, styles.actions]}>
-        <Button
-          label="Rebuild the plan"
-          onPress={() => navigation.navigate('RacePlanEditor', {})}
-        />
-        <Button
-          label="Keep it"
-          variant="plain"
-          onPress={() => void runWrite(() => keepRacePlan(services))}
-        />
-      </View>
-    </Banner>
+      actions={[
+        { label: 'Rebuild the plan', onPress: () => navigation.navigate('RacePlanEditor', {}) },
+        { label: 'Keep it', onPress: () => void runWrite(() => keepRacePlan(services)) },
+      ]}
+    />
   );
 }
 
@@ -84,5 +76,4 @@ export function PlanOffers({ overview }: { overview: PlanOverview }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   text: { flexGrow: 1 },
-  actions: { marginTop: SPACING.sm },
 });

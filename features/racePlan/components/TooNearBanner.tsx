@@ -1,8 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
-import { SPACING } from '@/shared/constants/layout';
 import { MIN_PLAN_DAY_COUNT } from '@/shared/domain/racePlan/planRules';
 import { RACE_NAMES, type PlanChoices } from '@/shared/domain/racePlan/racePlan';
 import { findAlternatives, type PlanRequest } from '@/shared/domain/racePlan/readiness';
@@ -22,6 +18,20 @@ export function TooNearBanner({ request, onChange }: TooNearBannerProps) {
   const { formatDistance } = usePlanText();
   const { shorterRace, laterDate } = findAlternatives(request);
   const isTooShort = countDaysBetween(request.startDate, request.raceDate) < MIN_PLAN_DAY_COUNT;
+  const actions = [
+    laterDate === null
+      ? null
+      : {
+          label: `Race on ${formatter.formatDate(laterDate, 'dayMonthShort')}`,
+          onPress: () => onChange({ raceDate: laterDate }),
+        },
+    shorterRace === null
+      ? null
+      : {
+          label: `${RACE_NAMES[shorterRace]} instead`,
+          onPress: () => onChange({ race: shorterRace }),
+        },
+  ];
   return (
     <Banner
       tone="warning"
@@ -32,27 +42,7 @@ export function TooNearBanner({ request, onChange }: TooNearBannerProps) {
           ? 'A plan needs at least three weeks before the race.'
           : `Building up safely from ${formatDistance(request.startingMeters)} a week takes longer.`
       }
-    >
-      <View style={styles.actions}>
-        {laterDate && (
-          <Button
-            label={`Race on ${formatter.formatDate(laterDate, 'dayMonthShort')}`}
-            variant="neutral"
-            onPress={() => onChange({ raceDate: laterDate })}
-          />
-        )}
-        {shorterRace && (
-          <Button
-            label={`${RACE_NAMES[shorterRace]} instead`}
-            variant="neutral"
-            onPress={() => onChange({ race: shorterRace })}
-          />
-        )}
-      </View>
-    </Banner>
+      actions={actions.filter((action) => action !== null)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
-});

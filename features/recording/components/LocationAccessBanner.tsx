@@ -1,9 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { runWrite, useServices } from '@/features/core';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
-import { SPACING } from '@/shared/constants/layout';
 import type { LocationAccess, LocationSource } from '@/shared/types/location';
 
 interface AccessAction {
@@ -68,21 +64,10 @@ export function LocationAccessBanner({ access }: { access: LocationAccess | unde
       icon="map-pin"
       title={title}
       message={message}
-    >
-      <View style={styles.actions}>
-        {actions.map(({ label, run }, index) => (
-          <Button
-            key={label}
-            label={label}
-            variant={index === 0 ? 'primary' : 'neutral'}
-            onPress={() => void runWrite(() => run(location, access), ACCESS_FAILURE_MESSAGE)}
-          />
-        ))}
-      </View>
-    </Banner>
+      actions={actions.map(({ label, run }) => ({
+        label,
+        onPress: () => void runWrite(() => run(location, access), ACCESS_FAILURE_MESSAGE),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
-});

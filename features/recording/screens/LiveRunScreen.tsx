@@ -34,14 +34,8 @@ function StorageFailureBanner() {
       icon="alert-triangle"
       title="Your run isn’t being saved"
       message="Still recording. Free up space on your phone, and don’t close Daystride."
-    >
-      <Button
-        label="Try again"
-        variant="neutral"
-        style={styles.bannerAction}
-        onPress={() => void recorder.retryStorage()}
-      />
-    </Banner>
+      actions={[{ label: 'Try again', onPress: () => void recorder.retryStorage() }]}
+    />
   );
 }
 
@@ -142,7 +136,6 @@ const styles = StyleSheet.create({
   },
   gpsStatus: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
-  bannerAction: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   nextStep: { alignSelf: 'center' },
   controls: {
     flexDirection: 'row',

@@ -1,9 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { useServices } from '@/features/core';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
-import { SPACING } from '@/shared/constants/layout';
 
 import { REMINDER_WARNINGS, resolveWarning, useWarningKind } from '../reminderWarnings';
 
@@ -16,14 +12,12 @@ export function ReminderAccessBanner() {
   }
   const { title, message, actionLabel } = REMINDER_WARNINGS[kind];
   return (
-    <Banner tone="warning" icon="bell-off" title={title} message={message}>
-      <Button
-        label={actionLabel}
-        onPress={() => resolveWarning(services, kind)}
-        style={styles.action}
-      />
-    </Banner>
+    <Banner
+      tone="warning"
+      icon="bell-off"
+      title={title}
+      message={message}
+      actions={[{ label: actionLabel, onPress: () => resolveWarning(services, kind) }]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { alignSelf: 'flex-start', marginTop: SPACING.sm } });

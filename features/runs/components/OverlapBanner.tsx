@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useExclusiveWrite, useServices, useSettings } from '@/features/core';
 import { keepOverlappingRuns } from '@/repositories/runs/runOverlaps';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
-import { SPACING } from '@/shared/constants/layout';
 import type { Run } from '@/shared/domain/runs/run';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -48,21 +44,14 @@ export function OverlapBanner({ run, otherRun }: { run: Run; otherRun: Run }) {
       icon="copy"
       title="Recorded twice?"
       message={`You have another run at this time: ${describeRun(otherRun)}.`}
-    >
-      <View style={styles.actions}>
-        <Button label="Remove one" onPress={() => void chooseRunToRemove()} />
-        <Button
-          label="Keep both"
-          variant="plain"
-          onPress={() =>
-            void runExclusiveWrite(() => keepOverlappingRuns(services, run.id, otherRun.id))
-          }
-        />
-      </View>
-    </Banner>
+      actions={[
+        { label: 'Remove one', onPress: () => void chooseRunToRemove() },
+        {
+          label: 'Keep both',
+          onPress: () =>
+            void runExclusiveWrite(() => keepOverlappingRuns(services, run.id, otherRun.id)),
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.xs },
-});

@@ -18,7 +18,7 @@ import type { Units } from '@/shared/domain/settings';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
-const COLUMN_WIDTHS = { label: 30, pace: 46, climb: 50, heartRate: 62 };
+const COLUMN_WIDTHS = { label: 34, pace: 46, climb: 50, heartRate: 62 };
 const MAX_FONT_SCALE = 1.4;
 const MIN_BAR_FRACTION = 0.04;
 // Paces within a run differ by a few percent, which a linear scale would hardly show.

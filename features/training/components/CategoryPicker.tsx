@@ -11,7 +11,7 @@ import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 
 import { ColorDot } from './ColorDot';
 
-const CHECK_SIZE = 16;
+const MARKER_SIZE = 16;
 
 interface CategoryPickerProps {
   categories: readonly ExerciseCategory[];
@@ -26,9 +26,10 @@ export function CategoryPicker({ categories, value, onChange, onCreate }: Catego
   const { scheme } = useTheme();
   return (
     <View role="radiogroup" aria-label="Category" style={styles.chips}>
-      {categories.map(({ id, name, color }) => {
+      {categories.map(({ id, name, icon, color }) => {
         const isSelected = id === value;
         const colorValue = resolveColor(color, scheme);
+        const markerIcon = isSelected ? 'check' : icon;
         return (
           <Touchable
             key={id}
@@ -42,8 +43,8 @@ export function CategoryPicker({ categories, value, onChange, onCreate }: Catego
             ]}
           >
             <View style={styles.marker}>
-              {isSelected ? (
-                <Icon name="check" size={CHECK_SIZE} colorValue={colorValue} />
+              {markerIcon ? (
+                <Icon name={markerIcon} size={MARKER_SIZE} colorValue={colorValue} />
               ) : (
                 <ColorDot color={color} />
               )}
@@ -66,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderWidth: 1,
@@ -74,6 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  marker: { width: CHECK_SIZE, alignItems: 'center' },
+  marker: { width: MARKER_SIZE, alignItems: 'center' },
   name: { flexShrink: 1 },
 }));

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { SPACING } from '@/shared/constants/layout';
 import type { EntryDraft } from '@/shared/domain/training/exerciseEntry';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -21,18 +20,17 @@ export function DraftBanners({ drafts }: { drafts: readonly EntryDraft[] }) {
           `${formatter.formatRelativeDate(dateTime.date, 'short')}, ${formatter.formatTime(dateTime.minuteOfDay)}`,
           ...(exercises.length > 0 ? [formatter.formatCount(exercises.length, 'exercise')] : []),
         ].join(' · ')}
-      >
-        <Button
-          label="Continue"
-          onPress={() => navigation.navigate('ExerciseEntryEditor', { entryId: id })}
-          style={styles.button}
-        />
-      </Banner>
+        actions={[
+          {
+            label: 'Continue',
+            onPress: () => navigation.navigate('ExerciseEntryEditor', { entryId: id }),
+          },
+        ]}
+      />
     </View>
   ));
 }
 
 const styles = StyleSheet.create({
   banner: { marginTop: SPACING.sm },
-  button: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

@@ -60,11 +60,11 @@ export function ActivityRow({ categories, value, onChange }: ActivityRowProps) {
           subtitle: 'Saving a session checks it off',
           leading: <Tile icon="wind" color={PALETTE.teal.light} />,
         },
-        ...categories.map(({ id, name, color }) => ({
+        ...categories.map(({ id, name, icon, color }) => ({
           value: id,
           label: name,
           subtitle: 'Logging this training checks it off',
-          leading: <Tile name={name} color={color} />,
+          leading: <Tile icon={icon} name={name} color={color} />,
         })),
       ]}
       createAction={{ label: 'New training category', onPress: createCategory }}

@@ -33,10 +33,10 @@ export function LifeAreaRow({ lifeAreas, value, onChange }: LifeAreaRowProps) {
       onChange={onChange}
       options={[
         { value: null, label: 'None', leading: <Tile icon="minus" color={PALETTE.slate.light} /> },
-        ...lifeAreas.map(({ id, name, color }) => ({
+        ...lifeAreas.map(({ id, name, icon, color }) => ({
           value: id,
           label: name,
-          leading: <Tile name={name} color={color} />,
+          leading: <Tile icon={icon} name={name} color={color} />,
         })),
       ]}
       createAction={{ label: 'New life area', onPress: createLifeArea }}

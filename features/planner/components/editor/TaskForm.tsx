@@ -140,9 +140,8 @@ export function TaskForm({ subject, initialValues }: TaskFormProps) {
           tone="warning"
           icon="alert-triangle"
           message="Your life areas and training categories didn’t load."
-        >
-          <Button label="Try again" variant="neutral" onPress={optionQueries.retry} />
-        </Banner>
+          actions={[{ label: 'Try again', onPress: optionQueries.retry }]}
+        />
       )}
       <Field label="Priority">
         <SegmentedControl

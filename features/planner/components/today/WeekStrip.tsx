@@ -159,7 +159,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs + 2,
+  },
   mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: RADII.pill },
   plannedMark: { backgroundColor: colors.textSecondary },
   circle: {
