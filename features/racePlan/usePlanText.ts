@@ -11,6 +11,13 @@ export function usePlanText() {
   return {
     formatAmount,
     formatDistance: (meters: number) => `${formatAmount(meters)} ${units}`,
+    /** Returns "26 min" or "1 h 58 min". */
+    formatEstimate(seconds: number) {
+      const totalMinutes = Math.round(seconds / 60);
+      const hours = Math.floor(totalMinutes / 60);
+      const minutesText = `${formatter.formatNumber(totalMinutes % 60)} min`;
+      return hours > 0 ? `${formatter.formatNumber(hours)} h ${minutesText}` : minutesText;
+    },
     /** Returns "Today", "Sunday" within the next week, and otherwise "Sun 28 Mar". */
     formatDay: (date: LocalDate) =>
       formatter.formatRelativeDate(

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PALETTE_COLORS } from '@/shared/constants/colors';
+import { getChartFill, PALETTE_COLORS } from '@/shared/constants/colors';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import { Field } from './Field';
-import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ColorPickerProps {
@@ -14,7 +13,7 @@ interface ColorPickerProps {
 }
 
 export function ColorPicker({ value, onChange }: ColorPickerProps) {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.grid}>
@@ -27,8 +26,10 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
             onPress={() => onChange(color.light)}
             style={styles.cell}
           >
-            <View style={[styles.swatch, { backgroundColor: color[scheme] }]}>
-              {color.light === value && <Icon name="check" color="background" />}
+            <View style={[styles.ring, color.light === value && { borderColor: colors.text }]}>
+              <View
+                style={[styles.swatch, { backgroundColor: getChartFill(color.light, scheme) }]}
+              />
             </View>
           </Touchable>
         ))}
@@ -46,11 +47,13 @@ const styles = StyleSheet.create({
   },
   // At exactly 20%, Yoga's rounding can wrap the fifth cell.
   cell: { width: '19%', alignItems: 'center' },
-  swatch: {
+  ring: {
     width: TARGET_SIZE,
     height: TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: 3,
+    borderWidth: 2,
+    borderColor: 'transparent',
     borderRadius: RADII.pill,
   },
+  swatch: { flex: 1, borderRadius: RADII.pill },
 });

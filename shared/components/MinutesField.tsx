@@ -32,6 +32,7 @@ export function MinutesField<Values extends FieldValues, Output>({
       <TextField
         ref={ref}
         label="Minutes"
+        placeholder="0"
         variant="title"
         inputMode="numeric"
         selectTextOnFocus

@@ -36,7 +36,6 @@ export function StackScreen(props: StackScreenProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // Equal sides keep the title centred. A modal's Save button is wider than an icon button.
   const sideStyle = [styles.side, isModal && styles.modalSide];
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
@@ -85,9 +84,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING.sm,
   },
-  side: { minWidth: TARGET_SIZE, flexDirection: 'row', gap: SPACING.sm },
+  // Equal sides keep the title centred, and give way to a long one down to their buttons' width.
+  side: { flex: 1, minWidth: TARGET_SIZE, flexDirection: 'row', gap: SPACING.sm },
   modalSide: { minWidth: TARGET_SIZE + SPACING.xxl },
   actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  title: { flexShrink: 1, textAlign: 'center' },
   footer: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
 });

@@ -64,7 +64,6 @@ export function DirectionScreen() {
               </SectionHeader>
               {direction.areas.length === 0 ? (
                 <EmptyState
-                  motif="direction"
                   title="No life areas yet"
                   message="Name the parts of life you want to look after, such as health, work or family."
                   action={{ label: 'Add your first area', icon: 'plus', onPress: openNewArea }}

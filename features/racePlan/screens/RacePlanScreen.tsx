@@ -13,7 +13,6 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
-import { formatDuration } from '@/shared/domain/formatter';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
@@ -56,7 +55,7 @@ function WeekTasks({ overview }: { overview: PlanOverview }) {
 
 function PlanContent({ overview }: { overview: PlanOverview }) {
   const { today, formatter } = useLocalContext();
-  const { formatAmount, formatDistance } = usePlanText();
+  const { formatAmount, formatDistance, formatEstimate } = usePlanText();
   const { plan, weeks, weekNumber, weekCount, finishSeconds } = overview;
   const { plannedMeters = 0, actualMeters = 0 } = weeks[weekNumber - 1] ?? {};
   const hasEstimate = finishSeconds !== null && today <= plan.raceDate;
@@ -65,9 +64,7 @@ function PlanContent({ overview }: { overview: PlanOverview }) {
       <PlanHeading
         plan={plan}
         subtitle={
-          hasEstimate
-            ? `Your recent runs suggest about ${formatDuration(Math.round(finishSeconds / 60) * 60)}`
-            : null
+          hasEstimate ? `Your recent runs suggest about ${formatEstimate(finishSeconds)}` : null
         }
       />
       <PlanChart

@@ -6,6 +6,8 @@ import type { WeeklyReview } from '@/repositories/review/weeklyReview';
 import { Card } from '@/shared/components/Card';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
+import { Tile } from '@/shared/components/Tile';
+import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -47,9 +49,12 @@ export function PlannedDistanceCard({ review }: { review: WeeklyReview }) {
   }
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="label">
-        Planned and run
-      </Text>
+      <View style={styles.header}>
+        <Tile icon="flag" color={PALETTE.green.light} size={32} />
+        <Text role="heading" variant="label">
+          Distance goals
+        </Text>
+      </View>
       {review.racePlan && <RacePlanProgress {...review.racePlan} />}
       <WeeklyGoalProgress weekMeters={review.distanceMeters.current} />
     </Card>
@@ -58,6 +63,7 @@ export function PlannedDistanceCard({ review }: { review: WeeklyReview }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   progress: { gap: SPACING.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });
