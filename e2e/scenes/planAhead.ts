@@ -42,6 +42,11 @@ export const PLAN_AHEAD_SCENES = {
     await selectDay(app, '19 January');
     await app.getButton(/^Book dentist, .*Moved to today/).scrollIntoViewIfNeeded();
     await capture('history');
+
+    await app.tapButton('Open day');
+    await expect(app.getControl('heading', 'Your day')).toBeVisible();
+    await app.getButton(/^Book dentist, .*Moved to today/).scrollIntoViewIfNeeded();
+    await capture('dayPage');
   },
 
   async visitSeriesEndDate(app, capture) {

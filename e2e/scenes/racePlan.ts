@@ -1,5 +1,7 @@
+import { openPlanAhead } from '../support/planAhead';
 import { quickAddTask } from '../support/planner';
 import { openPlanForm, setWeeklyKilometers } from '../support/racePlan';
+import { openWeeklyReview } from '../support/review';
 import { expect } from '../support/test';
 
 export const RACE_PLAN_SCENES = {
@@ -33,5 +35,15 @@ export const RACE_PLAN_SCENES = {
     await app.tapButton('Back');
     await expect(app.getButton('Start Intervals')).toBeVisible();
     await capture('runTab');
+
+    await app.openTab('Today');
+    await openPlanAhead(app, 'Upcoming');
+    await expect(app.getButton(/^Long run/).first()).toBeVisible();
+    await capture('upcoming');
+
+    await app.restart();
+    await openWeeklyReview(app);
+    await app.getControl('progressbar', /^Race plan, week/).scrollIntoViewIfNeeded();
+    await capture('review');
   },
 };

@@ -42,6 +42,7 @@ export const RUN_SCENES = {
   async visitRunDetail(app, capture) {
     await openRunTab(app);
     await app.tapButton(FIVE_KILOMETER_ROW);
+    await app.getButton('Run options').waitFor();
     await capture('saved');
     await app.tapButton('Run options');
     await capture('menu');

@@ -72,6 +72,7 @@ export const TRAINING_SCENES = {
     await capture('sets');
 
     await app.tapButton('Add exercise');
+    await app.getField('Exercise 3, set 1, reps').fill('8');
     await app.tapButton('Save');
     await expect(app.getText('Name this exercise, or remove it.')).toBeVisible();
     await capture('errors');

@@ -12,7 +12,7 @@ const LIGHT_COLORS = {
   accentFill: '#2C6C54',
   onAccent: WHITE,
   accentText: '#2C6C54',
-  accentSurface: '#E4F1EA',
+  accentSurface: '#DFF2E7',
   accentMuted: '#A3CDB8',
   danger: '#C81E1E',
   warning: '#A84D08',
@@ -111,7 +111,7 @@ export function getChartFill(storedColor: string, scheme: ColorScheme): string {
 
 /** The light scheme's text colours are too dark to give a clean tint through transparency. */
 const LIGHT_TINTS: Partial<Record<string, string>> = {
-  [PALETTE.green.light]: '#DDF2E6',
+  [PALETTE.green.light]: LIGHT_COLORS.accentSurface,
   [PALETTE.blue.light]: '#E1EBFF',
   [PALETTE.violet.light]: '#EEE6FE',
   [PALETTE.amber.light]: '#FEEFCD',

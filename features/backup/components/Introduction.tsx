@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
-import { SPACING } from '@/shared/constants/layout';
+import { RADII, SPACING } from '@/shared/constants/layout';
+
+const BADGE_SIZE = 72;
 
 interface IntroductionProps {
   icon: IconName;
@@ -17,8 +19,10 @@ interface IntroductionProps {
 export function Introduction({ icon, color, title, message }: IntroductionProps) {
   return (
     <View style={styles.container}>
-      <Tile icon={icon} color={color} size={56} />
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+      <View style={styles.badge}>
+        <Tile icon={icon} color={color} size={BADGE_SIZE} />
+      </View>
+      <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
       <Text color="textSecondary" isCentered>
@@ -30,5 +34,5 @@ export function Introduction({ icon, color, title, message }: IntroductionProps)
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.xs },
-  title: { marginTop: SPACING.sm },
+  badge: { marginVertical: SPACING.sm, overflow: 'hidden', borderRadius: RADII.pill },
 });

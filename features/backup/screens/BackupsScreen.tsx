@@ -87,7 +87,7 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
               <ListRow
                 title="Ready for a new phone"
                 subtitle="Choose the same folder there, and restore"
-                leading={<Tile icon="smartphone" color={PALETTE.violet.light} />}
+                leading={<Tile icon="download" color={PALETTE.violet.light} />}
               />
             </RowGroup>
           ) : (

@@ -25,11 +25,17 @@ function MovedTaskRow({ task }: { task: TaskListItem }) {
   );
 }
 
+interface MovedTasksProps {
+  tasks: TaskListItem[];
+  /** Set where the parent puts no gap between its sections. */
+  hasTopMargin?: boolean;
+}
+
 /** The tasks that a past day left unfinished, with where each went. Renders nothing without any. */
-export function MovedTasks({ tasks }: { tasks: TaskListItem[] }) {
+export function MovedTasks({ tasks, hasTopMargin }: MovedTasksProps) {
   return (
     tasks.length > 0 && (
-      <View style={styles.section}>
+      <View style={hasTopMargin && styles.topMargin}>
         <SectionHeader title="Moved" />
         <PagedTasks
           tasks={tasks}
@@ -47,4 +53,4 @@ export function MovedTasks({ tasks }: { tasks: TaskListItem[] }) {
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACING.lg } });
+const styles = StyleSheet.create({ topMargin: { marginTop: SPACING.lg } });

@@ -45,7 +45,7 @@ export function SelectedDay({ date, focus, tasks, movedTasks }: SelectedDayProps
         <Text color="textSecondary">No tasks on this day.</Text>
       )}
       <PagedTasks tasks={tasks} renderTasks={(visibleTasks) => <TaskList tasks={visibleTasks} />} />
-      <MovedTasks tasks={movedTasks} />
+      <MovedTasks tasks={movedTasks} hasTopMargin />
     </View>
   );
 }

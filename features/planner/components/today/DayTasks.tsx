@@ -74,7 +74,7 @@ export function DayTasks({ date, tasks, movedTasks, hasEarlierTasks, scrollRef }
         isAllDone={hasRatio && doneCount === totalCount && !hasMovedTasks}
         isToday={date === today}
       />
-      <MovedTasks tasks={movedTasks} />
+      <MovedTasks tasks={movedTasks} hasTopMargin />
     </>
   );
 }
