@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/shared/components/EmptyState';
-import { SPACING } from '@/shared/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 
 import { ThemedRoot } from './ThemedRoot';
 
@@ -36,5 +36,10 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxxl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.xxxl,
+  },
 });

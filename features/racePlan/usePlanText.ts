@@ -11,12 +11,14 @@ export function usePlanText() {
   return {
     formatAmount,
     formatDistance: (meters: number) => `${formatAmount(meters)} ${units}`,
-    /** Returns "26 min" or "1 h 58 min". */
+    /** Returns "26 min" or "1 h 58 min", with no-break spaces. */
     formatEstimate(seconds: number) {
       const totalMinutes = Math.round(seconds / 60);
       const hours = Math.floor(totalMinutes / 60);
-      const minutesText = `${formatter.formatNumber(totalMinutes % 60)} min`;
-      return hours > 0 ? `${formatter.formatNumber(hours)} h ${minutesText}` : minutesText;
+      const minutesText = `${formatter.formatNumber(totalMinutes % 60)}\u00A0min`;
+      return hours > 0
+        ? `${formatter.formatNumber(hours)}\u00A0h\u00A0${minutesText}`
+        : minutesText;
     },
     /** Returns "Today", "Sunday" within the next week, and otherwise "Sun 28 Mar". */
     formatDay: (date: LocalDate) =>

@@ -1,5 +1,5 @@
 import type { IconName } from '@/shared/components/Icon';
-import { PALETTE } from '@/shared/constants/colors';
+import { ACTIVITY_STYLES } from '@/shared/constants/activityStyles';
 import type { Formatter } from '@/shared/domain/formatter';
 import type {
   DeletableEntityName,
@@ -11,11 +11,11 @@ import { toSingleLine } from '@/shared/utils/text';
 
 export const KINDS: Record<DeletableEntityName, { label: string; icon: IconName; color: string }> =
   {
-    Note: { label: 'Note', icon: 'edit-3', color: PALETTE.amber.light },
-    Task: { label: 'Task', icon: 'check-circle', color: PALETTE.blue.light },
-    Run: { label: 'Run', icon: 'activity', color: PALETTE.green.light },
-    ExerciseEntry: { label: 'Training', icon: 'bar-chart-2', color: PALETTE.violet.light },
-    MeditationSession: { label: 'Meditation', icon: 'wind', color: PALETTE.teal.light },
+    Note: { label: 'Note', ...ACTIVITY_STYLES.note },
+    Task: { label: 'Task', ...ACTIVITY_STYLES.task },
+    Run: { label: 'Run', ...ACTIVITY_STYLES.run },
+    ExerciseEntry: { label: 'Training', ...ACTIVITY_STYLES.training },
+    MeditationSession: { label: 'Meditation', ...ACTIVITY_STYLES.meditation },
   };
 
 export function describeDeletedRecord(

@@ -1,2 +1,1 @@
-export { ACTIVITY_STYLES } from './activityStyles';
 export { REVIEW_SCREENS } from './routes';

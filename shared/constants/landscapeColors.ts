@@ -23,7 +23,7 @@ export const LANDSCAPE_COLORS: Record<ColorScheme, Record<TimeOfDay, LandscapeCo
     night: { ...LIGHT_GROUND, skyTop: '#AEB8E2', skyBottom: '#DDDDF3', sun: '#FFF9E6' },
   },
   dark: {
-    morning: { ...DARK_GROUND, skyTop: '#182636', skyBottom: '#5C4A48', sun: '#F6B76A' },
+    morning: { ...DARK_GROUND, skyTop: '#14243F', skyBottom: '#5A4A6E', sun: '#F6B76A' },
     day: { ...DARK_GROUND, skyTop: '#132C44', skyBottom: '#2C5A6B', sun: '#F8D678' },
     evening: { ...DARK_GROUND, skyTop: '#201A36', skyBottom: '#6B3D48', sun: '#F29A62' },
     night: { ...DARK_GROUND, skyTop: '#13172B', skyBottom: '#3B3D61', sun: '#F4E4BF' },

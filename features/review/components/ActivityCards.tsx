@@ -6,11 +6,11 @@ import { Card } from '@/shared/components/Card';
 import { Figure } from '@/shared/components/Figure';
 import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
+import { ACTIVITY_STYLES } from '@/shared/constants/activityStyles';
 import { SPACING } from '@/shared/constants/layout';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { ACTIVITY_STYLES } from '../activityStyles';
 import { ComparisonBars } from './ComparisonBars';
 
 interface ActivityCardProps {

@@ -6,11 +6,11 @@ import type { DayRecords } from '@/repositories/review/day';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListRow } from '@/shared/components/ListRow';
 import { Tile } from '@/shared/components/Tile';
+import { ACTIVITY_STYLES } from '@/shared/constants/activityStyles';
 import { getNotePreview } from '@/shared/domain/notes/notePreview';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-import { ACTIVITY_STYLES } from '../activityStyles';
 import { FocusCard } from './FocusCard';
 import { RowSection } from './RowSection';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/core';
-import { ACTIVITY_STYLES } from '@/features/review';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import type { IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Tile } from '@/shared/components/Tile';
 import { Touchable } from '@/shared/components/Touchable';
+import { ACTIVITY_STYLES } from '@/shared/constants/activityStyles';
 import { PALETTE } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/layout';
 import type { SearchKind, SearchResult } from '@/shared/domain/search/searchResult';
@@ -16,7 +16,7 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { describeResult } from '../describeResult';
 
 const TILES: Record<SearchKind, { icon: IconName; color: string }> = {
-  task: { icon: 'check-circle', color: PALETTE.green.light },
+  task: ACTIVITY_STYLES.task,
   series: { icon: 'repeat', color: PALETTE.green.light },
   focus: { icon: 'target', color: PALETTE.violet.light },
   note: ACTIVITY_STYLES.note,

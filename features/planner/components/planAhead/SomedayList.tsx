@@ -17,7 +17,7 @@ export function SomedayList({ onAddTask }: SegmentProps) {
       emptyState={{
         motif: 'search',
         title: 'Room for someday',
-        message: 'Keep what has no date yet here. It is never overdue.',
+        message: 'Tasks without a date wait here, and are never overdue.',
         action: { label: 'Add a task for someday', icon: 'plus', onPress: onAddTask },
       }}
     />

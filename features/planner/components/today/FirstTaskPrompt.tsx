@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RestoreBackupButton } from '@/features/backup';
 import { useLiveQuery } from '@/features/core';
@@ -9,6 +9,9 @@ import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
 import type { LocalDate } from '@/shared/domain/localDate';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
+
+/** Below this window height, the full-size prompt would end behind the quick add field. */
+const MIN_FULL_SIZE_HEIGHT = 640;
 
 /** Says what the app is for, and offers the other ways to begin. */
 function FirstLaunchOffers() {
@@ -46,8 +49,9 @@ function FirstLaunchOffers() {
 export function FirstTaskPrompt({ date }: { date: LocalDate }) {
   const navigation = useStackNavigation();
   const isFreshInstall = useLiveQuery(loadHasRecords).data === false;
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.prompt}>
+    <View style={{ paddingTop: isCompact ? SPACING.xs : SPACING.xl }}>
       <Text role="heading" variant="heading" isCentered>
         A clear day
       </Text>
@@ -57,7 +61,7 @@ export function FirstTaskPrompt({ date }: { date: LocalDate }) {
       <Button
         label="Add your first task"
         icon="plus"
-        size="large"
+        size={isCompact ? 'regular' : 'large'}
         onPress={() => navigation.navigate('TaskEditor', { dueDate: date })}
         style={styles.action}
       />
@@ -67,7 +71,6 @@ export function FirstTaskPrompt({ date }: { date: LocalDate }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingTop: SPACING.xl },
   action: { alignSelf: 'center', marginTop: SPACING.md },
   offers: { gap: SPACING.md, marginTop: SPACING.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
