@@ -12,7 +12,7 @@ export function usePlanText() {
     formatAmount,
     formatDistance: (meters: number) => `${formatAmount(meters)} ${units}`,
     /** Returns "26 min" or "1 h 58 min", with no-break spaces. */
-    formatEstimate(seconds: number) {
+    formatEstimate: (seconds: number) => {
       const totalMinutes = Math.round(seconds / 60);
       const hours = Math.floor(totalMinutes / 60);
       const minutesText = `${formatter.formatNumber(totalMinutes % 60)}\u00A0min`;
