@@ -16,9 +16,9 @@ beforeAll(() => {
   jest.spyOn(console, 'error').mockImplementation();
 });
 
-async function countStatements(operation) {
+async function listStatements(operation) {
   const services = await createTestServices({ databaseBytes });
-  return (await recordStatements(services, await operation.prepare(services))).length;
+  return recordStatements(services, await operation.prepare(services));
 }
 
 /** Runs `operation` with a fault at `statementIndex`, and describes what followed. */
@@ -42,14 +42,17 @@ async function runWithFault(operation, statementIndex) {
 it.each(OPERATIONS.filter(({ kind }) => kind === 'write'))(
   '$name fails atomically at each of its statements',
   async (operation) => {
-    const statementCount = await countStatements(operation);
-    expect(statementCount).toBeGreaterThan(0);
+    const statements = await listStatements(operation);
+    const commitIndex = statements.findLastIndex(({ sql }) => sql === 'COMMIT');
+    expect(commitIndex).toBeGreaterThan(0);
 
-    for (let statementIndex = 0; statementIndex < statementCount; statementIndex += 1) {
+    for (const statementIndex of statements.keys()) {
+      // Services that follow commits read after this one, and their failure must not reject it.
+      const isCommitted = statementIndex > commitIndex;
       expect(await runWithFault(operation, statementIndex)).toEqual({
         statementIndex,
-        outcome: 'rejected',
-        isUnchanged: true,
+        outcome: isCommitted ? 'fulfilled' : 'rejected',
+        isUnchanged: !isCommitted,
         nextWrite: 'fulfilled',
       });
     }
