@@ -56,6 +56,22 @@ it('restores a version 1 backup of edited data to the tables of its migrated dat
   expect(await dumpTables(services)).toEqual(await dumpTables(migrated));
 });
 
+it('has the schema of a new database in the version 2 fixture', async () => {
+  const fixture = await createTestServices({ databaseBytes: readFixture('database-v2.sqlite') });
+  const expectedSchema = await selectRows(await createTestServices(), SCHEMA_SQL);
+
+  expect(await selectRows(fixture, SCHEMA_SQL)).toEqual(expectedSchema);
+});
+
+it('restores a version 2 backup to the tables of the database it was exported from', async () => {
+  const fixture = await createTestServices({ databaseBytes: readFixture('database-v2.sqlite') });
+  const services = await createTestServices();
+
+  await restoreContent(services, readFixture('backup-v2.json'));
+
+  expect(await dumpTables(services)).toEqual(await dumpTables(fixture));
+});
+
 // Restore shares its schemas with the forms, so a stricter form would lock users out of a backup.
 it.each([
   ['Mission', 'text', 'x'.repeat(2000)],
