@@ -60,7 +60,7 @@ export function EraseScreen() {
             message={`Automatic backups stop, but the files in “${directoryName}” remain. Delete them there if you want them gone too.`}
           />
         )}
-        {hasActiveRun === undefined && <QueryFallback query={activeRunQuery} />}
+        {activeRunQuery.hasError && <QueryFallback query={activeRunQuery} />}
         {hasActiveRun && (
           <Banner
             tone="warning"
