@@ -15,5 +15,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+config.resolver.resolveRequest = productionConfig.resolver.resolveRequest;
 
 module.exports = config;
