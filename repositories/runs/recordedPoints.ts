@@ -4,7 +4,7 @@ import { toAltitudeSamples } from '@/shared/domain/runs/series';
 
 import type { Transaction } from '../database';
 import { insertRunPoints, selectRunPoints } from './runPoints';
-import { replaceRunSamples } from './runSamples';
+import { appendRunSamples, replaceRunSamples } from './runSamples';
 
 /** Adds `points`, which are later than the run's stored points, with their altitudes. */
 export async function appendRecordedPoints(
@@ -13,10 +13,7 @@ export async function appendRecordedPoints(
   points: readonly RunPoint[],
 ): Promise<void> {
   await insertRunPoints(transaction, runKey, points);
-  const samples = normalizeSamples(toAltitudeSamples(points));
-  if (samples[0]) {
-    await replaceRunSamples(transaction, runKey, samples[0].t, samples);
-  }
+  await appendRunSamples(transaction, runKey, normalizeSamples(toAltitudeSamples(points)));
 }
 
 /** Deletes the points that are later than `time`, with their altitudes. */

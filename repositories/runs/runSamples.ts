@@ -40,6 +40,26 @@ function groupIntoBlocks(samples: readonly RunSample[]): [number, SampleTuple[]]
   return [...tuplesByWindow];
 }
 
+/** Adds `samples`, which must be normalized and later than the run's stored samples. */
+export async function appendRunSamples(
+  transaction: Transaction,
+  runKey: number,
+  samples: readonly RunSample[],
+): Promise<void> {
+  const blocks = groupIntoBlocks(samples);
+  for (let index = 0; index < blocks.length; index += BLOCKS_PER_STATEMENT) {
+    const slice = blocks.slice(index, index + BLOCKS_PER_STATEMENT);
+    // SQLite has no function that concatenates JSON arrays: "[a]" and "[b]" become "[a,b]".
+    await transaction.run(
+      `INSERT INTO RunSampleBlock (runKey, windowStart, samples)
+       VALUES ${slice.map(() => '(?, ?, ?)').join()}
+       ON CONFLICT DO UPDATE
+       SET samples = substr(samples, 1, length(samples) - 1) || ',' || substr(excluded.samples, 2)`,
+      slice.flatMap(([windowStart, tuples]) => [runKey, windowStart, JSON.stringify(tuples)]),
+    );
+  }
+}
+
 /** Replaces a run's samples from the instant `fromTime` by `samples`, which must be normalized. */
 export async function replaceRunSamples(
   transaction: Transaction,
@@ -52,13 +72,6 @@ export async function replaceRunSamples(
     runKey,
     getWindowStart(fromTime),
   ]);
-  const blocks = groupIntoBlocks(storedSamples.filter(({ t }) => t < fromTime).concat(samples));
-  for (let index = 0; index < blocks.length; index += BLOCKS_PER_STATEMENT) {
-    const slice = blocks.slice(index, index + BLOCKS_PER_STATEMENT);
-    await transaction.run(
-      `INSERT INTO RunSampleBlock (runKey, windowStart, samples)
-       VALUES ${slice.map(() => '(?, ?, ?)').join()}`,
-      slice.flatMap(([windowStart, tuples]) => [runKey, windowStart, JSON.stringify(tuples)]),
-    );
-  }
+  const earlierSamples = storedSamples.filter(({ t }) => t < fromTime);
+  await appendRunSamples(transaction, runKey, earlierSamples.concat(samples));
 }

@@ -23,6 +23,19 @@ describe('appendRecordedPoints', () => {
 
     expect((await loadTrack()).samples.map((sample) => sample.altitudeMeters)).toEqual([0, 1, 2]);
   });
+
+  it('stores each altitude with the time of its point, across blocks', async () => {
+    const { loadTrack } = await recordPoints(POINTS.slice(0, 2), POINTS.slice(2));
+
+    expect((await loadTrack()).samples).toEqual(
+      POINTS.map(({ t, altitudeMeters }) => ({
+        t,
+        distanceMeters: null,
+        altitudeMeters,
+        heartRateBpm: null,
+      })),
+    );
+  });
 });
 
 describe('deletePointsAfter', () => {
