@@ -40,9 +40,13 @@ export async function createVersion1Database(options: GeneratorOptions): Promise
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE '%Handle'",
   );
   await runTransaction(target, async () => {
+    await target.execAsync('PRAGMA defer_foreign_keys = ON');
     for (const tableName of tableNames) {
       await copyTable(source, target, tableName);
     }
+    // The occurrences of a skipped series stay as single tasks.
+    await target.execAsync(`UPDATE Task SET seriesId = NULL, occurrenceDate = NULL
+      WHERE seriesId NOT IN (SELECT id FROM RepeatSeries)`);
   });
   const databaseBytes = target.exportBytes();
   source.close();
