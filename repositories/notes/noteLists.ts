@@ -4,6 +4,7 @@ import type { LocalDate } from '@/shared/domain/localDate';
 import type { NoteListItem } from '@/shared/domain/notes/notePreview';
 import type { PageRequest } from '@/shared/types/page';
 import type { SqlValue } from '@/shared/types/sqlConnection';
+import { toGlobPattern } from '../search/globPattern';
 
 const ITEM_COLUMNS = 'id, substr(title, 1, 200) AS title, excerpt, updatedAt, isPinned';
 
@@ -39,7 +40,7 @@ export const searchNotes = defineQuery(
         `SELECT ${ITEM_COLUMNS}, CASE WHEN ?4 <> '[]' THEN ${MATCH_EXCERPT} END AS matchExcerpt
        FROM Note
        WHERE (isPinned, updatedAt, id) < (?5, ?1, ?2)
-         AND NOT EXISTS (SELECT 1 FROM json_each(?4) WHERE instr(searchText, value) = 0)
+         AND NOT EXISTS (SELECT 1 FROM json_each(?6) WHERE searchText NOT GLOB value)
        ORDER BY isPinned DESC, updatedAt DESC, id DESC LIMIT ?3`,
         [
           after?.updatedAt ?? Number.MAX_SAFE_INTEGER,
@@ -47,6 +48,7 @@ export const searchNotes = defineQuery(
           limit,
           JSON.stringify(terms),
           Number(after?.isPinned ?? true),
+          JSON.stringify(terms.map(toGlobPattern)),
         ],
       ),
     ),

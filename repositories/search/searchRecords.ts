@@ -7,6 +7,7 @@ import type { Reader } from '../database';
 import { defineQuery } from '../defineQuery';
 import { updateSearchIndex } from './searchIndex';
 import { SEARCH_SOURCES } from './searchSources';
+import { toGlobPattern } from './globPattern';
 
 type Match = Pick<SearchResult, 'kind' | 'id' | 'date' | 'rank'>;
 
@@ -15,8 +16,6 @@ const SECONDS_PER_MINUTE = 60;
 const MAX_JULIAN_DAY = 10_000_000;
 /** Each term is a parameter and a level of the SQL expression, and SQLite limits both. */
 const MAX_TERM_COUNT = 50;
-/** SQLite rejects a pattern of over 50,000 bytes. */
-const MAX_TERM_LENGTH = 1000;
 
 // In the page's statement ?1 is today, ?2 the UTC offset in seconds, ?3 to ?5 the rank, kind and id
 // that the page follows, and ?6 the row limit. The terms' patterns follow.
@@ -27,12 +26,6 @@ const RANK = `CASE
   WHEN date IS NULL THEN -1
   WHEN isPending AND date >= ?1 THEN julianday(date) - ${MAX_JULIAN_DAY}
   ELSE ${MAX_JULIAN_DAY} - julianday(date) END`;
-
-/** Returns the pattern of any text that contains `term`. GLOB scans about twice as fast as instr. */
-function toGlobPattern(term: string): string {
-  const prefix = Array.from(term).slice(0, MAX_TERM_LENGTH).join('');
-  return `*${prefix.replace(/[*?[]/g, '[$&]')}*`;
-}
 
 function getPageSql(scope: SearchScope, terms: readonly string[]): string {
   const getCondition = (column: string) =>

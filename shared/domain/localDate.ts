@@ -28,12 +28,15 @@ export function toEpochDay(date: LocalDate): number {
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, DATE_FORMAT.length);
+  // Listing a series' dates calls this hundreds of times, and toISOString is several times slower.
+  const date = new Date(epochDay * MS_PER_DAY);
+  const pad = (value: number, length: number) => String(value).padStart(length, '0');
+  return `${pad(date.getUTCFullYear(), 4)}-${pad(date.getUTCMonth() + 1, 2)}-${pad(date.getUTCDate(), 2)}`;
 }
 
 export function isLocalDate(text: string): boolean {
   const epochDay = toEpochDay(text);
-  return Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
+  return text.length === DATE_FORMAT.length && Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
