@@ -36,7 +36,11 @@ export function fromEpochDay(epochDay: number): LocalDate {
 
 export function isLocalDate(text: string): boolean {
   const epochDay = toEpochDay(text);
-  return text.length === DATE_FORMAT.length && Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
+  return (
+    text.length === DATE_FORMAT.length &&
+    Number.isInteger(epochDay) &&
+    fromEpochDay(epochDay) === text
+  );
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

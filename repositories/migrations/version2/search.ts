@@ -7,8 +7,7 @@ import type { MigrationStep } from '../migrationStep';
 function addSearchText(tableName: string, textColumns: string, keyColumn = 'id'): string[] {
   return [
     `ALTER TABLE ${tableName} ADD COLUMN searchText TEXT`,
-    `CREATE INDEX ${tableName}WithoutSearchText ON ${tableName} (searchText)
-     WHERE searchText IS NULL`,
+    `CREATE INDEX ${tableName}BySearchText ON ${tableName} (searchText)`,
     `CREATE TRIGGER Clear${tableName}SearchText AFTER UPDATE OF ${textColumns} ON ${tableName}
      BEGIN UPDATE ${tableName} SET searchText = NULL WHERE ${keyColumn} = NEW.${keyColumn}; END`,
   ];
