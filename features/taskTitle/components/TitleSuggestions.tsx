@@ -49,9 +49,9 @@ export function TitleSuggestions({
   // An activity's name stays in the title, so a task that has one is offered only a length.
   const isActivityKnown = typedValues.activity && parsedTitle.details.activity?.text === '';
   // A repeating task needs a date, so it is not offered Someday.
-  const isDateRefused = typedValues.repeat && parsedTitle.details.dueDate?.value === null;
+  const isDateRejected = typedValues.repeat && parsedTitle.details.dueDate?.value === null;
   const kinds = listDetailKinds(parsedTitle.details).filter(
-    (kind) => !(kind === 'activity' && isActivityKnown) && !(kind === 'dueDate' && isDateRefused),
+    (kind) => !(kind === 'activity' && isActivityKnown) && !(kind === 'dueDate' && isDateRejected),
   );
 
   function selectKinds(nextKinds: DetailKind[]) {

@@ -232,7 +232,7 @@ describe('a near miss', () => {
     expect(await loadDoneTitles()).toEqual(['Long run']);
   });
 
-  it('is refused once its run is deleted', async () => {
+  it('is rejected once its run is deleted', async () => {
     await addTask('Long run', createRunActivity(1100));
     const { run, linkedTask } = await addRun(1000);
     await deleteRun(services, run.id);

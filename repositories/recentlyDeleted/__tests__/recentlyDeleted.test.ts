@@ -161,7 +161,7 @@ it('restores once when asked twice', async () => {
   expect(await dumpRows()).toEqual(expectedRows);
 });
 
-it('names the cause, and keeps the item, if its content is damaged', async () => {
+it('names the cause, and keeps the item, if its content is corrupt', async () => {
   const deletionId = await deleteNote(services, await selectId('Note'));
   await services.adapters.connection.execAsync(`UPDATE DeletedRecord SET content = '{"Note":[1]}'`);
 
