@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/shared/components/EmptyState';
-import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
+import { SCREEN_GUTTER } from '@/shared/constants/layout';
 
 import { ThemedRoot } from './ThemedRoot';
 
@@ -26,8 +26,9 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
             title={title}
             message={message}
             action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
-          />
-          {children}
+          >
+            {children}
+          </EmptyState>
         </ScrollView>
       </SafeAreaView>
     </ThemedRoot>
@@ -36,10 +37,5 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: SPACING.xxxl,
-  },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER },
 });

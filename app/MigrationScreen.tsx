@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ProgressBar } from '@/shared/components/ProgressBar';
-import { SPACING } from '@/shared/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 
 import { ThemedRoot } from './ThemedRoot';
 
@@ -17,13 +17,17 @@ export function MigrationScreen({ fraction }: { fraction: number }) {
           motif="backup"
           title={TITLE}
           message="This happens once after an update, and keeps everything as it was."
-        />
-        <ProgressBar fraction={fraction} accessibilityLabel={TITLE} />
+        >
+          <View style={styles.progress}>
+            <ProgressBar fraction={fraction} accessibilityLabel={TITLE} />
+          </View>
+        </EmptyState>
       </View>
     </ThemedRoot>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', padding: SPACING.xxxl },
+  screen: { flex: 1, paddingHorizontal: SCREEN_GUTTER },
+  progress: { alignSelf: 'center', width: 240, marginTop: SPACING.md },
 });

@@ -15,20 +15,21 @@ function FailureContent({ onRetry }: { onRetry: () => void }) {
   const navigation = useStackNavigation();
   const { name } = useRoute();
   return (
-    <ScrollContent style={styles.content}>
+    <ScrollContent>
       <EmptyState
         motif="error"
         title="This screen didn’t open"
         message="Everything you saved is still on this phone."
         action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
-      />
-      {name !== 'Export' && (
-        <Button
-          label="Export all data"
-          variant="plain"
-          onPress={() => navigation.navigate('Export')}
-        />
-      )}
+      >
+        {name !== 'Export' && (
+          <Button
+            label="Export all data"
+            variant="plain"
+            onPress={() => navigation.navigate('Export')}
+          />
+        )}
+      </EmptyState>
     </ScrollContent>
   );
 }
@@ -44,7 +45,7 @@ export function ScreenBoundary({ hasBackButton, children }: ScreenBoundaryProps)
   function renderFallback(retry: () => void) {
     const content = <FailureContent onRetry={retry} />;
     return hasBackButton ? (
-      <StackScreen title="Something went wrong">{content}</StackScreen>
+      <StackScreen title="Daystride">{content}</StackScreen>
     ) : (
       <SafeAreaView style={styles.screen}>{content}</SafeAreaView>
     );
@@ -52,7 +53,4 @@ export function ScreenBoundary({ hasBackButton, children }: ScreenBoundaryProps)
   return <ErrorBoundary renderFallback={renderFallback}>{children}</ErrorBoundary>;
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { justifyContent: 'center', gap: 0 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

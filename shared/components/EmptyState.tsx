@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/shared/constants/layout';
 import type { Motif } from '@/shared/constants/motifs';
@@ -9,6 +10,9 @@ import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const ILLUSTRATION_SIZE = 148;
+const COMPACT_ILLUSTRATION_SIZE = 96;
+/** In a shorter window, or with larger text, the full illustration would push the action out. */
+const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyStateProps {
   title: string;
@@ -16,14 +20,22 @@ interface EmptyStateProps {
   /** Omitted where the screen has other content. */
   motif?: Motif;
   action?: { label: string; icon?: IconName; onPress: () => void };
+  /** Secondary actions or details, below the action. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ title, message, motif, action }: EmptyStateProps) {
+/** An empty, error or progress state. With a `motif`, it is centred in its parent's free height. */
+export function EmptyState({ title, message, motif, action, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, motif && styles.centered]}>
       {motif && (
         <View style={styles.illustration}>
-          <Illustration motif={motif} size={ILLUSTRATION_SIZE} />
+          <Illustration
+            motif={motif}
+            size={isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE}
+          />
         </View>
       )}
       <Text role="heading" variant="heading" isCentered>
@@ -33,13 +45,17 @@ export function EmptyState({ title, message, motif, action }: EmptyStateProps) {
         {message}
       </Text>
       {action && <Button {...action} size="large" style={styles.action} />}
+      {children ? <View style={styles.details}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xxl },
+  // With `flexGrow`, Yoga would also stretch a parent that has no height of its own.
+  centered: { marginVertical: 'auto' },
   illustration: { marginBottom: SPACING.lg },
   message: { maxWidth: 300 },
   action: { marginTop: SPACING.lg, minWidth: 240 },
+  details: { alignSelf: 'stretch', marginTop: SPACING.sm },
 });

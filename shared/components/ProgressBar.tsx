@@ -29,7 +29,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[shape, { overflow: 'hidden', backgroundColor: colors.surfaceRaised }]}
+      style={[shape, { overflow: 'hidden', backgroundColor: colors.border }]}
     >
       <View
         style={[shape, { width: `${percent}%`, backgroundColor: colorValue ?? colors.accentText }]}

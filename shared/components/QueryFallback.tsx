@@ -47,4 +47,4 @@ export function QueryFallback({ query }: QueryFallbackProps) {
   );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: SPACING.xxxl } });
+const styles = StyleSheet.create({ spinner: { marginVertical: 'auto', padding: SPACING.xxxl } });
