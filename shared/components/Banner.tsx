@@ -32,12 +32,21 @@ export function Banner({ tone, icon, title, message, actions = [] }: BannerProps
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+        {title !== undefined && (
+          <Text variant="bodyStrong" color={tone}>
+            {title}
+          </Text>
+        )}
         <Text variant="detail">{message}</Text>
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action, index) => (
-              <Button key={action.label} {...action} variant={index === 0 ? 'primary' : 'plain'} />
+              <Button
+                key={action.label}
+                {...action}
+                variant={index === 0 ? 'primary' : 'plain'}
+                style={index > 0 && styles.secondaryAction}
+              />
             ))}
           </View>
         )}
@@ -49,5 +58,7 @@ export function Banner({ tone, icon, title, message, actions = [] }: BannerProps
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.panel },
   content: { flex: 1, gap: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: SPACING.sm },
+  // Aligns the label with the message when it wraps to a line of its own.
+  secondaryAction: { paddingHorizontal: 0 },
 });

@@ -48,7 +48,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     accentSurface: '#1B2E28',
     accentMuted: '#2F5A4A',
     danger: '#F87171',
-    warning: '#FBBF24',
+    warning: '#FFC53D',
     info: '#60A5FA',
     switchOff: '#62626C',
     scrim: '#000000A6',
@@ -109,8 +109,9 @@ export function getChartFill(storedColor: string, scheme: ColorScheme): string {
   return CHART_FILLS[storedColor]?.[scheme] ?? storedColor;
 }
 
-/** The light scheme's text colours are too dark to give a clean tint through transparency. */
-const LIGHT_TINTS: Partial<Record<string, string>> = {
+/** Tints by colour, where transparency would give a muddy one. */
+const OPAQUE_TINTS: Partial<Record<string, string>> = {
+  // The light scheme's text colours are too dark.
   [PALETTE.green.light]: LIGHT_COLORS.accentSurface,
   [PALETTE.blue.light]: '#E1EBFF',
   [PALETTE.violet.light]: '#EEE6FE',
@@ -123,11 +124,13 @@ const LIGHT_TINTS: Partial<Record<string, string>> = {
   [PALETTE.slate.light]: '#E8EDF3',
   [LIGHT_COLORS.warning]: '#FFF4D6',
   [LIGHT_COLORS.danger]: '#FEEAEA',
+  // Any dark yellow is brown.
+  [COLORS.dark.warning]: COLORS.dark.surfaceRaised,
 };
 
 /** Returns the background for text or an icon in `color`, which must be `#RRGGBB`. */
 export function getTint(color: string): string {
-  return LIGHT_TINTS[color] ?? `${color}1F`;
+  return OPAQUE_TINTS[color] ?? `${color}1F`;
 }
 
 /** Returns the first palette colour that is not in `usedColors`, cycling once all are used. */

@@ -3,7 +3,7 @@ import { getContrastRatio } from './contrast';
 
 const STORED_COLORS = PALETTE_COLORS.map(({ light }) => light);
 
-it.each([...STORED_COLORS, COLORS.light.warning, COLORS.light.danger])(
+it.each([...STORED_COLORS, COLORS.light.warning, COLORS.light.danger, COLORS.dark.warning])(
   'has a contrast of 4.5 between %s and its tint',
   (color) => {
     expect(getContrastRatio(color, getTint(color))).toBeGreaterThanOrEqual(4.5);
