@@ -19,6 +19,7 @@ import { FailureScreen } from './FailureScreen';
 import { MigrationScreen } from './MigrationScreen';
 import { RootNavigator } from './RootNavigator';
 import { StartupFailureScreen } from './StartupFailureScreen';
+import { ThemedRoot } from './ThemedRoot';
 
 const FONT_FILES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold };
 
@@ -75,13 +76,23 @@ export function App({
     }
   }, [startup]);
 
+  // The failure screen is removed, because its remedies would close the database in mid-migration.
+  function retryStartup() {
+    setStartup(undefined);
+    setMigrationFraction(undefined);
+    setAttemptCount(attemptCount + 1);
+  }
+
   // The splash screen covers these waits. After a font error, text uses the system font.
   if (!(areFontsLoaded || fontError)) {
     return null;
   }
   if (!startup) {
-    const isMigrating = migrationFraction !== undefined;
-    return isLaunchSlow && isMigrating ? <MigrationScreen fraction={migrationFraction} /> : null;
+    if (isLaunchSlow && migrationFraction !== undefined) {
+      return <MigrationScreen fraction={migrationFraction} />;
+    }
+    // The failure screen has hidden the splash screen, so a retry shows the plain background.
+    return attemptCount > 1 ? <ThemedRoot appearance="system" /> : null;
   }
   return (
     <GestureHandlerRootView>
@@ -97,7 +108,7 @@ export function App({
             <StartupFailureScreen
               adapters={adapters}
               message={startup.failureMessage}
-              onRetry={() => setAttemptCount(attemptCount + 1)}
+              onRetry={retryStartup}
             />
           )}
         </KeyboardProvider>

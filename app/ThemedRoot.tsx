@@ -9,7 +9,7 @@ import { ColorSchemeContext } from '@/shared/hooks/useTheme';
 
 interface ThemedRootProps {
   appearance: Settings['appearance'];
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The first visible view. Sets the colour scheme, and replaces the splash screen. */

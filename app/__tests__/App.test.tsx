@@ -76,6 +76,18 @@ describe('start-up failure', () => {
     expect(await screen.findByText('Add your first task')).toBeOnTheScreen();
   });
 
+  it('offers no recovery while a retry migrates the database', async () => {
+    adapters.faults.failCommits();
+    await renderApp();
+    await screen.findByRole('button', { name: 'Share the data file' });
+    adapters.faults.clearFaults();
+    adapters.faults.blockWhen((sql) => sql === 'COMMIT');
+
+    await pressRetry();
+
+    expect(screen.queryByRole('button', { name: 'Share the data file' })).toBeNull();
+  });
+
   it('opens on a retry after the settings failed to load', async () => {
     adapters.faults.failWhen((sql) => sql.includes('FROM Settings WHERE'));
     await renderApp();

@@ -10,13 +10,19 @@ export interface FaultInjector {
   failWhen(shouldFail: FaultPredicate): void;
   /** Fails every COMMIT, as a full disk does. Reads keep working. */
   failCommits(): void;
+  /** Leaves each statement for which `shouldBlock` is true pending forever. */
+  blockWhen(shouldBlock: FaultPredicate): void;
   clearFaults(): void;
 }
 
 export function createFaultInjector(): FaultInjector {
   let shouldFail: FaultPredicate | null = null;
+  let shouldBlock: FaultPredicate | null = null;
 
   function guardStatement<Result>(sql: string, params: SqlValue[], run: () => Promise<Result>) {
+    if (shouldBlock?.(sql, params)) {
+      return new Promise<Result>(() => undefined);
+    }
     const isFailing = sql !== 'ROLLBACK' && shouldFail?.(sql, params);
     return isFailing ? Promise.reject(new Error(DISK_FULL_MESSAGE)) : run();
   }
@@ -47,8 +53,12 @@ export function createFaultInjector(): FaultInjector {
     failCommits() {
       shouldFail = (sql) => sql === 'COMMIT';
     },
+    blockWhen(predicate) {
+      shouldBlock = predicate;
+    },
     clearFaults() {
       shouldFail = null;
+      shouldBlock = null;
     },
   };
 }
