@@ -1,3 +1,5 @@
+import { padWithZeros } from '@/shared/utils/digits';
+
 import { countDaysBetween, MS_PER_MINUTE, type DateRange, type LocalDate } from './localDate';
 
 export interface LocaleSettings {
@@ -127,7 +129,8 @@ export function formatDuration(seconds: number): string {
   const totalSeconds = Math.max(0, Math.round(seconds));
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
-  const pad = (value: number) => String(value).padStart(2, '0');
-  const secondsText = pad(totalSeconds % 60);
-  return hours > 0 ? `${hours}:${pad(minutes)}:${secondsText}` : `${minutes}:${secondsText}`;
+  const secondsText = padWithZeros(totalSeconds % 60, 2);
+  return hours > 0
+    ? `${hours}:${padWithZeros(minutes, 2)}:${secondsText}`
+    : `${minutes}:${secondsText}`;
 }

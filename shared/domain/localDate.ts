@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { padWithZeros } from '@/shared/utils/digits';
+
 dayjs.extend(utc);
 
 /** A calendar date as `YYYY-MM-DD`. String comparison orders dates chronologically. */
@@ -30,8 +32,10 @@ export function toEpochDay(date: LocalDate): number {
 export function fromEpochDay(epochDay: number): LocalDate {
   // Listing a series' dates calls this hundreds of times, and toISOString is several times slower.
   const date = new Date(epochDay * MS_PER_DAY);
-  const pad = (value: number, length: number) => String(value).padStart(length, '0');
-  return `${pad(date.getUTCFullYear(), 4)}-${pad(date.getUTCMonth() + 1, 2)}-${pad(date.getUTCDate(), 2)}`;
+  const year = padWithZeros(date.getUTCFullYear(), 4);
+  const month = padWithZeros(date.getUTCMonth() + 1, 2);
+  const day = padWithZeros(date.getUTCDate(), 2);
+  return `${year}-${month}-${day}`;
 }
 
 export function isLocalDate(text: string): boolean {

@@ -3,6 +3,11 @@ const NON_ASCII_DIGITS = /(?![0-9])\p{Nd}/gu;
 const ARABIC_DECIMAL_MARK = '\u066B';
 const ARABIC_GROUP_MARK = '\u066C';
 
+/** Formats a non-negative integer with leading zeros, to at least `digitCount` digits. */
+export function padWithZeros(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
 /** Unicode encodes each script's digits as ten consecutive code points, starting with zero. */
 function getDigitValue(digit: string): number {
   const codePoint = digit.codePointAt(0) ?? 0;
