@@ -25,7 +25,7 @@ function takeFileUris(url: string): string[] {
 export function createDeviceIncomingFiles(): IncomingFiles {
   // A launch can report one file both as the initial URL and as an event.
   const urisInUse = new Set<string>();
-  let hasReadInitialUrl = false;
+  let previousInitialUrl: string | null | undefined;
 
   async function copyFile(uri: string): Promise<CachedFile> {
     const file = await copyToCache(uri, { isSystemCopy: Platform.OS === 'ios' });
@@ -49,10 +49,17 @@ export function createDeviceIncomingFiles(): IncomingFiles {
         }
       }
 
-      if (!hasReadInitialUrl) {
-        hasReadInitialUrl = true;
-        Linking.getInitialURL().then(receiveUrl).catch(logError);
+      // On Android, the process outlives its activity. A new activity subscribes again with its own
+      // initial URL, and a recreated one with the same. Every SEND intent has one URL.
+      async function receiveInitialUrl() {
+        const url = await Linking.getInitialURL();
+        if (url !== previousInitialUrl || SHARE_URL.test(url ?? '')) {
+          previousInitialUrl = url;
+          await receiveUrl(url);
+        }
       }
+
+      receiveInitialUrl().catch(logError);
       const subscription = Linking.addEventListener('url', ({ url }) => {
         receiveUrl(url).catch(logError);
       });

@@ -15,24 +15,31 @@ const FILE_URL =
     ? 'file:///private/var/mobile/Containers/Data/Application/1/Documents/Inbox/run.fit'
     : 'content://com.android.providers.downloads.documents/document/12';
 
+const SHARE_URL = 'app.daystride://expo-sharing';
+
 function waitForCopies() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
 async function launchApp(initialUrl = null) {
   let emitEvent;
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
+  jest.spyOn(Linking, 'getInitialURL');
   jest
     .spyOn(Linking, 'addEventListener')
     .mockImplementation((_, listener) => (emitEvent = listener));
   const files = [];
-  createDeviceIncomingFiles().subscribe((newFiles) => files.push(...newFiles));
-  await waitForCopies();
+  const incomingFiles = createDeviceIncomingFiles();
+  async function createActivity(url) {
+    Linking.getInitialURL.mockResolvedValue(url);
+    incomingFiles.subscribe((newFiles) => files.push(...newFiles));
+    await waitForCopies();
+  }
+  await createActivity(initialUrl);
   async function openUrl(url) {
     emitEvent({ url });
     await waitForCopies();
   }
-  return { files, openUrl };
+  return { files, openUrl, createActivity };
 }
 
 it('receives the file that launched the app, and removes it from the inbox on iOS', async () => {
@@ -59,6 +66,33 @@ it('receives a file again after its import', async () => {
   expect(files).toHaveLength(2);
 });
 
+it('receives the file that opens a new activity in a running process', async () => {
+  const { files, createActivity } = await launchApp();
+
+  await createActivity(FILE_URL);
+
+  expect(files).toMatchObject([{ uri: FILE_URL }]);
+});
+
+it('ignores the initial URL of a recreated activity', async () => {
+  const { files, createActivity } = await launchApp(FILE_URL);
+  files[0].deleteCopy();
+
+  await createActivity(FILE_URL);
+
+  expect(files).toHaveLength(1);
+});
+
+it('receives a second SEND intent that opens a new activity on Android', async () => {
+  getSharedPayloads.mockReturnValue([{ value: 'content://a/1' }]);
+  const { files, createActivity } = await launchApp(SHARE_URL);
+  getSharedPayloads.mockReturnValue([{ value: 'content://a/2' }]);
+
+  await createActivity(SHARE_URL);
+
+  expect(files).toHaveLength(Platform.OS === 'android' ? 2 : 0);
+});
+
 it.each(['https://example.com/run.fit', 'file:///data/Documents/SQLite/daystride.db'])(
   'ignores %s',
   async (url) => {
@@ -69,7 +103,7 @@ it.each(['https://example.com/run.fit', 'file:///data/Documents/SQLite/daystride
 it('receives the files of a SEND intent on Android', async () => {
   getSharedPayloads.mockReturnValue([{ value: 'content://a/1' }, { value: 'https://example.com' }]);
 
-  const { files } = await launchApp('app.daystride://expo-sharing');
+  const { files } = await launchApp(SHARE_URL);
 
   expect(files.map(({ uri }) => uri)).toEqual(Platform.OS === 'android' ? ['content://a/1'] : []);
 });
