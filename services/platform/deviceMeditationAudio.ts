@@ -94,6 +94,8 @@ async function createPlayback(program: MeditationProgram, onFinish: () => void):
     },
     async release() {
       subscription.remove();
+      // On Android, only `destroy` removes a playlist from those that audio focus changes reach.
+      playlist.destroy();
       playlist.release();
       ambientPlayer?.release();
       await releaseSession();

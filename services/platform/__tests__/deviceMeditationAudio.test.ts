@@ -47,6 +47,7 @@ beforeEach(() => {
   playlist = {
     currentStatus: STATUS,
     addListener: jest.fn(() => ({ remove: jest.fn() })),
+    destroy: jest.fn(),
     play: jest.fn(),
     release: jest.fn(),
     seekTo: jest.fn(async () => undefined),
@@ -130,6 +131,14 @@ describe('during the playback', () => {
     await emitStatus({ currentIndex: 3, currentTime: 4 });
 
     expect(player.volume).toBe(0.5);
+  });
+
+  it('unregisters the playlist before it releases it', async () => {
+    audio.stop();
+    await flushPromises();
+
+    const [destroyOrder] = playlist.destroy.mock.invocationCallOrder;
+    expect(destroyOrder).toBeLessThan(playlist.release.mock.invocationCallOrder[0]);
   });
 
   it.each([
