@@ -1,6 +1,7 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 
 import type { SqlConnection, SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
+import { createStatementCache, type PreparedStatement } from '@/shared/utils/statementCache';
 
 export interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to do this, which resets pragmas. */
@@ -17,37 +18,45 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }
 
+function readRows<Row>(statement: Statement, params: SqlValue[]): Row[] {
+  statement.bind(params);
+  const rows: Row[] = [];
+  let columnNames: string[] | undefined;
+  while (statement.step()) {
+    // The first step recompiles a statement after a schema change, which can change its columns.
+    columnNames ??= statement.getColumnNames();
+    const values = statement.get();
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => (row[name] = values[index]));
+    rows.push(row as Row);
+  }
+  return rows;
+}
+
 function createExecutor(database: Database): SqlExecutor {
-  function selectRows<Row>(sql: string, params: SqlValue[]): Row[] {
-    const statement = database.prepare(sql, params);
-    try {
-      const columnNames = statement.getColumnNames();
-      const rows: Row[] = [];
-      while (statement.step()) {
-        const values = statement.get();
-        const row: Record<string, unknown> = {};
-        columnNames.forEach((name, index) => (row[name] = values[index]));
-        rows.push(row as Row);
-      }
-      return rows;
-    } finally {
-      statement.free();
-    }
+  let rowIdStatement: Statement | undefined;
+
+  function getLastInsertRowId() {
+    rowIdStatement ??= database.prepare('SELECT last_insert_rowid() AS rowId');
+    return readRows<{ rowId: number }>(rowIdStatement, [])[0]?.rowId ?? 0;
+  }
+
+  function prepareStatement(sql: string): PreparedStatement {
+    const statement = database.prepare(sql);
+    return {
+      execute: <Row>(params: SqlValue[]) =>
+        runAsPromise(() => ({
+          rows: readRows<Row>(statement, params),
+          changes: database.getRowsModified(),
+          lastInsertRowId: getLastInsertRowId(),
+        })),
+      finalize: () => runAsPromise(() => void statement.free()),
+    };
   }
 
   return {
-    execAsync: (sql) =>
-      runAsPromise(() => {
-        database.run(sql);
-      }),
-    runAsync: (sql, params) =>
-      runAsPromise(() => {
-        database.run(sql, params);
-        const changes = database.getRowsModified();
-        const [row] = selectRows<{ rowId: number }>('SELECT last_insert_rowid() AS rowId', []);
-        return { changes, lastInsertRowId: row?.rowId ?? 0 };
-      }),
-    getAllAsync: (sql, params) => runAsPromise(() => selectRows(sql, params)),
+    ...createStatementCache((sql) => runAsPromise(() => prepareStatement(sql))),
+    execAsync: (sql) => runAsPromise(() => void database.run(sql)),
   };
 }
 
@@ -77,8 +86,14 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
   let database = new sqlJs.Database(fileBytes?.slice());
   let executor = createExecutor(database);
   let loadedBytes = fileBytes ?? new Uint8Array();
-  // sql.js cannot export a file whose schema is unreadable, and nothing can have changed such a file.
-  const exportBytes = () => (isReadable(database) ? database.export() : loadedBytes);
+
+  function exportBytes() {
+    // sql.js cannot export a file whose schema is unreadable, and nothing can have changed such a file.
+    const bytes = isReadable(database) ? database.export() : loadedBytes;
+    // An export frees every statement.
+    executor = createExecutor(database);
+    return bytes;
+  }
 
   return {
     execAsync: (sql) => executor.execAsync(sql),

@@ -1,6 +1,7 @@
 import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlConnection } from '@/shared/types/sqlConnection';
+import type { SqlConnection, SqlValue } from '@/shared/types/sqlConnection';
+import { createStatementCache, type PreparedStatement } from '@/shared/utils/statementCache';
 
 /** The app's one long-lived connection. */
 export interface LiveDatabase {
@@ -22,12 +23,24 @@ export function createLiveDatabase(fileName: string): LiveDatabase {
   };
 }
 
+/** `closeAsync` finalizes the statements that are still open. */
+async function prepareStatement(database: SQLiteDatabase, sql: string): Promise<PreparedStatement> {
+  const statement = await database.prepareAsync(sql);
+  return {
+    async execute<Row>(params: SqlValue[]) {
+      const result = await statement.executeAsync<Row>(params);
+      const { changes, lastInsertRowId } = result;
+      return { changes, lastInsertRowId, rows: await result.getAllAsync() };
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+}
+
 export async function openDeviceConnection(liveDatabase: LiveDatabase): Promise<SqlConnection> {
   const database = await liveDatabase.open();
   return {
+    ...createStatementCache((sql) => prepareStatement(database, sql)),
     execAsync: (sql) => database.execAsync(sql),
-    runAsync: (sql, params) => database.runAsync(sql, params),
-    getAllAsync: (sql, params) => database.getAllAsync(sql, params),
     async replaceContentAsync(initialize) {
       const sourceDatabase = await openDatabaseAsync(':memory:', { useNewConnection: true });
       try {

@@ -43,3 +43,41 @@ it('closes the temporary database after a failed copy', async () => {
 
   expect(databasesByName[':memory:'].closeAsync).toHaveBeenCalledTimes(1);
 });
+
+describe('a statement', () => {
+  let connection;
+  let statement;
+  beforeEach(async () => {
+    connection = await openDeviceConnection(createLiveDatabase('app.db'));
+    const result = { changes: 2, lastInsertRowId: 7, getAllAsync: async () => [{ id: 1 }] };
+    statement = { executeAsync: jest.fn().mockResolvedValue(result), finalizeAsync: jest.fn() };
+    databasesByName['app.db'].prepareAsync = jest.fn().mockResolvedValue(statement);
+  });
+
+  it('gives its rows', async () => {
+    expect(await connection.getAllAsync('SELECT id FROM Item', [])).toEqual([{ id: 1 }]);
+  });
+
+  it('gives its changes and row id', async () => {
+    expect(await connection.runAsync('INSERT INTO Item VALUES (6), (7)', [])).toMatchObject({
+      changes: 2,
+      lastInsertRowId: 7,
+    });
+  });
+
+  it('is prepared once, and bound for each call', async () => {
+    await connection.getAllAsync('SELECT ?', [1]);
+    await connection.getAllAsync('SELECT ?', [2]);
+
+    expect(databasesByName['app.db'].prepareAsync).toHaveBeenCalledTimes(1);
+    expect(statement.executeAsync.mock.calls).toEqual([[[1]], [[2]]]);
+  });
+
+  it('is finalized after it fails', async () => {
+    statement.executeAsync.mockRejectedValue(new Error('database or disk is full'));
+
+    await expect(connection.runAsync('DELETE FROM Item', [])).rejects.toThrow('disk is full');
+
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,54 @@
+import type { SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
+
+/** More than one screen with its writes needs. */
+export const MAX_CACHED_STATEMENT_COUNT = 100;
+
+export interface PreparedStatement {
+  /** Steps the statement to its end, so that it holds no lock afterwards. */
+  execute<Row>(
+    params: SqlValue[],
+  ): Promise<{ rows: Row[]; changes: number; lastInsertRowId: number }>;
+  finalize(): Promise<void>;
+}
+
+/**
+ * Keeps the most recently used statements, because compiling an everyday one takes longer than
+ * running it. SQLite recompiles a statement after a schema change.
+ */
+export function createStatementCache(
+  prepareStatement: (sql: string) => Promise<PreparedStatement>,
+): Pick<SqlExecutor, 'runAsync' | 'getAllAsync'> {
+  // Least recently used first. A statement has one cursor, so it is absent while it runs.
+  const idleStatements = new Map<string, PreparedStatement>();
+
+  function takeStatement(sql: string) {
+    const statement = idleStatements.get(sql);
+    idleStatements.delete(sql);
+    return statement;
+  }
+
+  async function releaseStatement(sql: string, statement: PreparedStatement) {
+    const duplicate = takeStatement(sql);
+    idleStatements.set(sql, statement);
+    const [oldestSql = sql] = idleStatements.keys();
+    const isFull = idleStatements.size > MAX_CACHED_STATEMENT_COUNT;
+    await (isFull ? takeStatement(oldestSql) : duplicate)?.finalize();
+  }
+
+  async function execute<Row>(sql: string, params: SqlValue[]) {
+    const statement = takeStatement(sql) ?? (await prepareStatement(sql));
+    const result = await statement.execute<Row>(params).catch(async (error: unknown) => {
+      // Finalizing reports the last error again, so an eviction would fail an unrelated statement.
+      await statement.finalize();
+      throw error;
+    });
+    await releaseStatement(sql, statement);
+    return result;
+  }
+
+  return {
+    runAsync: execute,
+    getAllAsync: async <Row>(sql: string, params: SqlValue[]) =>
+      (await execute<Row>(sql, params)).rows,
+  };
+}
