@@ -22,6 +22,8 @@ function createSearchOperation(name: string, query: string): Operation {
 
 export const SEARCH_OPERATIONS: Operation[] = [
   createSearchOperation('searchCommonWord', 'cafe'),
+  // The first keystroke, which nearly every record matches.
+  createSearchOperation('searchOneLetter', 'e'),
   // No record has the word, so every text is read to its end.
   createSearchOperation('searchAbsentWord', 'théorbe'),
   {

@@ -1,42 +1,37 @@
-import type { LocalDate } from '@/shared/domain/localDate';
+import { MS_PER_MINUTE, type LocalDate } from '@/shared/domain/localDate';
 import type { SearchKind, SearchResult, SearchScope } from '@/shared/domain/search/searchResult';
 import { getUtcOffsetMinutes } from '@/shared/domain/timeZone';
 import type { PageRequest } from '@/shared/types/page';
 
 import type { Reader } from '../database';
 import { defineQuery } from '../defineQuery';
-import { updateSearchIndex } from './searchIndex';
-import { SEARCH_SOURCES } from './searchSources';
 import { toGlobPattern } from './globPattern';
+import { updateSearchIndex } from './searchIndex';
+import { MIN_RANK } from './searchRank';
+import { SEARCH_SOURCES } from './searchSources';
 
 type Match = Pick<SearchResult, 'kind' | 'id' | 'date' | 'rank'>;
 
-const SECONDS_PER_MINUTE = 60;
-/** Above the Julian day of every date. */
-const MAX_JULIAN_DAY = 10_000_000;
 /** Each term is a parameter and a level of the SQL expression, and SQLite limits both. */
 const MAX_TERM_COUNT = 50;
 
-// In the page's statement ?1 is today, ?2 the UTC offset in seconds, ?3 to ?5 the rank, kind and id
-// that the page follows, and ?6 the row limit. The terms' patterns follow.
+// In the page's statement ?1 is today, ?2 the UTC offset in milliseconds, ?3 to ?5 the rank, kind and
+// id that the page follows, and ?6 the row limit. The terms' patterns follow.
 const FIRST_TERM_PARAMETER = 7;
-
-/** What is to come, soonest first; then what has no date; then the past, newest first. */
-const RANK = `CASE
-  WHEN date IS NULL THEN -1
-  WHEN isPending AND date >= ?1 THEN julianday(date) - ${MAX_JULIAN_DAY}
-  ELSE ${MAX_JULIAN_DAY} - julianday(date) END`;
 
 function getPageSql(scope: SearchScope, terms: readonly string[]): string {
   const getCondition = (column: string) =>
     terms.map((_, index) => `(${column}) GLOB ?${FIRST_TERM_PARAMETER + index}`).join(' AND ');
   const selects = Object.entries(SEARCH_SOURCES)
     .filter(([, source]) => scope === 'all' || source.scope === scope)
-    .map(
-      ([kind, { getMatchSql }]) => `SELECT ${RANK} AS rank, '${kind}' AS kind, id, date
-        FROM (${getMatchSql(getCondition)}) WHERE (rank, kind, id) > (?3, ?4, ?5)`,
+    .flatMap(([kind, { matchQueries }]) =>
+      matchQueries.map(
+        ({ getSql, orderSql = 'rank' }) => `SELECT * FROM (
+          SELECT rank, '${kind}' AS kind, id, date FROM (${getSql(getCondition)})
+          WHERE (rank, kind, id) > (?3, ?4, ?5) ORDER BY ${orderSql}, id LIMIT +?6)`,
+      ),
     );
-  return `${selects.join(' UNION ALL ')} ORDER BY rank, kind, id LIMIT ?6`;
+  return `${selects.join(' UNION ALL ')} ORDER BY rank, kind, id LIMIT +?6`;
 }
 
 function selectDetails(reader: Reader, kind: SearchKind, ids: string[], firstTerm: string) {
@@ -84,10 +79,10 @@ export const searchRecords = defineQuery(
     }
     const usedTerms = terms.slice(0, MAX_TERM_COUNT);
     const offsetMinutes = getUtcOffsetMinutes(clock.getTime(), clock.getTimeZone());
-    const cursor = after ? [after.rank, after.kind, after.id] : [-MAX_JULIAN_DAY, '', ''];
+    const cursor = after ? [after.rank, after.kind, after.id] : [MIN_RANK, '', ''];
     const params = [
       today,
-      offsetMinutes * SECONDS_PER_MINUTE,
+      offsetMinutes * MS_PER_MINUTE,
       ...cursor,
       limit,
       ...usedTerms.map(toGlobPattern),

@@ -1,17 +1,24 @@
 import type { SearchKind, SearchScope } from '@/shared/domain/search/searchResult';
 
 import { ENTRY_TEXT_SQL, getTaskTextSql } from './searchIndex';
+import { getPastRankSql, getRankSql, toTimeSql, UNDATED_RANK } from './searchRank';
 
 /** Returns the condition that the search text in `column` contains every term. */
 type ConditionBuilder = (column: string) => string;
 
+interface MatchQuery {
+  /**
+   * Returns a query for the `id`, `date` and `rank` of every matching record. In it, ?1 is today
+   * and ?2 the UTC offset in milliseconds.
+   */
+  getSql: (getCondition: ConditionBuilder) => string;
+  /** The order of `rank` in the columns of an index, so that the scan ends with a full page. */
+  orderSql?: string;
+}
+
 export interface SearchSource {
   scope: Exclude<SearchScope, 'all'>;
-  /**
-   * Returns a query for the `id`, `date` and `isPending` of every matching record. In it, ?1 is
-   * today and ?2 the UTC offset in seconds.
-   */
-  getMatchSql: (getCondition: ConditionBuilder) => string;
+  matchQueries: MatchQuery[];
   /** Selects the `id`, `title`, `text`, `searchText` and `extraColumns` of every record. */
   detailSql: string;
   /** The columns that the kind adds to a `SearchResult`. */
@@ -21,13 +28,11 @@ export interface SearchSource {
 const IS_CURRENT_VERSION = '(endDate IS NULL OR endDate >= max(startDate, ?1))';
 
 /** An occurrence counts only if its series does not appear, and no later occurrence matches. */
-function getTaskMatchSql(getCondition: ConditionBuilder): string {
-  // Every task is compared, which takes half the time in the narrow index.
-  return `SELECT id, completedAt IS NULL AS isPending,
-      iif(completedAt IS NULL, dueDate, date(completedAt / 1000 + ?2, 'unixepoch')) AS date
-    FROM Task
-    WHERE rowid IN (SELECT rowid FROM Task INDEXED BY TaskBySearchText WHERE ${getCondition('searchText')})
-      AND deletedAt IS NULL AND (seriesId IS NULL OR (
+function getTaskMatchClauses(getCondition: ConditionBuilder): string {
+  // A rare word compares every task, which takes half the time in the narrow index.
+  return `FROM Task INDEXED BY SearchableTask
+    WHERE searchText IS NOT NULL AND deletedAt IS NULL AND ${getCondition('searchText')}
+      AND (seriesId IS NULL OR (
       seriesId NOT IN (
         SELECT id FROM RepeatSeries
         WHERE originId IN (
@@ -41,10 +46,37 @@ function getTaskMatchSql(getCondition: ConditionBuilder): string {
           AND Later.deletedAt IS NULL AND ${getCondition('Later.searchText')})))`;
 }
 
+const OPEN_TASKS: MatchQuery = {
+  getSql: (getCondition) => `SELECT id, dueDate AS date, ${getRankSql('dueDate', '>=')} AS rank
+    ${getTaskMatchClauses(getCondition)} AND completedAt IS NULL`,
+};
+
+const COMPLETED_TASKS: MatchQuery = {
+  getSql: (getCondition) => `SELECT id, completedAt, ${getPastRankSql('completedAt + ?2')} AS rank,
+      date((completedAt + ?2) / 1000, 'unixepoch') AS date
+    ${getTaskMatchClauses(getCondition)} AND completedAt IS NOT NULL`,
+  orderSql: 'completedAt DESC',
+};
+
 /** A series appears as its newest current version that matches. */
-function getSeriesMatchSql(getCondition: ConditionBuilder): string {
-  return `SELECT id, max(startDate), TRUE AS isPending, NULL AS date FROM RepeatSeries
-    WHERE ${IS_CURRENT_VERSION} AND ${getCondition('searchText')} GROUP BY originId`;
+const SERIES: MatchQuery = {
+  getSql: (getCondition) => `SELECT id, max(startDate), NULL AS date, ${UNDATED_RANK} AS rank
+    FROM RepeatSeries
+    WHERE ${IS_CURRENT_VERSION} AND ${getCondition('searchText')} GROUP BY originId`,
+};
+
+const FOCUS_LINES: MatchQuery = {
+  getSql: (getCondition) => `SELECT date AS id, date, ${getRankSql('date', '>')} AS rank
+    FROM DayFocus WHERE ${getCondition('searchText')}`,
+};
+
+/** Matches records that always stand in the past. `recordSql` selects from a table indexed by date. */
+function createPastQuery(recordSql: string): MatchQuery {
+  return {
+    getSql: (getCondition) => `SELECT id, date, ${getPastRankSql(toTimeSql('date'))} AS rank
+      FROM (${recordSql}) WHERE ${getCondition('searchText')}`,
+    orderSql: 'date DESC',
+  };
 }
 
 const ENTRIES = 'ExerciseEntry CROSS JOIN ExerciseCategory AS Category ON Category.id = categoryId';
@@ -52,51 +84,47 @@ const ENTRIES = 'ExerciseEntry CROSS JOIN ExerciseCategory AS Category ON Catego
 export const SEARCH_SOURCES: Record<SearchKind, SearchSource> = {
   task: {
     scope: 'tasks',
-    getMatchSql: getTaskMatchSql,
+    matchQueries: [OPEN_TASKS, COMPLETED_TASKS],
     detailSql: `SELECT id, title, ${getTaskTextSql('Task')} AS text, searchText,
       completedAt IS NOT NULL AS isCompleted, time ->> 'minuteOfDay' AS minuteOfDay FROM Task`,
     extraColumns: ['isCompleted', 'minuteOfDay'],
   },
   series: {
     scope: 'tasks',
-    getMatchSql: getSeriesMatchSql,
+    matchQueries: [SERIES],
     detailSql: `SELECT id, title, ${getTaskTextSql('RepeatSeries')} AS text, searchText
       FROM RepeatSeries`,
   },
   focus: {
     scope: 'tasks',
-    getMatchSql: (getCondition) => `SELECT date AS id, date, date > ?1 AS isPending FROM DayFocus
-      WHERE ${getCondition('searchText')}`,
+    matchQueries: [FOCUS_LINES],
     detailSql: `SELECT date AS id, text AS title, '' AS text, searchText FROM DayFocus`,
   },
   note: {
     scope: 'notes',
-    getMatchSql: (getCondition) => `SELECT id, date, FALSE AS isPending FROM Note
-      WHERE ${getCondition('searchText')}`,
+    matchQueries: [createPastQuery('SELECT id, date, searchText FROM Note')],
     detailSql: 'SELECT id, title, body AS text, searchText FROM Note',
   },
   run: {
     scope: 'runs',
-    getMatchSql: (getCondition) => `SELECT id, date, FALSE AS isPending FROM Run
-      WHERE state = 'saved' AND ${getCondition('searchText')}`,
+    matchQueries: [createPastQuery(`SELECT id, date, searchText FROM Run WHERE state = 'saved'`)],
     detailSql: `SELECT id, ifnull(name, '') AS title, ifnull(note, '') AS text, searchText,
       distanceMeters, runType FROM Run`,
     extraColumns: ['distanceMeters', 'runType'],
   },
   entry: {
     scope: 'log',
-    getMatchSql: (
-      getCondition,
-    ) => `SELECT ExerciseEntry.id, date, FALSE AS isPending FROM ${ENTRIES}
-      WHERE ${getCondition(`ExerciseEntry.searchText || ' ' || Category.searchText`)}`,
+    matchQueries: [
+      createPastQuery(`SELECT ExerciseEntry.id, date,
+        ExerciseEntry.searchText || ' ' || Category.searchText AS searchText FROM ${ENTRIES}`),
+    ],
     detailSql: `SELECT ExerciseEntry.id, Category.name AS title, ${ENTRY_TEXT_SQL} AS text,
       ExerciseEntry.searchText, minutes FROM ${ENTRIES}`,
     extraColumns: ['minutes'],
   },
   session: {
     scope: 'log',
-    getMatchSql: (getCondition) => `SELECT id, date, FALSE AS isPending FROM MeditationSession
-      WHERE ${getCondition('searchText')}`,
+    matchQueries: [createPastQuery('SELECT id, date, searchText FROM MeditationSession')],
     detailSql: `SELECT id, '' AS title, ifnull(note, '') AS text, searchText, minutes
       FROM MeditationSession`,
     extraColumns: ['minutes'],

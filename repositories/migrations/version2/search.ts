@@ -7,7 +7,7 @@ import type { MigrationStep } from '../migrationStep';
 function addSearchText(tableName: string, textColumns: string, keyColumn = 'id'): string[] {
   return [
     `ALTER TABLE ${tableName} ADD COLUMN searchText TEXT`,
-    `CREATE INDEX ${tableName}BySearchText ON ${tableName} (searchText)`,
+    `CREATE INDEX Unindexed${tableName} ON ${tableName} (searchText) WHERE searchText IS NULL`,
     `CREATE TRIGGER Clear${tableName}SearchText AFTER UPDATE OF ${textColumns} ON ${tableName}
      BEGIN UPDATE ${tableName} SET searchText = NULL WHERE ${keyColumn} = NEW.${keyColumn}; END`,
   ];
@@ -22,6 +22,8 @@ function clearEntryAfter(event: 'Insert' | 'Update' | 'Delete'): string {
 
 export const SEARCH_STEPS: MigrationStep[] = [
   ...addSearchText('Task', 'title, notes, checklist'),
+  `CREATE INDEX SearchableTask ON Task (completedAt, searchText, seriesId)
+   WHERE searchText IS NOT NULL AND deletedAt IS NULL`,
   ...addSearchText('RepeatSeries', 'title, notes, checklist'),
   ...addSearchText('DayFocus', 'text', 'date'),
   ...addSearchText('Run', 'name, note'),

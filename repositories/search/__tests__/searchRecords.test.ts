@@ -223,13 +223,26 @@ it('lists what is to come, then Someday, then the past', async () => {
   ]);
 });
 
+it('lists the tasks of one day from the last one completed', async () => {
+  for (const title of ['Shop early', 'Shop at noon', 'Shop late']) {
+    await setTaskCompleted(services, (await addTask(title)).id, true);
+    services.clock.advanceSeconds(60);
+  }
+
+  expect(await searchTitles('shop')).toEqual(['Shop late', 'Shop at noon', 'Shop early']);
+});
+
 it('gives the same results in pages of any size', async () => {
   for (let index = 0; index < 12; index += 1) {
     const date = addDays(TODAY, (index % 5) - 2);
     await addTask('Knee', { dueDate: index % 4 === 0 ? null : date });
     await saveFocus(services, date, 'Knee');
+    setToday(services, addDays(TODAY, -(index % 3)));
+    await setTaskCompleted(services, (await addTask('Knee')).id, true);
+    await writeNote(services, { body: 'Knee' });
   }
-  const expectedResults = await search('knee');
+  setToday(services, TODAY);
+  const expectedResults = await search('knee', { limit: 100 });
 
   await fc.assert(
     fc.asyncProperty(fc.integer({ min: 1, max: 20 }), async (limit) => {
