@@ -5,16 +5,16 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 import { LANDSCAPE_COLORS } from '@/shared/constants/landscapeColors';
 import {
   HEADER_SUN_X,
-  HILL_PATHS,
   HORIZON_Y,
   LANDSCAPE_REGIONS,
   STARS,
   SUN,
   SUN_Y,
-  TRAIL_PATH,
 } from '@/shared/constants/landscapeShapes';
 import type { TimeOfDay } from '@/shared/domain/timeOfDay';
 import { useTheme } from '@/shared/hooks/useTheme';
+
+import { Hills } from './Hills';
 
 interface LandscapeProps {
   region: keyof typeof LANDSCAPE_REGIONS;
@@ -60,20 +60,8 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
           ))}
         <Circle cx={sunX} cy={sunY} r={SUN.haloRadius} fill={palette.sun} opacity={0.2} />
         <Circle cx={sunX} cy={sunY} r={SUN.radius} fill={palette.sun} />
-        {HILL_PATHS.map((path, index) => (
-          <Path key={path} d={path} fill={palette.hills[index]} />
-        ))}
         {/* On a shared image, the trail would look like the runner's route. A card would cut it short. */}
-        {region !== 'poster' && region !== 'card' && (
-          <Path
-            d={TRAIL_PATH}
-            fill="none"
-            stroke={palette.trail}
-            strokeWidth={2}
-            strokeLinecap="round"
-            strokeDasharray="2 6"
-          />
-        )}
+        <Hills colors={palette} hasTrail={region !== 'poster' && region !== 'card'} />
         {region === 'header' && (
           <Path
             d={getRectanglePath(x, height - FADE_HEIGHT, width, FADE_HEIGHT + 1)}

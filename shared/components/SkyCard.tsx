@@ -1,10 +1,12 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { LandscapeColors } from '@/shared/constants/landscapeColors';
-import { HILL_PATHS, SUN, TRAIL_PATH } from '@/shared/constants/landscapeShapes';
+import { SUN } from '@/shared/constants/landscapeShapes';
 import { RADII, SPACING } from '@/shared/constants/layout';
+
+import { Hills } from './Hills';
 
 /** As fractions of the card. They keep to its edges, where no text is. */
 const STARS = [
@@ -60,19 +62,7 @@ export function SkyCard({ colors, isNight, children }: SkyCardProps) {
               <Circle cx={312} cy={130} r={SUN.radius} fill={colors.sun} />
             </>
           )}
-          {HILL_PATHS.map((path, index) => (
-            <Path key={path} d={path} fill={colors.hills[index]} />
-          ))}
-          {isNight && (
-            <Path
-              d={TRAIL_PATH}
-              fill="none"
-              stroke={colors.trail}
-              strokeWidth={2}
-              strokeLinecap="round"
-              strokeDasharray="2 6"
-            />
-          )}
+          <Hills colors={colors} hasTrail={isNight} />
         </Svg>
       </View>
       {children}
