@@ -53,7 +53,7 @@ export const loadRunDetail = defineQuery(
       return {
         run,
         isTrimmed: run.trimEndAt !== null,
-        route: createRouteShape(timeline.routeSamples),
+        route: createRouteShape(timeline.routeSamples, { progress: timeline.samples }),
         profile: createProfile(timeline, sensors),
         splits: { km: getSplits('km'), mi: getSplits('mi') },
         efforts: await selectRankedEfforts(reader, run),

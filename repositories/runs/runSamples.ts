@@ -19,14 +19,18 @@ export async function selectRunSamples(
     'WHERE runKey = ? AND windowStart >= ? ORDER BY windowStart',
     [runKey, getWindowStart(fromTime)],
   );
-  return blocks.flatMap(({ samples }) =>
-    samples.map((tuple) => ({
-      t: tuple[0],
-      distanceMeters: tuple[1],
-      altitudeMeters: tuple[2],
-      heartRateBpm: tuple[3],
-    })),
-  );
+  const samples: RunSample[] = [];
+  for (const block of blocks) {
+    for (const tuple of block.samples) {
+      samples.push({
+        t: tuple[0],
+        distanceMeters: tuple[1],
+        altitudeMeters: tuple[2],
+        heartRateBpm: tuple[3],
+      });
+    }
+  }
+  return samples;
 }
 
 function groupIntoBlocks(samples: readonly RunSample[]): [number, SampleTuple[]][] {

@@ -51,7 +51,7 @@ export function loadTrimPreview(
     );
     return {
       run,
-      route: createRouteShape(timeline.routeSamples),
+      route: createRouteShape(timeline.routeSamples, { progress: samples }),
       samples,
       speeds: computeSpeeds(timeline, SPEED_INTERVAL_COUNT),
       minSeconds: Math.min(minSeconds, maxSeconds),

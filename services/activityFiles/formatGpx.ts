@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/shared/domain/localDate';
 import type { Run, RunPoint, RunSample, RunSegment, RunTrack } from '@/shared/domain/runs/run';
+import { sumMovingMs } from '@/shared/domain/runs/timeline';
 
 import { escapeText } from './xml/xmlText';
 
@@ -105,14 +106,13 @@ function formatLines(indentation: string, elements: readonly string[]): string {
 }
 
 function formatHeader(run: RunDetails, segments: readonly RunSegment[]): string {
-  const movingMs = segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
   const details = [
     formatElement('name', escapeText(run.name ?? '')),
     formatElement('desc', escapeText(run.note ?? '')),
     formatElement('type', run.runType === 'walk' ? 'walking' : 'running'),
   ];
   const extensions = [
-    formatElement('ds:movingSeconds', movingMs / MS_PER_SECOND),
+    formatElement('ds:movingSeconds', sumMovingMs(segments) / MS_PER_SECOND),
     formatElement('ds:distanceMeters', run.distanceMeters),
     formatElement('ds:elevationGainMeters', run.elevationGainMeters),
     formatElement('ds:averageHeartRateBpm', run.averageHeartRateBpm),

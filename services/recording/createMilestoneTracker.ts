@@ -1,12 +1,12 @@
 import type { RunChange } from '@/repositories/recording/activeRun';
 import { MS_PER_SECOND } from '@/shared/domain/localDate';
 import type { Milestones } from '@/shared/domain/recording/activeRun';
-import { getLastSplit, getProgressAt, getStepEndSeconds } from '@/shared/domain/recording/progress';
+import { getLastSplit, getStepEndSeconds } from '@/shared/domain/recording/progress';
 import { getStepLengths, type RunGoal } from '@/shared/domain/recording/runGoal';
 import { getTimeAt } from '@/shared/domain/recording/track';
 import { getWorkoutSteps } from '@/shared/domain/recording/workout';
 import { NO_SPLIT } from '@/shared/domain/runs/splits';
-import type { Progress } from '@/shared/domain/runs/timeline';
+import { getProgressAt, type Progress } from '@/shared/domain/runs/timeline';
 import type { Units } from '@/shared/domain/settings';
 
 import type { TrackLog } from './createTrackLog';

@@ -4,16 +4,13 @@ import { getLatestTime, getMovingMs, type Track } from '@/shared/domain/recordin
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { RunPoint } from '@/shared/domain/runs/run';
 import { findFirstIndex } from '@/shared/domain/runs/series';
-import { createTimeline } from '@/shared/domain/runs/timeline';
+import { createTimeline, sumMovingMs } from '@/shared/domain/runs/timeline';
 
 /** The segments and points of the active run, in memory. Reports each change for storage. */
 export function createTrackLog(stored: StoredTrack, onChange: (change: RunChange) => void) {
   const { endedSegments, points, isAutoPaused } = stored;
   let segment = { ...stored.currentSegment, isAutoPaused };
-  let priorMovingMs = endedSegments.reduce(
-    (sum, ended) => sum + ended.endedAt - ended.startedAt,
-    0,
-  );
+  let priorMovingMs = sumMovingMs(endedSegments);
   const { samples } = createTimeline({
     segments: [...endedSegments, { ...segment, endedAt: segment.endedAt ?? Infinity }],
     points,

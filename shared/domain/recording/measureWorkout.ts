@@ -1,6 +1,5 @@
-import type { Progress, Timeline } from '@/shared/domain/runs/timeline';
+import { getProgressAt, type Progress, type Timeline } from '@/shared/domain/runs/timeline';
 
-import { getProgressAt } from './progress';
 import { getWorkoutSteps, type Workout, type WorkoutStep } from './workout';
 
 export interface MeasuredStep extends Progress {

@@ -1,9 +1,7 @@
-import { findFirstIndex } from '@/shared/domain/runs/series';
 import { NO_SPLIT, type CompletedSplit } from '@/shared/domain/runs/splits';
 import {
   coversDistance,
-  getFraction,
-  interpolateSeconds,
+  getSecondsAtMeters,
   ROUNDING_TOLERANCE_METERS,
   type Progress,
 } from '@/shared/domain/runs/timeline';
@@ -11,27 +9,6 @@ import { METERS_PER_UNIT } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 
 import type { StepLength } from './workout';
-
-const START: Progress = { meters: 0, seconds: 0 };
-
-/** Returns the two samples around the first one for which `isReached` is true. */
-function findInterval(samples: readonly Progress[], isReached: (sample: Progress) => boolean) {
-  const index = findFirstIndex(samples, isReached);
-  const from = samples[index - 1] ?? START;
-  return { from, to: samples[index] ?? from };
-}
-
-function getSecondsAtMeters(samples: readonly Progress[], meters: number): number {
-  const { from, to } = findInterval(samples, (sample) => coversDistance(sample.meters, meters));
-  return interpolateSeconds(from, to, meters);
-}
-
-/** Returns the distance at a moving time. After the last sample it stays constant. */
-export function getProgressAt(samples: readonly Progress[], seconds: number): Progress {
-  const { from, to } = findInterval(samples, (sample) => sample.seconds >= seconds);
-  const fraction = getFraction(seconds, from.seconds, to.seconds);
-  return { meters: from.meters + fraction * (to.meters - from.meters), seconds };
-}
 
 /** Returns the last kilometre or mile that is complete at `meters`. */
 export function getLastSplit(

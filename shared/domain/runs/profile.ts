@@ -1,6 +1,6 @@
-import { findFirstIndex, getMeanValue, type SeriesPoint } from './series';
+import { getMeanValue, type SeriesPoint } from './series';
 import type { Split } from './splits';
-import { interpolateSeconds, type Timeline } from './timeline';
+import { getSecondsAtMeters, type Timeline } from './timeline';
 
 export interface SensorSeries {
   altitudes: SeriesPoint[];
@@ -28,13 +28,6 @@ const MIN_PACE_WINDOW_METERS = 250;
 const PACE_WINDOW_INTERVAL_COUNT = 4;
 const MIN_SENSOR_WINDOW_SECONDS = 30;
 
-/** Returns the moving time at which the run first reaches `meters`. */
-function getSecondsAt({ samples }: Timeline, meters: number): number {
-  const index = findFirstIndex(samples, (sample) => sample.meters >= meters);
-  const from = samples[index - 1] ?? { meters: 0, seconds: 0 };
-  return interpolateSeconds(from, samples[index] ?? from, meters);
-}
-
 function getValueAround(series: readonly SeriesPoint[], seconds: number, windowSeconds: number) {
   return getMeanValue(series, seconds - windowSeconds / 2, seconds + windowSeconds / 2);
 }
@@ -55,8 +48,9 @@ export function createProfile(timeline: Timeline, sensors: SensorSeries): Profil
     const meters = index * intervalMeters;
     const startMeters = Math.max(0, meters - windowMeters / 2);
     const endMeters = Math.min(distanceMeters, meters + windowMeters / 2);
-    const paceSeconds = getSecondsAt(timeline, endMeters) - getSecondsAt(timeline, startMeters);
-    const seconds = getSecondsAt(timeline, meters);
+    const paceSeconds =
+      getSecondsAtMeters(samples, endMeters) - getSecondsAtMeters(samples, startMeters);
+    const seconds = getSecondsAtMeters(samples, meters);
     return {
       meters,
       paceSecondsPerKm: (1000 * paceSeconds) / (endMeters - startMeters),

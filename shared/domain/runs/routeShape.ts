@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 
 import { RADIANS_PER_DEGREE } from './haversine';
 import type { Position } from './run';
-import type { TimelineSample } from './timeline';
+import { getProgressAt, type Progress, type TimelineSample } from './timeline';
 
 export interface RouteVertex {
   x: number;
@@ -19,6 +19,18 @@ export interface RouteShape {
   lines: RouteVertex[][];
 }
 
+interface ProjectedSample {
+  x: number;
+  y: number;
+  seconds: number;
+}
+
+interface ShapeOptions {
+  /** The run's distances, where they differ from those between the route's positions. */
+  progress?: readonly Progress[];
+  tolerance?: number;
+}
+
 /** As a fraction of the route's longer side: under one point at the largest drawn size. */
 const DEFAULT_TOLERANCE = 1 / 500;
 
@@ -31,10 +43,10 @@ function projectSamples(samples: readonly TimelineSample[], origin: Position) {
   const originSine = sin(origin.lat * RADIANS_PER_DEGREE);
   const originCosine = cos(origin.lat * RADIANS_PER_DEGREE);
   let [minX, maxX, minY, maxY] = [0, 0, 0, 0];
-  const lines: RouteVertex[][] = [];
-  let line: RouteVertex[] = [];
+  const lines: ProjectedSample[][] = [];
+  let line: ProjectedSample[] = [];
   let lineSegment = -1;
-  for (const { point, meters } of samples) {
+  for (const { point, seconds } of samples) {
     const latitude = point.lat * RADIANS_PER_DEGREE;
     const longitude = (point.lon - origin.lon) * RADIANS_PER_DEGREE;
     const cosine = cos(latitude);
@@ -49,7 +61,7 @@ function projectSamples(samples: readonly TimelineSample[], origin: Position) {
       lines.push(line);
       lineSegment = point.segment;
     }
-    line.push({ x, y, meters });
+    line.push({ x, y, seconds });
   }
   return { lines, minX, maxX, minY, maxY };
 }
@@ -57,7 +69,7 @@ function projectSamples(samples: readonly TimelineSample[], origin: Position) {
 /** Returns null when `samples` cover no distance. */
 export function createRouteShape(
   samples: readonly TimelineSample[],
-  tolerance = DEFAULT_TOLERANCE,
+  { progress = samples, tolerance = DEFAULT_TOLERANCE }: ShapeOptions = {},
 ): RouteShape | null {
   const origin = samples[0]?.point;
   if (!origin || samples.at(-1)?.meters === 0) {
@@ -70,10 +82,10 @@ export function createRouteShape(
     height: (maxY - minY) / extent,
     lines: lines.map((line) =>
       // simplify-js returns a subset of the objects that it receives.
-      (simplify(line, tolerance * extent) as RouteVertex[]).map(({ x, y, meters }) => ({
+      (simplify(line, tolerance * extent) as ProjectedSample[]).map(({ x, y, seconds }) => ({
         x: (x - minX) / extent,
         y: (y - minY) / extent,
-        meters,
+        meters: getProgressAt(progress, seconds).meters,
       })),
     ),
   };

@@ -1,17 +1,12 @@
 import type { RunRecording } from './run';
 import { MIN_SAVEABLE_METERS } from './saveable';
 import { createSeries, type SeriesPoint } from './series';
-import {
-  createTimeline,
-  getFraction,
-  type Progress,
-  type Timeline,
-  type TimelineSample,
-} from './timeline';
+import { createTimeline, type Progress, type Timeline, type TimelineSample } from './timeline';
 import { getMovingSecondsAt } from './trim';
 
 /** `samples` is empty for a run that has only totals, and `routeSamples` for one without GPS. */
 export interface RunTimeline extends Timeline {
+  /** Their `meters` are measured between the positions, whatever the device reported. */
   routeSamples: TimelineSample[];
 }
 
@@ -53,22 +48,6 @@ function fitToDistance(
   ];
 }
 
-/** Gives each point of the route the distance that `samples` have at its moving time. */
-function alignRoute(routeSamples: readonly TimelineSample[], samples: readonly Progress[]) {
-  let from: Progress = { meters: 0, seconds: 0 };
-  let index = 0;
-  return routeSamples.map(({ point, seconds }): TimelineSample => {
-    let to = samples[index];
-    for (; to && to.seconds <= seconds; to = samples[++index]) {
-      from = to;
-    }
-    const meters = to
-      ? from.meters + getFraction(seconds, from.seconds, to.seconds) * (to.meters - from.meters)
-      : from.meters;
-    return { point, seconds, meters };
-  });
-}
-
 /** Takes the distance from the device where it measured one, and otherwise from the positions. */
 export function createRunTimeline(recording: RunRecording): RunTimeline {
   const route = createTimeline(recording);
@@ -84,12 +63,7 @@ export function createRunTimeline(recording: RunRecording): RunTimeline {
   const { movingSeconds } = route;
   const measuredSamples = hasDeviceSamples ? deviceSamples : route.samples;
   const samples = fitToDistance(measuredSamples, distanceMeters, movingSeconds);
-  return {
-    samples,
-    routeSamples: alignRoute(route.samples, samples),
-    distanceMeters,
-    movingSeconds,
-  };
+  return { samples, routeSamples: route.samples, distanceMeters, movingSeconds };
 }
 
 /** Returns the timeline up to and including the instant `trimEndAt`, or all of it if null. */

@@ -57,7 +57,11 @@ export function findFirstIndex<Item>(
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    [low, high] = isReached(items[middle] as Item) ? [low, middle] : [middle + 1, high];
+    if (isReached(items[middle] as Item)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
   }
   return low;
 }

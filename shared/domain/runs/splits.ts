@@ -1,7 +1,7 @@
 import type { Units } from '@/shared/domain/settings';
 
 import { reachesDistance } from './distances';
-import { coversDistance, interpolateSeconds, type Progress, type Timeline } from './timeline';
+import { coversDistance, getSecondsAtMeters, type Timeline } from './timeline';
 import { METERS_PER_UNIT } from './units';
 
 export interface Split {
@@ -20,51 +20,29 @@ export interface CompletedSplit {
 
 export const NO_SPLIT: CompletedSplit = { count: 0, startSeconds: 0, endSeconds: 0 };
 
-/** Returns the distance at which the split after `lastSplit` ends. */
-function getNextSplitMeters(lastSplit: CompletedSplit, units: Units): number {
-  return (lastSplit.count + 1) * METERS_PER_UNIT[units];
-}
-
-/** Returns the split after `lastSplit` if the step from `from` to `to` completes it, or null. */
-function getNextSplit(
-  lastSplit: CompletedSplit,
-  from: Progress,
-  to: Progress,
-  units: Units,
-): CompletedSplit | null {
-  const endMeters = getNextSplitMeters(lastSplit, units);
-  if (!coversDistance(to.meters, endMeters)) {
-    return null;
-  }
-  const endSeconds = interpolateSeconds(from, to, endMeters);
-  return { count: lastSplit.count + 1, startSeconds: lastSplit.endSeconds, endSeconds };
-}
-
 /** Returns the splits per kilometer or mile. Their `seconds` sum to the moving time. */
 export function computeSplits(timeline: Timeline, units: Units): Split[] {
-  const unitMeters = METERS_PER_UNIT[units];
   const { samples, distanceMeters, movingSeconds } = timeline;
+  if (samples.length === 0 || distanceMeters === 0) {
+    return [];
+  }
+  const unitMeters = METERS_PER_UNIT[units];
   const splits: Split[] = [];
-  let lastSplit = NO_SPLIT;
-  let previous: Progress = { meters: 0, seconds: 0 };
-  for (const sample of samples) {
-    let split = getNextSplit(lastSplit, previous, sample, units);
-    // A boundary at the finish is left to the last split, which takes all the remaining time.
-    while (split && !coversDistance(split.count * unitMeters, distanceMeters)) {
-      const seconds = split.endSeconds - split.startSeconds;
-      splits.push({ meters: unitMeters, seconds, isPartial: false });
-      lastSplit = split;
-      split = getNextSplit(lastSplit, previous, sample, units);
-    }
-    previous = sample;
+  let startSeconds = 0;
+  let endMeters = unitMeters;
+  // A boundary at the finish is left to the last split, which takes all the remaining time.
+  while (!coversDistance(endMeters, distanceMeters)) {
+    const endSeconds = getSecondsAtMeters(samples, endMeters);
+    splits.push({ meters: unitMeters, seconds: endSeconds - startSeconds, isPartial: false });
+    startSeconds = endSeconds;
+    endMeters += unitMeters;
   }
-  const meters = distanceMeters - lastSplit.count * unitMeters;
-  if (meters > 0 && samples.length > 0) {
+  splits.push({
+    meters: distanceMeters - splits.length * unitMeters,
     // movingSeconds is rounded, so it can precede the last boundary by under half a second.
-    const seconds = Math.max(0, movingSeconds - lastSplit.endSeconds);
-    const isPartial = !reachesDistance(distanceMeters, getNextSplitMeters(lastSplit, units));
-    splits.push({ meters, seconds, isPartial });
-  }
+    seconds: Math.max(0, movingSeconds - startSeconds),
+    isPartial: !reachesDistance(distanceMeters, endMeters),
+  });
   return splits;
 }
 

@@ -15,6 +15,6 @@ export function createThumbnailPath(samples: readonly TimelineSample[]): string 
     { length: Math.ceil(lastIndex / stride) + 1 },
     (_, step) => samples[Math.min(step * stride, lastIndex)],
   ).filter((sample) => sample !== undefined);
-  const shape = createRouteShape(keptSamples, THUMBNAIL_TOLERANCE);
+  const shape = createRouteShape(keptSamples, { tolerance: THUMBNAIL_TOLERANCE });
   return shape && toPathData(fitRoute(shape, THUMBNAIL_BOX));
 }

@@ -2,6 +2,7 @@ import { MS_PER_SECOND } from '@/shared/domain/localDate';
 
 import { getDistanceMeters } from './haversine';
 import type { RunPoint, RunSegment, RunTotals, RunTrack } from './run';
+import { findFirstIndex } from './series';
 
 /** Cumulative distance and moving time since the start of a run. */
 export interface Progress {
@@ -30,10 +31,13 @@ export function roundToSeconds(durationMs: number): number {
   return Math.round(durationMs / MS_PER_SECOND);
 }
 
+export function sumMovingMs(segments: readonly RunSegment[]): number {
+  return segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
+}
+
 /** Returns the moving time, rounded to whole seconds. */
 export function sumMovingSeconds(segments: readonly RunSegment[]): number {
-  const movingMs = segments.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
-  return roundToSeconds(movingMs);
+  return roundToSeconds(sumMovingMs(segments));
 }
 
 /** Measures the distance between the positions of `points`. */
@@ -70,4 +74,24 @@ export function getFraction(value: number, from: number, to: number): number {
 /** Returns the moving time at `meters`, by linear interpolation clamped to `from` and `to`. */
 export function interpolateSeconds(from: Progress, to: Progress, meters: number): number {
   return from.seconds + getFraction(meters, from.meters, to.meters) * (to.seconds - from.seconds);
+}
+
+/** Returns the first sample for which `isReached` is true, and the one before it. */
+function findInterval(samples: readonly Progress[], isReached: (sample: Progress) => boolean) {
+  const index = findFirstIndex(samples, isReached);
+  const from = samples[index - 1] ?? { meters: 0, seconds: 0 };
+  return { from, to: samples[index] ?? from };
+}
+
+/** Returns the moving time at which `samples` first reach `meters`. */
+export function getSecondsAtMeters(samples: readonly Progress[], meters: number): number {
+  const { from, to } = findInterval(samples, (sample) => coversDistance(sample.meters, meters));
+  return interpolateSeconds(from, to, meters);
+}
+
+/** Returns the distance at a moving time. After the last sample it stays constant. */
+export function getProgressAt(samples: readonly Progress[], seconds: number): Progress {
+  const { from, to } = findInterval(samples, (sample) => sample.seconds >= seconds);
+  const fraction = getFraction(seconds, from.seconds, to.seconds);
+  return { meters: from.meters + fraction * (to.meters - from.meters), seconds };
 }

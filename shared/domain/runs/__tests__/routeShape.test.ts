@@ -82,6 +82,14 @@ describe('createRouteShape', () => {
     expect(createShape(points).lines[0].length).toBeLessThan(200);
   });
 
+  it('takes the distance of a vertex from the device’s progress', () => {
+    const { samples } = createLegTimeline({ meters: 1000, seconds: 300 });
+
+    const [line] = createRouteShape(samples, { progress: [{ meters: 2400, seconds: 600 }] }).lines;
+
+    expect(line.map(({ meters }) => meters)).toEqual([0, 1200]);
+  });
+
   it('returns null for a run that never moved', () => {
     expect(createRouteShape(createLegTimeline({ meters: 0, seconds: 60 }).samples)).toBeNull();
   });
