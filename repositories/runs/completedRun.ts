@@ -29,8 +29,8 @@ export interface CompletedRun extends RunTrack {
   samples?: RunSample[];
   name?: string | null;
   note?: string | null;
-  /** Default: `run`. */
-  runType?: RunType;
+  /** Default: `run`. The speed decides an `unknown` type. */
+  runType?: RunType | 'unknown';
   /** This and the next two are the device's totals, which take precedence over computed ones. */
   distanceMeters?: number | null;
   elevationGainMeters?: number | null;

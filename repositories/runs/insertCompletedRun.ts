@@ -1,3 +1,4 @@
+import { inferRunType } from '@/shared/domain/runs/inferRunType';
 import type { RunListItem, RunRecording } from '@/shared/domain/runs/run';
 import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { getUnsaveableReason } from '@/shared/domain/runs/saveable';
@@ -8,7 +9,7 @@ import { hasRecord } from '../records';
 import { toRecording, toRunTexts, type CompletedRun } from './completedRun';
 import { storeRunAnalysis } from './finalizeRun';
 import { mergeImportedRun } from './mergeImportedRun';
-import { selectDuplicateRun, selectOverlappingRun } from './runOverlaps';
+import { selectDuplicateRun } from './runOverlaps';
 import { storeRecording } from './runRecording';
 import { selectExistingRun, selectRun, type StoredRun } from './runRows';
 import { DELETED_RUN_TABLE } from './tables';
@@ -16,15 +17,10 @@ import { DELETED_RUN_TABLE } from './tables';
 export type { CompletedRun };
 
 export type InsertRunResult =
-  | {
-      status: 'inserted';
-      run: RunListItem;
-      linkedTask: LinkedTask | null;
-      overlappingRun: RunListItem | null;
-    }
+  | { status: 'inserted'; run: RunListItem; linkedTask: LinkedTask | null }
   /** The app already has the run. It is `updated` if the input added to it. */
   | { status: 'updated' | 'duplicate'; run: RunListItem; linkedTask: LinkedTask | null }
-  | { status: 'deleted' | 'tooShort' };
+  | { status: 'deleted' | 'tooShort' | 'tooFast' };
 
 async function insertRunRow(
   transaction: Transaction,
@@ -87,12 +83,17 @@ export function insertCompletedRun(
     if (!isSaveable && input.source !== 'watch') {
       return { status: 'tooShort' };
     }
+    const runType = input.runType === 'unknown' ? inferRunType(timeline) : input.runType;
+    if (runType === null) {
+      return { status: 'tooFast' };
+    }
     const duplicate = input.source === 'file' && (await selectDuplicateRun(transaction, input));
     if (duplicate) {
       return mergeIntoDuplicate(context, transaction, duplicate, input, recording);
     }
 
-    const key = await insertRunRow(transaction, runId, input, isSaveable ? 'saved' : 'finished');
+    const state = isSaveable ? 'saved' : 'finished';
+    const key = await insertRunRow(transaction, runId, { ...input, runType }, state);
     await storeRecording(transaction, key, recording);
     const analysedRun = { key, source: input.source, trimEndAt: null };
     await storeRunAnalysis(transaction, analysedRun, recording, timeline);
@@ -100,7 +101,6 @@ export function insertCompletedRun(
     const linkedTask = input.isBulkImport
       ? null
       : await updateTaskLink(context, transaction, { kind: 'run', id: runId });
-    const overlappingRun = await selectOverlappingRun(transaction, key);
-    return { status: 'inserted', run, linkedTask, overlappingRun };
+    return { status: 'inserted', run, linkedTask };
   });
 }

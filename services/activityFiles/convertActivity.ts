@@ -1,7 +1,6 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@/shared/domain/localDate';
 import { MAX_SPEED_METERS_PER_SECOND } from '@/shared/domain/runs/fixRepair';
 import type { RunRecording, RunType } from '@/shared/domain/runs/run';
-import { createRunTimeline } from '@/shared/domain/runs/runTimeline';
 import { MIN_SAVEABLE_METERS } from '@/shared/domain/runs/saveable';
 import { yieldToEventLoop } from '@/shared/utils/processSlices';
 
@@ -17,7 +16,6 @@ import {
 import { ImportError } from './importError';
 import { isOtherSport } from './sports';
 import { alignWithTimer } from './track/alignWithTimer';
-import { inferRunType } from './track/inferRunType';
 import { orderRecords } from './track/orderRecords';
 import { removeStops } from './track/removeStops';
 import { accumulateDistances, repairPositions } from './track/repairRecords';
@@ -34,7 +32,7 @@ import { toRunRecording } from './track/toRunRecording';
 const MIN_DISTANCE_FRACTION = 0.5;
 
 interface ConvertedRun extends RunRecording, Interval {
-  runType: RunType;
+  runType: RunType | 'unknown';
 }
 
 function updateRecords(segments: readonly Segment[], updateRecord: (record: TrackRecord) => void) {
@@ -136,10 +134,5 @@ export async function convertActivity(
   await yieldToEventLoop();
   accumulateDistances(segments);
   const recording = toRunRecording(segments, { ...totals, distanceMeters: reportedMeters });
-  await yieldToEventLoop();
-  return {
-    ...recording,
-    ...interval,
-    runType: sport ?? inferRunType(createRunTimeline(recording)),
-  };
+  return { ...recording, ...interval, runType: sport ?? 'unknown' };
 }

@@ -49,6 +49,8 @@ export async function importActivity(
       return { fileName, status: 'updated', run: result.run, linkedTask: result.linkedTask };
     case 'duplicate':
       return { fileName, status: 'skipped', run: result.run };
+    case 'tooFast':
+      throw new ImportError('tooFast');
     default:
       throw new ImportError('tooShort');
   }

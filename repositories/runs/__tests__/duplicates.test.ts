@@ -151,10 +151,10 @@ describe('overlapping runs', () => {
     const services = await createTestServices();
     const { id } = await addSavedRun(services, { legs: [{ meters: 400, seconds: 120 }] });
 
-    expect(await insertCompletedRun(services, WATCH_FILE)).toMatchObject({
-      status: 'inserted',
-      overlappingRun: { id },
-    });
+    const { status, run } = await insertCompletedRun(services, WATCH_FILE);
+
+    expect(status).toBe('inserted');
+    expect((await loadRunDetail(services, run.id)).overlappingRun).toMatchObject({ id });
   });
 
   it('marks one run that the phone and the watch both recorded', async () => {

@@ -1,8 +1,6 @@
-import { findFastestSeconds } from '@/shared/domain/runs/efforts';
-import type { RunType } from '@/shared/domain/runs/run';
-import type { Timeline } from '@/shared/domain/runs/timeline';
-
-import { ImportError } from '../importError';
+import { findFastestSeconds } from './efforts';
+import type { RunType } from './run';
+import type { Timeline } from './timeline';
 
 const MAX_RUN_SECONDS_PER_METER = (9 * 60 + 30) / 1000;
 // Together, these speeds in metres per second catch most rides, and pass a 12:35 5 km.
@@ -21,10 +19,10 @@ function isRide({ samples, distanceMeters, movingSeconds }: Timeline): boolean {
   );
 }
 
-/** Tells a run from a walk by its speed, for a file that declares no sport. Throws for a ride. */
-export function inferRunType(timeline: Timeline): RunType {
+/** Tells a run from a walk by its speed, for a file that declares no sport. Returns null for a ride. */
+export function inferRunType(timeline: Timeline): RunType | null {
   if (isRide(timeline)) {
-    throw new ImportError('tooFast');
+    return null;
   }
   const secondsPerMeter = timeline.movingSeconds / timeline.distanceMeters;
   return secondsPerMeter > MAX_RUN_SECONDS_PER_METER ? 'walk' : 'run';
