@@ -54,10 +54,29 @@ const PLAN_GROUPS = ['tasks', 'lifeAreas', 'runs'] as const;
 
 const IS_PLAN_TASK = 'Task.id IN (SELECT taskId FROM PlanRun WHERE planId = ?)';
 
+/** A plan with its runs, and the distance that was really run on each of its days. */
+interface PlanRecords {
+  plan: RacePlan;
+  runs: PlanRun[];
+  dayDistances: DayDistance[];
+}
+
+async function selectPlanRecords(reader: Reader): Promise<PlanRecords | null> {
+  const plan = await selectRacePlan(reader);
+  if (!plan) {
+    return null;
+  }
+  const range = { startDate: addDays(plan.startDate, -DAYS_PER_WEEK), endDate: plan.raceDate };
+  return {
+    plan,
+    runs: await selectPlanRuns(reader, plan),
+    dayDistances: await selectDayDistances(reader, range),
+  };
+}
+
 async function selectSummary(
   reader: Reader,
-  plan: RacePlan,
-  runs: readonly PlanRun[],
+  { plan, runs, dayDistances }: PlanRecords,
   today: LocalDate,
 ): Promise<PlanSummary> {
   const weekCount = getWeekNumber(plan.startDate, plan.raceDate);
@@ -69,8 +88,6 @@ async function selectSummary(
        AND Task.deletedAt IS NULL ORDER BY +Task.dueDate LIMIT 2`,
     [plan.id, today],
   );
-  const lastWeek = { startDate: addDays(today, -DAYS_PER_WEEK), endDate: today };
-  const dayDistances = await selectDayDistances(reader, lastWeek);
   return {
     plan,
     weekCount,
@@ -80,17 +97,12 @@ async function selectSummary(
   };
 }
 
-async function selectProgress(reader: Reader, plan: RacePlan, runs: readonly PlanRun[]) {
-  const dayDistances = await selectDayDistances(reader, {
-    startDate: addDays(plan.startDate, -DAYS_PER_WEEK),
-    endDate: plan.raceDate,
-  });
+function listWeekProgress({ plan, runs, dayDistances }: PlanRecords): WeekProgress[] {
   const trainingDays = dayDistances.filter(({ date }) => date < plan.raceDate);
-  const weeks = listPlanWeeks(plan, toCurrentDates(runs)).map((week) => ({
+  return listPlanWeeks(plan, toCurrentDates(runs)).map((week) => ({
     ...week,
     actualMeters: sumMeters(trainingDays.filter(({ date }) => isInRange(date, week))),
   }));
-  return { dayDistances, weeks };
 }
 
 async function selectRecentEfforts(reader: Reader, today: LocalDate): Promise<RecentEffort[]> {
@@ -116,8 +128,8 @@ async function selectTaskCounts(reader: Reader, plan: RacePlan, today: LocalDate
 /** What the Run tab shows of the plan. Null if there is none. */
 export const loadPlanSummary = defineQuery(PLAN_GROUPS, ({ database }, today: LocalDate) =>
   database.read(async (reader) => {
-    const plan = await selectRacePlan(reader);
-    return plan && selectSummary(reader, plan, await selectPlanRuns(reader, plan), today);
+    const records = await selectPlanRecords(reader);
+    return records && selectSummary(reader, records, today);
   }),
 );
 
@@ -126,13 +138,12 @@ export const loadPlanOverview = defineQuery(
   PLAN_GROUPS,
   ({ database }, today: LocalDate): Promise<PlanOverview | null> =>
     database.read(async (reader) => {
-      const plan = await selectRacePlan(reader);
-      if (!plan) {
+      const records = await selectPlanRecords(reader);
+      if (!records) {
         return null;
       }
-      const runs = await selectPlanRuns(reader, plan);
-      const summary = await selectSummary(reader, plan, runs, today);
-      const progress = await selectProgress(reader, plan, runs);
+      const { plan, runs, dayDistances } = records;
+      const summary = await selectSummary(reader, records, today);
       const week = getPeriodRange(
         addDays(plan.startDate, (summary.weekNumber - 1) * DAYS_PER_WEEK),
         'week',
@@ -140,7 +151,8 @@ export const loadPlanOverview = defineQuery(
       const taskCounts = await selectTaskCounts(reader, plan, today);
       return {
         ...summary,
-        ...progress,
+        dayDistances,
+        weeks: listWeekProgress(records),
         weekTasks: await selectTaskListItems(
           reader,
           `WHERE Task.dueDate BETWEEN ? AND ? AND ${IS_PLAN_TASK} AND Task.deletedAt IS NULL
@@ -158,7 +170,7 @@ export async function selectRacePlanWeek(
   reader: Reader,
   date: LocalDate,
 ): Promise<WeekProgress | null> {
-  const plan = await selectRacePlan(reader);
-  const progress = plan && (await selectProgress(reader, plan, await selectPlanRuns(reader, plan)));
-  return progress?.weeks.find((week) => isInRange(date, week)) ?? null;
+  const records = await selectPlanRecords(reader);
+  const weeks = records ? listWeekProgress(records) : [];
+  return weeks.find((week) => isInRange(date, week)) ?? null;
 }
