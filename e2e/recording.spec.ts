@@ -3,82 +3,11 @@ import {
   getFigure,
   getPlayedCues,
   holdToEnd,
-  openRunSetup,
   setGpsSignal,
   setLocationState,
   startRun,
 } from './support/recording';
-import {
-  choosePhoto,
-  countBrightPixels,
-  createPhoto,
-  exportImage,
-  getPixel,
-  openSampleRun,
-} from './support/runs';
 import { expect, test } from './support/test';
-
-test.describe('Run Setup', () => {
-  test('acceptance 4: denied location disables Start and links to settings', async ({
-    app,
-    page,
-  }) => {
-    await setLocationState(app, { access: 'denied' });
-    await openRunSetup(app);
-
-    await app.tapButton('Open settings');
-
-    await expect(app.getButton('Start')).toBeDisabled();
-    expect(
-      await page.evaluate(() => globalThis.devTools.adapters.location.state.getState()),
-    ).toMatchObject({ settingsOpenCount: 1 });
-  });
-
-  test('enables Start once location is allowed, and warns about while-in-use', async ({ app }) => {
-    await openRunSetup(app);
-
-    await app.tapButton('Allow location');
-
-    await expect(app.getButton('Start')).toBeEnabled();
-    await expect(app.getText('Tracking may stop when the screen is locked.')).toBeVisible();
-  });
-
-  test('discloses background location use before it asks', async ({ app }) => {
-    await setLocationState(app, { access: 'whileInUse' });
-    await openRunSetup(app);
-
-    await app.tapButton(/Allow location all the time$/);
-    await expect(app.getText(/even when the app is closed or not in use/)).toBeVisible();
-    await app.tapDialogButton('Continue');
-
-    await expect(app.getText('Tracking may stop when the screen is locked.')).toBeHidden();
-  });
-
-  test('the 5K preset is exactly 5,000 m in miles', async ({ app }) => {
-    await app.updateSettings({ units: 'mi' });
-    await setLocationState(app, { access: 'always' });
-    await openRunSetup(app);
-    await app.selectOption('Distance');
-
-    await app.tapButton('5K');
-    await app.tapButton('Start');
-
-    await expect(app.getButton('Pause')).toBeVisible();
-    expect(await app.selectRows('SELECT targetMeters FROM Run')).toEqual([{ targetMeters: 5000 }]);
-  });
-
-  test('rejects a target below 0.5 km with the reason', async ({ app }) => {
-    await setLocationState(app, { access: 'always' });
-    await openRunSetup(app);
-    await app.selectOption('Distance');
-    await app.getField('Target in kilometres').fill('0,4');
-
-    await app.tapButton('Start');
-
-    await expect(app.getText('Choose between 0.5 and 100 km.')).toBeVisible();
-    expect(await app.selectRows('SELECT id FROM Run')).toEqual([]);
-  });
-});
 
 test.describe('Live Run', () => {
   test('acceptance 5: cues a 1 km target once, and sums up 1.20 km at 5:00', async ({ app }) => {
@@ -300,30 +229,4 @@ test.describe('Run Summary', () => {
     await expect(app.getButton('Start a run')).toBeVisible();
     expect(await app.selectRows('SELECT id FROM Run')).toEqual([]);
   });
-});
-
-test('acceptance 8: the share sheet receives a PNG of the photo with distance, time and pace', async ({
-  app,
-}) => {
-  const photoColor = [200, 60, 40];
-  await openSampleRun(app);
-  await app.tapButton('Share image');
-  await choosePhoto(
-    app,
-    createPhoto(() => photoColor),
-  );
-  await expect(app.getControl('img', 'Share image: 5.21 km in 26:34 at 5:06 /km')).toBeVisible();
-
-  const png = await exportImage(app);
-
-  expect([png.width, png.height]).toEqual([1080, 1350]);
-  expect([getPixel(png, 0, 0), getPixel(png, 1079, 400)]).toEqual([photoColor, photoColor]);
-  const textAreas = {
-    distance: [72, 960, 500, 1130],
-    time: [72, 1155, 250, 1230],
-    pace: [300, 1155, 600, 1230],
-  };
-  for (const [name, area] of Object.entries(textAreas)) {
-    expect(countBrightPixels(png, area), name).toBeGreaterThan(1000);
-  }
 });

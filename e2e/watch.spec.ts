@@ -36,7 +36,7 @@ test('announces several runs together, and leads to the Run tab', async ({ app }
   await expect(app.getText('2 new runs from your watch')).toBeVisible();
   await app.tapButton('View');
 
-  await expect(app.getButton(/^1\.20 km/)).toHaveCount(2);
+  await expect(app.getButton(/^1\.20 km.*Recorded twice\?$/)).toHaveCount(2);
 });
 
 test('announces a run only after the live run has ended', async ({ app, page }) => {
