@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { createGeneratedDatabase } from '@/dev/testing/createGeneratedDatabase';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { recordStatements } from '@/dev/testing/recordStatements';
@@ -26,14 +28,14 @@ async function runWithFault(operation, statementIndex) {
   const services = await createTestServices({ databaseBytes });
   const { connection, faults } = services.adapters;
   const run = await operation.prepare(services);
-  const rowsBefore = JSON.stringify(await selectAllRows(connection));
+  const rowsBefore = await selectAllRows(connection);
 
   let index = 0;
   faults.failWhen(() => index++ === statementIndex);
   const [outcome] = await Promise.allSettled([run()]);
   faults.clearFaults();
 
-  const isUnchanged = JSON.stringify(await selectAllRows(connection)) === rowsBefore;
+  const isUnchanged = isDeepStrictEqual(await selectAllRows(connection), rowsBefore);
   const [nextWrite] = await Promise.allSettled([updateSettings(services, { units: 'mi' })]);
   connection.close();
   return { statementIndex, outcome: outcome.status, isUnchanged, nextWrite: nextWrite.status };
