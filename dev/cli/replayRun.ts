@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { parseRouteFile } from '@/dev/routes/parseRouteFile';
 import { recordRoute } from '@/dev/routes/recordRoute';
 import { recordRouteAsPhone } from '@/dev/routes/recordRouteAsPhone';
+import { splitAtStops } from '@/dev/routes/splitAtStops';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { importAllFiles } from '@/dev/testing/importContent';
 import { selectRecording } from '@/repositories/runs/runRecording';
@@ -43,9 +44,14 @@ async function describeStoredRun({ database }: TestServices, runId: string) {
   };
 }
 
-async function replayRouteFile(services: TestServices, path: string, isPhone: boolean) {
-  const record = isPhone ? recordRouteAsPhone : recordRoute;
-  const run = await record(services, parseRouteFile(await readFile(path, 'utf8')));
+async function replayRouteFile(
+  services: TestServices,
+  path: string,
+  options: Record<'phone' | 'pause-at-stops', boolean>,
+) {
+  const record = options.phone ? recordRouteAsPhone : recordRoute;
+  const points = parseRouteFile(await readFile(path, 'utf8'));
+  const run = await record(services, options['pause-at-stops'] ? splitAtStops(points) : points);
   console.log(JSON.stringify(await describeStoredRun(services, run.id)));
 }
 
@@ -72,6 +78,7 @@ async function replayRun(args: string[]) {
     options: {
       phone: { type: 'boolean', default: false },
       'auto-pause': { type: 'boolean', default: false },
+      'pause-at-stops': { type: 'boolean', default: false },
     },
   });
   const [inputPath, ...extraArguments] = positionals;
@@ -83,7 +90,7 @@ async function replayRun(args: string[]) {
   const services = await createTestServices({ time: Date.now() });
   await updateSettings(services, { autoPause: values['auto-pause'] });
   await (/\.json$/i.test(path)
-    ? replayRouteFile(services, path, values.phone)
+    ? replayRouteFile(services, path, values)
     : replayActivityFile(services, path));
 }
 

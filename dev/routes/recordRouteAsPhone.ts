@@ -14,9 +14,15 @@ function interpolateFixes(from: LocationFix, to: LocationFix): LocationFix[] {
   });
 }
 
+/** Returns the fixes of each segment that pass the GPS filter. */
+export function listSegmentFixes(points: readonly RunPoint[]): LocationFix[][] {
+  return [...new Set(points.map((point) => point.segment))].map((segment) =>
+    removeWrongFixes(points.filter((point) => point.segment === segment && isAccurate(point))),
+  );
+}
+
 /** A device logs few points at a standstill, and the recorder would take that for a lost signal. */
-function toFixEverySecond(points: readonly RunPoint[]): LocationFix[] {
-  const fixes = removeWrongFixes(points.filter(isAccurate));
+function toFixEverySecond(fixes: readonly LocationFix[]): LocationFix[] {
   return fixes.flatMap((fix, index) => interpolateFixes(fix, fixes[index + 1] ?? fix));
 }
 
@@ -26,8 +32,7 @@ export async function recordRouteAsPhone(
   points: readonly RunPoint[],
 ) {
   adapters.location.state.setState({ minSpacingMeters: MIN_SPACING_METERS });
-  for (const segment of new Set(points.map((point) => point.segment))) {
-    const fixes = toFixEverySecond(points.filter((point) => point.segment === segment));
+  for (const fixes of listSegmentFixes(points).map(toFixEverySecond)) {
     clock.setTime(fixes[0]?.t ?? clock.getTime());
     const hasStarted = recorder.activeRun.getState() !== null;
     await (hasStarted ? recorder.resumeRun() : recorder.startRun({ mode: 'open' }));

@@ -2,11 +2,11 @@ import { MS_PER_MINUTE } from '@/shared/domain/localDate';
 import { getLatestTime } from '@/shared/domain/recording/track';
 import { createFixRepair, MIN_GAP_MS } from '@/shared/domain/runs/fixRepair';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
-import type { LocationFix, Position } from '@/shared/domain/runs/run';
+import type { LocationFix } from '@/shared/domain/runs/run';
 import { findFirstIndex } from '@/shared/domain/runs/series';
 
 import type { TrackLog } from './createTrackLog';
-import { findDeparture, findStop, getCurrentSpeed } from './motion';
+import { createStopArea, findDeparture, findStop, getCurrentSpeed } from './motion';
 
 /** Covers every window of the motion rules, and the stretch that a repair can replace. */
 const RECENT_WINDOW_MS = MS_PER_MINUTE;
@@ -21,7 +21,7 @@ export function createFixProcessor(log: TrackLog, minSpacingMeters: number) {
   const initialTrack = log.getTrack();
   let lastFixTime = initialTrack.lastPointTime;
   let recentFixes: LocationFix[] = [];
-  let stopCenter: Position | undefined = log.samples.at(-1)?.point;
+  let stopArea = createStopArea(log.samples.at(-1)?.point);
 
   // After a relaunch, the latest stored points can still be repaired.
   const recentIndex = findFirstIndex(
@@ -57,8 +57,9 @@ export function createFixProcessor(log: TrackLog, minSpacingMeters: number) {
   function resumeIfMoving() {
     const pausedAt = getLatestTime(log.getTrack());
     const pausedFixes = recentFixes.filter(({ t }) => t > pausedAt);
-    stopCenter ??= pausedFixes[0];
-    const departure = stopCenter ? findDeparture(pausedFixes, stopCenter) : [];
+    // The position drifts during a long stop, which is no departure.
+    stopArea = findStop(pausedFixes) ?? stopArea ?? createStopArea(pausedFixes[0]);
+    const departure = stopArea ? findDeparture(pausedFixes, stopArea) : [];
     if (departure[0]) {
       log.startNextSegment(departure[0].t);
       departure.forEach((fix) => addPoint(fix));
@@ -85,7 +86,7 @@ export function createFixProcessor(log: TrackLog, minSpacingMeters: number) {
     pauseIfStopped(earliestTime: number) {
       const stop = findStop(recentFixes.filter(({ t }) => t >= earliestTime));
       if (stop) {
-        stopCenter = stop.center;
+        stopArea = stop;
         log.removePointsAfter(stop.arrival.t);
         addPoint(stop.arrival, 0);
         log.endSegment(stop.arrival.t, { isAutoPaused: true });

@@ -10,7 +10,10 @@ const STOP_WINDOW_MS = 21_000;
 const STOP_PART_COUNT = 3;
 /** A walk at 3 km/h moves the means of the outer parts 12 m apart. */
 const MAX_STOP_SPREAD_METERS = 3;
-const AT_STOP_METERS = 3;
+/** A stop's radius is this multiple of the fixes' median distance from its center, within limits. */
+const STOP_RADIUS_FACTOR = 1.5;
+const MIN_STOP_RADIUS_METERS = 1;
+const MAX_STOP_RADIUS_METERS = 3;
 const AWAY_FROM_STOP_METERS = 10;
 const RESUME_FIX_COUNT = 3;
 
@@ -18,8 +21,13 @@ const SPEED_WINDOW_MS = 15_000;
 const MIN_SPEED_WINDOW_MS = 6000;
 const MIN_SPEED_METERS_PER_SECOND = 0.6;
 
-interface Stop<Fix> {
+interface StopArea {
   center: Position;
+  /** Follows the jitter, so that a clear signal keeps the last and the first strides in the run. */
+  radiusMeters: number;
+}
+
+interface Stop<Fix> extends StopArea {
   /** The fix with which the stop began. */
   arrival: Fix;
 }
@@ -55,31 +63,44 @@ function getSpanMs(fixes: readonly TimedPosition[]): number {
   return (fixes.at(-1)?.t ?? 0) - (fixes[0]?.t ?? 0);
 }
 
+function getStopRadiusMeters(fixes: readonly TimedPosition[], center: Position): number {
+  const distances = fixes.map((fix) => getDistanceMeters(center, fix)).sort((a, b) => a - b);
+  const radiusMeters = STOP_RADIUS_FACTOR * (distances[Math.floor(distances.length / 2)] ?? 0);
+  return Math.min(MAX_STOP_RADIUS_METERS, Math.max(MIN_STOP_RADIUS_METERS, radiusMeters));
+}
+
+/** Returns the area of a stop whose fixes are unknown, as they are after a relaunch. */
+export function createStopArea(center: Position | undefined): StopArea | null {
+  return center ? { center, radiusMeters: MAX_STOP_RADIUS_METERS } : null;
+}
+
 /** Returns the stop that lasts until the last fix, or null if the runner may be moving. */
 export function findStop<Fix extends TimedPosition>(fixes: readonly Fix[]): Stop<Fix> | null {
   const means = getPartMeans(fixes, STOP_WINDOW_MS, STOP_PART_COUNT);
-  const [firstMean, ...laterMeans] = means;
+  // The first part can still hold the last strides, and the last part the first ones.
+  const [firstMean, center] = means;
   const isStill = means.every((from) =>
     means.every((to) => getDistanceMeters(from, to) <= MAX_STOP_SPREAD_METERS),
   );
-  if (!firstMean || !isStill || getSpanMs(fixes) < STOP_WINDOW_MS) {
+  if (!firstMean || !center || !isStill || getSpanMs(fixes) < STOP_WINDOW_MS) {
     return null;
   }
-  // The first part can still hold the last strides.
-  const center = getMean(laterMeans, firstMean);
+  const windowStartTime = (fixes.at(-1)?.t ?? 0) - STOP_WINDOW_MS;
+  const windowFixes = fixes.filter(({ t }) => t > windowStartTime);
+  const radiusMeters = getStopRadiusMeters(windowFixes, center);
   const lastAwayIndex = fixes.findLastIndex(
     (fix) => fix.t < firstMean.t && getDistanceMeters(center, fix) > AWAY_FROM_STOP_METERS,
   );
   const arrival = fixes.find(
-    (fix, index) => index > lastAwayIndex && getDistanceMeters(center, fix) <= AT_STOP_METERS,
+    (fix, index) => index > lastAwayIndex && getDistanceMeters(center, fix) <= radiusMeters,
   );
-  return arrival ? { center, arrival } : null;
+  return arrival ? { center, radiusMeters, arrival } : null;
 }
 
-/** Returns the fixes from the runner's departure from `center` on, or none while they stay there. */
+/** Returns the fixes from the runner's departure from a stop on, or none while they stay there. */
 export function findDeparture<Fix extends TimedPosition>(
   fixes: readonly Fix[],
-  center: Position,
+  { center, radiusMeters }: StopArea,
 ): Fix[] {
   const awayFixes = fixes
     .slice(-RESUME_FIX_COUNT)
@@ -89,8 +110,8 @@ export function findDeparture<Fix extends TimedPosition>(
   }
   const findLastWithin = (meters: number) =>
     fixes.findLastIndex((fix) => getDistanceMeters(center, fix) <= meters);
-  const index = findLastWithin(AT_STOP_METERS);
-  // The position can drift away from `center` during a long stop.
+  const index = findLastWithin(radiusMeters);
+  // Every recent fix can lie outside the radius, as after a signal gap.
   return fixes.slice(index >= 0 ? index : Math.max(0, findLastWithin(AWAY_FROM_STOP_METERS)));
 }
 

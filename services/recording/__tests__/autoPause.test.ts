@@ -46,6 +46,34 @@ it('backdates the pause to the start of the stop', async () => {
   expect(getRun(await runAndStop()).track.endedAt).toBe(START_TIME + 180_000);
 });
 
+it('keeps the strides of a walk up to a stop and away from it', async () => {
+  const services = await startRun({ minSpacingMeters: 0 });
+  await runNorth(services, { toMeters: 120, seconds: 100 });
+  await runNorth(services, { fromMeters: 120, toMeters: 120, seconds: 60 });
+  await runNorth(services, { fromMeters: 120, toMeters: 240, seconds: 100 });
+
+  expect(await services.recorder.endRun()).toMatchObject({
+    distanceMeters: expect.closeTo(240, 0),
+    movingSeconds: 200,
+  });
+});
+
+it('stays paused while the position drifts by 30 m in 5 minutes', async () => {
+  const services = await runAndStop();
+
+  await runNorth(services, { fromMeters: 600, toMeters: 630, seconds: 300 });
+
+  expect(services.adapters.cues.state.getState().spokenTexts).toEqual(['Auto-paused.']);
+});
+
+it('resumes for a climb at 1.5 km/h', async () => {
+  const services = await runAndStop();
+
+  await runNorth(services, { fromMeters: 600, toMeters: 625, seconds: 60 });
+
+  expect(getRun(services).track).toMatchObject({ segment: 1, endedAt: null });
+});
+
 it('speaks the pause and the resumption', async () => {
   const services = await runAndStop();
 
