@@ -27,12 +27,12 @@ const IS_OPEN = '+completedAt IS NULL AND deletedAt IS NULL';
 /** Which tasks to read. The morning summary needs those without a reminder too. */
 interface TaskScope {
   startDate: LocalDate;
-  includesAll: boolean;
+  includesAllTasks: boolean;
 }
 
 async function selectStoredTasks(
   reader: Reader,
-  { startDate, includesAll }: TaskScope,
+  { startDate, includesAllTasks }: TaskScope,
   now: number,
 ): Promise<ReminderTask[]> {
   const rows = await reader.getAll<Omit<ReminderTask, 'time'> & { time: string | null }>(
@@ -42,7 +42,7 @@ async function selectStoredTasks(
        UNION ALL SELECT rowid FROM Task WHERE snoozedUntil > ? AND +dueDate IS NOT NULL
      ) AND ${IS_OPEN}
      ORDER BY ${TASK_ORDER}`,
-    [startDate, Number(includesAll), now - MS_PER_DAY],
+    [startDate, Number(includesAllTasks), now - MS_PER_DAY],
   );
   return rows.map((row) => ({ ...row, time: toTaskTime(row.time) }));
 }
@@ -50,13 +50,13 @@ async function selectStoredTasks(
 /** Returns the next occurrences that have no row yet, with the ids that their rows will have. */
 async function selectUnstoredTasks(
   reader: Reader,
-  { startDate, includesAll }: TaskScope,
+  { startDate, includesAllTasks }: TaskScope,
 ): Promise<ReminderTask[]> {
   const versions = await selectRecords(
     reader,
     SERIES_TABLE,
     `WHERE ifnull(endDate, ?1) >= ?1 AND (?2 OR ${HAS_REMINDER})`,
-    [startDate, Number(includesAll)],
+    [startDate, Number(includesAllTasks)],
   );
   const tasks: ReminderTask[] = [];
   for (const version of versions) {
@@ -71,7 +71,7 @@ async function selectUnstoredTasks(
     const storedDates = new Set(storedRows.map(({ occurrenceDate }) => occurrenceDate));
     const schedule = { ...version, repeat: toRepeat(version) };
     // With a summary each day, the days of the lookahead fill the system's limit by themselves.
-    const dueDates = includesAll
+    const dueDates = includesAllTasks
       ? listOccurrenceDates(schedule, {
           startDate: fromDate,
           endDate: addDays(startDate, LOOKAHEAD_COUNT + 1),
@@ -92,11 +92,11 @@ export const loadReminderData = defineQuery(
     database.read(async (reader) => {
       const settings = await selectSettings(reader);
       const timer = await selectMeditationTimer(reader);
-      const readDates = await selectMantraReadDates(reader, { startDate: today, endDate: today });
+      const lookaheadRange = { startDate: today, endDate: addDays(today, LOOKAHEAD_COUNT) };
       // Yesterday's reminders may still be on screen.
       const scope = {
         startDate: addDays(today, -1),
-        includesAll: settings.morningSummaryMinute !== null,
+        includesAllTasks: settings.morningSummaryMinute !== null,
       };
       return {
         settings,
@@ -105,7 +105,7 @@ export const loadReminderData = defineQuery(
           ...(await selectUnstoredTasks(reader, scope)),
         ],
         hasMantra: (await selectRecord(reader, MANTRA_TABLE, 1)) !== null,
-        isMantraReadToday: readDates.length > 0,
+        mantraReadDates: await selectMantraReadDates(reader, lookaheadRange),
         meditationEndTime: timer && getEndTime(timer),
       };
     }),

@@ -67,38 +67,45 @@ function listTaskReminders(data: ReminderData, formatter: Formatter): Reminder[]
   });
 }
 
+/** Returns `LOOKAHEAD_COUNT` dates that are `intervalDays` apart, none of them in `excludedDates`. */
+function listLookaheadDates(
+  startDate: LocalDate,
+  intervalDays: number,
+  excludedDates: readonly LocalDate[] = [],
+): LocalDate[] {
+  const length = LOOKAHEAD_COUNT + excludedDates.length;
+  const dates = Array.from({ length }, (_, index) => addDays(startDate, index * intervalDays));
+  return dates.filter((date) => !excludedDates.includes(date));
+}
+
 /** Returns no reminders for a null `minuteOfDay`, which is a setting that is off. */
-function repeatReminder(
+function createReminders(
   minuteOfDay: number | null,
-  { startDate, intervalDays }: { startDate: LocalDate; intervalDays: number },
+  listDates: () => LocalDate[],
   getContent: Reminder['getContent'],
 ): Reminder[] {
   return minuteOfDay === null
     ? []
-    : Array.from({ length: LOOKAHEAD_COUNT }, (_, index) => ({
-        dateTime: { date: addDays(startDate, index * intervalDays), minuteOfDay },
-        leadMinutes: 0,
-        getContent,
-      }));
+    : listDates().map((date) => ({ dateTime: { date, minuteOfDay }, leadMinutes: 0, getContent }));
 }
 
 function listReminders(data: ReminderData, today: LocalDate, formatter: Formatter): Reminder[] {
-  const { settings, hasMantra, isMantraReadToday } = data;
+  const { settings, hasMantra, mantraReadDates } = data;
   return [
     ...listTaskReminders(data, formatter),
-    ...repeatReminder(
+    ...createReminders(
       settings.morningSummaryMinute,
-      { startDate: today, intervalDays: 1 },
+      () => listLookaheadDates(today, 1),
       (date) => describeDay(date, data, formatter),
     ),
-    ...repeatReminder(
+    ...createReminders(
       hasMantra ? settings.mantraReminderMinute : null,
-      { startDate: isMantraReadToday ? addDays(today, 1) : today, intervalDays: 1 },
+      () => listLookaheadDates(today, 1, mantraReadDates),
       () => MANTRA_CONTENT,
     ),
-    ...repeatReminder(
+    ...createReminders(
       settings.reviewReminderMinute,
-      { startDate: getPeriodRange(today, 'week').endDate, intervalDays: DAYS_PER_WEEK },
+      () => listLookaheadDates(getPeriodRange(today, 'week').endDate, DAYS_PER_WEEK),
       describeReview,
     ),
   ];
@@ -109,7 +116,7 @@ function toEpochMinute({ date, minuteOfDay }: LocalDateTime): number {
 }
 
 /** Drops the reminders that cannot fit, since converting a time through `Intl` is slow on Hermes. */
-function selectEarliest(reminders: Reminder[], now: LocalDateTime): Reminder[] {
+function listEarliestReminders(reminders: Reminder[], now: LocalDateTime): Reminder[] {
   const nowMinute = toEpochMinute(now);
   const entries = reminders
     .map((reminder) => ({
@@ -137,7 +144,7 @@ function createNotification(
 function listNotifications(data: ReminderData, context: PlanContext): LocalNotification[] {
   const { now, timeZone, formatter } = context;
   const localNow = toLocalDateTime(now, timeZone);
-  const reminders = selectEarliest(listReminders(data, localNow.date, formatter), localNow);
+  const reminders = listEarliestReminders(listReminders(data, localNow.date, formatter), localNow);
   const notifications = reminders.map(({ dateTime, leadMinutes, getContent }) => {
     const fireAt = toInstant(dateTime, timeZone) - leadMinutes * MS_PER_MINUTE;
     const wallClockTime = toLocalDateTime(fireAt, timeZone);
@@ -162,12 +169,12 @@ export function planNotifications(data: ReminderData, context: PlanContext): Not
   const { now } = context;
   const notifications = listNotifications(data, context);
   const upcoming = notifications.filter(({ fireAt }) => fireAt > now);
-  const runsOut = upcoming.length > MAX_PENDING_COUNT;
+  const exceedsLimit = upcoming.length > MAX_PENDING_COUNT;
   return {
     pending: upcoming
       .slice(0, MAX_PENDING_COUNT)
       .map((notification, index) =>
-        runsOut && index === MAX_PENDING_COUNT - 1
+        exceedsLimit && index === MAX_PENDING_COUNT - 1
           ? { ...notification, body: `${notification.body}\n${LAST_REMINDER_TEXT}` }
           : notification,
       ),

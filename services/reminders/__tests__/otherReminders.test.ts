@@ -48,6 +48,20 @@ describe('the optional reminders', () => {
     expect((await listPendingTimes(services))[0]).toBe('01-22T20:00');
   });
 
+  it('skip the mantra on a read day that comes again after crossing the date line', async () => {
+    await saveMantra(services, 'Slow is smooth.');
+    await updateSettings(services, { mantraReminderMinute: 20 * 60 });
+    // It is 22 January at 01:00 in Auckland, and 21 January at 02:00 in Honolulu.
+    await setTime(services, '2027-01-21T12:00Z');
+    services.clock.setTimeZone('Pacific/Auckland');
+    await markMantraRead(services);
+
+    services.clock.setTimeZone('Pacific/Honolulu');
+
+    const dates = (await listPending(services)).map(({ wallClockTime }) => wallClockTime.date);
+    expect(dates.slice(0, 2)).toEqual(['2027-01-21', '2027-01-23']);
+  });
+
   it('offer the review on Sundays', async () => {
     await updateSettings(services, { reviewReminderMinute: 18 * 60 });
 

@@ -28,7 +28,8 @@ export interface ReminderData {
   /** Those with a reminder; all of them if the morning summary is on. */
   tasks: ReminderTask[];
   hasMantra: boolean;
-  isMantraReadToday: boolean;
+  /** From today on. A date after today was read in a time zone that is further ahead. */
+  mantraReadDates: LocalDate[];
   /** When the running meditation ends, if it is timed. */
   meditationEndTime: number | null;
 }
