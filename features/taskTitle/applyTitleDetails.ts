@@ -1,6 +1,5 @@
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskValues } from '@/shared/domain/planner/task';
-import { createTaskTime } from '@/shared/domain/planner/taskTime';
 
 import { resolveRepeat } from './matchRepeat';
 import type { DetailKind, ParsedTitle } from './parseTaskTitle';
@@ -34,7 +33,7 @@ export function applyTitleDetails(
     ),
     ...(dueDate && { dueDate: dueDate.value }),
     ...(schedule && { repeat: schedule.repeat, dueDate: schedule.firstDate }),
-    ...(time && { time: createTaskTime(time.value) }),
+    ...(time && { time: time.value }),
     ...(priority && { priority: priority.value }),
     ...(lifeAreaId && { lifeAreaId: lifeAreaId.value }),
     ...(activity && { activity: activity.value }),

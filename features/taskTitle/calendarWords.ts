@@ -16,6 +16,10 @@ const DAY = `(?:${ORDINAL}|\\d{1,2})`;
 /** Such as "3 March", "the 3rd of March" or "Mar. 3". */
 export const DAY_AND_MONTH = `(?:(?:the )?${DAY}(?: of)? ${MONTH}|${MONTH}\\.? (?:the )?${DAY})`;
 
+/** The one `DAY_AND_MONTH` that most years lack. */
+export const LEAP_DAY =
+  '(?:(?:the )?29(?:th)?(?: of)? feb(?:ruary)?|feb(?:ruary)?\\.? (?:the )?29(?:th)?)';
+
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNTS_BY_WORD: Record<string, number> = {
   ...Object.fromEntries(NUMBER_WORDS.map((word, index) => [word, index + 1])),

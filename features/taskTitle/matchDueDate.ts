@@ -5,6 +5,7 @@ import {
   addPeriods,
   fromEpochDay,
   getWeekday,
+  isLocalDate,
   MS_PER_DAY,
   type LocalDate,
   type Period,
@@ -14,6 +15,7 @@ import { findCycleDate, LAST_DAY_OF_MONTH } from '@/shared/domain/planner/repeat
 import {
   COUNT,
   DAY_AND_MONTH,
+  LEAP_DAY,
   ORDINAL,
   parseCount,
   parseWeekday,
@@ -44,6 +46,7 @@ const START_DATE = createPhrasePattern(
 
 const RELATIVE_DATE = new RegExp(`^(?:in (${COUNT})|next) (day|week|month|year)`, 'i');
 const DAY_OF_MONTH = new RegExp(`^(?:${WEEKDAY} )?(?:the )?(${ORDINAL})$`, 'i');
+const LEAP_DAY_WITHOUT_YEAR = new RegExp(`${LEAP_DAY}$`, 'i');
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY}`, 'i');
 /** Without a preposition these are ordinary words. */
 const AMBIGUOUS_WEEKDAY = /^(?:sun|SUN|SAT)$/;
@@ -72,6 +75,26 @@ function findDayOfMonth(dayOfMonth: number, today: LocalDate): LocalDate | undef
   return findCycleDate(repeat, today, today);
 }
 
+function findLeapDay(today: LocalDate): LocalDate {
+  for (let year = Number(today.slice(0, 4)); ; year += 1) {
+    const date = `${year}-02-29`;
+    if (date >= today && isLocalDate(date)) {
+      return date;
+    }
+  }
+}
+
+function parseCalendarDate(phrase: string, today: LocalDate): LocalDate | undefined {
+  // Without a year, chrono rejects 29 February unless the nearest February has it.
+  if (LEAP_DAY_WITHOUT_YEAR.test(phrase)) {
+    return findLeapDay(today);
+  }
+  const [, ordinal] = DAY_OF_MONTH.exec(phrase) ?? [];
+  return ordinal
+    ? findDayOfMonth(parseInt(ordinal), today)
+    : parseWithChrono(phrase.replace(/ the /i, ' '), today);
+}
+
 /** Returns null for Someday, and undefined if `phrase` names no date from `today` on. */
 function parseDate(phrase: string, today: LocalDate): LocalDate | null | undefined {
   if (/^some ?day$/i.test(phrase)) {
@@ -91,10 +114,7 @@ function parseDate(phrase: string, today: LocalDate): LocalDate | null | undefin
     const count = parseCount(countText);
     return unit === 'day' ? addDays(today, count) : addPeriods(today, count, unit as Period);
   }
-  const [, ordinal] = DAY_OF_MONTH.exec(phrase) ?? [];
-  const date = ordinal
-    ? findDayOfMonth(parseInt(ordinal), today)
-    : parseWithChrono(phrase.replace(/ the /i, ' '), today);
+  const date = parseCalendarDate(phrase, today);
   const contradictsWeekday =
     date && LEADING_WEEKDAY.test(phrase) && parseWeekday(phrase) !== getWeekday(date);
   return contradictsWeekday ? undefined : date;

@@ -13,6 +13,7 @@ import {
   DAY_AND_MONTH,
   DAY_PART,
   INTERVAL,
+  LEAP_DAY,
   ORDINAL,
   parseCount,
   parseWeekday,
@@ -40,6 +41,7 @@ const EVERY = '(?:every|each)';
 const EXCEPTION = `,? (?:except|but|but not|except on|except for) (weekends?|${WEEKDAY_LIST})`;
 const WEEKS = `(?:${EVERY} (?:(${INTERVAL}) )?weeks?|weekly)`;
 const MONTHS = `(?:${EVERY} (?:(${INTERVAL}) )?months?|monthly)`;
+const YEARLY = `(?:${EVERY} year|yearly|annually)`;
 const NTH_WEEKDAY = `(?:${WEEKS_OF_MONTH.join('|')}) ${WEEKDAY}`;
 const DAY_OF_MONTH = `(${NTH_WEEKDAY}|${ORDINAL}(?: day)?|(?:first|last) day|first(?= of ))`;
 
@@ -114,7 +116,12 @@ const PHRASES: [source: string, parseRule: RuleParser][] = [
   [`(?:at |by )?(?:the )?end of ${MONTHS}`, (count) => createMonthlyRule(count, 'last day')],
   [`${MONTHS}(?: on (?:the )?${DAY_OF_MONTH})?`, createMonthlyRule],
   [`${EVERY} quarter|quarterly`, () => createMonthlyRule('3')],
-  [`${EVERY} year|yearly|annually|${EVERY}(?= ${DAY_AND_MONTH})`, () => YEARLY_RULE],
+  [
+    // The first date may be a 28 February, from which the rule could not be derived.
+    `(?:on |by )?${LEAP_DAY} ${YEARLY}|(?:${EVERY}|${YEARLY}(?: on)?) ${LEAP_DAY}`,
+    () => createFixedRule({ rule: 'yearly', month: 2, dayOfMonth: 29 }),
+  ],
+  [`${YEARLY}|${EVERY}(?= ${DAY_AND_MONTH})`, () => YEARLY_RULE],
   [`${EVERY} (${NTH_WEEKDAY}|${ORDINAL})`, (day) => createMonthlyRule('1', day)],
   [`(?:on )?(${WEEKDAY_LIST}) ${WEEKS}`, (days, count) => createWeeklyRule(count, days)],
   [`${WEEKS}(?: on (${WEEKDAY_LIST}))?`, createWeeklyRule],

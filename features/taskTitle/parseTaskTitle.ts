@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/shared/domain/localDate';
 import { MAX_TITLE_LENGTH, type Priority, type TaskActivity } from '@/shared/domain/planner/task';
+import type { TaskTime } from '@/shared/domain/planner/taskTime';
 import { normalizeDigits } from '@/shared/utils/digits';
 
 import { matchActivity } from './matchActivity';
@@ -14,8 +15,7 @@ interface ScheduleDetails {
   /** A null value is Someday. */
   dueDate?: TitleMatch<LocalDate | null>;
   repeat?: TitleMatch<TypedRepeat>;
-  /** The value is a minute of the day. */
-  time?: TitleMatch<number>;
+  time?: TitleMatch<TaskTime>;
 }
 
 export interface TitleDetails extends ScheduleDetails {

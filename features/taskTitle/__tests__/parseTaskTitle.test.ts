@@ -61,6 +61,8 @@ describe('a typed date', () => {
     ['Haircut March the 3rd', 'Haircut', '2027-03-03'],
     ['Haircut in eight weeks', 'Haircut', '2027-03-18'],
     ['Pay rent Feb 1 2500', 'Pay rent 2500', '2027-02-01'],
+    ['Party 29 Feb', 'Party', '2028-02-29'],
+    ['Party on Tue, February 29th', 'Party', '2028-02-29'],
     ['Print the Monday agenda tomorrow', 'Print the Monday agenda', '2027-01-22'],
   ])('reads "%s"', (typedTitle, title, dueDate) => {
     expect(readTitle(typedTitle)).toEqual({ title, dueDate });
@@ -112,6 +114,15 @@ describe('a typed repeat', () => {
     expect(readTitle(typedTitle)).toEqual({ title, repeat, dueDate });
   });
 
+  it.each(['Cake 29 Feb every year', 'Cake every 29 February', 'Cake yearly on Feb 29'])(
+    'starts "%s" on the 28th in a year without a leap day',
+    (typedTitle) => {
+      const repeat = { rule: 'yearly', month: 2, dayOfMonth: 29 };
+
+      expect(readTitle(typedTitle)).toEqual({ title: 'Cake', repeat, dueDate: '2027-02-28' });
+    },
+  );
+
   it('repeats "weekly" on the weekday of the default date', () => {
     expect(readTitle('Bake weekly', '2027-01-23').repeat).toEqual(createWeekly(6));
   });
@@ -140,6 +151,19 @@ describe('a typed time', () => {
     ],
   ])('reads "%s"', (typedTitle, title, fields) => {
     expect(readTitle(typedTitle)).toEqual({ title, ...fields });
+  });
+});
+
+describe('a typed part of a day', () => {
+  it.each([
+    ['Call Sam tomorrow morning', 9, { dueDate: '2027-01-22' }],
+    ['Call Sam on Monday afternoon', 14, { dueDate: '2027-01-25' }],
+    ['Call Sam Sat night !high', 20, { dueDate: '2027-01-23', priority: 'high' }],
+    ['Call Sam every Sunday evening', 18, { dueDate: '2027-01-24', repeat: createWeekly(7) }],
+  ])('reads "%s" as %i:00 without a reminder', (typedTitle, hour, fields) => {
+    const time = { minuteOfDay: hour * 60, reminderLeadMinutes: null };
+
+    expect(readTitle(typedTitle)).toEqual({ title: 'Call Sam', time, ...fields });
   });
 });
 
@@ -266,7 +290,13 @@ it.each([
   'Party 5/2 at 7pm',
   'Workshop 9am to 5pm',
   'Workshop 14:00-15:00',
-  'Call Sam tomorrow morning',
+  'Call Sam tomorrow morning at 8',
+  'Call Sam by 8 tomorrow morning',
+  'Call Sam tomorrow morning or afternoon',
+  'Ask about Friday evening',
+  'Swap the Friday night shift',
+  'Party on 29 February 2027',
+  'Party on Monday 29 February',
   'Gym every day next week',
   'Gym every day ending Friday',
   'Water every 2nd day',

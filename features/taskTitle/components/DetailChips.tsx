@@ -8,6 +8,7 @@ import {
   formatDueDate,
   PRIORITY_LABELS,
 } from '@/shared/domain/planner/labels';
+import { hasReminder } from '@/shared/domain/planner/taskTime';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import type { TitleFields } from '../applyTitleDetails';
@@ -77,7 +78,7 @@ export function DetailChips(props: DetailChipsProps) {
         return (
           <DetailChip
             key={kind}
-            icon={ICONS[kind]}
+            icon={kind === 'time' && !hasReminder(time) ? 'clock' : ICONS[kind]}
             label={label}
             accessibilityLabel={`${isApplied ? 'Remove' : 'Apply'} ${label}`}
             isApplied={isApplied}
