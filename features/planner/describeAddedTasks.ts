@@ -9,16 +9,16 @@ export function describeAddedTasks(
   selectedDate: LocalDate,
   formatter: Formatter,
 ): string {
-  const nameDay = (date: LocalDate | null) => formatDateInSentence(date, formatter);
+  const formatDay = (date: LocalDate | null) => formatDateInSentence(date, formatter);
   const [firstDate = selectedDate] = dueDates;
   const subject = dueDates.length === 1 ? '' : ` ${formatter.formatCount(dueDates.length, 'task')}`;
   if (dueDates.every((date) => date === firstDate)) {
-    return `Added${subject} to ${nameDay(firstDate)}`;
+    return `Added${subject} to ${formatDay(firstDate)}`;
   }
   const otherDates = [...new Set(dueDates)].filter((date) => date !== selectedDate);
   const parts = otherDates.map((date) => {
     const count = dueDates.filter((other) => other === date).length;
-    return `${formatter.formatNumber(count)} to ${nameDay(date)}`;
+    return `${formatter.formatNumber(count)} to ${formatDay(date)}`;
   });
   return `Added${subject}: ${parts.join(', ')}`;
 }

@@ -9,21 +9,23 @@ import { toUnitDistance } from '@/shared/domain/runs/units';
 import type { Units } from '@/shared/domain/settings';
 import { toSingleLine } from '@/shared/utils/text';
 
-export const KINDS: Record<DeletableEntityName, { label: string; icon: IconName; color: string }> =
-  {
-    Note: { label: 'Note', ...ACTIVITY_STYLES.note },
-    Task: { label: 'Task', ...ACTIVITY_STYLES.task },
-    Run: { label: 'Run', ...ACTIVITY_STYLES.run },
-    ExerciseEntry: { label: 'Training', ...ACTIVITY_STYLES.training },
-    MeditationSession: { label: 'Meditation', ...ACTIVITY_STYLES.meditation },
-  };
+export const ENTITY_STYLES: Record<
+  DeletableEntityName,
+  { label: string; icon: IconName; color: string }
+> = {
+  Note: { label: 'Note', ...ACTIVITY_STYLES.note },
+  Task: { label: 'Task', ...ACTIVITY_STYLES.task },
+  Run: { label: 'Run', ...ACTIVITY_STYLES.run },
+  ExerciseEntry: { label: 'Training', ...ACTIVITY_STYLES.training },
+  MeditationSession: { label: 'Meditation', ...ACTIVITY_STYLES.meditation },
+};
 
 export function describeDeletedRecord(
   { entityName, title, date, distanceMeters, minutes }: DeletedRecordListItem,
   units: Units,
   { formatNumber, formatDate }: Formatter,
 ): { title: string; detail: string } {
-  const { label } = KINDS[entityName];
+  const { label } = ENTITY_STYLES[entityName];
   const titleParts = [
     title === null ? label : toSingleLine(title),
     distanceMeters !== null && `${formatNumber(toUnitDistance(distanceMeters, units), 2)} ${units}`,

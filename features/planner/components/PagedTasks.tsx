@@ -10,7 +10,7 @@ interface PagedTasksProps {
   renderTasks: (visibleTasks: TaskListItem[]) => ReactNode;
 }
 
-/** Mounts a day's rows a page at a time: "Move all to today" can put thousands on one day. */
+/** Mounts a day's rows a page at a time: repeated moves from Earlier can put hundreds on one day. */
 export function PagedTasks({ tasks, renderTasks }: PagedTasksProps) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   return (

@@ -8,23 +8,15 @@ import type { LocalDate } from '@/shared/domain/localDate';
 import type { TaskInput } from '@/shared/domain/planner/task';
 import { hasReminder } from '@/shared/domain/planner/taskTime';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { describeAddedTasks } from '../describeAddedTasks';
+import { useOpenDueDate } from './useOpenDueDate';
 
 /** Returns the write of quick add, which says where a task went unless it is on `selectedDate`. */
 export function useQuickAddWrite(selectedDate: LocalDate) {
   const services = useServices();
-  const navigation = useStackNavigation();
+  const openDueDate = useOpenDueDate();
   const { formatter } = useLocalContext();
-
-  function openDay(date: LocalDate | null) {
-    if (date) {
-      navigation.popTo('Tabs', { screen: 'Today', params: { date } });
-    } else {
-      navigation.navigate('PlanAhead', { segment: 'someday' });
-    }
-  }
 
   async function addTasks(tasks: TaskInput[]) {
     const dueDates = (await createTasks(services, tasks)).map(({ dueDate }) => dueDate);
@@ -34,7 +26,7 @@ export function useQuickAddWrite(selectedDate: LocalDate) {
     if (otherDate === undefined) {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
-      showToast(message, { label: 'View', onPress: () => openDay(otherDate) });
+      showToast(message, { label: 'View', onPress: () => openDueDate(otherDate) });
     }
     if (tasks.some(({ time }) => hasReminder(time))) {
       void requestReminderAccess(services);

@@ -9,10 +9,10 @@ import { showToast } from '@/shared/components/overlays/toastStore';
 import type { LocalDate } from '@/shared/domain/localDate';
 import type { EditorSubject, SeriesSubject, TaskFormValues } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { isDeepEqual } from '@/shared/utils/structuralSharing';
 
 import { formatDateInSentence } from '../formatDateInSentence';
+import { useOpenDueDate } from './useOpenDueDate';
 
 const THIS_ONE = { value: 'one', label: 'This one' } as const;
 const ALL_FUTURE = { value: 'future', label: 'All future' } as const;
@@ -58,25 +58,22 @@ async function askDeleteScope({ task, series, template }: EditorSubject) {
 /** The editor's writes, with their dialogs. Each resolves to `'stay'` if the user cancels. */
 export function useTaskWrites(subject: EditorSubject | null, initialDate: LocalDate | null) {
   const services = useServices();
-  const navigation = useStackNavigation();
+  const openDueDate = useOpenDueDate();
   const { today, formatter } = useLocalContext();
-  const [openedOn] = useState(today);
+  const [openedDate] = useState(today);
   const { task, series } = subject ?? {};
   const getKey = (seriesId: string): SubjectKey => (task ? { taskId: task.id } : { seriesId });
 
   function announceDate(prefix: string, date: LocalDate | null) {
     showToast(`${prefix} ${formatDateInSentence(date, formatter)}`, {
       label: 'View',
-      onPress: () =>
-        date === null
-          ? navigation.navigate('PlanAhead', { segment: 'someday' })
-          : navigation.popTo('Tabs', { screen: 'Today', params: { date } }),
+      onPress: () => openDueDate(date),
     });
   }
 
   function announceOtherDay(date: LocalDate | null) {
     // At midnight the Today tab below the editor moves on to the new day.
-    if (date !== (openedOn === today ? initialDate : today)) {
+    if (date !== (openedDate === today ? initialDate : today)) {
       announceDate('Saved for', date);
     }
   }

@@ -8,7 +8,7 @@ import {
 } from '@/shared/domain/recentlyDeleted/deletedRecord';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
-import { describeDeletedRecord, KINDS } from '../describeDeletedRecord';
+import { describeDeletedRecord, ENTITY_STYLES } from '../describeDeletedRecord';
 
 interface DeletedRecordRowProps {
   record: DeletedRecordListItem;
@@ -19,7 +19,7 @@ export function DeletedRecordRow({ record, onPress }: DeletedRecordRowProps) {
   const { clock } = useServices();
   const { units } = useSettings();
   const { formatter } = useLocalContext();
-  const { icon, color } = KINDS[record.entityName];
+  const { icon, color } = ENTITY_STYLES[record.entityName];
   const { title, detail } = describeDeletedRecord(record, units, formatter);
   const dayCount = countDaysLeft(record.deletedAt, clock.getTime());
   return (

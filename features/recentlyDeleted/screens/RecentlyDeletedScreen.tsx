@@ -30,7 +30,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { truncateText } from '@/shared/utils/text';
 
 import { DeletedRecordRow } from '../components/DeletedRecordRow';
-import { describeDeletedRecord, KINDS } from '../describeDeletedRecord';
+import { describeDeletedRecord, ENTITY_STYLES } from '../describeDeletedRecord';
 
 const TITLE = 'Recently deleted';
 const EXPLANATION = `Notes, tasks, runs, training and meditations that you delete stay here for ${RETENTION_DAYS} days.`;
@@ -58,7 +58,7 @@ export function RecentlyDeletedScreen() {
   async function restoreRecord({ id, entityName }: DeletedRecordListItem) {
     setIsSheetVisible(false);
     if (await runWrite(() => restoreDeletedRecord(services, id))) {
-      showToast(`${KINDS[entityName].label} restored`);
+      showToast(`${ENTITY_STYLES[entityName].label} restored`);
     }
   }
 

@@ -48,7 +48,7 @@ export function NotificationResponder() {
     }
   }
 
-  async function respond({ action, target }: NotificationResponse) {
+  async function respondToNotification({ action, target }: NotificationResponse) {
     if (target.kind === 'task') {
       await respondToTask(action, target);
     } else if (target.kind === 'summary') {
@@ -62,7 +62,8 @@ export function NotificationResponder() {
   }
 
   const handleResponse = useEffectEvent(
-    (response: NotificationResponse) => void runWrite(() => enqueue(() => respond(response))),
+    (response: NotificationResponse) =>
+      void runWrite(() => enqueue(() => respondToNotification(response))),
   );
   useEffect(
     () => services.adapters.notifications.onResponse((response) => handleResponse(response)),

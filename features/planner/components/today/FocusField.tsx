@@ -36,13 +36,13 @@ export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
   const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState<{ date: LocalDate; text: string } | null>(null);
   const stored = { date, text: focus ?? '' };
-  const shown = draft ?? stored;
+  const displayed = draft ?? stored;
 
   // The draft outlasts the edit until the stored text matches it, so old text never flashes.
   const isDraftNeeded =
     isEditing ||
     autosave.status === 'failed' ||
-    (shown.date === date && shown.text.trim() !== stored.text);
+    (displayed.date === date && displayed.text.trim() !== stored.text);
   if (draft && !isDraftNeeded) {
     setDraft(null);
   }
@@ -53,22 +53,22 @@ export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
     }
   });
 
-  function changeEditing(hasCursor: boolean) {
-    setIsEditing(hasCursor);
-    onEditingChange(hasCursor);
+  function changeEditing(isFocused: boolean) {
+    setIsEditing(isFocused);
+    onEditingChange(isFocused);
   }
 
   function changeText(input: string) {
     const text = truncateText(toSingleLine(input), MAX_FOCUS_LENGTH);
-    setDraft({ date: shown.date, text });
-    autosave.scheduleSave(() => saveFocus(services, shown.date, text));
+    setDraft({ date: displayed.date, text });
+    autosave.scheduleSave(() => saveFocus(services, displayed.date, text));
   }
 
-  const isToday = shown.date === today;
+  const isToday = displayed.date === today;
   const label = isToday
     ? 'Today’s focus'
-    : `Focus for ${formatDateInSentence(shown.date, formatter)}`;
-  const characterCount = countCharacters(shown.text);
+    : `Focus for ${formatDateInSentence(displayed.date, formatter)}`;
+  const characterCount = countCharacters(displayed.text);
   return (
     <View>
       <SectionHeader title={label} color="accentText">
@@ -84,7 +84,7 @@ export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
           accessibilityLabel={label}
           variant="heading"
           placeholder={isToday ? 'Set today’s focus' : 'Set a focus'}
-          value={shown.text}
+          value={displayed.text}
           multiline
           scrollEnabled={false}
           enterKeyHint="done"
@@ -95,9 +95,9 @@ export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
             changeEditing(false);
             void autosave.flush();
           }}
-          style={[styles.input, shown.text === '' && styles.placeholder]}
+          style={[styles.input, displayed.text === '' && styles.placeholder]}
         />
-        {shown.text === '' && (
+        {displayed.text === '' && (
           <View style={styles.icon}>
             <Icon name="edit-2" size={16} color="textSecondary" />
           </View>
