@@ -99,7 +99,7 @@ export function ReminderSettingsScreen() {
           <RoutineRows
             setting="mantraReminderMinute"
             title="Mantra"
-            subtitle={lacksMantra ? 'Starts once you write one' : 'Silent once you’ve read it'}
+            subtitle={lacksMantra ? 'Write a mantra first' : 'Silent once you’ve read it'}
             timeTitle="Daily"
             defaultHour={20}
             icon="feather"

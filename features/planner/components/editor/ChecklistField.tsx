@@ -7,7 +7,6 @@ import { splitTaskLines } from '@/features/taskTitle';
 import { loadCheckedItemIds, setItemChecked } from '@/repositories/planner/checklists';
 import { FieldError } from '@/shared/components/FieldError';
 import { Icon } from '@/shared/components/Icon';
-import { IconButton } from '@/shared/components/IconButton';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import { Text } from '@/shared/components/Text';
 import { TextInput } from '@/shared/components/TextInput';
@@ -70,12 +69,13 @@ function ItemRow({
           onSubmitEditing={handlers.onSubmit}
           style={[styles.input, isChecked && styles.checkedInput]}
         />
-        <IconButton
-          icon="x"
-          variant="plain"
+        <Touchable
           accessibilityLabel={`Remove ${name}`}
           onPress={handlers.onRemove}
-        />
+          style={styles.removeButton}
+        >
+          <Icon name="x" size={16} color="textSecondary" />
+        </Touchable>
       </View>
       <FieldError message={validationError} />
     </View>
@@ -174,6 +174,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: (TARGET_SIZE - TEXT_STYLES.body.lineHeight) / 2,
   },
   checkedInput: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+  removeButton: {
+    width: TARGET_SIZE,
+    height: TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   addButton: {
     alignSelf: 'flex-start',
     minHeight: TARGET_SIZE,

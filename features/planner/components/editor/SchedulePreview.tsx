@@ -40,6 +40,7 @@ export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
   const input = { dueDate, repeat: result.output, isEndDateRemoved };
   const preview = previewSchedule(subject, input, today);
   const linkedSeries = subject?.task ? subject.series : null;
+  const hasEndRow = preview.endDate !== null || isEndDateRemoved;
   const dateTexts = preview.dates.map((date) => formatDateInSentence(date, formatter));
   return (
     <View style={styles.preview}>
@@ -53,37 +54,41 @@ export function SchedulePreview({ control, subject }: SchedulePreviewProps) {
           {dateTexts.length > 0 ? `Next: ${dateTexts.join(' · ')}` : 'No more dates'}
         </Text>
       </View>
-      {(preview.endDate !== null || isEndDateRemoved) && (
+      {(hasEndRow || linkedSeries) && (
         <RowGroup>
-          <ListRow
-            title="Ends"
-            subtitle={
-              preview.endDate ? formatter.formatRelativeDate(preview.endDate, 'short') : 'Never'
-            }
-            leading={<Tile icon="flag" color={PALETTE.amber.light} />}
-            trailing={
-              <Button
-                label={isEndDateRemoved ? 'Undo' : 'Remove'}
-                accessibilityLabel={isEndDateRemoved ? 'Keep end date' : 'Remove end date'}
-                variant="plain"
-                onPress={() => setIsEndDateRemoved(!isEndDateRemoved)}
-              />
-            }
-          />
-        </RowGroup>
-      )}
-      {linkedSeries && (
-        <RowGroup>
-          <ListRow
-            title="Streak and breaks"
-            leading={<Tile icon="trending-up" color={PALETTE.green.light} />}
-            // A break can remove the occurrence, so its editor must not stay open below the page.
-            onPress={() => navigation.replace('Series', { seriesId: linkedSeries.id })}
-          />
+          {hasEndRow && (
+            <ListRow
+              title="Ends"
+              subtitle={
+                preview.endDate ? formatter.formatRelativeDate(preview.endDate, 'short') : 'Never'
+              }
+              leading={<Tile icon="flag" color={PALETTE.amber.light} />}
+              trailing={
+                <Button
+                  label={isEndDateRemoved ? 'Undo' : 'Remove'}
+                  accessibilityLabel={isEndDateRemoved ? 'Keep end date' : 'Remove end date'}
+                  variant="plain"
+                  onPress={() => setIsEndDateRemoved(!isEndDateRemoved)}
+                  style={styles.endButton}
+                />
+              }
+            />
+          )}
+          {linkedSeries && (
+            <ListRow
+              title="Streak and breaks"
+              leading={<Tile icon="trending-up" color={PALETTE.green.light} />}
+              // A break can remove the occurrence, so its editor must not stay open below the page.
+              onPress={() => navigation.replace('Series', { seriesId: linkedSeries.id })}
+            />
+          )}
         </RowGroup>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ preview: { gap: SPACING.xl, marginTop: -SPACING.sm } });
+const styles = StyleSheet.create({
+  preview: { gap: SPACING.xl, marginTop: -SPACING.sm },
+  endButton: { marginRight: -SPACING.md },
+});

@@ -15,6 +15,8 @@ import { describeDay } from '../../describeProgress';
 /** On a narrower screen the card spans the gutters, so that each day remains a 44 pt target. */
 const MIN_INSET_CARD_WIDTH = DAYS_PER_WEEK * TARGET_SIZE + 2 * (SCREEN_GUTTER + SPACING.sm + 1);
 
+const EMPTY_DAY_SIZE = 28;
+
 interface HistoryCalendarProps {
   selectedDate: LocalDate;
   progress: DayProgress[];
@@ -50,10 +52,12 @@ export function HistoryCalendar({
         aria-checked={isSelected}
         accessibilityLabel={describeDay(date, day, formatter, isPlanned)}
         onPress={() => onSelectDate(date)}
+        style={styles.target}
       >
         <View
           style={[
             styles.day,
+            !day && !isPlanned && styles.emptyDay,
             isAllDone && styles.allDone,
             date === today && styles.today,
             isSelected && styles.selected,
@@ -94,7 +98,14 @@ export function HistoryCalendar({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  fullWidthCard: { marginHorizontal: -SCREEN_GUTTER, paddingHorizontal: SPACING.xs },
+  fullWidthCard: {
+    marginHorizontal: -SCREEN_GUTTER,
+    paddingHorizontal: SPACING.xs,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
+  target: { minHeight: TARGET_SIZE },
   day: {
     minHeight: TARGET_SIZE,
     alignItems: 'center',
@@ -103,6 +114,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: RADII.input,
+  },
+  // Without a second line, the highlight is a circle around the number.
+  emptyDay: {
+    minWidth: EMPTY_DAY_SIZE,
+    minHeight: EMPTY_DAY_SIZE,
+    alignSelf: 'center',
+    borderRadius: RADII.pill,
   },
   mark: {
     width: SPACING.xs + 1,

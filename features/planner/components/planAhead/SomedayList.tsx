@@ -18,7 +18,7 @@ export function SomedayList({ onAddTask }: SegmentProps) {
         motif: 'search',
         title: 'Room for someday',
         message: 'Tasks without a date wait here, and are never overdue.',
-        action: { label: 'Add a task for someday', icon: 'plus', onPress: onAddTask },
+        action: { label: 'Add to Someday', icon: 'plus', onPress: onAddTask },
       }}
     />
   );

@@ -8,7 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useServices } from '@/features/core';
-import { Icon } from '@/shared/components/Icon';
 import { Landscape } from '@/shared/components/Landscape';
 import { Text } from '@/shared/components/Text';
 import { RADII, SPACING } from '@/shared/constants/layout';
@@ -51,7 +50,6 @@ export function AllDoneNote({ isAllDone, isToday }: { isAllDone: boolean; isToda
           {isToday ? 'The rest of the day is yours.' : 'Everything is checked off.'}
         </Text>
       </View>
-      <Icon name="check-circle" color="accentText" />
     </Animated.View>
   );
 }

@@ -108,7 +108,12 @@ export function FocusField({ date, focus, onEditingChange }: FocusFieldProps) {
           <View style={styles.error}>
             <FieldError message="Your focus isn’t saved yet." />
           </View>
-          <Button label="Try again" variant="plain" onPress={() => void autosave.flush()} />
+          <Button
+            label="Try again"
+            variant="plain"
+            onPress={() => void autosave.flush()}
+            style={styles.retry}
+          />
         </View>
       )}
     </View>
@@ -123,4 +128,5 @@ const styles = StyleSheet.create({
   placeholder: { fontFamily: FONTS.regular },
   icon: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
   error: { flex: 1 },
+  retry: { marginRight: -SPACING.lg },
 });

@@ -42,6 +42,7 @@ export function QuickAdd({ date, onAdd }: QuickAddProps) {
   const context = { today, lifeAreas, categories };
   const { lines, validationError } = readQuickAddText(text, { date, context, removedDetails });
   const onlyLine = lines.length === 1 ? lines[0] : undefined;
+  const isList = lines.length > 1;
   const hasChips = onlyLine?.appliedKinds.length || onlyLine?.parsedTitle.newLifeAreaName;
 
   function changeText(nextText: string) {
@@ -79,7 +80,7 @@ export function QuickAdd({ date, onAdd }: QuickAddProps) {
     }
     const isDisabled = lines.length === 0 || validationError !== undefined;
     const props = { isDisabled, onPress: () => void addTasks() };
-    return lines.length > 1 ? (
+    return isList ? (
       <Button {...props} label={`Add ${formatter.formatCount(lines.length, 'task')}`} />
     ) : (
       <IconButton {...props} icon="arrow-up" variant="primary" accessibilityLabel="Add task" />
@@ -115,7 +116,7 @@ export function QuickAdd({ date, onAdd }: QuickAddProps) {
           <FieldError message={validationError} />
         </View>
       )}
-      <View style={styles.row}>
+      <View style={[styles.controls, !isList && styles.row]}>
         <TextInput
           accessibilityLabel="Add a task"
           placeholder="Add a task…"
@@ -126,7 +127,7 @@ export function QuickAdd({ date, onAdd }: QuickAddProps) {
           submitBehavior="submit"
           onChangeText={changeText}
           onSubmitEditing={() => void addTasks()}
-          style={styles.input}
+          style={[styles.input, !isList && styles.rowInput]}
         />
         {renderButton()}
       </View>
@@ -145,14 +146,11 @@ const useStyles = createThemedStyles((colors) => ({
   activeBar: { borderTopColor: colors.border },
   chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
   error: { paddingHorizontal: SCREEN_GUTTER },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_GUTTER,
-  },
+  // A list has the full width, with its button below it.
+  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  rowInput: { flex: 1 },
   input: {
-    flex: 1,
     minHeight: TARGET_SIZE,
     maxHeight: TARGET_SIZE + (MAX_VISIBLE_LINE_COUNT - 1) * LINE_HEIGHT,
     paddingVertical: (TARGET_SIZE - LINE_HEIGHT) / 2,
