@@ -16,7 +16,13 @@ import { createOccurrences } from './occurrences';
 import { TASK_TABLE } from './tables';
 import { TASK_LINK_TABLE, type TaskLink } from './taskLinkTable';
 import { TASK_ORDER } from './taskListItems';
-import { getCoverage, holdsLink, isNearMiss, matchesTask, type ActivityTask } from './taskMatching';
+import {
+  getCoverage,
+  isLinkValid,
+  isNearMiss,
+  matchesTask,
+  type ActivityTask,
+} from './taskMatching';
 
 /** What a change of `record` did to a task. An `offered` task is a near miss, and is still open. */
 export interface LinkedTask {
@@ -163,8 +169,8 @@ async function evaluateLinks(
 ): Promise<LinkedTask | null> {
   const record = await selectActivityRecord(transaction, key);
   const links = await selectLinks(transaction, key.id);
-  const heldLinks = links.filter((link) => record && holdsLink(link.task, record, link));
-  if (heldLinks.some((link) => link.isActive)) {
+  const validLinks = links.filter((link) => record && isLinkValid(link.task, record, link));
+  if (validLinks.some((link) => link.isActive)) {
     return null;
   }
   const activeLinks = links.filter((link) => link.isActive);
@@ -179,9 +185,9 @@ async function evaluateLinks(
   }
   // A record that just lost its task is as free as a new one.
   const unlinkedRecord = activeLinks.length > 0 ? null : previousRecord;
-  const formerTask = heldLinks.find(
+  const formerTask = validLinks.find(
     (link) =>
-      !link.task.isCompleted && !(unlinkedRecord && holdsLink(link.task, unlinkedRecord, link)),
+      !link.task.isCompleted && !(unlinkedRecord && isLinkValid(link.task, unlinkedRecord, link)),
   )?.task;
   if (formerTask) {
     return completeTask(context, transaction, formerTask, record);

@@ -1,5 +1,6 @@
 import { defineQuery } from '@/repositories/defineQuery';
 import type { LocalDate } from '@/shared/domain/localDate';
+import { compareDates } from '@/shared/domain/planner/dateOrder';
 import { listNextDates } from '@/shared/domain/planner/repeat';
 import { getFirstUnstoredDate } from '@/shared/domain/planner/series';
 import type { SeriesListItem } from '@/shared/domain/planner/task';
@@ -50,7 +51,7 @@ export async function selectSeriesListItems(
       const nextDate = getNextDate(row, today);
       return nextDate ? [{ ...toTaskSummary(row), id: row.originId, nextDate }] : [];
     })
-    .sort((first, second) => Date.parse(first.nextDate) - Date.parse(second.nextDate));
+    .sort((first, second) => compareDates(first.nextDate, second.nextDate));
   return versionItems.filter((item) => item === versionItems.find(({ id }) => id === item.id));
 }
 

@@ -66,7 +66,7 @@ export function matchesTask(task: ActivityTask, record: ActivityRecord): boolean
 }
 
 /** Returns true if `record` still is what it was when `link` was made, or better. */
-export function holdsLink(task: ActivityTask, record: ActivityRecord, link: TaskLink): boolean {
+export function isLinkValid(task: ActivityTask, record: ActivityRecord, link: TaskLink): boolean {
   const isOnDate = record.date === link.recordDate || record.date === task.dueDate;
   return isOnDate && getCoverage(task, record) >= link.coverage;
 }

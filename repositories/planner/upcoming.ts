@@ -1,6 +1,6 @@
 import { defineQuery } from '@/repositories/defineQuery';
 import { addDays, addPeriods, getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
-import { getLaterDate } from '@/shared/domain/planner/dateOrder';
+import { compareDates, getLaterDate } from '@/shared/domain/planner/dateOrder';
 import {
   isDailyRepeat,
   listOccurrenceDates,
@@ -94,9 +94,7 @@ export const loadUpcoming = defineQuery(
       const entries = [
         ...(await selectStoredEntries(reader, today)),
         ...(await selectUnstoredEntries(reader, today)),
-      ].sort(
-        (first, second) => Number(first.date > second.date) - Number(first.date < second.date),
-      );
+      ].sort((first, second) => compareDates(first.date, second.date));
       return groupUpcoming(entries, await selectDailyCounts(reader, today), today);
     });
   },

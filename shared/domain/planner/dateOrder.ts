@@ -7,3 +7,7 @@ export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }
+
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  return Number(first > second) - Number(first < second);
+}
