@@ -1,16 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { BackupFailureCode, BackupState } from '@/services/backup/automatic/backupState';
-import { Icon, type IconName } from '@/shared/components/Icon';
-import { Text } from '@/shared/components/Text';
-import { getTint } from '@/shared/constants/colors';
-import { RADII, SPACING } from '@/shared/constants/layout';
+import { PALETTE } from '@/shared/constants/colors';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
-import { useTheme } from '@/shared/hooks/useTheme';
 
 import { describeInstant, FAILURE_TEXTS, type LocalFormat } from '../backupText';
-
-const BADGE_SIZE = 72;
+import { Introduction, type IntroductionProps } from './Introduction';
 
 interface BackupHeadlineProps {
   state: BackupState;
@@ -19,18 +14,11 @@ interface BackupHeadlineProps {
   isLastBackupMissing: boolean;
 }
 
-interface Headline {
-  icon: IconName;
-  tone: 'accentText' | 'warning';
-  title: string;
-  message: string;
-}
-
-function getHeadline(props: BackupHeadlineProps, localFormat: LocalFormat): Headline {
+function getHeadline(props: BackupHeadlineProps, localFormat: LocalFormat): IntroductionProps {
   const { state, isBackingUp, failureCode, isLastBackupMissing } = props;
   const { directoryName, lastBackup } = state;
-  const warning = { icon: 'alert-triangle', tone: 'warning' } as const;
-  const normal = { icon: 'shield', tone: 'accentText' } as const;
+  const warning = { icon: 'alert-triangle', color: PALETTE.amber.light } as const;
+  const normal = { icon: 'shield', color: PALETTE.green.light } as const;
   if (directoryName === null) {
     const message =
       'Choose a folder once, and Daystride saves a copy of everything there each day.';
@@ -66,31 +54,10 @@ function getHeadline(props: BackupHeadlineProps, localFormat: LocalFormat): Head
 
 /** Says what state the backups are in. */
 export function BackupHeadline(props: BackupHeadlineProps) {
-  const { colors } = useTheme();
-  const { icon, tone, title, message } = getHeadline(props, useLocalContext());
+  const headline = getHeadline(props, useLocalContext());
   return (
-    <View aria-live="polite" collapsable={false} style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: getTint(colors[tone]) }]}>
-        <Icon name={icon} size={32} color={tone} />
-      </View>
-      <Text role="heading" variant="title" isCentered>
-        {title}
-      </Text>
-      <Text color="textSecondary" isCentered>
-        {message}
-      </Text>
+    <View aria-live="polite" collapsable={false}>
+      <Introduction {...headline} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.xs },
-  badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-  },
-});

@@ -7,7 +7,7 @@ import { RADII, SPACING } from '@/shared/constants/layout';
 
 const BADGE_SIZE = 72;
 
-interface IntroductionProps {
+export interface IntroductionProps {
   icon: IconName;
   /** The `light` value of a `PALETTE` entry. */
   color: string;
@@ -15,7 +15,7 @@ interface IntroductionProps {
   message: string;
 }
 
-/** Says what a screen's action does to the user's data. */
+/** The top of a screen about the user's data: a round icon, a heading and a message. */
 export function Introduction({ icon, color, title, message }: IntroductionProps) {
   return (
     <View style={styles.container}>
