@@ -50,11 +50,39 @@ it('writes a series with a nested template and an array of weekdays', async () =
   });
 });
 
-it('writes settings as booleans', async () => {
+it('writes every setting with its JSON type', async () => {
   const backup = await exportObject(await createSampleServices());
 
-  expect(backup.Settings).toMatchObject([
-    { units: 'mi', voiceCues: true, spokenSplits: true, appearance: 'system', lastExportAt: null },
+  expect(backup.Settings).toEqual([
+    {
+      units: 'mi',
+      voiceCues: true,
+      spokenSplits: true,
+      appearance: 'system',
+      lastExportAt: null,
+      morningSummaryMinute: 450,
+      mantraReminderMinute: null,
+      reviewReminderMinute: null,
+      hideTaskTitles: false,
+      meditationMinutes: 15,
+      bellIntervalMinutes: null,
+      ambientSound: false,
+      autoPause: true,
+      runSetup: {
+        mode: 'open',
+        targetMeters: 5000,
+        targetSeconds: 1800,
+        workout: {
+          style: 'intervals',
+          warmUp: { kind: 'time', seconds: 600 },
+          work: { kind: 'distance', meters: 400 },
+          recovery: { kind: 'time', seconds: 90 },
+          repeatCount: 4,
+          coolDown: { kind: 'time', seconds: 600 },
+        },
+      },
+      weeklyGoalMeters: null,
+    },
   ]);
 });
 
