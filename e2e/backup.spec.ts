@@ -1,4 +1,5 @@
 import {
+  blockDatabase,
   chooseFile,
   confirmErase,
   countRows,
@@ -8,6 +9,7 @@ import {
   restoreFile,
   resumeTransfer,
   SAMPLE_BACKUP,
+  unblockDatabase,
 } from './support/backup';
 import { swipeNote, writeNote } from './support/notes';
 import { addTask, listTaskTitles } from './support/planner';
@@ -211,6 +213,20 @@ test('erase stays disabled until ERASE is typed', async ({ app }) => {
   await app.getField('Type “ERASE” to confirm').fill('ERAS');
 
   await expect(app.getButton('Erase all data')).toBeDisabled();
+});
+
+test('the erase button does not appear before the warning about a run', async ({ app }) => {
+  await startBackgroundRun(app);
+  await openSettings(app);
+  await blockDatabase(app);
+
+  await app.tapButton('Erase all data');
+  await expect(app.getControl('heading', 'Erase')).toBeVisible();
+
+  await expect(app.getButton('Erase all data')).toBeHidden();
+  await unblockDatabase(app);
+  await expect(app.getText(/^Erasing stops it/)).toBeVisible();
+  await expect(app.getButton('Erase all data')).toBeVisible();
 });
 
 test('erase stops a run', async ({ app }) => {

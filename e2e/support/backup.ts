@@ -63,6 +63,19 @@ export async function countRows(app: AppDriver) {
   return counts;
 }
 
+/** Delays every query, as a long read does, until `unblockDatabase`. */
+export async function blockDatabase(app: AppDriver) {
+  await app.page.evaluate(async () => {
+    const { database } = await globalThis.devTools.loadServices();
+    const blocker = new Promise((resolve) => (globalThis.unblockDatabase = resolve));
+    void database.read(() => blocker);
+  });
+}
+
+export async function unblockDatabase(app: AppDriver) {
+  await app.page.evaluate(() => globalThis.unblockDatabase());
+}
+
 /** Holds an export before its run points, until `resumeTransfer`. */
 export async function pauseExport(app: AppDriver) {
   await app.page.evaluate(() => {

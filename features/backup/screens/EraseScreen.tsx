@@ -19,6 +19,7 @@ import { Introduction } from '../components/Introduction';
 import { useBackups } from '../hooks/useBackups';
 import { useDataReplacement } from '../hooks/useDataReplacement';
 
+const SCREEN_TITLE = 'Erase';
 const CONFIRMATION_WORD = 'ERASE';
 const FAILURE_MESSAGE = 'Your data wasn’t erased. Free up a little space, then try again.';
 
@@ -43,8 +44,16 @@ export function EraseScreen() {
     }, FAILURE_MESSAGE);
   }
 
+  // The run's banner is above the button, which would move under the finger if it appeared later.
+  if (hasActiveRun === undefined && !activeRunQuery.hasError) {
+    return (
+      <StackScreen title={SCREEN_TITLE}>
+        <QueryFallback query={activeRunQuery} />
+      </StackScreen>
+    );
+  }
   return (
-    <StackScreen title="Erase">
+    <StackScreen title={SCREEN_TITLE}>
       <ScrollContent>
         <Introduction
           icon="trash-2"
