@@ -25,7 +25,7 @@ export const FAILURE_TEXTS: Record<BackupFailureCode, FailureText> = {
   },
   accessDenied: {
     title: 'No access to the backup folder',
-    message: 'Choose the folder again to give Daystride access.',
+    message: 'Choose the folder again to allow access.',
     remedy: 'chooseDirectory',
   },
   diskFull: {

@@ -20,8 +20,7 @@ function getHeadline(props: BackupHeadlineProps, localFormat: LocalFormat): Intr
   const warning = { icon: 'alert-triangle', color: PALETTE.amber.light } as const;
   const normal = { icon: 'shield', color: PALETTE.green.light } as const;
   if (directoryName === null) {
-    const message =
-      'Choose a folder once, and Daystride saves a copy of everything there each day.';
+    const message = 'Choose a folder once, and Daystride saves a copy there every day.';
     return { ...normal, title: 'Keep your data safe', message };
   }
   if (isBackingUp) {
@@ -31,9 +30,9 @@ function getHeadline(props: BackupHeadlineProps, localFormat: LocalFormat): Intr
   if (failureCode) {
     const { title, message } = FAILURE_TEXTS[failureCode];
     const history = lastBackup
-      ? `The last good backup was made ${describeInstant(lastBackup.createdAt, localFormat)}.`
+      ? `Last backed up ${describeInstant(lastBackup.createdAt, localFormat)}.`
       : 'There is no backup yet.';
-    return { ...warning, title, message: `${message} ${history}` };
+    return { ...warning, title, message: `${message}\n${history}` };
   }
   if (!lastBackup) {
     const message = 'The first one is made once there is something to keep, outside a run.';

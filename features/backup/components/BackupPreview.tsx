@@ -9,8 +9,7 @@ import { describeInstant } from '../backupText';
 import { Introduction } from './Introduction';
 import { RecordCountTable } from './RecordCountTable';
 
-const EFFECT_MESSAGE =
-  'It replaces everything on this phone. Any data here now is kept in Backups, so you can go back.';
+const EFFECT_MESSAGE = 'It replaces everything on this phone, but you can go back from Backups.';
 
 /** Compares a backup's record counts with those on the phone. */
 export function BackupPreview({ restore: { createdAt, counts } }: { restore: PreparedRestore }) {

@@ -76,17 +76,17 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
             <RowGroup>
               <ListRow
                 title="Automatic"
-                subtitle="When you first open the app each day"
+                subtitle="Daily, when you open the app"
                 leading={<Tile icon="refresh-cw" color={PALETTE.green.light} />}
               />
               <ListRow
                 title="Months of history"
-                subtitle="7 daily, 4 weekly and 6 monthly copies"
+                subtitle="7 daily, 4 weekly, 6 monthly"
                 leading={<Tile icon="clock" color={PALETTE.blue.light} />}
               />
               <ListRow
                 title="Ready for a new phone"
-                subtitle="Choose the same folder there, and restore"
+                subtitle="Restore from the same folder"
                 leading={<Tile icon="download" color={PALETTE.violet.light} />}
               />
             </RowGroup>

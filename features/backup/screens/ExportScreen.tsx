@@ -8,7 +8,6 @@ import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
-import { Text } from '@/shared/components/Text';
 import { PALETTE } from '@/shared/constants/colors';
 import type { ScreenProps } from '@/shared/types/navigation';
 
@@ -73,17 +72,13 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
           icon="upload"
           color={PALETTE.blue.light}
           title="Everything in one file"
-          message="All your records, with your mission, mantra and settings. You choose where it goes."
+          message="It holds your notes and routes too, and isn’t encrypted. Keep it somewhere private, off this phone."
         />
         {countsQuery.data ? (
           <RecordCountTable columns={[{ heading: 'Count', counts: countsQuery.data }]} />
         ) : (
           <QueryFallback query={countsQuery} />
         )}
-        <Text variant="caption" color="textSecondary">
-          The file isn’t encrypted, and it holds your notes and the routes you ran. Keep it
-          somewhere private, off this phone.
-        </Text>
       </ScrollContent>
     </StackScreen>
   );

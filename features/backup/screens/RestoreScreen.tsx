@@ -74,7 +74,7 @@ export function RestoreScreen({ navigation, route: { params: snapshot } }: Scree
       <EmptyState
         motif="backup"
         title="Bring your data back"
-        message="Choose a backup or an export. You’ll see what’s in it before anything on this phone changes."
+        message="Choose a backup or an export. You’ll see what’s in it before anything changes."
       />
     ) : (
       <EmptyState
