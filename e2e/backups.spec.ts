@@ -121,7 +121,7 @@ test('a picked database is rejected when cut short, and migrated when whole', as
   await expect.poll(() => countRows(app)).toMatchObject({ Note: 1, Run: 1 });
 });
 
-test('Today shows a failure until its remedy works', async ({ app }) => {
+test('Today shows a failure until its recovery action succeeds', async ({ app }) => {
   await addBackupAndLaterNote(app);
   await returnToToday(app);
   await setDirectoryError(app, 'directoryMissing');

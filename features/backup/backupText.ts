@@ -14,33 +14,33 @@ interface FailureText {
   /** Names the cause in one line. */
   title: string;
   message: string;
-  remedy: 'chooseDirectory' | 'retry';
+  recoveryAction: 'chooseDirectory' | 'backUpNow';
 }
 
 export const FAILURE_TEXTS: Record<BackupFailureCode, FailureText> = {
   directoryMissing: {
     title: 'The backup folder is gone',
     message: 'It was moved or deleted. Choose a folder to carry on.',
-    remedy: 'chooseDirectory',
+    recoveryAction: 'chooseDirectory',
   },
   accessDenied: {
     title: 'No access to the backup folder',
     message: 'Choose the folder again to allow access.',
-    remedy: 'chooseDirectory',
+    recoveryAction: 'chooseDirectory',
   },
   diskFull: {
     title: 'No space for a backup',
     message: 'Free up space on your phone or in the folder, then try again.',
-    remedy: 'retry',
+    recoveryAction: 'backUpNow',
   },
   unknown: {
     title: 'The last backup didn’t finish',
     message: 'Try again, or choose another folder.',
-    remedy: 'retry',
+    recoveryAction: 'backUpNow',
   },
 };
 
-export const REMEDY_LABELS = { chooseDirectory: 'Choose folder', retry: 'Try again' };
+export const RECOVERY_LABELS = { chooseDirectory: 'Choose folder', backUpNow: 'Try again' };
 
 const RECENT_DAY_NAMES = ['today', 'yesterday'];
 const BYTES_PER_MEGABYTE = 1e6;

@@ -75,7 +75,7 @@ export const loadLatestExercises = defineQuery(
 );
 
 interface ExerciseHistory {
-  lastTime: Exercise | null;
+  previousExercise: Exercise | null;
   /** Null if the exercise has not been done before. */
   heaviestKilograms: number | null;
 }
@@ -86,7 +86,7 @@ export const loadExerciseHistory = defineQuery(
   ({ database }, name: string, entryId: string, at: number): Promise<ExerciseHistory> =>
     database.read(async (reader) => {
       const params = [toNameKey(name), entryId, at];
-      const [lastTime] = await selectRecords(
+      const [previousExercise] = await selectRecords(
         reader,
         ENTRY_EXERCISE_TABLE,
         'WHERE nameKey = ? AND entryId <> ? AND at <= ? ORDER BY at DESC LIMIT 1',
@@ -97,7 +97,10 @@ export const loadExerciseHistory = defineQuery(
          ORDER BY bestKilograms DESC LIMIT 1`,
         params,
       );
-      return { lastTime: lastTime ?? null, heaviestKilograms: heaviest?.bestKilograms ?? null };
+      return {
+        previousExercise: previousExercise ?? null,
+        heaviestKilograms: heaviest?.bestKilograms ?? null,
+      };
     }),
 );
 

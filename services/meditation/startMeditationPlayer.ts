@@ -52,7 +52,7 @@ export function startMeditationPlayer(
     });
   }
 
-  async function followTimer() {
+  async function applyStoredTimer() {
     const timer = await loadMeditationTimer(context);
     if (timer && hasTimerEnded(timer, clock.getTime())) {
       // The end bell rings out, and the playback then ends by itself.
@@ -73,7 +73,7 @@ export function startMeditationPlayer(
   }
 
   function synchronize() {
-    return enqueue(followTimer);
+    return enqueue(applyStoredTimer);
   }
 
   subscribeToQuery(context.database, loadMeditationTimer, () => void synchronize().catch(logError));

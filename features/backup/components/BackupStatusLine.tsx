@@ -12,18 +12,18 @@ import { isBackupReminderDue } from '@/shared/domain/backup/backupReminder';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-import { FAILURE_TEXTS, REMEDY_LABELS } from '../backupText';
+import { FAILURE_TEXTS, RECOVERY_LABELS } from '../backupText';
 import { useBackups } from '../hooks/useBackups';
 
 function FailureLine({ failureCode }: { failureCode: BackupFailureCode }) {
   const { isBackingUp, ...actions } = useBackups();
-  const { title, message, remedy } = FAILURE_TEXTS[failureCode];
+  const { title, message, recoveryAction } = FAILURE_TEXTS[failureCode];
   return (
     <Touchable
-      accessibilityLabel={`${title}. ${REMEDY_LABELS[remedy]}`}
+      accessibilityLabel={`${title}. ${RECOVERY_LABELS[recoveryAction]}`}
       accessibilityHint={message}
       disabled={isBackingUp}
-      onPress={() => void actions[remedy]()}
+      onPress={() => void actions[recoveryAction]()}
       style={styles.line}
     >
       <Icon name="alert-circle" size={16} color="warning" />
@@ -31,7 +31,7 @@ function FailureLine({ failureCode }: { failureCode: BackupFailureCode }) {
         {title}
       </Text>
       <Text variant="label" color="accentText">
-        {isBackingUp ? 'Backing up…' : REMEDY_LABELS[remedy]}
+        {isBackingUp ? 'Backing up…' : RECOVERY_LABELS[recoveryAction]}
       </Text>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { useExclusiveWrite, useServices } from '@/features/core';
 
 const PICK_FAILURE_MESSAGE = 'Daystride can’t use that folder. Choose another one.';
 
-/** The state of automatic backups, and the actions that remedy a failure. */
+/** The state of automatic backups, and the actions that recover from a failure. */
 export function useBackups() {
   const { backups } = useServices();
   const runExclusiveWrite = useExclusiveWrite();
@@ -12,6 +12,6 @@ export function useBackups() {
     state: useStore(backups.state),
     isBackingUp: useStore(backups.activity, (activity) => activity.isBackingUp),
     chooseDirectory: () => runExclusiveWrite(() => backups.chooseDirectory(), PICK_FAILURE_MESSAGE),
-    retry: () => runExclusiveWrite(() => backups.backUpNow()),
+    backUpNow: () => runExclusiveWrite(() => backups.backUpNow()),
   };
 }

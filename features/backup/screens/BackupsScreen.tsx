@@ -18,7 +18,7 @@ import { SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
-import { FAILURE_TEXTS, REMEDY_LABELS } from '../backupText';
+import { FAILURE_TEXTS, RECOVERY_LABELS } from '../backupText';
 import { BackupHeadline } from '../components/BackupHeadline';
 import { SnapshotRows } from '../components/SnapshotRows';
 import { useBackups } from '../hooks/useBackups';
@@ -38,13 +38,13 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
   const { state, isBackingUp, ...actions } = useBackups();
   const listQuery = useSnapshotList(adapters, state);
   // Both only spare the user a tap: the backup and the restore check for themselves.
-  const isRunActive = useLiveQuery(loadHasActiveRun).data === true;
+  const hasActiveRun = useLiveQuery(loadHasActiveRun).data === true;
   const isAppEmpty = useLiveQuery(loadHasRecords).data === false;
 
   const { directoryName, lastBackup } = state;
   const snapshots = listQuery.data?.snapshots;
   const failureCode = listQuery.data?.directoryFailureCode ?? state.failureCode;
-  const remedy = failureCode && FAILURE_TEXTS[failureCode].remedy;
+  const recoveryAction = failureCode && FAILURE_TEXTS[failureCode].recoveryAction;
   const isLastBackupMissing =
     listQuery.isCurrent && snapshots?.every(({ name }) => name !== lastBackup?.name) === true;
 
@@ -57,12 +57,12 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
         onPress={() => void actions.chooseDirectory()}
       />
     ) : (
-      remedy && (
+      recoveryAction && (
         <Button
-          label={REMEDY_LABELS[remedy]}
+          label={RECOVERY_LABELS[recoveryAction]}
           size="large"
           isDisabled={isBackingUp}
-          onPress={() => void actions[remedy]()}
+          onPress={() => void actions[recoveryAction]()}
         />
       )
     );
@@ -121,11 +121,11 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
                   variant="plain"
                   isDisabled={isBackingUp || isAppEmpty}
                   style={styles.headerButton}
-                  onPress={() => void actions.retry()}
+                  onPress={() => void actions.backUpNow()}
                 />
               )}
             </SectionHeader>
-            {isRunActive && <Caption>End your run before you restore a backup.</Caption>}
+            {hasActiveRun && <Caption>End your run before you restore a backup.</Caption>}
             {snapshots.length === 0 && (
               <Caption>
                 {failureCode ? 'No backups can be listed.' : 'There are no backups in this folder.'}
@@ -134,7 +134,7 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
             <SnapshotRows
               snapshots={snapshots}
               localFormat={localFormat}
-              isDisabled={isRunActive}
+              isDisabled={hasActiveRun}
               onSelect={({ name, location }) => navigation.navigate('Restore', { name, location })}
             />
           </View>

@@ -27,7 +27,7 @@ function isSameSession(timer: MeditationTimer, { taskId }: TimerOptions, today: 
   return taskId !== null && taskId === timer.taskId && startDate === today;
 }
 
-/** Returns a function that starts a session and opens it. It first settles an earlier timer. */
+/** Returns a function that starts a session and opens it. It first asks about a running timer. */
 export function useStartMeditation(): (options?: StartOptions) => void {
   const services = useServices();
   const navigation = useStackNavigation();
@@ -52,7 +52,7 @@ export function useStartMeditation(): (options?: StartOptions) => void {
     navigation.navigate('Meditation');
   }
 
-  async function settleTimer(runningTimer: MeditationTimer, nextTimer: TimerOptions) {
+  async function confirmTimerReplacement(runningTimer: MeditationTimer, nextTimer: TimerOptions) {
     const choice = await showDialog({
       title: 'Finish your last session first?',
       message: `Its timer has been on since ${describeTimerStart(runningTimer, today, formatter)}.`,
@@ -76,7 +76,7 @@ export function useStartMeditation(): (options?: StartOptions) => void {
     }
     const runningTimer = await startMeditationTimer(services, options);
     if (runningTimer && !isSameSession(runningTimer, options, today)) {
-      await settleTimer(runningTimer, options);
+      await confirmTimerReplacement(runningTimer, options);
     } else {
       services.adapters.haptics.playFeedback('light');
       navigation.navigate('Meditation');

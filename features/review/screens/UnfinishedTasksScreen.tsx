@@ -13,7 +13,7 @@ import { RowSection } from '../components/RowSection';
 export function UnfinishedTasksScreen({ route, navigation }: ScreenProps<'UnfinishedTasks'>) {
   const { weekAhead } = route.params;
   const { today, formatter } = useLocalContext();
-  // A settled task keeps its row, so the list is not read again.
+  // A task keeps its row after a decision, so the list is not read again.
   const query = useQueryOnce(loadUnfinishedTasks, weekAhead, today);
   const tasks = query.data;
   return (

@@ -82,7 +82,7 @@ it('gives the latest session before an entry as its last time, whatever the case
     Date.parse('2027-01-03T07:00Z'),
   );
 
-  expect(history).toMatchObject({ lastTime: createExercise(70), heaviestKilograms: 90 });
+  expect(history).toMatchObject({ previousExercise: createExercise(70), heaviestKilograms: 90 });
 });
 
 it('marks a new heaviest set across units, but not the first or an equal one', async () => {

@@ -22,7 +22,7 @@ const DECISION_ICONS: Record<TaskDecision['kind'], IconName> = {
   delete: 'trash-2',
 };
 
-/** Settles one task with one tap. The row keeps its place, and then offers Undo. */
+/** Applies a decision to one task with one tap. The row keeps its position, and then offers Undo. */
 export function UnfinishedTaskRow({
   task,
   weekAhead,
@@ -37,7 +37,7 @@ export function UnfinishedTaskRow({
   const { id, title, dueDate, lifeArea } = task;
   const weekLabel = weekAhead.startDate > today ? 'Next week' : 'This week';
 
-  function settleTask(decision: TaskDecision) {
+  function applyDecision(decision: TaskDecision) {
     void runExclusiveWrite(async () => {
       setOutcome({ decision, undo: await applyTaskDecision(services, id, decision) });
       services.adapters.haptics.playFeedback('light');
@@ -87,7 +87,7 @@ export function UnfinishedTaskRow({
             accessibilityLabel={`${weekLabel}: ${title}`}
             variant="tonal"
             onPress={() =>
-              settleTask({
+              applyDecision({
                 kind: 'move',
                 dueDate: getPostponedDate(dueDate ?? today, weekAhead, today),
               })
@@ -98,18 +98,18 @@ export function UnfinishedTaskRow({
             label="Someday"
             accessibilityLabel={`Someday: ${title}`}
             variant="neutral"
-            onPress={() => settleTask({ kind: 'move', dueDate: null })}
+            onPress={() => applyDecision({ kind: 'move', dueDate: null })}
             style={styles.button}
           />
           <IconButton
             icon="check"
             accessibilityLabel={`Done: ${title}`}
-            onPress={() => settleTask({ kind: 'complete' })}
+            onPress={() => applyDecision({ kind: 'complete' })}
           />
           <IconButton
             icon="trash-2"
             accessibilityLabel={`Delete: ${title}`}
-            onPress={() => settleTask({ kind: 'delete' })}
+            onPress={() => applyDecision({ kind: 'delete' })}
           />
         </View>
       )}

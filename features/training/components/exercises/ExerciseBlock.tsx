@@ -45,7 +45,7 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
     fieldState,
   } = useController({ control, name: `exercises.${index}.name` });
   const history = useLiveQuery(loadExerciseHistory, name, entry.id, entry.at);
-  const { lastTime = null, heaviestKilograms = null } = history.data ?? {};
+  const { previousExercise = null, heaviestKilograms = null } = history.data ?? {};
   const label = name.trim() || `Exercise ${index + 1}`;
   const isHeaviest = exercise.sets.some((set) =>
     isHeaviestYet(
@@ -55,10 +55,10 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
   );
   const otherUnit = exercise.weightUnit === 'kg' ? 'lb' : 'kg';
   const actions: (MenuAction | false)[] = [
-    lastTime !== null && {
+    previousExercise !== null && {
       label: 'See progress',
       icon: 'trending-up',
-      onPress: () => navigation.navigate('Exercise', { name: lastTime.name }),
+      onPress: () => navigation.navigate('Exercise', { name: previousExercise.name }),
     },
     {
       label: `Weights are in ${otherUnit}`,
@@ -99,7 +99,7 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
         exerciseIndex={index}
         exercise={exercise}
         label={label}
-        lastTime={lastTime}
+        previousExercise={previousExercise}
       />
       {history.hasError && <FieldError message="Last time’s sets couldn’t be loaded." />}
     </View>

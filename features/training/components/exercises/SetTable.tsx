@@ -24,7 +24,7 @@ interface SetTableProps {
   exercise: ExerciseFields;
   /** The exercise's name, or its number while it has none. */
   label: string;
-  lastTime: Exercise | null;
+  previousExercise: Exercise | null;
 }
 
 function ColumnTitle({ title, style }: { title: string; style: StyleProp<TextStyle> }) {
@@ -41,17 +41,25 @@ function ColumnTitle({ title, style }: { title: string; style: StyleProp<TextSty
   );
 }
 
-export function SetTable({ control, exerciseIndex, exercise, label, lastTime }: SetTableProps) {
+export function SetTable({
+  control,
+  exerciseIndex,
+  exercise,
+  label,
+  previousExercise,
+}: SetTableProps) {
   const { formatter } = useLocalContext();
   const name = `exercises.${exerciseIndex}.sets` as const;
   const { fields, append, remove } = useFieldArray({ control, name });
   const setErrors = useFormState({ control, name }).errors.exercises?.[exerciseIndex]?.sets;
-  const lastUnit =
-    lastTime && lastTime.weightUnit !== exercise.weightUnit ? lastTime.weightUnit : null;
+  const previousUnit =
+    previousExercise && previousExercise.weightUnit !== exercise.weightUnit
+      ? previousExercise.weightUnit
+      : null;
 
   function renderSet({ id }: { id: string }, index: number) {
-    const lastSet = lastTime?.sets[index];
-    const lastText = lastSet ? formatSet(lastSet, lastUnit, formatter) : null;
+    const previousSet = previousExercise?.sets[index];
+    const previousText = previousSet ? formatSet(previousSet, previousUnit, formatter) : null;
     const setLabel = `${label}, set ${index + 1}`;
     const error = setErrors?.[index];
     return (
@@ -64,9 +72,9 @@ export function SetTable({ control, exerciseIndex, exercise, label, lastTime }: 
             color="textSecondary"
             isCentered
             maxFontSizeMultiplier={1.4}
-            style={styles.lastTime}
+            style={styles.previousSet}
           >
-            {lastText ?? '–'}
+            {previousText ?? '–'}
           </Text>
           <NumberCell
             control={control}
@@ -90,7 +98,7 @@ export function SetTable({ control, exerciseIndex, exercise, label, lastTime }: 
     <View style={[styles.table, styles.margin]}>
       <View style={styles.row}>
         <ColumnTitle title="Set" style={styles.number} />
-        <ColumnTitle title="Last time" style={styles.lastTime} />
+        <ColumnTitle title="Last time" style={styles.previousSet} />
         <ColumnTitle title="Reps" style={styles.cell} />
         <ColumnTitle title={exercise.weightUnit} style={styles.cell} />
       </View>
@@ -125,7 +133,7 @@ const styles = StyleSheet.create({
   margin: { marginTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   number: { width: SPACING.xxxl },
-  lastTime: { flex: 1 },
+  previousSet: { flex: 1 },
   cell: { width: CELL_WIDTH },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   action: { paddingHorizontal: 0 },
