@@ -169,7 +169,7 @@ test.describe('day page', () => {
     for (const [rowName, expectedControl] of [
       [/^Stretch/, app.getField('Title')],
       [/^8\.20 km/, app.getButton('Run options')],
-      [/^Strength/, app.getControl('heading', 'Edit entry')],
+      [/^Strength/, app.getButton('Delete entry')],
       [/^Meditation/, app.getControl('heading', 'Edit session')],
     ] as const) {
       await app.tapButton(rowName);

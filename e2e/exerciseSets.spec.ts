@@ -13,10 +13,16 @@ async function fillSquatSession(app) {
   await app.tapButton('Add set to Squat');
 }
 
+test('an entry with exercises has its category as its title', async ({ app }) => {
+  await fillSquatSession(app);
+
+  await expect(app.getControl('heading', 'Strength')).toBeVisible();
+});
+
 test('a repeated session with one changed weight takes four taps', async ({ app, page }) => {
   await fillSquatSession(app);
   await expect(app.getField('Reps or count')).toBeHidden();
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
   await app.advanceSeconds(86_400);
 
   await app.tapButton('Add training');
@@ -27,7 +33,7 @@ test('a repeated session with one changed weight takes four taps', async ({ app,
   await page.keyboard.type('82,5');
   await expect(app.getText('5 × 80')).toHaveCount(2);
   await expect(app.getText('Heaviest yet')).toBeVisible();
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
 
   await expect(app.getButton(/^Strength, 45 minutes, .*Squat, 10 reps$/)).toHaveCount(2);
   await app.tapButton(/^Exercises/);
@@ -40,7 +46,7 @@ test('a weight in pounds reads back as typed, and its name is suggested', async 
   await app.tapButton('Options for Squat');
   await app.tapButton(/^Weights are in lb/);
   await app.getField('Squat, set 1, lb').fill('1002.25');
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
 
   await app.tapButton('Add training');
   await app.tapButton('Add exercise');
@@ -76,7 +82,7 @@ test('an exercise that is left empty neither blocks the save nor drops the count
   await app.getField('Reps or count').fill('30');
   await app.tapButton('Add exercise');
 
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
 
   await expect(app.getButton(/^Strength, 45 minutes, .*30 reps$/)).toBeVisible();
   expect(await app.selectRows('SELECT id FROM EntryDraft')).toEqual([]);
@@ -94,14 +100,14 @@ test('the Undo of a removed exercise closes with its form', async ({ app }) => {
 
 test('an entry completes the task that it was started from', async ({ app }) => {
   await fillSquatSession(app);
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
   await app.openTab('Today');
   await addTask(app, 'First', { Activity: 'Strength' });
   await addTask(app, 'Second', { Activity: 'Strength' });
 
   await app.tapButton('Start Second');
   await app.tapButton(/^Repeat last session/);
-  await saveForm(app, 'New entry');
+  await saveForm(app, 'Strength');
 
   await expect(getTaskCheckbox(app, 'Second')).toBeChecked();
   await expect(getTaskCheckbox(app, 'First')).not.toBeChecked();

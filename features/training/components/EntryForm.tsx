@@ -68,6 +68,15 @@ export function EntryForm(props: EntryFormProps) {
   const hasExercises = useWatch({ control, name: 'exercises' }).length > 0;
   const sharedProps = { control, categories, onCreateCategory };
 
+  function getTitle() {
+    // The sets scroll the category's row out of view.
+    const categoryName = categories.find(({ id }) => id === category.field.value)?.name;
+    if (hasExercises && categoryName !== undefined) {
+      return categoryName;
+    }
+    return entry ? 'Edit entry' : 'New entry';
+  }
+
   async function saveEntry(input: ExerciseEntryInput) {
     const linkedTask = await submitDraft(() => saveExerciseEntry(services, entryId, input, taskId));
     showLinkedTaskToast(services, [linkedTask]);
@@ -91,7 +100,7 @@ export function EntryForm(props: EntryFormProps) {
   }
 
   return (
-    <FormScreen title={entry ? 'Edit entry' : 'New entry'} onSave={submitForm}>
+    <FormScreen title={getTitle()} onSave={submitForm}>
       {hasExercises ? (
         <SessionRows {...sharedProps} />
       ) : (
