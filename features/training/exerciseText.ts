@@ -1,9 +1,10 @@
 import type { Formatter } from '@/shared/domain/formatter';
-import type {
-  Exercise,
-  ExerciseFields,
-  ExerciseSet,
-  WeightUnit,
+import {
+  sumReps,
+  type Exercise,
+  type ExerciseFields,
+  type ExerciseSet,
+  type WeightUnit,
 } from '@/shared/domain/training/exercise';
 
 export function toExerciseFields(exercise: Exercise, { formatDecimal }: Formatter): ExerciseFields {
@@ -32,8 +33,14 @@ export function formatSet(
     : [formatDecimal(reps), '×', formatDecimal(weight), unit].filter(Boolean).join(' ');
 }
 
+export function getRepsUnit(repCount: number): string {
+  return repCount === 1 ? 'rep' : 'reps';
+}
+
 /** Returns "5 × 80, 4 × 80 kg" or "8, 6 reps". */
-export function formatSets({ sets, weightUnit }: Exercise, formatter: Formatter): string {
-  const unit = sets.some(({ weight }) => weight !== null) ? weightUnit : 'reps';
+export function formatSets(exercise: Exercise, formatter: Formatter): string {
+  const { sets, weightUnit } = exercise;
+  const isWeighted = sets.some(({ weight }) => weight !== null);
+  const unit = isWeighted ? weightUnit : getRepsUnit(sumReps([exercise]));
   return `${sets.map((set) => formatSet(set, null, formatter)).join(', ')} ${unit}`;
 }

@@ -143,6 +143,7 @@ export const loadExerciseSessions = defineQuery(
 
 export interface BestSetPoint {
   at: number;
+  date: LocalDate;
   bestKilograms: number;
   bestReps: number;
 }
@@ -153,8 +154,8 @@ export const loadBestSets = defineQuery(
   ({ database }, name: string, startTime: number): Promise<BestSetPoint[]> =>
     database.read((reader) =>
       reader.getAll(
-        `SELECT at, bestKilograms, bestReps FROM EntryExercise
-         WHERE nameKey = ? AND at >= ? ORDER BY at`,
+        `SELECT at, (SELECT date FROM ExerciseEntry WHERE id = entryId) AS date, bestKilograms, bestReps
+         FROM EntryExercise WHERE nameKey = ? AND at >= ? ORDER BY at`,
         [toNameKey(name), startTime],
       ),
     ),

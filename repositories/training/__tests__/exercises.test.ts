@@ -14,6 +14,7 @@ import {
 } from '../entries';
 import { saveEntryDraft } from '../entryDrafts';
 import {
+  loadBestSets,
   loadExerciseHistory,
   loadExerciseSessions,
   loadLastSession,
@@ -136,4 +137,12 @@ it('lists entries from the end of an earlier period', async () => {
   expect(await loadExerciseEntries(services, FIRST_PAGE, '2027-01-03')).toMatchObject([
     { date: '2027-01-03' },
   ]);
+});
+
+it('keeps the date of a best set after a change of time zone', async () => {
+  await addSession(5, createExercise(80));
+
+  services.clock.setTimeZone('Pacific/Honolulu');
+
+  expect(await loadBestSets(services, 'Squat', 0)).toMatchObject([{ date: '2027-01-05' }]);
 });

@@ -9,11 +9,11 @@ import { PillSelector } from '@/shared/components/PillSelector';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { MS_PER_DAY } from '@/shared/domain/localDate';
-import { toLocalDateTime } from '@/shared/domain/timeZone';
+import { MS_PER_DAY, type LocalDate } from '@/shared/domain/localDate';
 import { fromKilograms, type Exercise } from '@/shared/domain/training/exercise';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
+import { getRepsUnit } from '../../exerciseText';
 import { TrendPlot } from './TrendPlot';
 
 const RANGE_OPTIONS = [
@@ -34,7 +34,7 @@ interface BestSetChartProps {
 
 /** Charts the weight of the sessions that had one, or the reps if none did. */
 function BestSetChart({ bestSets, weightUnit }: BestSetChartProps) {
-  const { timeZone, formatter } = useLocalContext();
+  const { formatter } = useLocalContext();
   const [selectedTime, setSelectedTime] = useState<number>();
   const weightedSets = bestSets.filter(({ bestKilograms }) => bestKilograms > 0);
   const isWeighted = weightedSets.length > 0;
@@ -47,19 +47,18 @@ function BestSetChart({ bestSets, weightUnit }: BestSetChartProps) {
   if (!first || !last || !selected) {
     return null;
   }
-  const unit = isWeighted ? weightUnit : 'reps';
-  const formatDay = (at: number) =>
-    formatter.formatRelativeDate(toLocalDateTime(at, timeZone).date, 'dayMonthShort');
-  const describePoint = ({ at, value }: typeof first) =>
-    `${formatter.formatDecimal(value)} ${unit}, ${formatDay(at)}`;
+  const getUnit = (value: number) => (isWeighted ? weightUnit : getRepsUnit(value));
+  const formatDay = (date: LocalDate) => formatter.formatRelativeDate(date, 'dayMonthShort');
+  const describePoint = ({ date, value }: typeof first) =>
+    `${formatter.formatDecimal(value)} ${getUnit(value)}, ${formatDay(date)}`;
   const repsText = isWeighted ? `${formatter.formatCount(selected.bestReps, 'rep')} · ` : '';
   return (
     <>
       <Figure
         variant="display"
         value={formatter.formatDecimal(selected.value)}
-        unit={unit}
-        label={repsText + formatDay(selected.at)}
+        unit={getUnit(selected.value)}
+        label={repsText + formatDay(selected.date)}
       />
       <TrendPlot
         points={points}
@@ -69,9 +68,9 @@ function BestSetChart({ bestSets, weightUnit }: BestSetChartProps) {
       />
       {first !== last && (
         <View aria-hidden style={styles.row}>
-          {[first, last].map(({ at }, index) => (
+          {[first, last].map(({ date }, index) => (
             <Text key={index} variant="caption" color="textSecondary">
-              {formatDay(at)}
+              {formatDay(date)}
             </Text>
           ))}
         </View>
