@@ -76,7 +76,6 @@ export function LifeAreaTaskList({ overview, tasks, onEndReached }: LifeAreaTask
         series.length === 0 ? (
           <View style={styles.header}>
             <EmptyState
-              motif="direction"
               title="No tasks here yet"
               message="What’s one small step you could take? Tasks you link to this area gather here."
             />

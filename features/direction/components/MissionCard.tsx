@@ -41,7 +41,7 @@ export function MissionCard({ text }: { text: string }) {
           >
             {isEmpty ? 'Write your mission' : text}
           </Text>
-          {isEmpty && <Text color="onImage">A few lines on what matters most to you.</Text>}
+          {isEmpty && <Text color="onImage">What matters most to you?</Text>}
         </View>
       </SkyCard>
     </Touchable>

@@ -72,7 +72,7 @@ export function MantraCard({ query }: { query: ReturnType<typeof useMantraStatus
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Log', params: { segment: 'mantra' } })
         }
-        style={styles.mantra}
+        style={[styles.mantra, isStacked && styles.stackedMantra]}
       >
         <Text
           variant="detail"
@@ -95,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentSurface,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  stackedMantra: { paddingRight: SPACING.lg, paddingBottom: 0 },
   prompt: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surfaceRaised },
   promptLabel: { flex: 1, paddingVertical: SPACING.sm },
   mantra: {

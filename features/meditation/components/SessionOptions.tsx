@@ -71,7 +71,7 @@ export function SessionOptions({ onChange }: SessionOptionsProps) {
       </Field>
       <SwitchRow
         title="Waves"
-        subtitle="A soft sound between the bells"
+        subtitle="Softly, between the bells"
         leading={<Tile icon="droplet" color={PALETTE.sky.light} />}
         isOn={ambientSound}
         onChange={(isOn) => void onChange({ ambientSound: isOn })}

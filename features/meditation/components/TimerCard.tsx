@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs + 2,
+    marginTop: SPACING.xs,
   },
   captionText: { flexShrink: 1 },
   button: { minWidth: 230 },

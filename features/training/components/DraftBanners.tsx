@@ -32,5 +32,5 @@ export function DraftBanners({ drafts }: { drafts: readonly EntryDraft[] }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: SPACING.sm },
+  banner: { marginVertical: SPACING.sm },
 });

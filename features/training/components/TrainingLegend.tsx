@@ -7,6 +7,8 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { ColorDot } from './ColorDot';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function TrainingLegend({ totals }: { totals: TrainingTotals }) {
   const { formatter } = useLocalContext();
   return (
@@ -18,11 +20,15 @@ export function TrainingLegend({ totals }: { totals: TrainingTotals }) {
       )}
       {totals.categories.map(({ id, name, color, minutes, count }) => {
         const countText = count > 0 ? ` · ${formatter.formatCount(count, 'rep')}` : '';
+        const totalText = `${formatter.formatNumber(minutes)} min${countText}`;
         return (
           <View key={id} style={styles.item}>
             <ColorDot color={color} />
             <Text variant="caption" color="textSecondary" style={styles.label}>
-              {`${name} ${formatter.formatNumber(minutes)} min${countText}`}
+              <Text variant="caption" weight="medium">
+                {name}
+              </Text>
+              {` ${totalText.replaceAll(' ', NO_BREAK_SPACE)}`}
             </Text>
           </View>
         );

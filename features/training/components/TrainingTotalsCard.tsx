@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { Figure } from '@/shared/components/Figure';
@@ -16,6 +16,10 @@ import { TrainingLegend } from './TrainingLegend';
 
 const PERIODS: Period[] = ['week', 'month', 'year'];
 
+/** Below this screen width, a long total fits beside the periods only in smaller type. */
+const NARROW_WIDTH = 375;
+const MAX_SHORT_TOTAL_LENGTH = 3;
+
 interface TrainingTotalsCardProps {
   totals: TrainingTotals;
   selection: PeriodSelection<Period>;
@@ -24,10 +28,13 @@ interface TrainingTotalsCardProps {
 export function TrainingTotalsCard({ totals, selection }: TrainingTotalsCardProps) {
   const { formatter } = useLocalContext();
   const { period, hasNext, selectPeriod, stepPeriod } = selection;
+  const totalText = formatter.formatNumber(totals.minutes);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const variant = isNarrow && totalText.length > MAX_SHORT_TOTAL_LENGTH ? 'title' : 'display';
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Figure variant="display" value={formatter.formatNumber(totals.minutes)} unit="min" />
+        <Figure variant={variant} value={totalText} unit="min" />
         <PeriodSelector periods={PERIODS} value={period} onChange={selectPeriod} />
       </View>
       <View style={styles.stepper}>

@@ -24,7 +24,7 @@ export function createUniqueCategorySchema(otherCategories: readonly ExerciseCat
       exerciseCategorySchema.entries.name,
       checkUniqueName(
         otherCategories,
-        () => 'You already have a category with this name. Choose another.',
+        (name) => `You already have “${name}”. Choose another name.`,
       ),
     ),
   });
