@@ -25,13 +25,14 @@ function SearchResults({ query }: { query: string }) {
   if (!notes.data) {
     return <QueryFallback query={notes} />;
   }
+  const lastIndex = notes.data.length - 1;
   return (
     <RecyclerList
       ref={list}
       data={notes.data}
       keyExtractor={(note) => note.id}
       renderItem={({ item, index }) => (
-        <SwipeableNoteRow note={item} terms={terms} hasDivider={index > 0} />
+        <SwipeableNoteRow note={item} terms={terms} hasDivider={index < lastIndex} />
       )}
       onEndReached={notes.loadMore}
       keyboardDismissMode="on-drag"

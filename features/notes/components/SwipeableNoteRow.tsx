@@ -25,8 +25,9 @@ export function SwipeableNoteRow({ note, terms, hasDivider }: SwipeableNoteRowPr
       itemId={note.id}
       actions={[{ label: 'Delete', icon: 'trash-2', color: 'danger', onPress: deleteNote }]}
     >
-      {hasDivider && <Divider />}
       <NoteRow note={note} terms={terms} onDelete={() => void deleteNote()} />
+      {/* A divider overlaps what precedes it, so the row would clip one at its top. */}
+      {hasDivider && <Divider />}
     </SwipeableRow>
   );
 }
