@@ -27,7 +27,6 @@ export function AddTaskRow({
         <Button
           label="Add task"
           accessibilityLabel={`Add task to ${name}`}
-          icon="plus"
           variant="tonal"
           onPress={() => navigation.navigate('TaskEditor', { lifeAreaId: id, dueDate })}
         />

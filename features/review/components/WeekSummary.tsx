@@ -17,27 +17,29 @@ function hasValue({ current, previous }: Comparison): boolean {
 
 export function WeekSummary({ review }: { review: WeeklyReview }) {
   const { doneCount, distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount } = review;
-  const figures = [doneCount, distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount];
+  const hasActivity = [distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount].some(
+    hasValue,
+  );
   return (
     <>
-      {review.missionText !== '' && <MissionCard text={review.missionText} />}
-      {figures.some(hasValue) ? (
-        <View style={styles.grid}>
-          {hasValue(doneCount) && (
-            <View style={styles.fullWidth}>
-              <TasksDoneCard review={review} />
-            </View>
-          )}
-          <ActivityCards review={review} />
-        </View>
-      ) : (
-        <EmptyState
-          motif="direction"
-          title="A quiet week"
-          message="Tasks you finish, runs, training, calm and mantra days gather here."
-        />
-      )}
-      <PlannedDistanceCard review={review} />
+      <View style={styles.cards}>
+        {review.missionText !== '' && <MissionCard text={review.missionText} />}
+        {hasValue(doneCount) && <TasksDoneCard review={review} />}
+        {hasActivity && (
+          <View style={styles.grid}>
+            <ActivityCards review={review} />
+          </View>
+        )}
+        {!hasValue(doneCount) && !hasActivity && (
+          <EmptyState
+            motif="direction"
+            title="A quiet week"
+            message="Tasks you finish, runs, training, calm and mantra days gather here."
+          />
+        )}
+        <PlannedDistanceCard review={review} />
+      </View>
+
       <RowSection
         title="Resting for now"
         message="Quiet for two weeks. Add a small step when you’re ready."
@@ -55,6 +57,6 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: SPACING.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  fullWidth: { width: '100%' },
 });

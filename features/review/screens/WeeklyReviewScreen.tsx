@@ -7,13 +7,13 @@ import { Button } from '@/shared/components/Button';
 import { PeriodStepper } from '@/shared/components/PeriodStepper';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { StackScreen } from '@/shared/components/StackScreen';
 import { SCREEN_GUTTER } from '@/shared/constants/layout';
 import { addPeriods, getPeriodRange } from '@/shared/domain/localDate';
 import { formatReflectionTitle, getReflectionNoteId } from '@/shared/domain/review/reflection';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
+import { ReviewFrame } from '../components/ReviewFrame';
 import { WeekSummary } from '../components/WeekSummary';
 import { getWeekAhead } from '../weekAhead';
 
@@ -34,8 +34,8 @@ export function WeeklyReviewScreen({ route, navigation }: ScreenProps<'WeeklyRev
   }
 
   return (
-    <StackScreen
-      title="Weekly review"
+    <ReviewFrame
+      stepNumber={1}
       footer={
         <Button
           label={weekAhead.startDate > today ? 'Plan next week' : 'Plan this week'}
@@ -67,7 +67,7 @@ export function WeeklyReviewScreen({ route, navigation }: ScreenProps<'WeeklyRev
           <QueryFallback query={review} />
         )}
       </ScrollContent>
-    </StackScreen>
+    </ReviewFrame>
   );
 }
 

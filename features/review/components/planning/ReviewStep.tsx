@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
-import { RADII, SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { createThemedStyles } from '@/shared/hooks/useTheme';
+import { SPACING } from '@/shared/constants/layout';
 
-const STEP_NUMBERS = [1, 2, 3];
+import { ReviewFrame } from '../ReviewFrame';
 
 interface ReviewStepProps {
   stepNumber: number;
@@ -17,24 +15,10 @@ interface ReviewStepProps {
   children: ReactNode;
 }
 
-/** The frame of the steps that follow the week's figures. */
+/** A step that follows the week's figures, with its title above its scrolling content. */
 export function ReviewStep({ stepNumber, overline, title, footer, children }: ReviewStepProps) {
-  const styles = useStyles();
   return (
-    <StackScreen
-      title="Weekly review"
-      actions={
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {`${stepNumber} of ${STEP_NUMBERS.length}`}
-        </Text>
-      }
-      footer={footer}
-    >
-      <View aria-hidden style={styles.steps}>
-        {STEP_NUMBERS.map((number) => (
-          <View key={number} style={[styles.step, number <= stepNumber && styles.reached]} />
-        ))}
-      </View>
+    <ReviewFrame stepNumber={stepNumber} footer={footer}>
       <ScrollContent>
         <View style={styles.titles}>
           <Text variant="overline" color="accentText">
@@ -46,18 +30,8 @@ export function ReviewStep({ stepNumber, overline, title, footer, children }: Re
         </View>
         {children}
       </ScrollContent>
-    </StackScreen>
+    </ReviewFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  steps: {
-    flexDirection: 'row',
-    gap: SPACING.xs + 2,
-    paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: SPACING.xs + 2,
-  },
-  step: { flex: 1, height: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.border },
-  reached: { backgroundColor: colors.accentText },
-  titles: { marginBottom: -SPACING.sm },
-}));
+const styles = StyleSheet.create({ titles: { marginBottom: -SPACING.sm } });
