@@ -1,5 +1,5 @@
 import { addLifeArea } from '../support/direction';
-import { pickOption, saveEditor } from '../support/planner';
+import { getTaskCheckbox, pickOption, saveEditor } from '../support/planner';
 import { openDayPage, openWeeklyReview } from '../support/review';
 import { expect } from '../support/test';
 
@@ -16,6 +16,15 @@ export const REVIEW_SCENES = {
 
     await app.getButton('You read your mantra').scrollIntoViewIfNeeded();
     await capture('filledEnd');
+  },
+
+  async visitDayPageWithLateTask(app, capture) {
+    await app.loadDemoData();
+    await getTaskCheckbox(app, 'Book dentist').tap();
+    await openDayPage(app);
+    await app.getButton(/^Book dentist/).scrollIntoViewIfNeeded();
+    await expect(app.getControl('heading', 'Also finished')).toBeVisible();
+    await capture('alsoFinished');
   },
 
   async visitWeeklyReview(app, capture) {
