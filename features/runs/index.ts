@@ -5,4 +5,4 @@ export { RunSummaryPrompts } from './components/RunSummaryPrompts';
 export { WeeklyGoalProgress } from './components/WeeklyGoalProgress';
 export { RUN_SCREENS } from './routes';
 export { RunListScreen } from './screens/RunListScreen';
-export { formatRunFigures } from './runText';
+export { describeTotals, formatRunFigures } from './runText';

@@ -40,6 +40,12 @@ export function formatRunFigures(run: RunTotals, units: Units, formatter: Format
   };
 }
 
+/** Returns text such as "3.42 km in 17:27", with a no-break space before the unit. */
+export function describeTotals(totals: RunTotals, units: Units, formatter: Formatter): string {
+  const { distance, duration } = formatRunFigures(totals, units, formatter);
+  return `${distance}\u00A0${units} in ${duration}`;
+}
+
 export function getClimbFigure(gainMeters: number, units: Units, formatter: Formatter) {
   const value = formatter.formatNumber(toShortDistance(gainMeters, units));
   return { label: 'Climb', value, unit: SHORT_UNITS[units] };

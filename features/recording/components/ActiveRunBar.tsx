@@ -1,9 +1,9 @@
 import { useSettings } from '@/features/core';
+import { describeTotals } from '@/features/runs';
 import { ReturnBar } from '@/shared/components/ReturnBar';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
-import { describeTotals } from '../describeTotals';
 import { useActiveRun, useLiveTotals } from '../hooks/useActiveRun';
 import { useRunStatus } from '../hooks/useRunStatus';
 

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { runWrite, useServices, useSettings } from '@/features/core';
+import { describeTotals } from '@/features/runs';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { getLiveTotals } from '@/shared/domain/recording/activeRun';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
-
-import { describeTotals } from '../describeTotals';
 
 /** At launch, offers to resume or finish a run that stopped when the app did. Renders nothing. */
 export function RunRecoveryPrompt() {

@@ -7,7 +7,7 @@ import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
 import { deleteRunWithToast } from '../deleteRunWithToast';
-import { formatRunFigures, SOURCE_NAMES } from '../runText';
+import { describeTotals, SOURCE_NAMES } from '../runText';
 
 /** Offers to remove one of two runs that were recorded at the same time. */
 export function OverlapBanner({ run, otherRun }: { run: Run; otherRun: Run }) {
@@ -18,8 +18,7 @@ export function OverlapBanner({ run, otherRun }: { run: Run; otherRun: Run }) {
   const { formatter } = useLocalContext();
 
   function describeRun(describedRun: Run) {
-    const { distance, duration } = formatRunFigures(describedRun, units, formatter);
-    return `${distance} ${units} in ${duration} (${SOURCE_NAMES[describedRun.source]})`;
+    return `${describeTotals(describedRun, units, formatter)} (${SOURCE_NAMES[describedRun.source]})`;
   }
 
   async function chooseRunToRemove() {

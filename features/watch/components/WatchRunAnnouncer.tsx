@@ -1,16 +1,15 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { runWrite, showLinkedTaskToast, useServices, useSettings } from '@/features/core';
-import { formatRunFigures } from '@/features/runs';
+import { describeTotals, formatRunFigures } from '@/features/runs';
 import { deleteRun } from '@/repositories/runs/runWrites';
 import { showDialog } from '@/shared/components/overlays/dialogStore';
 import { showToast } from '@/shared/components/overlays/toastStore';
 import type { Run } from '@/shared/domain/runs/run';
 import { describeSaveableLimits, needsTypedDistance } from '@/shared/domain/runs/saveable';
-import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useIsForeground } from '@/shared/hooks/useIsForeground';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 
@@ -23,10 +22,9 @@ export function WatchRunAnnouncer() {
   const { formatter } = useLocalContext();
   const { units } = useSettings();
   const { watchReceiver, recorder } = services;
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  const isForeground = useIsForeground();
   const isRunActive = useStore(recorder.activeRun, (run) => run !== null);
   const announcements = useStore(watchReceiver.announcements);
-  useAppStateChange(setIsForeground);
 
   function announceSavedRuns(runs: Run[]) {
     const [run] = runs;
@@ -45,11 +43,10 @@ export function WatchRunAnnouncer() {
   }
 
   async function offerDiscard(run: Run) {
-    const { distance, duration } = formatRunFigures(run, units, formatter);
     const typeChoices = [{ value: 'type', label: 'No GPS? Type the distance' }] as const;
     const choice = await showDialog({
       title: 'Discard?',
-      message: `Your watch sent a run of ${distance} ${units} in ${duration}. ${describeSaveableLimits(units)}`,
+      message: `Your watch sent a run of ${describeTotals(run, units, formatter)}. ${describeSaveableLimits(units)}`,
       choices: [
         ...(needsTypedDistance(run) ? typeChoices : []),
         { value: 'discard', label: 'Discard', variant: 'danger' },

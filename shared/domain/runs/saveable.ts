@@ -15,7 +15,7 @@ export function formatMinDistance(units: Units): string {
 }
 
 export function describeSaveableLimits(units: Units): string {
-  return `A run needs at least ${formatMinDistance(units)} and ${MIN_SAVEABLE_SECONDS} seconds to be saved.`;
+  return `A run needs at least ${formatMinDistance(units)} and ${MIN_SAVEABLE_SECONDS}\u00A0seconds to be saved.`;
 }
 
 /** Returns the limit that `run` falls below, or null if it can be saved. Both are inclusive. */
