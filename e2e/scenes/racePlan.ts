@@ -1,7 +1,8 @@
 import { openPlanAhead } from '../support/planAhead';
 import { quickAddTask } from '../support/planner';
-import { openPlanForm, setWeeklyKilometers } from '../support/racePlan';
+import { createHalfMarathonPlan, openPlanForm, setWeeklyKilometers } from '../support/racePlan';
 import { openWeeklyReview } from '../support/review';
+import { runSql } from '../support/runs';
 import { expect } from '../support/test';
 
 export const RACE_PLAN_SCENES = {
@@ -10,7 +11,7 @@ export const RACE_PLAN_SCENES = {
     for (const name of ['Shop', 'Cook', 'Bake', 'Iron', 'Pack', 'Vote']) {
       await quickAddTask(app, `${name} on 31 January`);
     }
-    await app.getText('Added to Sun 31 Jan').tap();
+    await app.restart();
     await openPlanForm(app, 'Marathon');
     await expect(app.getText('That date is too near')).toBeVisible();
     await capture('tooNear');
@@ -26,14 +27,17 @@ export const RACE_PLAN_SCENES = {
     await app.tapButton('Create plan');
     await app.setTime('2027-01-28T09:00:00Z');
     await expect(app.getButton('Move long run')).toBeVisible();
+    await app.getButton('Move long run').scrollIntoViewIfNeeded();
     await capture('busyDay');
 
     await app.setTime('2027-02-04T09:00:00Z');
     await expect(app.getButton('Rebuild the plan')).toBeVisible();
+    await app.getButton('Rebuild the plan').scrollIntoViewIfNeeded();
     await capture('missedWeek');
 
     await app.tapButton('Back');
     await expect(app.getButton('Start Intervals')).toBeVisible();
+    await app.getButton(/^Race plan/).scrollIntoViewIfNeeded();
     await capture('runTab');
 
     await app.openTab('Today');
@@ -45,5 +49,36 @@ export const RACE_PLAN_SCENES = {
     await openWeeklyReview(app);
     await app.getControl('progressbar', /^Race plan, week/).scrollIntoViewIfNeeded();
     await capture('review');
+  },
+
+  async visitRacePlanProgress(app, capture) {
+    await createHalfMarathonPlan(app);
+    await expect(app.getButton('Plan options')).toBeVisible();
+    await app.setTime('2027-02-10T09:00:00Z');
+    await runSql(
+      app,
+      `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
+       SELECT id, 'manual', 'open', unixepoch(dueDate) * 1000, unixepoch(dueDate) * 1000, 0, 'saved',
+         2700, ifnull(activityMeters, 7000) FROM Task WHERE dueDate < '2027-02-10'`,
+      `UPDATE Task SET completedAt = unixepoch(dueDate) * 1000 WHERE dueDate < '2027-02-10'`,
+    );
+    await expect(app.getText('8 of 33 km')).toBeVisible();
+    await capture('thirdWeek');
+
+    await app.tapButton('Plan options');
+    await capture('menu');
+
+    await app.restart();
+    await app.openTab('Run');
+    await app.getButton(/^Race plan/).scrollIntoViewIfNeeded();
+    await capture('restDay');
+  },
+
+  async visitBeginnerPlan(app, capture) {
+    await openPlanForm(app, '5K');
+    await app.getControl('checkbox', 'Saturday').tap();
+    await app.tapButton('Preview plan');
+    await app.getText('15 Feb – 21 Feb').scrollIntoViewIfNeeded();
+    await capture('preview');
   },
 };

@@ -20,10 +20,12 @@ interface PlanChartProps {
   summary: string;
   /** A week that has not begun has no `actualMeters`. */
   weeks: readonly (PlanWeek & { actualMeters?: number })[];
+  /** The planned distance of every other week is grey. Default: none is. */
+  currentWeekNumber?: number;
 }
 
 /** Each week's planned distance, filled as far as it was run. */
-export function PlanChart({ title, summary, weeks }: PlanChartProps) {
+export function PlanChart({ title, summary, weeks, currentWeekNumber }: PlanChartProps) {
   const { colors } = useTheme();
   const { units } = useSettings();
   const { formatter } = useLocalContext();
@@ -34,6 +36,7 @@ export function PlanChart({ title, summary, weeks }: PlanChartProps) {
     const numberText = formatter.formatNumber(weekNumber);
     const actualDistance = toUnitDistance(actualMeters ?? 0, units);
     const plannedText = formatDistance(plannedMeters);
+    const isGrey = currentWeekNumber !== undefined && weekNumber !== currentWeekNumber;
     const hasLabel = index % labelInterval === 0 && index + labelInterval < weeks.length;
     return {
       name: `Week ${numberText}`,
@@ -46,7 +49,7 @@ export function PlanChart({ title, summary, weeks }: PlanChartProps) {
         { value: actualDistance, color: colors.accentText },
         {
           value: Math.max(0, toUnitDistance(plannedMeters, units) - actualDistance),
-          color: colors.accentMuted,
+          color: isGrey ? colors.border : colors.accentMuted,
         },
       ],
     };

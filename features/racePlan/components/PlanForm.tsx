@@ -19,8 +19,8 @@ import { parseDecimal } from '@/shared/domain/fieldSchemas';
 import { formatWeekday } from '@/shared/domain/planner/labels';
 import {
   planChoicesSchema,
-  RACE_NAMES,
   RACES,
+  SHORT_RACE_NAMES,
   type PlanChoices,
 } from '@/shared/domain/racePlan/racePlan';
 import { canPrepare, isTooFar } from '@/shared/domain/racePlan/readiness';
@@ -31,10 +31,7 @@ import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
 import { usePlanText } from '../usePlanText';
 import { TooNearBanner } from './TooNearBanner';
 
-const RACE_OPTIONS = RACES.map((race) => ({
-  value: race,
-  label: race === 'halfMarathon' ? 'Half' : RACE_NAMES[race],
-}));
+const RACE_OPTIONS = RACES.map((race) => ({ value: race, label: SHORT_RACE_NAMES[race] }));
 
 interface PlanFormProps {
   title: string;

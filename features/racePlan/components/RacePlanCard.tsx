@@ -7,7 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { RADII, SPACING } from '@/shared/constants/layout';
+import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import { describeActivity } from '@/shared/domain/planner/labels';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { RACE_NAMES } from '@/shared/domain/racePlan/racePlan';
@@ -36,37 +36,46 @@ export function RacePlanCard() {
   const overline = `${RACE_NAMES[plan.race]} · Week ${formatter.formatNumber(weekNumber)} of ${formatter.formatNumber(weekCount)}`;
   const title = nextTask ? describeRun(nextTask) : 'Your plan is complete';
   const detail = hasMissedWeek
-    ? 'Missed a week? Open the plan to rebuild it.'
+    ? 'Missed a week? Tap to rebuild.'
     : [nextTask?.title, laterTask && describeRun(laterTask)].filter(Boolean).join(' · ');
   const startableTask = nextTask?.dueDate === today ? nextTask : null;
 
   return (
-    <View style={styles.card}>
+    <View>
       <Touchable
         accessibilityLabel={`Race plan, ${overline}, ${title}`}
         onPress={() => navigation.navigate('RacePlan')}
-        style={styles.button}
+        style={styles.card}
       >
-        <View style={styles.text}>
-          <Text variant="overline" color="accentText">
-            {overline}
-          </Text>
-          <Text variant="subheading">{title}</Text>
-          {detail !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {detail}
-            </Text>
+        <Text variant="overline" color="accentText">
+          {overline}
+        </Text>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            <Text variant="subheading">{title}</Text>
+            {detail !== '' && (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {detail}
+              </Text>
+            )}
+          </View>
+          {startableTask?.activity ? (
+            <View style={styles.startSpace} />
+          ) : (
+            <Icon name="chevron-right" color="accentText" />
           )}
         </View>
-        {!startableTask?.activity && <Icon name="chevron-right" color="accentText" />}
       </Touchable>
+      {/* A screen reader cannot reach a button inside another, so this one lies above the card. */}
       {startableTask?.activity && (
-        <StartActivityButton
-          isPrimary
-          taskId={startableTask.id}
-          title={startableTask.title}
-          activity={startableTask.activity}
-        />
+        <View style={styles.start}>
+          <StartActivityButton
+            isPrimary
+            taskId={startableTask.id}
+            title={startableTask.title}
+            activity={startableTask.activity}
+          />
+        </View>
       )}
     </View>
   );
@@ -74,13 +83,13 @@ export function RacePlanCard() {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
+    gap: SPACING.xs,
+    padding: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.accentSurface,
   },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, gap: SPACING.xs / 2 },
+  startSpace: { width: TARGET_SIZE, height: TARGET_SIZE },
+  start: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
 }));

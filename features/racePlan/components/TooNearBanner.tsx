@@ -1,6 +1,6 @@
 import { Banner } from '@/shared/components/Banner';
 import { MIN_PLAN_DAY_COUNT } from '@/shared/domain/racePlan/planRules';
-import { RACE_NAMES, type PlanChoices } from '@/shared/domain/racePlan/racePlan';
+import { SHORT_RACE_NAMES, type PlanChoices } from '@/shared/domain/racePlan/racePlan';
 import { findAlternatives, type PlanRequest } from '@/shared/domain/racePlan/readiness';
 import { countDaysBetween } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -28,7 +28,7 @@ export function TooNearBanner({ request, onChange }: TooNearBannerProps) {
     shorterRace === null
       ? null
       : {
-          label: `${RACE_NAMES[shorterRace]} instead`,
+          label: `${SHORT_RACE_NAMES[shorterRace]} instead`,
           onPress: () => onChange({ race: shorterRace }),
         },
   ];

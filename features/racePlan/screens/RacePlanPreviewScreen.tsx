@@ -5,7 +5,6 @@ import { useExclusiveWrite, useQueryOnce, useServices } from '@/features/core';
 import { loadPlanPreview, saveRacePlan } from '@/repositories/racePlan/planWrites';
 import { Button } from '@/shared/components/Button';
 import { Divider } from '@/shared/components/Divider';
-import { ListRow } from '@/shared/components/ListRow';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -14,12 +13,12 @@ import { Text } from '@/shared/components/Text';
 import { isInRange, listPlanWeeks } from '@/shared/domain/racePlan/planWeeks';
 import type { ScheduledRun } from '@/shared/domain/racePlan/racePlan';
 import type { PlanRequest } from '@/shared/domain/racePlan/readiness';
-import { describeWorkout } from '@/shared/domain/recording/workoutText';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
 
 import { PlanChart } from '../components/PlanChart';
 import { PlanHeading } from '../components/PlanHeading';
+import { PreviewWeekRow } from '../components/PreviewWeekRow';
 import { usePlanText } from '../usePlanText';
 
 function PlanPreview({ request, runs }: { request: PlanRequest; runs: ScheduledRun[] }) {
@@ -29,13 +28,6 @@ function PlanPreview({ request, runs }: { request: PlanRequest; runs: ScheduledR
   const comingRuns = runs.filter(({ date }) => date >= request.resumeDate);
   const comingWeeks = weeks.filter(({ endDate }) => endDate >= request.resumeDate);
   const peakMeters = Math.max(...comingWeeks.map(({ plannedMeters }) => plannedMeters));
-
-  function describeRun({ date, kind, meters, workout }: ScheduledRun) {
-    const length = workout
-      ? describeWorkout(workout, request.units, formatter)
-      : formatDistance(meters);
-    return `${formatter.formatDate(date, 'weekdayShort')} ${kind === 'race' ? 'race' : length}`;
-  }
 
   return (
     <ScrollContent>
@@ -56,14 +48,7 @@ function PlanPreview({ request, runs }: { request: PlanRequest; runs: ScheduledR
         {comingWeeks.map((week, index) => (
           <Fragment key={week.weekNumber}>
             {index > 0 && <Divider />}
-            <ListRow
-              title={formatter.formatDateRange(week)}
-              subtitle={runs
-                .filter(({ date }) => isInRange(date, week))
-                .map(describeRun)
-                .join(' · ')}
-              value={formatDistance(week.plannedMeters)}
-            />
+            <PreviewWeekRow week={week} runs={runs.filter(({ date }) => isInRange(date, week))} />
           </Fragment>
         ))}
       </View>

@@ -63,13 +63,12 @@ function PlanContent({ overview }: { overview: PlanOverview }) {
     <ScrollContent>
       <PlanHeading
         plan={plan}
-        subtitle={
-          hasEstimate ? `Your recent runs suggest about ${formatEstimate(finishSeconds)}` : null
-        }
+        subtitle={hasEstimate ? `Recent runs suggest about ${formatEstimate(finishSeconds)}` : null}
       />
       <PlanChart
         title={`Week ${formatter.formatNumber(weekNumber)} of ${formatter.formatNumber(weekCount)}`}
         summary={`${formatAmount(actualMeters)} of ${formatDistance(plannedMeters)}`}
+        currentWeekNumber={weekNumber}
         weeks={weeks.map((week) =>
           week.startDate > today ? { ...week, actualMeters: undefined } : week,
         )}

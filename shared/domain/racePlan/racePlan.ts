@@ -18,6 +18,9 @@ export const RACE_NAMES: Record<Race, string> = {
   marathon: 'Marathon',
 };
 
+/** For a control with little room. */
+export const SHORT_RACE_NAMES: Record<Race, string> = { ...RACE_NAMES, halfMarathon: 'Half' };
+
 const RUNNING_DAY_COUNT_RANGE = { min: 3, max: 5 };
 export const MAX_STARTING_METERS = 250_000;
 
