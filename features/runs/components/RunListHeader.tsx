@@ -19,8 +19,10 @@ export function RunListHeader({ summary, hasSavedRuns }: RunListHeaderProps) {
   const { unsavedRuns } = summary;
   return (
     <View style={styles.header}>
-      <RunTotalsCard summary={summary} />
-      <RacePlanCard />
+      <View style={styles.cards}>
+        <RunTotalsCard summary={summary} />
+        <RacePlanCard />
+      </View>
       {unsavedRuns.length > 0 && (
         <View style={styles.unsavedRuns}>
           <SectionHeader title="Not saved yet" color="warning" />
@@ -40,5 +42,6 @@ export function RunListHeader({ summary, hasSavedRuns }: RunListHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
+  cards: { gap: SPACING.md },
   unsavedRuns: { marginTop: SPACING.sm },
 });

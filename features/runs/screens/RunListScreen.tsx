@@ -13,6 +13,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { ActionMenu } from '@/shared/components/overlays/ActionMenu';
 import { QueryFallback } from '@/shared/components/QueryFallback';
 import { RecyclerList } from '@/shared/components/RecyclerList';
+import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
@@ -35,33 +36,61 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestRunId, lastRunKey]);
 
-  const hasActiveRun = summary.data?.hasActiveRun ?? false;
-  const hasRuns = newestRunId !== undefined || (summary.data?.unsavedRuns.length ?? 0) > 0;
-  const startAction = {
-    label: hasActiveRun ? 'Return to your run' : 'Start a run',
-    icon: hasActiveRun ? 'activity' : 'play',
-    onPress: () =>
-      hasActiveRun ? navigation.navigate('LiveRun') : navigation.navigate('RunSetup', {}),
-  } as const;
-  const emptyState = (
-    <View style={styles.empty}>
-      <RacePlanCard />
-      <EmptyState
-        motif="runs"
-        title={hasActiveRun ? 'Your first run is under way' : 'No runs yet. Start one.'}
-        message="Your routes, splits and personal bests will gather here."
-        action={startAction}
-      />
-      {!hasActiveRun && (
-        <Button
-          label="Import past runs"
-          variant="plain"
-          icon="download"
-          onPress={() => navigation.navigate('RunImport')}
+  function renderContent() {
+    if (!runs.data || !summary.data) {
+      return <QueryFallback query={combineQueries([runs, summary])} />;
+    }
+    const { hasActiveRun, unsavedRuns } = summary.data;
+    const startAction = {
+      label: 'Start a run',
+      icon: 'play',
+      onPress: () => navigation.navigate('RunSetup', {}),
+    } as const;
+    if (runs.data.length + unsavedRuns.length === 0) {
+      return (
+        <ScrollContent>
+          <RacePlanCard />
+          <EmptyState
+            motif="runs"
+            title={hasActiveRun ? 'Your first run is under way' : 'No runs yet. Start one.'}
+            message="Your routes, splits and personal bests will gather here."
+            action={hasActiveRun ? undefined : startAction}
+          >
+            {!hasActiveRun && (
+              <Button
+                label="Import past runs"
+                variant="plain"
+                icon="download"
+                onPress={() => navigation.navigate('RunImport')}
+              />
+            )}
+          </EmptyState>
+        </ScrollContent>
+      );
+    }
+    return (
+      <>
+        <RecyclerList
+          ref={listRef}
+          data={runs.data}
+          keyExtractor={(run) => run.id}
+          renderItem={({ item }) => <RunRow run={item} />}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <RunListHeader summary={summary.data} hasSavedRuns={runs.data.length > 0} />
+          }
+          onEndReached={runs.loadMore}
+          contentContainerStyle={styles.content}
         />
-      )}
-    </View>
-  );
+        {/* During a run, the bar that leads back to it is in this position. */}
+        {!hasActiveRun && (
+          <BottomBar style={styles.footer}>
+            <Button {...startAction} size="large" />
+          </BottomBar>
+        )}
+      </>
+    );
+  }
 
   return (
     <View style={styles.screen}>
@@ -77,46 +106,20 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
             },
             {
               label: 'Import runs',
-              subtitle: 'Files and archives from other apps and devices',
+              subtitle: 'Files and archives from other apps',
               icon: 'download',
               onPress: () => navigation.navigate('RunImport'),
             },
             {
               label: 'Train for a race',
-              subtitle: 'A plan whose runs are tasks on your days',
+              subtitle: 'A plan that lives in your task list',
               icon: 'flag',
               onPress: () => navigation.navigate('RacePlan'),
             },
           ]}
         />
       </TabHeader>
-      {runs.data && summary.data ? (
-        <>
-          <RecyclerList
-            ref={listRef}
-            data={runs.data}
-            keyExtractor={(run) => run.id}
-            renderItem={({ item }) => <RunRow run={item} />}
-            ItemSeparatorComponent={Divider}
-            ListHeaderComponent={
-              hasRuns ? (
-                <RunListHeader summary={summary.data} hasSavedRuns={runs.data.length > 0} />
-              ) : (
-                emptyState
-              )
-            }
-            onEndReached={runs.loadMore}
-            contentContainerStyle={styles.content}
-          />
-          {hasRuns && (
-            <BottomBar style={styles.footer}>
-              <Button {...startAction} size="large" />
-            </BottomBar>
-          )}
-        </>
-      ) : (
-        <QueryFallback query={combineQueries([runs, summary])} />
-      )}
+      {renderContent()}
     </View>
   );
 }
@@ -124,6 +127,5 @@ export function RunListScreen({ navigation }: TabScreenProps<'Run'>) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
-  empty: { alignItems: 'center', paddingTop: SPACING.lg },
   footer: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
 });
