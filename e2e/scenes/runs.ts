@@ -76,6 +76,7 @@ export const RUN_SCENES = {
     await app.getButton('Keep both').waitFor();
     await capture('overlap');
     await selectMenuAction(app, 'Run options', 'Edit run');
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await capture('form');
     await app.restart();
     await runSql(app, `UPDATE Run SET state = 'finished', distanceMeters = 0 WHERE id = 'other'`);
@@ -112,6 +113,7 @@ export const RUN_SCENES = {
   async visitRunTrim(app, capture) {
     await openSampleRun(app);
     await selectMenuAction(app, 'Run options', 'Trim the end');
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await capture('whole');
     await app.performGesture(app.getControl('slider', 'End of the run'), { deltaX: 60 });
     await capture('trimmed');
@@ -147,10 +149,12 @@ export const RUN_SCENES = {
     await app.getControl('switch', 'Show the name').tap();
     await app.getControl('switch', 'Show the climb').tap();
     await app.selectOption('Middle');
+    await app.getControl('img', /^Share image/).scrollIntoViewIfNeeded();
     await capture('photo');
     await denyPhotos(app);
     await app.selectOption('Top');
     await app.tapButton('Change photo');
+    await app.getControl('img', /^Share image/).scrollIntoViewIfNeeded();
     await capture('denied');
   },
 };

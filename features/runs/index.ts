@@ -1,6 +1,6 @@
 export { RunFallback } from './components/RunFallback';
 export { RunOverview } from './components/RunOverview';
-export { RunRow } from './components/RunRow';
+export { RUN_TILE_SIZE, RunRow } from './components/RunRow';
 export { RunSummaryPrompts } from './components/RunSummaryPrompts';
 export { WeeklyGoalProgress } from './components/WeeklyGoalProgress';
 export { RUN_SCREENS } from './routes';

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RunRow } from '@/features/runs';
+import { RUN_TILE_SIZE, RunRow } from '@/features/runs';
 import { Divider } from '@/shared/components/Divider';
 import { RecyclerList } from '@/shared/components/RecyclerList';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { PALETTE } from '@/shared/constants/colors';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
-import { THUMBNAIL_SIZE } from '@/shared/domain/runs/thumbnail';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
@@ -36,7 +35,7 @@ function ResultRow({ result }: { result: ListedResult }) {
           explanation={result.reason}
           icon="alert-triangle"
           color={PALETTE.amber.light}
-          tileSize={THUMBNAIL_SIZE}
+          tileSize={RUN_TILE_SIZE}
         />
       );
     case 'skipped': {
@@ -50,7 +49,7 @@ function ResultRow({ result }: { result: ListedResult }) {
           explanation={`You already have this run: ${formatter.formatDate(date, 'short')}, ${formatter.formatTime(minuteOfDay)}.`}
           icon="copy"
           color={PALETTE.slate.light}
-          tileSize={THUMBNAIL_SIZE}
+          tileSize={RUN_TILE_SIZE}
         />
       );
     }

@@ -48,5 +48,5 @@ export function RunImportScreen({ navigation }: ScreenProps<'RunImport'>) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
 });

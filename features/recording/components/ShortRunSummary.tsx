@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/features/core';
 import { Button } from '@/shared/components/Button';
@@ -8,6 +8,7 @@ import { Figure } from '@/shared/components/Figure';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
+import { SPACING } from '@/shared/constants/layout';
 import { formatDuration } from '@/shared/domain/formatter';
 import type { RunTotals } from '@/shared/domain/runs/run';
 import { describeSaveableLimits } from '@/shared/domain/runs/saveable';
@@ -50,17 +51,16 @@ export function ShortRunSummary(props: ShortRunSummaryProps) {
         </>
       }
     >
-      <ScrollContent style={styles.content}>
-        <View>
-          <EmptyState
-            motif="runs"
-            title={onTypeDistance ? 'No distance recorded' : 'Too short to save'}
-            message={
-              onTypeDistance
-                ? 'Your watch may have had no GPS, as on a treadmill. Type the distance to keep this run.'
-                : describeSaveableLimits(units)
-            }
-          />
+      <ScrollContent>
+        <EmptyState
+          motif="runs"
+          title={onTypeDistance ? 'No distance recorded' : 'Too short to save'}
+          message={
+            onTypeDistance
+              ? 'Your watch may have had no GPS. Type the distance to keep this run.'
+              : describeSaveableLimits(units)
+          }
+        >
           <Card style={styles.figures}>
             <Figure
               value={distance}
@@ -76,19 +76,19 @@ export function ShortRunSummary(props: ShortRunSummaryProps) {
               style={styles.figure}
             />
           </Card>
-        </View>
-        {isResumable && (
-          <Text variant="detail" color="textSecondary" isCentered>
-            Not done yet? Go back to carry on.
-          </Text>
-        )}
+          {isResumable && (
+            <Text variant="detail" color="textSecondary" isCentered style={styles.hint}>
+              Not done yet? Go back to carry on.
+            </Text>
+          )}
+        </EmptyState>
       </ScrollContent>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-  figures: { flexDirection: 'row' },
+  figures: { flexDirection: 'row', marginTop: SPACING.sm },
+  hint: { marginTop: SPACING.lg },
   figure: { flex: 1 },
 });

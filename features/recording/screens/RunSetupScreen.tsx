@@ -40,7 +40,7 @@ function AutoPauseSwitch() {
     <RowGroup>
       <SwitchRow
         title="Auto-pause"
-        subtitle="Leaves out stops of 20 s or more"
+        subtitle="Leaves out long stops"
         leading={<Tile icon="pause" color={PALETTE.slate.light} />}
         isOn={useSettings().autoPause}
         onChange={(autoPause) => void runWrite(() => updateSettings(services, { autoPause }))}

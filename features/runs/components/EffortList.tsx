@@ -20,7 +20,7 @@ interface EffortListProps {
 export function EffortList({ efforts, isExcluded }: EffortListProps) {
   const styles = useStyles();
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader title="Fastest stretches">
         {isExcluded && (
           <Text variant="caption" color="textSecondary">
@@ -54,6 +54,7 @@ export function EffortList({ efforts, isExcluded }: EffortListProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  section: { marginTop: SPACING.sm },
   row: {
     minHeight: TARGET_SIZE,
     flexDirection: 'row',

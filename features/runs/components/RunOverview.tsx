@@ -100,6 +100,6 @@ export function RunOverview({ detail, children }: RunOverviewProps) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  factText: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  factText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import { useRunFigures } from '../hooks/useRunFigures';
 import { formatRunStartTime, getRunTitle, SOURCE_NAMES } from '../runText';
 import { RouteLine } from './RouteLine';
 
-const TILE_SIZE = 48;
+export const RUN_TILE_SIZE = 48;
 
 interface RunRowProps {
   run: RunListItem & { hasOverlap?: boolean };
@@ -58,8 +58,8 @@ export function RunRow({ run, isTimeShown = false }: RunRowProps) {
           <Icon name="activity" size={22} color={isWalk ? 'textSecondary' : 'accentText'} />
         ) : (
           <Svg
-            width={TILE_SIZE}
-            height={TILE_SIZE}
+            width={RUN_TILE_SIZE}
+            height={RUN_TILE_SIZE}
             viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
           >
             <RouteLine
@@ -96,8 +96,8 @@ export function RunRow({ run, isTimeShown = false }: RunRowProps) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   thumbnail: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    width: RUN_TILE_SIZE,
+    height: RUN_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.input,

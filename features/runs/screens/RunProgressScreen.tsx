@@ -81,5 +81,5 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
-  header: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  header: { gap: SPACING.md, paddingTop: SPACING.sm },
 });

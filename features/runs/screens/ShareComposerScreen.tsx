@@ -38,7 +38,7 @@ const PHOTO_MESSAGES = {
 function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail }) {
   const { viewCapture, fileSharing } = useServices().adapters;
   const runExclusiveWrite = useExclusiveWrite();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
   const overlay = useOverlayPosition();
   const [isNameShown, setIsNameShown] = useState(false);
@@ -56,11 +56,11 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
     profile,
   };
   const maxPreviewHeight = Math.min(
-    window.height * MAX_PREVIEW_HEIGHT_FRACTION,
-    window.height - RESERVED_HEIGHT,
+    windowSize.height * MAX_PREVIEW_HEIGHT_FRACTION,
+    windowSize.height - RESERVED_HEIGHT,
   );
   const maxPreviewWidth = Math.min(
-    window.width - 2 * SCREEN_GUTTER,
+    windowSize.width - 2 * SCREEN_GUTTER,
     (maxPreviewHeight * CANVAS_WIDTH) / CANVAS_HEIGHT,
   );
   // A multiple of 4 gives the 4:5 preview whole-point edges, so no seam shows beside the photo.
@@ -139,20 +139,22 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
             style={styles.background}
           />
         </View>
-        {route && (
-          <SwitchRow
-            title="Show the route"
-            subtitle="A route can reveal where you live."
-            isOn={isRouteShown}
-            onChange={setIsRouteShown}
-          />
-        )}
-        {run.name !== null && (
-          <SwitchRow title="Show the name" isOn={isNameShown} onChange={setIsNameShown} />
-        )}
-        {run.elevationGainMeters !== null && (
-          <SwitchRow title="Show the climb" isOn={isClimbShown} onChange={setIsClimbShown} />
-        )}
+        <View>
+          {route && (
+            <SwitchRow
+              title="Show the route"
+              subtitle="A route can reveal where you live."
+              isOn={isRouteShown}
+              onChange={setIsRouteShown}
+            />
+          )}
+          {run.name !== null && (
+            <SwitchRow title="Show the name" isOn={isNameShown} onChange={setIsNameShown} />
+          )}
+          {run.elevationGainMeters !== null && (
+            <SwitchRow title="Show the climb" isOn={isClimbShown} onChange={setIsClimbShown} />
+          )}
+        </View>
       </ScrollContent>
     </StackScreen>
   );

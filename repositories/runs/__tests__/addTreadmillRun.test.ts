@@ -66,7 +66,7 @@ describe('addTreadmillRun', () => {
 
   it.each([
     [{ date: '2027-01-12' }, 'Choose today or an earlier day.'],
-    [{ distance: '' }, 'Enter the distance as a number, such as 5 or 7.5.'],
+    [{ distance: '' }, 'Enter a distance, such as 5 or 7.5.'],
     [{ distance: '0.09' }, 'A run needs at least 100 m.'],
     [{ distance: '5000' }, 'Enter 200 km or less.'],
     [{ minutes: '', seconds: '59' }, 'Enter a time of at least 1 minute.'],

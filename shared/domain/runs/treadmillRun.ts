@@ -64,7 +64,7 @@ export function createTreadmillRunSchema(
       ),
       distance: createNumberFieldSchema(
         v.pipe(
-          v.number('Enter the distance as a number, such as 5 or 7.5.'),
+          v.number('Enter a distance, such as 5 or 7.5.'),
           v.maxValue(MAX_DISTANCE_UNITS, `Enter ${MAX_DISTANCE_UNITS} ${units} or less.`),
           v.transform((distance) => toEditedMeters(distance, units, editedRun)),
           v.minValue(MIN_SAVEABLE_METERS, `A run needs at least ${formatMinDistance(units)}.`),
