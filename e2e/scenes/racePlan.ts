@@ -11,6 +11,9 @@ export const RACE_PLAN_SCENES = {
     for (const name of ['Shop', 'Cook', 'Bake', 'Iron', 'Pack', 'Vote']) {
       await quickAddTask(app, `${name} on 31 January`);
     }
+    await expect
+      .poll(() => app.selectRows(`SELECT id FROM Task WHERE title = 'Vote'`))
+      .toHaveLength(1);
     await app.restart();
     await openPlanForm(app, 'Marathon');
     await expect(app.getText('That date is too near')).toBeVisible();

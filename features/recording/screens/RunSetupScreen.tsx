@@ -40,7 +40,7 @@ function AutoPauseSwitch() {
     <RowGroup>
       <SwitchRow
         title="Auto-pause"
-        subtitle="Leaves out long stops"
+        subtitle="Pauses when you stop"
         leading={<Tile icon="pause" color={PALETTE.slate.light} />}
         isOn={useSettings().autoPause}
         onChange={(autoPause) => void runWrite(() => updateSettings(services, { autoPause }))}
