@@ -3,6 +3,7 @@ import { createIntervalWorkout, estimateWorkout, type Workout } from '../recordi
 const MIN_FAST_REPEAT_COUNT = 3;
 const MAX_FAST_REPEAT_COUNT = 8;
 const MAX_RUN_WALK_REPEAT_COUNT = 20;
+const MAX_RUN_WALK_COOL_DOWN_MINUTES = 15;
 
 /** The length of a beginner's running step, week by week. Continuous running follows. */
 const RUN_WALK_SECONDS = [60, 90, 120, 180, 240, 300];
@@ -55,5 +56,14 @@ export function createRunWalkWorkout(meters: number, weekIndex: number): Workout
     repeatCount: index + 1,
     coolDown: null,
   });
-  return findLongestWorkout(meters, MAX_RUN_WALK_REPEAT_COUNT - 1, createCandidate) ?? null;
+  const workout = findLongestWorkout(meters, MAX_RUN_WALK_REPEAT_COUNT - 1, createCandidate);
+  if (!workout) {
+    return null;
+  }
+  // A walk takes up the rest, so that the first week of continuous running is no sudden increase.
+  const lengthened = findLongestWorkout(meters, MAX_RUN_WALK_COOL_DOWN_MINUTES - 1, (index) => ({
+    ...workout,
+    coolDown: toTimeStep((index + 1) * 60),
+  }));
+  return lengthened ?? workout;
 }

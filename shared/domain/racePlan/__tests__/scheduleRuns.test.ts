@@ -115,6 +115,13 @@ describe('every plan', () => {
     });
   });
 
+  it('has run-walk workouts within a minute’s walk of their planned distance', () => {
+    assertForEveryPlan(({ runs }) => {
+      const isShort = ({ workout, meters }) => estimateWorkout(workout).meters < meters - 105;
+      expect(runs.filter(({ kind }) => kind === 'runWalk').filter(isShort)).toEqual([]);
+    });
+  });
+
   it('offers only alternatives that leave enough time', () => {
     const property = fc.property(requestArbitrary, (request) => {
       const nearRequest = { ...request, raceDate: addDays(request.startDate, 20) };
