@@ -31,6 +31,7 @@ test('creates a half marathon plan, runs a week, misses one and rebuilds it', as
   await runTodaysTask(app, '2027-01-28', 'Intervals', 45);
   await runTodaysTask(app, '2027-01-31', 'Long run', 80);
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expect(app.getText(/^Tue · 7 km, ran 7\.\d+ km$/)).toBeVisible();
   await expect(app.getText(/^29\.\d of 28 km$/)).toBeVisible();
   await expect(app.getText(/^Recent runs suggest about 2\sh\s\d\smin$/)).toBeVisible();
 

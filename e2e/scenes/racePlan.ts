@@ -62,10 +62,10 @@ export const RACE_PLAN_SCENES = {
       app,
       `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
        SELECT id, 'manual', 'open', unixepoch(dueDate) * 1000, unixepoch(dueDate) * 1000, 0, 'saved',
-         2700, ifnull(activityMeters, 7000) FROM Task WHERE dueDate < '2027-02-10'`,
+         ifnull(activityMeters, 7000) / 3, ifnull(activityMeters, 7000) + 210 FROM Task WHERE dueDate < '2027-02-10'`,
       `UPDATE Task SET completedAt = unixepoch(dueDate) * 1000 WHERE dueDate < '2027-02-10'`,
     );
-    await expect(app.getText('8 of 33 km')).toBeVisible();
+    await expect(app.getText('8.2 of 33 km')).toBeVisible();
     await capture('thirdWeek');
 
     await app.tapButton('Plan options');

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { runWrite, useLiveQuery, useServices } from '@/features/core';
+import { runWrite, useLiveQuery, useServices, useSettings } from '@/features/core';
 import { TaskRow } from '@/features/planner';
 import { loadPlanOverview, type PlanOverview } from '@/repositories/racePlan/planOverview';
 import { endRacePlan } from '@/repositories/racePlan/planWrites';
@@ -13,6 +13,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
+import { describeActivity } from '@/shared/domain/planner/labels';
 import type { TaskListItem } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import type { ScreenProps } from '@/shared/types/navigation';
@@ -23,17 +24,26 @@ import { PlanMenu } from '../components/PlanMenu';
 import { PlanOffers } from '../components/PlanOffers';
 import { usePlanText } from '../usePlanText';
 
-function WeekTasks({ overview }: { overview: PlanOverview }) {
+function WeekTaskRow({ task, actualMeters }: { task: TaskListItem; actualMeters?: number }) {
+  const { units } = useSettings();
   const { today, formatter } = useLocalContext();
-  const { formatDistance, formatDay } = usePlanText();
+  const { formatDistance } = usePlanText();
+  const dayText = formatter.formatRelativeDate(task.dueDate ?? today, 'weekdayShort');
+  const isStartable = !task.isCompleted && task.dueDate === today;
+  if (actualMeters === undefined || isStartable) {
+    return <TaskRow task={task} detail={dayText} />;
+  }
+  // The row would show the planned length after the actual one, so `detail` replaces it.
+  const lengths = [describeActivity(task, units, formatter), `ran ${formatDistance(actualMeters)}`];
+  const detail = `${dayText} · ${lengths.filter(Boolean).join(', ')}`;
+  return <TaskRow task={{ ...task, activity: null }} detail={detail} />;
+}
+
+function WeekTasks({ overview }: { overview: PlanOverview }) {
+  const { today } = useLocalContext();
+  const { formatDay } = usePlanText();
   const { weekTasks, nextTasks, dayDistances } = overview;
   const nextDate = nextTasks[0]?.dueDate;
-
-  function describeDay({ dueDate }: TaskListItem) {
-    const dayText = formatter.formatRelativeDate(dueDate ?? today, 'weekdayShort');
-    const day = dayDistances.find(({ date }) => date === dueDate);
-    return day ? `${dayText}, ran ${formatDistance(day.meters)}` : dayText;
-  }
 
   return (
     <View>
@@ -41,7 +51,10 @@ function WeekTasks({ overview }: { overview: PlanOverview }) {
       {weekTasks.map((task, index) => (
         <Fragment key={task.id}>
           {index > 0 && <Divider />}
-          <TaskRow task={task} detail={describeDay(task)} />
+          <WeekTaskRow
+            task={task}
+            actualMeters={dayDistances.find(({ date }) => date === task.dueDate)?.meters}
+          />
         </Fragment>
       ))}
       {weekTasks.length === 0 && (
