@@ -44,7 +44,7 @@ test('a repeated session with one changed weight takes four taps', async ({ app,
 test('a weight in pounds reads back as typed, and its name is suggested', async ({ app }) => {
   await fillSquatSession(app);
   await app.tapButton('Options for Squat');
-  await app.tapButton(/^Weights are in lb/);
+  await app.tapButton(/^Switch to lb/);
   await app.getField('Squat, set 1, lb').fill('1002.25');
   await saveForm(app, 'Strength');
 

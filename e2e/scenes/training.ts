@@ -71,6 +71,10 @@ export const TRAINING_SCENES = {
     await expect(app.getText('Heaviest yet')).toBeVisible();
     await capture('sets');
 
+    await app.tapButton(/^When, /);
+    await capture('when');
+    await app.tapDialogButton('Done');
+
     await app.tapButton('Add exercise');
     await app.getField('Exercise 3, set 1, reps').fill('8');
     await app.tapButton('Save');
@@ -78,6 +82,7 @@ export const TRAINING_SCENES = {
     await capture('errors');
 
     await app.tapButton('Options for Squat');
+    await capture('menu');
     await app.tapButton('See progress');
     await expect(app.getControl('img', /^Best set over time/)).toBeVisible();
     await capture('progress');
@@ -87,6 +92,9 @@ export const TRAINING_SCENES = {
     await openLogSegment(app, 'Training');
     await expect(app.getButton('Continue')).toBeVisible();
     await capture('draft');
+
+    await app.tapButton(/^Exercises/);
+    await capture('exercises');
   },
 
   async visitTrainingLoadFailure(app, capture) {

@@ -61,7 +61,7 @@ export function ExerciseBlock(props: ExerciseBlockProps) {
       onPress: () => navigation.navigate('Exercise', { name: previousExercise.name }),
     },
     {
-      label: `Weights are in ${otherUnit}`,
+      label: `Switch to ${otherUnit}`,
       subtitle: 'The numbers stay as you typed them.',
       icon: 'repeat',
       onPress: () => onReplace({ ...exercise, weightUnit: otherUnit }),
