@@ -58,7 +58,7 @@ export function MantraSegment() {
   }
   if (status.text === null) {
     return (
-      <ScrollContent style={styles.empty}>
+      <ScrollContent>
         <EmptyState
           motif="mantra"
           title="No mantra yet"
@@ -98,7 +98,6 @@ export function MantraSegment() {
 }
 
 const styles = StyleSheet.create({
-  empty: { justifyContent: 'center' },
   mantra: { alignItems: 'center', gap: SPACING.md },
   // The margin keeps the text above the sun.
   text: { alignSelf: 'stretch', marginBottom: SPACING.xxl },

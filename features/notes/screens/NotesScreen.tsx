@@ -37,7 +37,7 @@ export function NotesScreen() {
       {hasNotes.data === undefined && <QueryFallback query={hasNotes} />}
       {hasNotes.data === true && <NoteList query={query} onSearch={setQuery} />}
       {hasNotes.data === false && (
-        <ScrollContent style={styles.empty}>
+        <ScrollContent>
           <EmptyState
             motif="notes"
             title="No notes yet"
@@ -50,4 +50,4 @@ export function NotesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, empty: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -53,7 +53,7 @@ export function TrainingSegment() {
   }
   if (overview.latestEntryId === null) {
     return (
-      <ScrollContent style={styles.empty}>
+      <ScrollContent>
         <DraftBanners drafts={overview.drafts} />
         <EmptyState
           motif="training"
@@ -93,7 +93,6 @@ export function TrainingSegment() {
 }
 
 const styles = StyleSheet.create({
-  empty: { justifyContent: 'center' },
   list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
   dateHeader: { paddingTop: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { runWrite, useLiveQuery, useServices } from '@/features/core';
 import {
@@ -58,7 +58,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'ExerciseCategories
         />
       }
     >
-      <ScrollContent style={categories?.length === 0 && styles.empty}>
+      <ScrollContent>
         {!categories && <QueryFallback query={query} />}
         {categories?.length === 0 && (
           <EmptyState
@@ -99,5 +99,3 @@ export function CategoriesScreen({ navigation }: ScreenProps<'ExerciseCategories
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ empty: { justifyContent: 'center' } });
