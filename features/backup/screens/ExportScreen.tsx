@@ -72,7 +72,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
           icon="upload"
           color={PALETTE.blue.light}
           title="Everything in one file"
-          message="It isn’t encrypted, and holds your notes and routes. Keep it private, off this phone."
+          message="It isn’t encrypted, and holds your notes and routes. Keep it somewhere private, off this phone."
         />
         {countsQuery.data ? (
           <RecordCountTable columns={[{ heading: 'Count', counts: countsQuery.data }]} />
