@@ -87,5 +87,10 @@ export function DirectionScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   addButton: { paddingHorizontal: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.xxl,
+  },
 });

@@ -23,7 +23,12 @@ function SearchResults({ query }: { query: string }) {
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   if (!notes.data) {
-    return <QueryFallback query={notes} />;
+    // A parent without free height keeps the state at the top, clear of the keyboard.
+    return (
+      <View>
+        <QueryFallback query={notes} />
+      </View>
+    );
   }
   const lastIndex = notes.data.length - 1;
   return (

@@ -109,7 +109,7 @@ export function TodayScreen(props: TabScreenProps<'Today'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { paddingBottom: SPACING.md },
+  content: { flexGrow: 1, paddingBottom: SPACING.md },
   section: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, paddingTop: SPACING.md },
   focus: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },

@@ -45,7 +45,12 @@ export function ResultList({ query, scope }: { query: string; scope: SearchScope
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, scope]);
 
   if (!results) {
-    return <QueryFallback query={resultQuery} />;
+    // A parent without free height keeps the state at the top, clear of the keyboard.
+    return (
+      <View>
+        <QueryFallback query={resultQuery} />
+      </View>
+    );
   }
 
   function renderResult(result: SearchResult, previous: SearchResult | undefined) {

@@ -71,5 +71,5 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+  list: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });
