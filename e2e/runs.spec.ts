@@ -5,7 +5,6 @@ import {
   FIVE_KILOMETER_ROW,
   openRunTab,
   openSampleRun,
-  runSql,
   selectMenuAction,
 } from './support/runs';
 import { expect, test } from './support/test';
@@ -84,12 +83,9 @@ test.describe('Run tab', () => {
   });
 
   test('loads older runs as the list scrolls', async ({ app, page }) => {
-    await runSql(
-      app,
-      `WITH RECURSIVE counter (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter WHERE n < 90)
+    await app.runSql(`WITH RECURSIVE counter (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter WHERE n < 90)
        INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
-       SELECT n, 'manual', 'open', n * 86400000, n * 86400000, 0, 'saved', 1800, n * 100 FROM counter`,
-    );
+       SELECT n, 'manual', 'open', n * 86400000, n * 86400000, 0, 'saved', 1800, n * 100 FROM counter`);
     await app.openTab('Run');
     await app.getButton(/^9\.00 km/).hover();
 
@@ -101,7 +97,7 @@ test.describe('Run tab', () => {
 
   test('opens the summary of an unsaved run with its new personal best', async ({ app }) => {
     await openRunTab(app);
-    await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
+    await app.runSql(`UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
 
     await app.tapButton(/^5\.21 km.*Review$/);
 

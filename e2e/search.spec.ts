@@ -1,4 +1,5 @@
 import { quickAddTask } from './support/planner';
+import { addUnindexedTasks } from './support/search';
 import { expect, test } from './support/test';
 
 test('a search from Today finds a focus and a task, and shows an edit', async ({ app }) => {
@@ -13,4 +14,13 @@ test('a search from Today finds a focus and a task, and shows an edit', async ({
   await app.tapButton('Save');
 
   await expect(app.getButton(/^Knee scan, Task/)).toBeVisible();
+});
+
+test('a word typed while the records are indexed is found afterwards', async ({ app }) => {
+  await addUnindexedTasks(app, 5000);
+  await app.tapButton('Search');
+
+  await app.getField('Search everything').fill('errand 5000');
+
+  await expect(app.getButton(/^Errand 5000, Task/)).toBeVisible();
 });

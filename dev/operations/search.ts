@@ -27,12 +27,12 @@ export const SEARCH_OPERATIONS: Operation[] = [
   // No record has the word, so every text is read to its end.
   createSearchOperation('searchAbsentWord', 'théorbe'),
   {
-    // Once after an upgrade or a restore, behind the Search screen's spinner.
+    // Once after an upgrade or a restore, behind the Search screen's progress bar.
     name: 'indexAllRecords',
     kind: 'read',
     budgetMs: 3000,
     isBounded: false,
     needsFreshDatabase: true,
-    prepare: (services) => () => updateSearchIndex(services.database),
+    prepare: (services) => () => updateSearchIndex(services.database, () => undefined),
   },
 ];

@@ -2,7 +2,6 @@ import { openPlanAhead } from '../support/planAhead';
 import { quickAddTask } from '../support/planner';
 import { createHalfMarathonPlan, openPlanForm, setWeeklyKilometers } from '../support/racePlan';
 import { openWeeklyReview } from '../support/review';
-import { runSql } from '../support/runs';
 import { expect } from '../support/test';
 
 export const RACE_PLAN_SCENES = {
@@ -58,8 +57,7 @@ export const RACE_PLAN_SCENES = {
     await createHalfMarathonPlan(app);
     await expect(app.getButton('Plan options')).toBeVisible();
     await app.setTime('2027-02-10T09:00:00Z');
-    await runSql(
-      app,
+    await app.runSql(
       `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
        SELECT id, 'manual', 'open', unixepoch(dueDate) * 1000, unixepoch(dueDate) * 1000, 0, 'saved',
          ifnull(activityMeters, 7000) / 3, ifnull(activityMeters, 7000) + 210 FROM Task WHERE dueDate < '2027-02-10'`,

@@ -6,7 +6,6 @@ import {
   FIVE_KILOMETER_ROW,
   openRunTab,
   openSampleRun,
-  runSql,
   selectMenuAction,
 } from '../support/runs';
 
@@ -27,7 +26,7 @@ export const RUN_SCENES = {
     await app.tapButton('Add runs');
     await capture('menu');
     await app.restart();
-    await runSql(app, `UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
+    await app.runSql(`UPDATE Run SET state = 'finished' WHERE movingSeconds = 1594`);
     await app.openTab('Run');
     await capture('unsaved');
     await app.tapButton(FIVE_KILOMETER_ROW);
@@ -67,8 +66,7 @@ export const RUN_SCENES = {
 
   async visitRunEditor(app, capture) {
     await openSampleRun(app);
-    await runSql(
-      app,
+    await app.runSql(
       `UPDATE Run SET source = 'file', feeling = 'good'`,
       `INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
        SELECT 'other', 'watch', mode, startedAt, endedAt, 0, state, 1601, 5180 FROM Run`,
@@ -79,7 +77,7 @@ export const RUN_SCENES = {
     await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await capture('form');
     await app.restart();
-    await runSql(app, `UPDATE Run SET state = 'finished', distanceMeters = 0 WHERE id = 'other'`);
+    await app.runSql(`UPDATE Run SET state = 'finished', distanceMeters = 0 WHERE id = 'other'`);
     await app.openTab('Run');
     await app.tapButton(/Review$/);
     await capture('watchWithoutGps');
@@ -134,14 +132,14 @@ export const RUN_SCENES = {
     await app.tapButton('Save');
     await app.tapButton(/^7\.50 km/);
     await capture('detail');
-    await runSql(app, 'DELETE FROM Run');
+    await app.runSql('DELETE FROM Run');
     await app.getText('This run is gone').waitFor();
     await capture('deleted');
   },
 
   async visitShareComposer(app, capture) {
     await openSampleRun(app);
-    await runSql(app, `UPDATE Run SET name = 'Park and back', elevationGainMeters = 148`);
+    await app.runSql(`UPDATE Run SET name = 'Park and back', elevationGainMeters = 148`);
     await app.tapButton('Share image');
     await capture('plain');
     await choosePhoto(app, createPhoto(getBrightPhotoColor));

@@ -1,3 +1,4 @@
+import { addUnindexedTasks } from '../support/search';
 import { expect } from '../support/test';
 
 export const SEARCH_SCENES = {
@@ -16,5 +17,19 @@ export const SEARCH_SCENES = {
     await app.selectOption('Notes');
     await expect(app.getText('This didn’t load')).toBeVisible();
     await capture('error');
+  },
+
+  async visitSearchIndexing(app, capture) {
+    await addUnindexedTasks(app, 5000);
+    await app.page.evaluate(() => {
+      let batchCount = 0;
+      globalThis.devTools.adapters.faults.blockWhen(
+        (sql) => sql.startsWith('UPDATE Task SET searchText') && (batchCount += 1) > 4,
+      );
+    });
+    await app.tapButton('Search');
+    const progressBar = app.getControl('progressbar', 'Getting search ready');
+    await expect(progressBar).toHaveAttribute('aria-valuenow', '40');
+    await capture('progress');
   },
 };

@@ -173,6 +173,18 @@ export class AppDriver {
     }, sql);
   }
 
+  /** Runs `statements` in one transaction, which the screens of runs then show. */
+  async runSql(...statements: string[]) {
+    await this.page.evaluate(async (sqlTexts) => {
+      const { database } = await globalThis.devTools.loadServices();
+      await database.write(['runs'], async (transaction) => {
+        for (const sql of sqlTexts) {
+          await transaction.run(sql);
+        }
+      });
+    }, statements);
+  }
+
   /** Fails each SQL statement that contains `sqlFragment`. The default acts as a full disk. */
   async injectFault(sqlFragment = 'COMMIT') {
     this.areFaultsInjected = true;

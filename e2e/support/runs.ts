@@ -22,8 +22,7 @@ export async function openSampleRun(app) {
     intervalSeconds: 4,
     seed: 3,
   });
-  await runSql(
-    app,
+  await app.runSql(
     `INSERT INTO Run (key, id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
      VALUES (1, 'sample', 'phone', 'open', ${startedAt}, ${endedAt}, 0, 'saved', 1594, 5210)`,
     `INSERT INTO RunSegment (runKey, segment, startedAt, endedAt) VALUES (1, 0, ${startedAt}, ${endedAt})`,
@@ -49,24 +48,10 @@ export async function addTreadmillRun(app, distance, minutes) {
 /** Stores two runs a week, without routes, for about three years before the demo data. */
 export function addWeeklyRuns(app) {
   const lastStart = Date.parse('2026-12-19T07:00Z');
-  return runSql(
-    app,
-    `WITH RECURSIVE counter (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM counter WHERE n < 300)
+  return app.runSql(`WITH RECURSIVE counter (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM counter WHERE n < 300)
      INSERT INTO Run (id, source, mode, startedAt, endedAt, utcOffsetMinutes, state, movingSeconds, distanceMeters)
      SELECT n, 'manual', 'open', ${lastStart} - n * 302400000, ${lastStart} - n * 302400000, 0, 'saved',
-       2000 + n * n % 7 * 500, 6000 + n * n % 7 * 1500 FROM counter`,
-  );
-}
-
-export function runSql(app, ...statements) {
-  return app.page.evaluate(async (sqlTexts) => {
-    const { database } = await globalThis.devTools.loadServices();
-    await database.write(['runs'], async (transaction) => {
-      for (const sql of sqlTexts) {
-        await transaction.run(sql);
-      }
-    });
-  }, statements);
+       2000 + n * n % 7 * 500, 6000 + n * n % 7 * 1500 FROM counter`);
 }
 
 /** Returns a landscape PNG whose pixel at each position is `getColor(x, y)`, both from 0 to 1. */

@@ -4,6 +4,8 @@ import type { Database } from '../database';
 
 /** Other reads and writes run between two batches. */
 const BATCH_SIZE = 500;
+/** Fewer rows take under 150 ms, so their progress would only flash. */
+const MIN_PROGRESS_ROW_COUNT = 4000;
 
 /** Returns the SQL of a task's or series' notes and checklist, one item a line. */
 export function getTaskTextSql(table: 'Task' | 'RepeatSeries'): string {
@@ -56,11 +58,34 @@ function indexBatch(database: Database, { name, keyColumn, textSql }: IndexedTab
   });
 }
 
-/** Fills in the `searchText` of the rows that were added or edited since the last search. */
-export async function updateSearchIndex(database: Database): Promise<void> {
+async function countUnindexedRows(database: Database): Promise<number> {
+  const counts = INDEXED_TABLES.map(
+    ({ name }) => `(SELECT count(*) FROM ${name} WHERE searchText IS NULL)`,
+  );
+  const row = await database.read((reader) =>
+    reader.getFirst<{ rowCount: number }>(`SELECT ${counts.join(' + ')} AS rowCount`),
+  );
+  return row?.rowCount ?? 0;
+}
+
+/**
+ * Fills in the `searchText` of the rows that were added or edited since the last search. Calls
+ * `onProgress` before each batch, if there are many rows. Concurrent calls share the batches.
+ */
+export async function updateSearchIndex(
+  database: Database,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const totalCount = await countUnindexedRows(database);
+  if (totalCount === 0) {
+    return;
+  }
   for (const table of INDEXED_TABLES) {
     let rowCount = BATCH_SIZE;
     while (rowCount === BATCH_SIZE) {
+      if (onProgress && totalCount >= MIN_PROGRESS_ROW_COUNT) {
+        onProgress(1 - (await countUnindexedRows(database)) / totalCount);
+      }
       rowCount = await indexBatch(database, table);
     }
   }

@@ -72,11 +72,11 @@ export const searchRecords = defineQuery(
     scope: SearchScope,
     today: LocalDate,
   ): Promise<SearchResult[]> => {
-    await updateSearchIndex(database);
     const [firstTerm] = terms;
     if (firstTerm === undefined) {
       return [];
     }
+    await updateSearchIndex(database);
     const usedTerms = terms.slice(0, MAX_TERM_COUNT);
     const offsetMinutes = getUtcOffsetMinutes(clock.getTime(), clock.getTimeZone());
     const cursor = after ? [after.rank, after.kind, after.id] : [MIN_RANK, '', ''];
