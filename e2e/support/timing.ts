@@ -79,8 +79,8 @@ export async function measureTapMs(target: Locator, ...resultSelectors: string[]
   return measureInputMs(page, 'pointerup', sendTap, resultSelectors);
 }
 
-export function measureKeystrokeMs(page: Page, key: string) {
-  return measureInputMs(page, 'keydown', () => page.keyboard.press(key), [':focus']);
+export function measureKeystrokeMs(page: Page, key: string, resultSelector = ':focus') {
+  return measureInputMs(page, 'keydown', () => page.keyboard.press(key), [resultSelector]);
 }
 
 /** Scrolls the list at the centre of the screen, and returns the duration of each frame. */
