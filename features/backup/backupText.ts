@@ -1,8 +1,9 @@
 import type { BackupFailureCode } from '@/services/backup/automatic/backupState';
 import type { SnapshotInfo } from '@/shared/domain/backup/snapshotName';
 import type { Formatter } from '@/shared/domain/formatter';
-import { countDaysBetween, type LocalDate } from '@/shared/domain/localDate';
+import type { LocalDate } from '@/shared/domain/localDate';
 import { toLocalDateTime } from '@/shared/domain/timeZone';
+import { formatPastTime } from '@/shared/utils/formatRecordDate';
 
 export interface LocalFormat {
   formatter: Formatter;
@@ -42,17 +43,12 @@ export const FAILURE_TEXTS: Record<BackupFailureCode, FailureText> = {
 
 export const RECOVERY_LABELS = { chooseDirectory: 'Choose folder', backUpNow: 'Try again' };
 
-const RECENT_DAY_NAMES = ['today', 'yesterday'];
 const BYTES_PER_MEGABYTE = 1e6;
 const MIN_SHOWN_MEGABYTES = 0.1;
 
 /** Returns "today at 07:12" or "on 14 Jan at 07:12". */
 export function describeInstant(instant: number, { formatter, timeZone, today }: LocalFormat) {
-  const { date, minuteOfDay } = toLocalDateTime(instant, timeZone);
-  const dayText =
-    RECENT_DAY_NAMES[countDaysBetween(date, today)] ??
-    `on ${formatter.formatDate(date, 'dayMonthShort')}`;
-  return `${dayText} at ${formatter.formatTime(minuteOfDay)}`;
+  return formatPastTime(toLocalDateTime(instant, timeZone), today, formatter, 'dayMonthShort');
 }
 
 export function describeSnapshot(

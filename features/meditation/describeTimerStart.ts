@@ -1,9 +1,8 @@
 import type { Formatter } from '@/shared/domain/formatter';
-import { countDaysBetween, type LocalDate } from '@/shared/domain/localDate';
+import type { LocalDate } from '@/shared/domain/localDate';
 import type { MeditationTimer } from '@/shared/domain/meditation/meditationTimer';
 import { applyUtcOffset } from '@/shared/domain/timeZone';
-
-const DAY_NAMES = ['today', 'yesterday'];
+import { formatPastTime } from '@/shared/utils/formatRecordDate';
 
 /** Returns "yesterday at 21:40" or "on Monday 18 January at 07:05". */
 export function describeTimerStart(
@@ -11,8 +10,6 @@ export function describeTimerStart(
   today: LocalDate,
   formatter: Formatter,
 ): string {
-  const { date, minuteOfDay } = applyUtcOffset(timer.startedAt, timer.utcOffsetMinutes);
-  const day =
-    DAY_NAMES[countDaysBetween(date, today)] ?? `on ${formatter.formatDate(date, 'long')}`;
-  return `${day} at ${formatter.formatTime(minuteOfDay)}`;
+  const startTime = applyUtcOffset(timer.startedAt, timer.utcOffsetMinutes);
+  return formatPastTime(startTime, today, formatter, 'long');
 }

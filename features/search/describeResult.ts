@@ -1,5 +1,5 @@
 import type { Formatter } from '@/shared/domain/formatter';
-import type { LocalDate } from '@/shared/domain/localDate';
+import { getDayOfMonth, type LocalDate } from '@/shared/domain/localDate';
 import { findMatchingLine, splitLines } from '@/shared/domain/notes/notePreview';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import type { SearchResult } from '@/shared/domain/search/searchResult';
@@ -26,7 +26,7 @@ function describeDate(result: SearchResult, formatter: Formatter): string {
   if (isUpcoming(result)) {
     return formatter.formatRelativeDate(result.date, 'short');
   }
-  const dayText = formatter.formatNumber(Number(result.date.slice(-2)));
+  const dayText = formatter.formatNumber(getDayOfMonth(result.date));
   return `${formatter.formatDate(result.date, 'weekdayShort')} ${dayText}`;
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { DAYS_PER_WEEK, type LocalDate } from '@/shared/domain/localDate';
+import { DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '@/shared/domain/localDate';
 import {
   findMatchingDate,
   LAST_DAY_OF_MONTH,
@@ -96,7 +96,7 @@ function createMonthlyRule(countText = '1', dayText?: string): TypedRepeat {
     getRepeat: (firstDate) =>
       dayText
         ? parseMonthlyRepeat(dayText, intervalMonths)
-        : { rule: 'monthly', intervalMonths, dayOfMonth: Number(firstDate.slice(-2)) },
+        : { rule: 'monthly', intervalMonths, dayOfMonth: getDayOfMonth(firstDate) },
   };
 }
 

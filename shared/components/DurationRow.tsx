@@ -27,7 +27,7 @@ export function DurationRow({ startTime, details, minutes, ...rowProps }: Durati
   return (
     <ListRow
       {...rowProps}
-      subtitle={toSingleLine(parts.join(' · '))}
+      subtitle={toSingleLine(parts.join('\u00A0· '))}
       accessibilityLabel={[rowProps.title, duration, ...parts].join(', ')}
       trailing={<Text variant="bodyStrong">{`${formatter.formatNumber(minutes)} min`}</Text>}
     />

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  inlineValue: { maxWidth: '40%', textAlign: 'right' },
+  inlineValue: { maxWidth: '45%', textAlign: 'right' },
 });

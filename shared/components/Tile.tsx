@@ -20,7 +20,11 @@ export function RecordGlyph({
   return icon ? (
     <Icon name={icon} size={size} colorValue={colorValue} />
   ) : (
-    <Text variant="bodyStrong" allowFontScaling={false} style={{ color: colorValue }}>
+    <Text
+      variant="bodyStrong"
+      allowFontScaling={false}
+      style={{ color: colorValue, fontSize: size * 0.9, lineHeight: size * 1.25 }}
+    >
       {truncateText(name, 1).toUpperCase()}
     </Text>
   );

@@ -60,6 +60,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(-2));
+}
+
 /** Returns the ISO weekday: 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay() || DAYS_PER_WEEK;

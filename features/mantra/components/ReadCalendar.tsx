@@ -11,6 +11,7 @@ import { RADII, SPACING } from '@/shared/constants/layout';
 import {
   addDays,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getPeriodRange,
   getWeekday,
   type LocalDate,
@@ -50,7 +51,7 @@ function ReadDay({ date, readDates }: { date: LocalDate; readDates: readonly Loc
           color={isRead ? readColor : 'textSecondary'}
           maxFontSizeMultiplier={1.5}
         >
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </Text>
       </View>
     </View>

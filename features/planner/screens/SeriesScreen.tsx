@@ -107,7 +107,7 @@ export function SeriesScreen({ navigation, route: { params } }: ScreenProps<'Ser
     >
       {overview && <SeriesDetails overview={overview} onEdit={openEditor} />}
       {overview === null && (
-        <ScrollContent style={styles.ended}>
+        <ScrollContent>
           <EmptyState
             motif="planner"
             title="This task no longer repeats"
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   figures: { flexDirection: 'row', gap: SPACING.md },
   figure: { flex: 1 },
-  ended: { justifyContent: 'center' },
 });

@@ -79,7 +79,7 @@ export function RecentlyDeletedScreen() {
   if (!records?.length) {
     return (
       <StackScreen title={TITLE}>
-        <ScrollContent style={styles.centered}>
+        <ScrollContent>
           {records ? (
             <EmptyState motif="backup" title="Nothing here" message={EXPLANATION} />
           ) : (
@@ -137,7 +137,6 @@ export function RecentlyDeletedScreen() {
 }
 
 const styles = StyleSheet.create({
-  centered: { justifyContent: 'center' },
   explanation: { paddingVertical: SPACING.sm },
   list: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });

@@ -8,7 +8,7 @@ import { Figure } from '@/shared/components/Figure';
 import { Icon } from '@/shared/components/Icon';
 import { Touchable } from '@/shared/components/Touchable';
 import { SPACING } from '@/shared/constants/layout';
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/shared/domain/localDate';
+import { addDays, DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '@/shared/domain/localDate';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useStackNavigation } from '@/shared/hooks/useStackNavigation';
@@ -20,7 +20,7 @@ import { WeeklyGoalProgress } from './WeeklyGoalProgress';
 const CHART_HEIGHT = 68;
 
 function isFirstWeekOfMonth(monday: LocalDate): boolean {
-  return Number(monday.slice(-2)) <= DAYS_PER_WEEK;
+  return getDayOfMonth(monday) <= DAYS_PER_WEEK;
 }
 
 /** This week, this month and twelve weeks of distance. The totals open Progress. */

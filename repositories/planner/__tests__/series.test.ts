@@ -1,5 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadTask, loadTitles, setToday } from '@/dev/testing/plannerHelpers';
+import { getDayOfMonth } from '@/shared/domain/localDate';
 
 import { loadDayPlan, loadHistory } from '../plans';
 import { deleteSeries, updateSeries } from '../series';
@@ -32,7 +33,7 @@ async function loadDueDays(endDate) {
       endDate,
     ]),
   );
-  return rows.map(({ dueDate }) => Number(dueDate.slice(-2)));
+  return rows.map(({ dueDate }) => getDayOfMonth(dueDate));
 }
 
 describe('occurrences', () => {

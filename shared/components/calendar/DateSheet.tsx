@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import { addDays, type LocalDate } from '@/shared/domain/localDate';
+import { addDays, getDayOfMonth, type LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
@@ -53,7 +53,7 @@ function DatePicker({
         style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
       >
         <Text weight="medium" color={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </Text>
       </Touchable>
     );

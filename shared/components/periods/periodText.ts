@@ -1,5 +1,10 @@
 import type { Formatter } from '@/shared/domain/formatter';
-import { getWeekday, type DateRange, type LocalDate } from '@/shared/domain/localDate';
+import {
+  getDayOfMonth,
+  getWeekday,
+  type DateRange,
+  type LocalDate,
+} from '@/shared/domain/localDate';
 import type { TotalsPeriod } from '@/shared/domain/periods';
 
 const MONDAY = 1;
@@ -39,7 +44,7 @@ export function formatBucket(
       };
     case 'month':
       return {
-        label: getWeekday(date) === MONDAY ? formatter.formatNumber(Number(date.slice(-2))) : '',
+        label: getWeekday(date) === MONDAY ? formatter.formatNumber(getDayOfMonth(date)) : '',
         name: formatter.formatDate(date, 'dayMonth'),
       };
     case 'year':

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, getWeekday, type LocalDate } from '../localDate';
+import { DAYS_PER_WEEK, getDayOfMonth, getWeekday, type LocalDate } from '../localDate';
 import {
   findCycleDate,
   LAST_DAY_OF_MONTH,
@@ -11,7 +11,7 @@ const DEFAULT_INTERVAL_DAYS = 2;
 
 /** Returns the form of `rule` that falls on `date`. */
 export function createRepeat(rule: Repeat['rule'], date: LocalDate): Repeat {
-  const dayOfMonth = Number(date.slice(-2));
+  const dayOfMonth = getDayOfMonth(date);
   const weekday = getWeekday(date);
   switch (rule) {
     case 'daily':
@@ -37,7 +37,7 @@ export function createRepeat(rule: Repeat['rule'], date: LocalDate): Repeat {
 
 /** Returns the monthly rules to offer for `date`: its date, its weekday, and the last of each. */
 export function listMonthlyRepeats(date: LocalDate, intervalMonths: number): MonthlyRepeat[] {
-  const dayOfMonth = Number(date.slice(-2));
+  const dayOfMonth = getDayOfMonth(date);
   const byWeekday = { rule: 'monthlyWeekday', intervalMonths, weekday: getWeekday(date) } as const;
   return [
     { rule: 'monthly', intervalMonths, dayOfMonth },

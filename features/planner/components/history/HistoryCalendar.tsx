@@ -5,7 +5,12 @@ import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SCREEN_GUTTER, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
-import { DAYS_PER_WEEK, getPeriodRange, type LocalDate } from '@/shared/domain/localDate';
+import {
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getPeriodRange,
+  type LocalDate,
+} from '@/shared/domain/localDate';
 import type { DayProgress } from '@/shared/domain/planner/task';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
@@ -69,7 +74,7 @@ export function HistoryCalendar({
             color={isSelected ? 'onAccent' : dateColor}
             maxFontSizeMultiplier={1.3}
           >
-            {Number(date.slice(-2))}
+            {getDayOfMonth(date)}
           </Text>
           {day && (
             <Text

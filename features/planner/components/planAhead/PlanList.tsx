@@ -25,13 +25,12 @@ export function PlanList<Item>({ query, emptyState, ...listProps }: PlanListProp
   return query.data.length > 0 ? (
     <RecyclerList {...listProps} data={query.data} contentContainerStyle={styles.content} />
   ) : (
-    <ScrollContent style={styles.empty}>
+    <ScrollContent>
       <EmptyState {...emptyState} />
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { justifyContent: 'center' },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });

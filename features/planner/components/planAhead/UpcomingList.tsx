@@ -5,7 +5,7 @@ import { loadUpcoming } from '@/repositories/planner/upcoming';
 import { Divider } from '@/shared/components/Divider';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { countDaysBetween } from '@/shared/domain/localDate';
+import { countDaysBetween, getDayOfMonth } from '@/shared/domain/localDate';
 import {
   UPCOMING_DAY_COUNT,
   type UpcomingEntry,
@@ -28,7 +28,7 @@ function Heading({ heading: { kind, date, dailyCount } }: { heading: UpcomingHea
   ) : (
     <View style={[styles.heading, styles.day]}>
       <Text role="heading" variant="title" weight="bold" style={styles.dayName}>
-        {formatter.formatNumber(Number(date.slice(-2)))}
+        {formatter.formatNumber(getDayOfMonth(date))}
         <Text variant="bodyStrong" style={styles.weekday}>
           {`  ${formatter.formatRelativeDate(date, 'weekday')}`}
         </Text>

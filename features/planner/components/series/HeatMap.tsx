@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { addDays, DAYS_PER_WEEK, listDates, type LocalDate } from '@/shared/domain/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  listDates,
+  type LocalDate,
+} from '@/shared/domain/localDate';
 import {
   getHeatMapRange,
   HEAT_MAP_WEEK_COUNT,
@@ -31,7 +37,7 @@ export function HeatMap({ outcomes }: { outcomes: Record<LocalDate, DayOutcome> 
     Object.values(outcomes).filter((other) => other === outcome).length;
   const summary = LEGEND_OUTCOMES.map((outcome) => `${countDays(outcome)} ${outcome}`).join(', ');
   const getMonthLabel = (monday: LocalDate) =>
-    Number(monday.slice(-2)) <= DAYS_PER_WEEK ? formatter.formatDate(monday, 'monthShort') : '';
+    getDayOfMonth(monday) <= DAYS_PER_WEEK ? formatter.formatDate(monday, 'monthShort') : '';
 
   return (
     <Card style={styles.card}>

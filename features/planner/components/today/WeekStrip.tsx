@@ -13,6 +13,7 @@ import { PAN_ACTIVATION_POINTS, SPRING } from '@/shared/constants/motion';
 import {
   addDays,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getPeriodRange,
   listDates,
   type LocalDate,
@@ -86,7 +87,7 @@ const WeekDay = memo(function WeekDay({
           color={isSelected ? 'onAccent' : 'text'}
           maxFontSizeMultiplier={1.3}
         >
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </Text>
       </View>
       <View style={[styles.mark, isPlanned && styles.plannedMark]} />
