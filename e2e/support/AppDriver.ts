@@ -93,7 +93,7 @@ export class AppDriver {
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
   }
 
-  /** Taps a segment, an option or a calendar day, and waits until any sheet has closed. */
+  /** Taps a segment, an option or a calendar day, and waits until any sheet is closing. */
   async selectOption(name: string | RegExp) {
     await this.getControl('radio', name).tap();
     await expect(this.page.getByRole('dialog')).toBeHidden();

@@ -116,6 +116,7 @@ function MountedSheet({ title, isVisible, onClose, children }: SheetProps) {
           collapsable={false}
           role="dialog"
           aria-label={title}
+          aria-hidden={!isVisible}
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
