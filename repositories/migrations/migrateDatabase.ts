@@ -9,8 +9,13 @@ import { VERSION_2_STEPS } from './version2';
 /** `MIGRATIONS[n]` upgrades `user_version` n to n + 1. A released entry never changes. */
 export const MIGRATIONS: readonly MigrationStep[][] = [[VERSION_1_SQL], VERSION_2_STEPS];
 
-// A restore grows the WAL to the size of the data. Without a size limit it would never shrink.
-const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 4194304';
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  // A restore grows the WAL to the size of the data. Without a size limit it would never shrink.
+  'PRAGMA journal_size_limit = 4194304',
+  // In KiB. With the default of 2,000, each keystroke of a search reads years of text from disk.
+  'PRAGMA cache_size = -20000',
+].join('; ');
 
 interface MigrationOptions {
   migrations?: readonly MigrationStep[][];

@@ -2,6 +2,8 @@ import type { SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
 /** More than one screen with its writes needs. */
 export const MAX_CACHED_STATEMENT_COUNT = 100;
+/** A multi-row INSERT rarely repeats, and its statement would keep every bound value in memory. */
+export const MAX_CACHED_PARAMETER_COUNT = 100;
 
 export interface PreparedStatement {
   /** Steps the statement to its end, so that it holds no lock afterwards. */
@@ -42,7 +44,8 @@ export function createStatementCache(
       await statement.finalize();
       throw error;
     });
-    await releaseStatement(sql, statement);
+    const isCached = params.length <= MAX_CACHED_PARAMETER_COUNT;
+    await (isCached ? releaseStatement(sql, statement) : statement.finalize());
     return result;
   }
 

@@ -1,6 +1,10 @@
 import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
 
-import { createStatementCache, MAX_CACHED_STATEMENT_COUNT } from '../statementCache';
+import {
+  createStatementCache,
+  MAX_CACHED_PARAMETER_COUNT,
+  MAX_CACHED_STATEMENT_COUNT,
+} from '../statementCache';
 
 describe('with recorded statements', () => {
   let preparedSql;
@@ -35,6 +39,12 @@ describe('with recorded statements', () => {
     await cache.getAllAsync('last', []);
 
     expect(finalizedSql).toEqual(['statement 1']);
+  });
+
+  it('finalizes a statement with too many parameters', async () => {
+    await cache.runAsync('bulk', Array(MAX_CACHED_PARAMETER_COUNT + 1).fill(0));
+
+    expect(finalizedSql).toEqual(['bulk']);
   });
 
   it('finalizes a statement that fails', async () => {
