@@ -7,8 +7,8 @@ import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { restoreBackup } from '../restoreBackup';
 
 /** Returns the version 1 backup as JSON, after `edit` has changed its parsed form. */
-export function editFixture(edit) {
-  const backup = JSON.parse(readFixture('backup-v1.json').toString());
+export function editFixture(edit, fixtureName = 'backup-v1.json') {
+  const backup = JSON.parse(readFixture(fixtureName).toString());
   edit(backup);
   return JSON.stringify(backup);
 }
