@@ -3,7 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addLifeArea, writeNote } from '@/dev/testing/directionRecords';
+import { addLifeArea } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { loadLifeAreas } from '@/repositories/direction/lifeAreas';
 
 import { AppProviders } from '../AppProviders';

@@ -1,4 +1,4 @@
-import { mkdtemp, open, rm, type FileHandle } from 'node:fs/promises';
+import { appendFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,9 +9,10 @@ import { SELECT_POINT_COUNT } from '@/repositories/runs/runPoints';
 import { readBackup } from '@/services/backup/readBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { MS_PER_DAY } from '@/shared/domain/localDate';
-import type { InputFile, OutputFile } from '@/shared/types/files';
+import type { OutputFile } from '@/shared/types/files';
 import type { ProgressOptions } from '@/shared/types/progress';
 
+import { openDiskFile } from './diskFiles';
 import { runCommand } from './runCommand';
 
 const POINT_COUNTS = [200_000, 1_000_000, 2_000_000];
@@ -21,7 +22,7 @@ const RUN_OPTIONS = { distanceMeters: (POINTS_PER_RUN - 1) * 10, intervalSeconds
 const BYTES_PER_MB = 1e6;
 
 /** Measures the time of `operation`, and the largest heap growth at any of its progress reports. */
-async function measureOperation(operation: (options: ProgressOptions) => Promise<unknown>) {
+async function measureTimeAndHeap(operation: (options: ProgressOptions) => Promise<unknown>) {
   globalThis.gc?.();
   const initialBytes = process.memoryUsage().heapUsed;
   let peakBytes = initialBytes;
@@ -38,38 +39,21 @@ async function measureOperation(operation: (options: ProgressOptions) => Promise
   };
 }
 
-function exportToDisk(services: TestServices, handle: FileHandle, options: ProgressOptions) {
-  const shareFile = (output: OutputFile) =>
-    output.writeContent((chunk) => handle.appendFile(chunk));
+function exportToDisk(services: TestServices, path: string, options: ProgressOptions) {
+  const shareFile = (output: OutputFile) => output.writeContent((chunk) => appendFile(path, chunk));
   const fileSharing = { ...services.adapters.fileSharing, shareFile };
   return exportBackup({ ...services, adapters: { ...services.adapters, fileSharing } }, options);
 }
 
-async function toInputFile(handle: FileHandle): Promise<InputFile> {
-  return {
-    readName: () => Promise.resolve('backup.json'),
-    sizeBytes: (await handle.stat()).size,
-    async readBytes(offset, byteCount) {
-      const { buffer, bytesRead } = await handle.read(
-        new Uint8Array(byteCount),
-        0,
-        byteCount,
-        offset,
-      );
-      return buffer.subarray(0, bytesRead);
-    },
-  };
-}
-
-async function measureRoundTrip(pointCount: number, handle: FileHandle) {
+async function measureRoundTrip(pointCount: number, path: string) {
   const services = await createTestServices();
   for (let runNumber = 1; runNumber <= pointCount / POINTS_PER_RUN; runNumber += 1) {
     const startedAt = services.clock.getTime() - runNumber * MS_PER_DAY;
     await addSampleRun(services, { ...RUN_OPTIONS, startedAt, seed: runNumber });
   }
-  const exported = await measureOperation((options) => exportToDisk(services, handle, options));
-  const file = await toInputFile(handle);
-  const restored = await measureOperation(async (options) => {
+  const exported = await measureTimeAndHeap((options) => exportToDisk(services, path, options));
+  const file = openDiskFile(path);
+  const restored = await measureTimeAndHeap(async (options) => {
     await readBackup(file, options);
     await restoreBackup(services, file, options);
   });
@@ -95,8 +79,7 @@ async function benchmarkBackup(): Promise<void> {
   const results = [];
   try {
     for (const pointCount of POINT_COUNTS) {
-      const handle = await open(join(directory, `${pointCount}.json`), 'a+');
-      results.push(await measureRoundTrip(pointCount, handle).finally(() => handle.close()));
+      results.push(await measureRoundTrip(pointCount, join(directory, `${pointCount}.json`)));
     }
   } finally {
     await rm(directory, { recursive: true });

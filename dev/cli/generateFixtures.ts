@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { addSampleRecords } from '@/dev/testing/addSampleRecords';
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { selectDatabaseVersion } from '@/repositories/migrations/migrateDatabase';
 import { BACKUP_VERSION } from '@/shared/domain/backup/backupFormat';
 
 import { runCommand } from './runCommand';
@@ -18,14 +19,12 @@ async function generateFixtures(): Promise<void> {
   const services = await createTestServices();
   await addSampleRecords({ ...services, generateId: createIdSequence() });
   const backup = await exportBlob(services);
-  const pragma = await services.database.read((reader) =>
-    reader.getFirst<{ user_version: number }>('PRAGMA user_version'),
-  );
+  const databaseVersion = await selectDatabaseVersion(services.adapters.connection);
 
   await mkdir('fixtures', { recursive: true });
   await writeFile(`fixtures/backup-v${BACKUP_VERSION}.json`, await backup.text());
   await writeFile(
-    `fixtures/database-v${String(pragma?.user_version)}.sqlite`,
+    `fixtures/database-v${databaseVersion}.sqlite`,
     services.adapters.connection.exportBytes(),
   );
 }

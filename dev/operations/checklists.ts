@@ -18,7 +18,7 @@ async function addTaskWithItem(context: RepositoryContext) {
 
 export const CHECKLIST_OPERATIONS: Operation[] = [
   {
-    name: 'loadChecklistTicks',
+    name: 'loadCheckedItemIds',
     kind: 'read',
     async prepare(services) {
       const { taskId } = await addTaskWithItem(services);
@@ -26,7 +26,7 @@ export const CHECKLIST_OPERATIONS: Operation[] = [
     },
   },
   {
-    name: 'tickChecklistItem',
+    name: 'setItemChecked',
     kind: 'write',
     async prepare(services) {
       const { taskId, itemId } = await addTaskWithItem(services);

@@ -1,4 +1,4 @@
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import type { RepositoryContext } from '@/repositories/database';
 import { loadHasNotes, searchNotes } from '@/repositories/notes/noteLists';
 import { deleteNote, loadNoteDraft, saveNote, setNotePinned } from '@/repositories/notes/notes';

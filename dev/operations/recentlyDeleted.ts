@@ -1,6 +1,6 @@
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import type { TestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { deleteNote } from '@/repositories/notes/notes';
 import {
   deleteExpiredRecords,

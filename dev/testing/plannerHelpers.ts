@@ -1,6 +1,10 @@
+import type { RepositoryContext } from '@/repositories/database';
+import { ensureOccurrences } from '@/repositories/planner/occurrences';
 import { loadDayPlan } from '@/repositories/planner/plans';
+import { selectDayTasks } from '@/repositories/planner/taskListItems';
+import { createTask } from '@/repositories/planner/tasks';
 import type { LocalDate } from '@/shared/domain/localDate';
-import type { TaskListItem } from '@/shared/domain/planner/task';
+import type { TaskInput, TaskListItem } from '@/shared/domain/planner/task';
 import { getToday } from '@/shared/domain/timeZone';
 
 import type { TestServices } from './createTestServices';
@@ -33,4 +37,15 @@ export async function loadTask(
 export async function loadEarlierRows(services: TestServices): Promise<string[]> {
   const { earlierTasks } = await loadDayPlan(services, getToday(services.clock));
   return earlierTasks.map(({ title, dueDate }) => `${title} ${dueDate}`);
+}
+
+/** Creates a task or a series, and returns the id of the task or of the first occurrence. */
+export async function addFirstTask(context: RepositoryContext, input: TaskInput): Promise<string> {
+  const { id, dueDate } = await createTask(context, input);
+  if (dueDate === null) {
+    return id;
+  }
+  await ensureOccurrences(context, dueDate);
+  const tasks = await context.database.read((reader) => selectDayTasks(reader, dueDate));
+  return tasks.find((task) => task.seriesId === id)?.id ?? id;
 }

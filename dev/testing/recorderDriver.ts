@@ -38,7 +38,3 @@ export function runNorth(
   const startedAt = services.clock.getTime();
   return deliverEachFix(services, createStraightFixes({ startedAt, ...stretch }));
 }
-
-export function selectRows({ database }: TestServices, sql: string): Promise<unknown[]> {
-  return database.read((reader) => reader.getAll(sql));
-}

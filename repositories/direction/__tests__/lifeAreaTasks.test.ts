@@ -1,6 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
-import { loadTask } from '@/dev/testing/plannerHelpers';
+import { addLifeArea } from '@/dev/testing/directionRecords';
+import { addFirstTask, loadTask } from '@/dev/testing/plannerHelpers';
 import { deleteSeries } from '@/repositories/planner/series';
 import { setTaskCompleted, updateTask } from '@/repositories/planner/tasks';
 

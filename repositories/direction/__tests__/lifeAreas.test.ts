@@ -1,6 +1,7 @@
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
+import { addLifeArea } from '@/dev/testing/directionRecords';
+import { addFirstTask } from '@/dev/testing/plannerHelpers';
 import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { loadEditorSubject } from '@/repositories/planner/editorSubject';
 import { ensureOccurrences } from '@/repositories/planner/occurrences';

@@ -1,5 +1,5 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { getNotePreview } from '@/shared/domain/notes/notePreview';
 import { parseSearchTerms } from '@/shared/domain/notes/searchText';
 

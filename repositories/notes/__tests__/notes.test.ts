@@ -1,5 +1,5 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 
 import { loadHasNotes, searchNotes, selectDayNotes } from '../noteLists';
 import { loadNoteDraft, saveNote, setNotePinned } from '../notes';

@@ -1,7 +1,7 @@
 import { addSampleRecords } from '@/dev/testing/addSampleRecords';
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { selectAllRows } from '@/dev/testing/selectAllRows';
 import { deleteLifeArea } from '@/repositories/direction/lifeAreas';
 import { deleteMeditationSession } from '@/repositories/meditation/sessions';

@@ -1,6 +1,6 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addFirstTask, addLifeArea } from '@/dev/testing/directionRecords';
-import { loadTitles, setToday } from '@/dev/testing/plannerHelpers';
+import { addLifeArea } from '@/dev/testing/directionRecords';
+import { addFirstTask, loadTitles, setToday } from '@/dev/testing/plannerHelpers';
 import { addSampleRacePlan } from '@/dev/testing/racePlanRecords';
 import { createTask, setTaskCompleted } from '@/repositories/planner/tasks';
 

@@ -1,5 +1,7 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { addFirstTask, addLifeArea, writeNote } from '@/dev/testing/directionRecords';
+import { addLifeArea } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
+import { addFirstTask } from '@/dev/testing/plannerHelpers';
 import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';
 import { saveFocus } from '@/repositories/planner/focus';

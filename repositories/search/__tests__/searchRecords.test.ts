@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { loadTask, setToday } from '@/dev/testing/plannerHelpers';
 import { addCategory, addEntry, createEntryInput } from '@/dev/testing/trainingFixtures';
 import { saveMeditationSession } from '@/repositories/meditation/sessions';

@@ -1,5 +1,5 @@
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 
 import { eraseAllData } from '../eraseAllData';
 import {

@@ -1,17 +1,12 @@
 import { createWatchPayload } from '@/dev/samples/watchPayloads';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { selectRows } from '@/dev/testing/selectRows';
 import { TABLE_GROUPS } from '@/repositories/database';
 import { loadMissionText, saveMission } from '@/repositories/direction/mission';
 
 import { eraseAllData } from '../eraseAllData';
 import { exportBackup } from '../exportBackup';
-import {
-  createSampleServices,
-  dumpTables,
-  listNonEmptyTables,
-  listTableNames,
-  selectRows,
-} from './support';
+import { createSampleServices, dumpTables, listNonEmptyTables, listTableNames } from './support';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,9 +1,10 @@
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { selectRows } from '@/dev/testing/selectRows';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { readFixture } from '@/dev/testing/readFixture';
 
-import { dumpTables, editFixture, restoreContent, selectRows } from './support';
+import { dumpTables, editFixture, restoreContent } from './support';
 
 const SCHEMA_SQL = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 

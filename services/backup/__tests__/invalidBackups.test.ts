@@ -1,16 +1,11 @@
 import fc from 'fast-check';
 
 import { exportBlob } from '@/dev/testing/backupFiles';
+import { selectRows } from '@/dev/testing/selectRows';
 import { UserError } from '@/shared/utils/errors';
 import { readFixture } from '@/dev/testing/readFixture';
 
-import {
-  createSampleServices,
-  dumpTables,
-  editFixture,
-  restoreContent,
-  selectRows,
-} from './support';
+import { createSampleServices, dumpTables, editFixture, restoreContent } from './support';
 
 const FIXTURE_BYTES = readFixture('backup-v1.json');
 const FIXTURE_JSON = FIXTURE_BYTES.toString();

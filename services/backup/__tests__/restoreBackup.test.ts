@@ -2,6 +2,7 @@ import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
+import { selectRows } from '@/dev/testing/selectRows';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { saveNote } from '@/repositories/notes/notes';
 import { createTask, deleteTask } from '@/repositories/planner/tasks';
@@ -17,7 +18,6 @@ import {
   listNonEmptyTables,
   listTableNames,
   restoreContent,
-  selectRows,
 } from './support';
 
 const TASK_TITLES = ['Buy oats', 'Call home', 'Stretch'];

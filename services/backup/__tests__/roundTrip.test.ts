@@ -4,6 +4,7 @@ import { loadDemoData } from '@/dev/demo/loadDemoData';
 import { addSampleRun } from '@/dev/testing/addSampleRecords';
 import { exportBlob } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
+import { selectRows } from '@/dev/testing/selectRows';
 import { deleteLifeArea, saveLifeArea } from '@/repositories/direction/lifeAreas';
 import { saveMission } from '@/repositories/direction/mission';
 import { markMantraRead, saveMantra } from '@/repositories/mantra/mantra';
@@ -23,7 +24,7 @@ import { saveExerciseEntry } from '@/repositories/training/entries';
 import { toLocalDateTime } from '@/shared/domain/timeZone';
 import { UserError } from '@/shared/utils/errors';
 
-import { createSampleServices, dumpTables, restoreContent, selectRows } from './support';
+import { createSampleServices, dumpTables, restoreContent } from './support';
 
 const text = fc.oneof(
   fc.string({ unit: 'grapheme' }),

@@ -3,8 +3,9 @@ import { openSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
 import { createTestAdapters } from '@/dev/testing/createTestAdapters';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 import { readFixture } from '@/dev/testing/readFixture';
+import { selectRows } from '@/dev/testing/selectRows';
 import { loadRecordCounts } from '@/repositories/backup/recordCounts';
 import { createServices } from '@/services/createServices';
 
@@ -21,7 +22,7 @@ import {
   readDirectoryFile,
   restoreSource,
 } from './snapshotSupport';
-import { createSampleServices, dumpTables, selectRows } from './support';
+import { createSampleServices, dumpTables } from './support';
 
 const VERSION_1_BYTES = new Uint8Array(readFixture('database-v1.sqlite'));
 const DISK_FULL_ERROR = new Error('database or disk is full');

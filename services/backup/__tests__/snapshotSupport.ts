@@ -1,12 +1,12 @@
 import { readBytes } from '@/dev/standIns/byteStore';
 import { createInputFile } from '@/dev/standIns/memoryFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
+import { selectRows } from '@/dev/testing/selectRows';
 
 import { applyRestore } from '../applyRestore';
 import { prepareRestore } from '../prepareRestore';
 import { listSnapshots } from '../snapshots/listSnapshots';
-import { selectRows } from './support';
 
 export async function enableBackups(services) {
   await services.backups.chooseDirectory();

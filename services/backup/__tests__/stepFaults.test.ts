@@ -1,5 +1,5 @@
 import { createBackupFile, exportBlob } from '@/dev/testing/backupFiles';
-import { writeNote } from '@/dev/testing/directionRecords';
+import { writeNote } from '@/dev/testing/noteRecords';
 
 import {
   createBackedUpServices,

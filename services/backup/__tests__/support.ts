@@ -3,6 +3,7 @@ import { createBackupFile } from '@/dev/testing/backupFiles';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { readFixture } from '@/dev/testing/readFixture';
 import { selectAllRows } from '@/dev/testing/selectAllRows';
+import { selectRows } from '@/dev/testing/selectRows';
 
 import { restoreBackup } from '../restoreBackup';
 
@@ -21,10 +22,6 @@ export async function createSampleServices() {
 
 export function restoreContent(services, content, options?) {
   return restoreBackup(services, createBackupFile(content), options);
-}
-
-export function selectRows(services, sql) {
-  return services.database.read((reader) => reader.getAll(sql));
 }
 
 /** Lists the tables that SQLite has, whatever the backup code knows of. */

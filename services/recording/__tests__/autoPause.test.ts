@@ -3,12 +3,8 @@ import { createRouteWithStop } from '@/dev/routes/createRouteWithStop';
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { deliverEachFix } from '@/dev/routes/recordRoute';
-import {
-  createRecordingServices,
-  runNorth,
-  selectRows,
-  waitWithoutFixes,
-} from '@/dev/testing/recorderDriver';
+import { createRecordingServices, runNorth, waitWithoutFixes } from '@/dev/testing/recorderDriver';
+import { selectRows } from '@/dev/testing/selectRows';
 
 const START_TIME = Date.parse('2027-01-11T09:00:00Z');
 

@@ -4,7 +4,8 @@ import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { deliverEachFix } from '@/dev/routes/recordRoute';
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
-import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
+import { createRecordingServices, runNorth } from '@/dev/testing/recorderDriver';
+import { selectRows } from '@/dev/testing/selectRows';
 
 const START_TIME = Date.parse('2027-01-11T09:00:00Z');
 const HOUR_MS = 3_600_000;

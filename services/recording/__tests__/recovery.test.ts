@@ -3,7 +3,8 @@ import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
-import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
+import { createRecordingServices, runNorth } from '@/dev/testing/recorderDriver';
+import { selectRows } from '@/dev/testing/selectRows';
 import { createServicesLoader } from '@/services/createServicesLoader';
 
 /** Records 600 m in 180 s, then leaves the app dead for `gapSeconds`. */

@@ -1,5 +1,6 @@
 import { loadStoredPoints } from '@/dev/testing/loadStoredPoints';
-import { createRecordingServices, runNorth, selectRows } from '@/dev/testing/recorderDriver';
+import { createRecordingServices, runNorth } from '@/dev/testing/recorderDriver';
+import { selectRows } from '@/dev/testing/selectRows';
 
 let services;
 

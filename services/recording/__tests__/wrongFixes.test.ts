@@ -1,7 +1,8 @@
 import { createStraightFixes } from '@/dev/routes/createStraightFixes';
 import { getDestination } from '@/dev/routes/createSyntheticRoute';
 import { deliverEachFix } from '@/dev/routes/recordRoute';
-import { createRecordingServices, selectRows } from '@/dev/testing/recorderDriver';
+import { createRecordingServices } from '@/dev/testing/recorderDriver';
+import { selectRows } from '@/dev/testing/selectRows';
 import { loadRunTrack } from '@/repositories/runs/runRows';
 
 const START_TIME = Date.parse('2027-01-11T09:00:00Z');
