@@ -1,4 +1,4 @@
-import { TEXT_STYLES } from '@/shared/constants/typography';
+import { DIGIT_SPACING_EMS, TEXT_STYLES } from '@/shared/constants/typography';
 
 // Advance widths of Outfit Bold's tabular digits and its separators, in ems.
 const DIGIT_WIDTH_EMS = 0.62;
@@ -11,12 +11,14 @@ const LINE_HEIGHT_RATIO = TEXT_STYLES.hero.lineHeight / TEXT_STYLES.hero.fontSiz
  */
 export function getFittedFigureStyle(text: string, width: number, maxFontSize: number) {
   const digitCount = text.replace(/[.,:]/g, '').length;
-  const widthEms = digitCount * DIGIT_WIDTH_EMS + (text.length - digitCount) * SEPARATOR_WIDTH_EMS;
+  const widthEms =
+    digitCount * DIGIT_WIDTH_EMS +
+    (text.length - digitCount) * SEPARATOR_WIDTH_EMS +
+    text.length * DIGIT_SPACING_EMS;
   const fontSize = Math.min(maxFontSize, Math.floor(width / widthEms));
   return {
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
-    // Tabular digits already touch at any tighter spacing.
-    letterSpacing: 0,
+    letterSpacing: fontSize * DIGIT_SPACING_EMS,
   };
 }

@@ -4,6 +4,7 @@ import type { ColorName } from '@/shared/constants/colors';
 import {
   FONTS,
   getMaxFontScale,
+  getTabularStyle,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -38,7 +39,7 @@ export function Text({
         { color: colors[color] },
         weight && styles[weight],
         isCentered && styles.centered,
-        isTabular && styles.tabular,
+        isTabular && getTabularStyle(variant),
         style,
       ]}
     />
@@ -53,5 +54,4 @@ const styles = StyleSheet.create({
   semibold: { fontFamily: FONTS.semibold },
   bold: { fontFamily: FONTS.bold },
   centered: { textAlign: 'center' },
-  tabular: { fontVariant: ['tabular-nums'] },
 });

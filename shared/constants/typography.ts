@@ -15,7 +15,7 @@ function defineStyle(fontSize: number, lineHeight: number, weight: FontWeight) {
 }
 
 export const TEXT_STYLES = {
-  hero: { ...defineStyle(112, 124, 'bold'), letterSpacing: -3 },
+  hero: defineStyle(112, 124, 'bold'),
   figure: { ...defineStyle(56, 64, 'bold'), letterSpacing: 0.5 },
   display: { ...defineStyle(34, 42, 'bold'), letterSpacing: -0.6 },
   title: defineStyle(24, 31, 'semibold'),
@@ -36,4 +36,17 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize } = TEXT_STYLES[variant];
   return Math.min(2, Math.max(1, 44 / fontSize));
+}
+
+/** Outfit's tabular zeros have almost no side bearing, so large ones touch without this. */
+export const DIGIT_SPACING_EMS = 0.03;
+
+/** Returns the style of equal-width digits in `variant`. */
+export function getTabularStyle(variant: TextVariant): TextStyle {
+  const { fontSize } = TEXT_STYLES[variant];
+  const isLarge = fontSize >= TEXT_STYLES.title.fontSize;
+  return {
+    fontVariant: ['tabular-nums'],
+    ...(isLarge && { letterSpacing: fontSize * DIGIT_SPACING_EMS }),
+  };
 }

@@ -36,7 +36,7 @@ export function TargetPicker({ scale, initialValue, isErrorShown, onChange }: Ta
   const { width, height } = useWindowDimensions();
   const maxFontSize = Math.min(TEXT_STYLES.hero.fontSize, Math.round(height * HEIGHT_FRACTION));
   const inputWidth = width - 2 * SCREEN_GUTTER - STEPPER_WIDTH;
-  const { fontSize } = getFittedFigureStyle(text, inputWidth, maxFontSize);
+  const { fontSize, letterSpacing } = getFittedFigureStyle(text, inputWidth, maxFontSize);
   const amount = parseDecimal(text) || 0;
 
   function changeText(nextText: string) {
@@ -68,7 +68,10 @@ export function TargetPicker({ scale, initialValue, isErrorShown, onChange }: Ta
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { fontSize, height: maxFontSize * INPUT_HEIGHT_EMS }]}
+          style={[
+            styles.input,
+            { fontSize, letterSpacing, height: maxFontSize * INPUT_HEIGHT_EMS },
+          ]}
         />
         <IconButton
           icon="plus"
