@@ -3,7 +3,6 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useExclusiveWrite, useLiveQuery, useServices } from '@/features/core';
 import { loadRunDetail, type RunDetail } from '@/repositories/runs/runDetail';
-import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
@@ -20,20 +19,15 @@ import { CANVAS_HEIGHT, CANVAS_WIDTH, SHARE_IMAGE_PIXELS } from '../shareLayout'
 
 const TITLE = 'Share image';
 const EXPORT_FAILURE_MESSAGE = 'The image couldn’t be shared. Try again.';
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.515;
-/** The header, the footer and the two rows of controls, which stay in view on a short phone. */
-const RESERVED_HEIGHT = 296;
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.47;
+/** The header, the footer, two rows of controls and part of a third, which shows that it scrolls. */
+const RESERVED_HEIGHT = 330;
 
 const POSITION_OPTIONS = [
   { value: 'top', label: 'Top' },
   { value: 'middle', label: 'Middle' },
   { value: 'bottom', label: 'Bottom' },
 ] as const;
-
-const PHOTO_MESSAGES = {
-  denied: 'Daystride isn’t allowed to open your photos, so this uses the plain background.',
-  unreadable: 'That photo couldn’t be opened, so this uses the plain background. Try another.',
-};
 
 function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail }) {
   const { viewCapture, fileSharing } = useServices().adapters;
@@ -45,7 +39,6 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
   const [isClimbShown, setIsClimbShown] = useState(false);
   const [isRouteShown, setIsRouteShown] = useState(false);
   const { photo, pickPhoto, removePhoto, handleLoad, handleError } = useSharePhoto();
-  const hasPhoto = 'uri' in photo;
   const content = {
     run: {
       ...run,
@@ -84,18 +77,13 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
       title={TITLE}
       isModal
       footer={
-        <>
-          {(photo.status === 'denied' || photo.status === 'unreadable') && (
-            <Banner tone="warning" icon="image" message={PHOTO_MESSAGES[photo.status]} />
-          )}
-          <Button
-            label="Export"
-            icon="share"
-            size="large"
-            isDisabled={photo.status === 'loading'}
-            onPress={() => void runExclusiveWrite(shareImage, EXPORT_FAILURE_MESSAGE)}
-          />
-        </>
+        <Button
+          label="Export"
+          icon="share"
+          size="large"
+          isDisabled={photo?.isLoaded === false}
+          onPress={() => void runExclusiveWrite(shareImage, EXPORT_FAILURE_MESSAGE)}
+        />
       }
     >
       <ScrollContent style={styles.content}>
@@ -105,7 +93,7 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
           width={previewWidth}
           overlay={overlay}
         >
-          {hasPhoto && (
+          {photo && (
             <Image
               key={photo.uri}
               source={{ uri: photo.uri }}
@@ -126,18 +114,20 @@ function ShareComposer({ detail: { run, route, profile } }: { detail: RunDetail 
         />
         <View style={styles.backgrounds}>
           <Button
-            label={hasPhoto ? 'Change photo' : 'Choose photo'}
+            label={photo ? 'Change photo' : 'Choose photo'}
             icon="image"
             variant="tonal"
             onPress={() => void runExclusiveWrite(pickPhoto)}
             style={styles.background}
           />
-          <Button
-            label="Plain background"
-            variant="neutral"
-            onPress={removePhoto}
-            style={styles.background}
-          />
+          {photo && (
+            <Button
+              label="Plain background"
+              variant="neutral"
+              onPress={removePhoto}
+              style={styles.background}
+            />
+          )}
         </View>
         <View>
           {route && (
