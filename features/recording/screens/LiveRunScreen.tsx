@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useExclusiveWrite, useServices } from '@/features/core';
 import { Banner } from '@/shared/components/Banner';
+import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { SCREEN_GUTTER, SPACING } from '@/shared/constants/layout';
@@ -110,17 +111,19 @@ export function LiveRunScreen({ navigation }: ScreenProps<'LiveRun'>) {
         <LiveFigures />
         {access === 'whileInUse' && <BackgroundAccessBanner />}
       </ScrollView>
-      <NextStepButton />
-      <View style={styles.controls}>
-        <HoldToEndButton style={styles.endButton} onEnd={() => void runEnd(endRun)} />
-        <Button
-          label={isRunPaused ? 'Resume' : 'Pause'}
-          icon={isRunPaused ? 'play' : 'pause'}
-          size="large"
-          style={styles.pauseButton}
-          onPress={togglePause}
-        />
-      </View>
+      <BottomBar>
+        <NextStepButton />
+        <View style={styles.controls}>
+          <HoldToEndButton style={styles.endButton} onEnd={() => void runEnd(endRun)} />
+          <Button
+            label={isRunPaused ? 'Resume' : 'Pause'}
+            icon={isRunPaused ? 'play' : 'pause'}
+            size="large"
+            style={styles.pauseButton}
+            onPress={togglePause}
+          />
+        </View>
+      </BottomBar>
     </View>
   );
 }

@@ -16,8 +16,6 @@ import { hideToast, setToastClearance, useToastStore, type Toast } from './toast
 
 const TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 8000;
-/** The position of a toast on a screen without a `BottomBar`, or with a short one. */
-const MIN_BAR_HEIGHT = 76;
 
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
@@ -68,7 +66,7 @@ export function ToastHost() {
   // The bars of one screen are stacked, as a screen's own bar is on the tab bar.
   const barHeight = sumHeights(bottomBars);
   const keyboardBarHeight = sumHeights(bottomBars.filter((bar) => bar.isAboveKeyboard));
-  const gap = Math.max(0, MIN_BAR_HEIGHT - barHeight) + SPACING.sm;
+  const gap = barHeight === 0 ? SPACING.lg : SPACING.sm;
   const bottom = useSafeAreaInsets().bottom + barHeight + gap;
   const clearance = toasts.length > 0 ? gap + height + SPACING.sm : 0;
 
