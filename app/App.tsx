@@ -34,7 +34,7 @@ function renderAppFailure(retry: () => void) {
   return (
     <FailureScreen
       title="Something went wrong"
-      message="Everything you saved is still on this phone."
+      message="Your data is still on this phone."
       onRetry={retry}
     />
   );

@@ -19,7 +19,7 @@ function FailureContent({ onRetry }: { onRetry: () => void }) {
       <EmptyState
         motif="error"
         title="This screen didn’t open"
-        message="Everything you saved is still on this phone."
+        message="Your data is still on this phone."
         action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
       >
         {name !== 'Export' && (

@@ -1,5 +1,5 @@
 import type { Formatter } from '@/shared/domain/formatter';
-import { getDayOfMonth, type LocalDate } from '@/shared/domain/localDate';
+import { getDayOfMonth, getYear, type LocalDate } from '@/shared/domain/localDate';
 import { findMatchingLine, splitLines } from '@/shared/domain/notes/notePreview';
 import { toUnitDistance } from '@/shared/domain/runs/units';
 import type { SearchResult } from '@/shared/domain/search/searchResult';
@@ -14,7 +14,7 @@ export function getSectionTitle(result: SearchResult, today: LocalDate, formatte
   if (result.date === null || isUpcoming(result)) {
     return 'Coming up';
   }
-  const isCurrentYear = result.date.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(result.date) === getYear(today);
   return formatter.formatDate(result.date, isCurrentYear ? 'month' : 'monthYear');
 }
 

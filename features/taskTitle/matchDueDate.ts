@@ -5,6 +5,7 @@ import {
   addPeriods,
   fromEpochDay,
   getWeekday,
+  getYear,
   isLocalDate,
   MS_PER_DAY,
   type LocalDate,
@@ -76,7 +77,7 @@ function findDayOfMonth(dayOfMonth: number, today: LocalDate): LocalDate | undef
 }
 
 function findLeapDay(today: LocalDate): LocalDate {
-  for (let year = Number(today.slice(0, 4)); ; year += 1) {
+  for (let year = getYear(today); ; year += 1) {
     const date = `${year}-02-29`;
     if (date >= today && isLocalDate(date)) {
       return date;

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
 import { LANDSCAPE_COLORS } from '@/shared/constants/landscapeColors';
 import {
-  HEADER_SUN_X,
+  HEADER_SUN,
   HORIZON_Y,
   LANDSCAPE_REGIONS,
   STARS,
@@ -33,7 +33,7 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
   const id = useId();
   const palette = LANDSCAPE_COLORS[scheme][timeOfDay];
   const { x, y, width, height } = LANDSCAPE_REGIONS[region];
-  const sunX = region === 'header' ? HEADER_SUN_X : SUN.x;
+  const sun = region === 'header' ? HEADER_SUN : SUN;
   const sunY = SUN_Y[timeOfDay];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -58,8 +58,8 @@ export function Landscape({ region, timeOfDay }: LandscapeProps) {
           STARS.map(([cx, cy]) => (
             <Circle key={cx} cx={cx} cy={cy} r={1} fill={palette.sun} opacity={0.7} />
           ))}
-        <Circle cx={sunX} cy={sunY} r={SUN.haloRadius} fill={palette.sun} opacity={0.2} />
-        <Circle cx={sunX} cy={sunY} r={SUN.radius} fill={palette.sun} />
+        <Circle cx={sun.x} cy={sunY} r={sun.haloRadius} fill={palette.sun} opacity={0.2} />
+        <Circle cx={sun.x} cy={sunY} r={sun.radius} fill={palette.sun} />
         {/* On a shared image, the trail would look like the runner's route. A card would cut it short. */}
         <Hills colors={palette} hasTrail={region !== 'poster' && region !== 'card'} />
         {region === 'header' && (

@@ -20,7 +20,7 @@ const FULL_SWIPE_POINTS = 120;
 export interface SwipeAction {
   label: string;
   icon: IconName;
-  color: ColorName;
+  color: Extract<ColorName, `${string}Fill`>;
   /** Resolves to true if the row is about to leave its list. Otherwise the row closes. */
   onPress: () => Promise<boolean>;
 }
@@ -46,11 +46,11 @@ function ActionButton({ action: { label, icon, color }, onPress }: ActionButtonP
   return (
     <View style={[styles.action, { backgroundColor: colors[color] }]}>
       <Touchable accessibilityLabel={label} onPress={onPress} style={styles.button}>
-        <Icon name={icon} size={18} color="background" />
+        <Icon name={icon} size={18} color="onAccent" />
         <Text
           variant="small"
           weight="semibold"
-          color="background"
+          color="onAccent"
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
         >

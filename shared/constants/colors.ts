@@ -10,6 +10,9 @@ const LIGHT_COLORS = {
   text: '#111827',
   textSecondary: '#4B5563',
   accentFill: '#2C6C54',
+  neutralFill: '#4B5563',
+  dangerFill: '#C81E1E',
+  /** Text on any of the three fills. */
   onAccent: WHITE,
   accentText: '#2C6C54',
   accentSurface: '#DFF2E7',
@@ -44,6 +47,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     text: '#E4E4E7',
     textSecondary: '#A1A1AA',
     accentFill: '#358366',
+    neutralFill: '#3F3F46',
     accentText: '#52B891',
     accentSurface: '#1B2E28',
     accentMuted: '#2F5A4A',

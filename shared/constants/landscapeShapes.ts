@@ -22,7 +22,7 @@ export const TRAIL_PATH = 'M268 196C290 190 284 178 300 173S316 166 314 158 324 
 export const SUN = { x: 246, radius: 20, haloRadius: 34 };
 
 /** In Today's header, the sun stands between the longest weekday and the buttons. */
-export const HEADER_SUN_X = 208;
+export const HEADER_SUN = { x: 213, radius: 15, haloRadius: 21 };
 
 export const SUN_Y: Record<TimeOfDay, number> = {
   morning: 131,

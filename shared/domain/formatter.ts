@@ -1,6 +1,12 @@
 import { padWithZeros } from '@/shared/utils/digits';
 
-import { countDaysBetween, MS_PER_MINUTE, type DateRange, type LocalDate } from './localDate';
+import {
+  countDaysBetween,
+  getYear,
+  MS_PER_MINUTE,
+  type DateRange,
+  type LocalDate,
+} from './localDate';
 
 export interface LocaleSettings {
   /** BCP 47 tag, such as `en-GB`. */
@@ -79,7 +85,7 @@ export function createFormatter(locale: LocaleSettings, today: LocalDate): Forma
 
   function formatDate(date: LocalDate, style: DateStyle) {
     const options = DATE_STYLES[style];
-    const needsYear = 'day' in options && date.slice(0, 4) !== today.slice(0, 4);
+    const needsYear = 'day' in options && getYear(date) !== getYear(today);
     return needsYear
       ? formatUtc(Date.parse(date), `${style}WithYear`, { ...options, year: 'numeric' })
       : formatUtc(Date.parse(date), style, options);

@@ -60,6 +60,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(-2));
 }

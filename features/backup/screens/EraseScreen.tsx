@@ -59,7 +59,7 @@ export function EraseScreen() {
           icon="trash-2"
           color={PALETTE.rose.light}
           title="Erase everything?"
-          message="Your tasks, runs, training, meditation, mantra, mission, notes and settings will be removed from this phone, with Recently deleted and the safety copies. This can’t be undone."
+          message="Your tasks, runs, training, meditation, mantra, mission, notes and settings will be removed from this phone, including deleted items and safety copies. This can’t be undone."
         />
         {directoryName !== null && (
           <Banner

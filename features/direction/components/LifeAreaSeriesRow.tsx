@@ -1,3 +1,4 @@
+import { formatDateInSentence } from '@/features/planner';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { resolveColor } from '@/shared/constants/colors';
@@ -15,7 +16,7 @@ export function LifeAreaSeriesRow({ series, color }: { series: LifeAreaSeries; c
   const { formatter } = useLocalContext();
   const { id, title, nextDate, doneCount, taskId } = series;
   const nextText = nextDate
-    ? `Next: ${formatter.formatRelativeDate(nextDate, 'short')}`
+    ? `Next: ${formatDateInSentence(nextDate, formatter)}`
     : 'No more planned';
   return (
     <ListRow

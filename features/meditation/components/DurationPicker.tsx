@@ -76,7 +76,7 @@ export function DurationPicker() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
   chip: {
     minWidth: TARGET_SIZE,
     minHeight: TARGET_SIZE,

@@ -77,7 +77,7 @@ export function SessionOptions({ onChange }: SessionOptionsProps) {
         onChange={(isOn) => void onChange({ ambientSound: isOn })}
       />
       <Text variant="caption" color="textSecondary">
-        A timed session sounds with the phone locked or muted. An open session is silent.
+        Bells ring even when your phone is locked or muted. An open session is silent.
       </Text>
     </View>
   );

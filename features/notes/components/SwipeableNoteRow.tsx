@@ -23,7 +23,7 @@ export function SwipeableNoteRow({ note, terms, hasDivider }: SwipeableNoteRowPr
   return (
     <SwipeableRow
       itemId={note.id}
-      actions={[{ label: 'Delete', icon: 'trash-2', color: 'danger', onPress: deleteNote }]}
+      actions={[{ label: 'Delete', icon: 'trash-2', color: 'dangerFill', onPress: deleteNote }]}
     >
       <NoteRow note={note} terms={terms} onDelete={() => void deleteNote()} />
       {/* A divider overlaps what precedes it, so the row would clip one at its top. */}

@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { RADII, SPACING } from '@/shared/constants/layout';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { useTheme } from '@/shared/hooks/useTheme';
 
@@ -45,45 +46,47 @@ export function SummaryButton({ summary, isCompleted, detail, ...props }: Summar
   const { title, lifeArea } = summary;
   const details = listRowDetails(summary, detail, units, formatter);
   const spokenDetails = details.map(({ text, spokenText = text }) => spokenText);
+  // Beside the chip, a narrow window would leave the details a word a line.
+  const isNarrow = useIsNarrowWindow();
+  const detailList = (
+    <View style={styles.details}>
+      {details.map((rowDetail, index) => (
+        <Detail key={index} detail={rowDetail} />
+      ))}
+    </View>
+  );
   return (
     <Touchable
       {...props}
       accessibilityLabel={[title, ...spokenDetails, lifeArea?.name].filter(Boolean).join(', ')}
       style={styles.button}
     >
-      <View style={styles.text}>
-        <Text
-          variant={isCompleted ? 'body' : 'bodyStrong'}
-          color={isCompleted ? 'textSecondary' : 'text'}
-          numberOfLines={3}
-          style={isCompleted && styles.completedTitle}
-        >
-          {title}
-        </Text>
-        <View style={styles.details}>
-          {details.map((rowDetail, index) => (
-            <Detail key={index} detail={rowDetail} />
-          ))}
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <Text
+            variant={isCompleted ? 'body' : 'bodyStrong'}
+            color={isCompleted ? 'textSecondary' : 'text'}
+            numberOfLines={3}
+            style={isCompleted && styles.completedTitle}
+          >
+            {title}
+          </Text>
+          {!isNarrow && detailList}
         </View>
+        {lifeArea && (
+          <View style={styles.chip}>
+            <ColorChip label={lifeArea.name} color={lifeArea.color} />
+          </View>
+        )}
       </View>
-      {lifeArea && (
-        <View style={styles.chip}>
-          <ColorChip label={lifeArea.name} color={lifeArea.color} />
-        </View>
-      )}
+      {isNarrow && detailList}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
+  button: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
   completedTitle: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },

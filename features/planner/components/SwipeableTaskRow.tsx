@@ -40,13 +40,13 @@ export function SwipeableTaskRow({ hasDivider, ...props }: SwipeableTaskRowProps
     {
       label: formatter.formatRelativeDate(shortcutDate, 'short'),
       icon: shortcutDate === today ? 'sun' : 'sunrise',
-      color: 'accentText',
+      color: 'accentFill',
       onPress: () => moveToDate(shortcutDate),
     },
     {
       label: 'Pick a day',
       icon: 'calendar',
-      color: 'textSecondary',
+      color: 'neutralFill',
       onPress() {
         setIsSheetVisible(true);
         return Promise.resolve(false);

@@ -14,6 +14,8 @@ import { usePlanText } from '../usePlanText';
 
 const CHART_HEIGHT = 104;
 const MAX_LABEL_COUNT = 6;
+/** A thinner part is invisible, yet would take the bar's rounded corners. */
+const MIN_REMAINDER_FRACTION = 0.05;
 
 interface PlanChartProps {
   title: string;
@@ -35,6 +37,8 @@ export function PlanChart({ title, summary, weeks, currentWeekNumber }: PlanChar
   const bars = weeks.map(({ weekNumber, plannedMeters, actualMeters }, index) => {
     const numberText = formatter.formatNumber(weekNumber);
     const actualDistance = toUnitDistance(actualMeters ?? 0, units);
+    const plannedDistance = toUnitDistance(plannedMeters, units);
+    const remainder = plannedDistance - actualDistance;
     const plannedText = formatDistance(plannedMeters);
     const isGrey = currentWeekNumber !== undefined && weekNumber !== currentWeekNumber;
     const hasLabel = index % labelInterval === 0 && index + labelInterval < weeks.length;
@@ -48,7 +52,7 @@ export function PlanChart({ title, summary, weeks, currentWeekNumber }: PlanChar
       parts: [
         { value: actualDistance, color: colors.accentText },
         {
-          value: Math.max(0, toUnitDistance(plannedMeters, units) - actualDistance),
+          value: remainder < MIN_REMAINDER_FRACTION * plannedDistance ? 0 : remainder,
           color: isGrey ? colors.border : colors.accentMuted,
         },
       ],

@@ -18,7 +18,7 @@ const APPEARANCES: Record<GpsStatus | 'lost', StatusAppearance> = {
   searching: { title: 'Searching', icon: 'loader', color: 'textSecondary' },
   weak: { title: 'GPS weak', icon: 'alert-triangle', color: 'warning' },
   ready: { title: 'GPS ready', icon: 'navigation', color: 'textSecondary' },
-  lost: { title: 'Signal lost', icon: 'wifi-off', color: 'warning' },
+  lost: { title: 'Signal lost', icon: 'alert-triangle', color: 'warning' },
 };
 
 const SETUP_APPEARANCES: Record<GpsStatus, StatusAppearance> = {

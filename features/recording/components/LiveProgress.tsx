@@ -93,7 +93,7 @@ export function LiveProgress({ totals }: { totals: RunTotals }) {
           accessibilityLabel={`Progress through this ${UNIT_NAMES[units].singular}`}
           fraction={distance - count}
           startLabel={count === 0 ? 'Open run' : `Last ${units} ${lastSplitTime}`}
-          endLabel={`${formatNumber(count + 1)} ${units}`}
+          endLabel={`Next: ${formatNumber(count + 1)} ${units}`}
         />
       );
     }

@@ -120,7 +120,7 @@ export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
         <View style={styles.goal}>
           {mode === 'open' && (
             <EmptyState
-              motif="runs"
+              motif={access && !canRecordWith(access) ? undefined : 'runs'}
               title="Just run"
               message="No target. Go as far as feels good today."
             />

@@ -20,6 +20,10 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
   const hasActivity = [distanceMeters, trainingMinutes, meditationMinutes, mantraDayCount].some(
     hasValue,
   );
+  const hasOtherContent =
+    review.missionText !== '' ||
+    review.racePlan !== null ||
+    review.inactiveAreas.length + review.unusedAreas.length > 0;
   return (
     <>
       <View style={styles.cards}>
@@ -32,7 +36,7 @@ export function WeekSummary({ review }: { review: WeeklyReview }) {
         )}
         {!hasValue(doneCount) && !hasActivity && (
           <EmptyState
-            motif="direction"
+            motif={hasOtherContent ? undefined : 'direction'}
             title="A quiet week"
             message="Tasks you finish, runs, training, calm and mantra days gather here."
           />

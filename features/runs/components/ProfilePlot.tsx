@@ -12,6 +12,8 @@ import type { ProfileMetric } from '../profileMetrics';
 import { RouteLine } from './RouteLine';
 
 export const PLOT_LEFT = 40;
+/** Room for the upper half of the top label. */
+const PLOT_TOP = 8;
 const PLOT_HEIGHT = 112;
 const AXIS_HEIGHT = 20;
 const FONT_SIZE = 12;
@@ -76,7 +78,7 @@ export function ProfilePlot(props: ProfilePlotProps) {
     return (
       <G key={value}>
         <Line x1={PLOT_LEFT} x2={width} y1={y} y2={y} stroke={colors.border} />
-        <SvgText {...labelProps} dy={Math.max(FONT_SIZE, y + FONT_SIZE / 3)}>
+        <SvgText {...labelProps} dy={y + FONT_SIZE / 3}>
           {metric.formatValue(value)}
         </SvgText>
       </G>
@@ -99,9 +101,9 @@ export function ProfilePlot(props: ProfilePlotProps) {
   }
 
   return (
-    <Svg width={width} height={PLOT_HEIGHT + AXIS_HEIGHT}>
+    <Svg width={width} height={PLOT_TOP + PLOT_HEIGHT + AXIS_HEIGHT}>
       {width > 0 && (
-        <G>
+        <G transform={`translate(0 ${PLOT_TOP})`}>
           {backdropMetric ? (
             <Path
               d={createPaths(backdropMetric, getX, BACKDROP_HEIGHT).area}

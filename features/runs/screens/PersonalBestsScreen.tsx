@@ -7,7 +7,7 @@ import { QueryFallback } from '@/shared/components/QueryFallback';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { SPACING } from '@/shared/constants/layout';
-import { getPeriodRange } from '@/shared/domain/localDate';
+import { getPeriodRange, getYear } from '@/shared/domain/localDate';
 import { usePeriodSelection } from '@/shared/hooks/usePeriodSelection';
 
 import { BestHistoryCard } from '../components/BestHistoryCard';
@@ -29,7 +29,7 @@ export function PersonalBestsScreen() {
         {query.data?.length === 0 && (
           <EmptyState
             motif="runs"
-            title={range ? 'No bests in this year' : 'No bests yet'}
+            title={range ? `No bests in ${getYear(range.startDate)}` : 'No bests yet'}
             message="The fastest 1 km, 5 km, 10 km, half marathon and marathon within your recorded runs appear here."
           />
         )}

@@ -1,7 +1,6 @@
 import { runWrite, useServices, useSettings } from '@/features/core';
 import { ReminderSettingsRow } from '@/features/reminders';
 import { updateSettings } from '@/repositories/settings';
-import { Icon } from '@/shared/components/Icon';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Tile } from '@/shared/components/Tile';
@@ -20,10 +19,10 @@ const APPEARANCE_OPTIONS = [
     value: 'system',
     label: 'System',
     subtitle: 'Follows your phone',
-    leading: <Icon name="smartphone" />,
+    leading: <Tile icon="smartphone" color={PALETTE.slate.light} />,
   },
-  { value: 'light', label: 'Light', leading: <Icon name="sun" /> },
-  { value: 'dark', label: 'Dark', leading: <Icon name="moon" /> },
+  { value: 'light', label: 'Light', leading: <Tile icon="sun" color={PALETTE.amber.light} /> },
+  { value: 'dark', label: 'Dark', leading: <Tile icon="moon" color={PALETTE.violet.light} /> },
 ] as const;
 
 const SPLIT_SUBTITLES = { km: 'After every kilometre', mi: 'After every mile' };

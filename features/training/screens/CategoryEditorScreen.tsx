@@ -30,7 +30,7 @@ function CategoryForm({ categoryId, categories }: CategoryFormProps) {
       id: categoryId,
       name: '',
       color: getNextColor(categories.map((category) => category.color)),
-      icon: null,
+      icon: 'activity' as const,
     },
   });
   const color = useWatch({ control: form.control, name: 'color' });

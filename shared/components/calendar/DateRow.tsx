@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { PALETTE } from '@/shared/constants/colors';
-import { addDays, type LocalDate } from '@/shared/domain/localDate';
+import { addDays, getYear, type LocalDate } from '@/shared/domain/localDate';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 
 import { ListRow } from '../ListRow';
@@ -22,11 +22,13 @@ interface DateRowProps {
 export function DateRow({ title, value, onChange, isPastOnly, minDate }: DateRowProps) {
   const { today, formatter } = useLocalContext();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A weekday and a year together would wrap on a narrow phone.
+  const dateStyle = getYear(value) === getYear(today) ? 'short' : 'dayMonthShort';
   return (
     <>
       <ListRow
         title={title}
-        value={formatter.formatRelativeDate(value, 'short')}
+        value={formatter.formatRelativeDate(value, dateStyle)}
         leading={<Tile icon="calendar" color={PALETTE.green.light} />}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -125,7 +125,7 @@ function MountedSheet({ title, isVisible, onClose, children }: SheetProps) {
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" accessibilityLabel="Close" variant="plain" onPress={onClose} />
@@ -169,6 +169,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { paddingHorizontal: SCREEN_GUTTER },
   // A second tap during the closing animation would repeat the action.
   closing: { pointerEvents: 'none' },
-  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACING.xs },
+  title: { flex: 1, marginVertical: SPACING.sm },
 }));

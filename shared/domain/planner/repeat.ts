@@ -7,6 +7,7 @@ import {
   DAYS_PER_WEEK,
   fromEpochDay,
   getWeekday,
+  getYear,
   MS_PER_DAY,
   type DateRange,
   type LocalDate,
@@ -98,7 +99,7 @@ function getModulo(dividend: number, divisor: number): number {
 
 /** Returns the number of months from January 1970 to the month of `date`. */
 function toEpochMonth(date: LocalDate): number {
-  return (Number(date.slice(0, 4)) - 1970) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
+  return (getYear(date) - 1970) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
 }
 
 function getMonthStart(epochMonth: number): LocalDate {

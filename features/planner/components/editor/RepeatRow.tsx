@@ -5,13 +5,15 @@ import { createRepeat } from '@/shared/domain/planner/repeatFromDate';
 
 import { PickerRow } from './PickerRow';
 
+const NO_RULE_OPTION = { value: null, label: 'None', subtitle: 'Just once' };
+
 const RULE_OPTIONS = [
-  { value: 'daily', label: 'Daily' },
+  { value: 'daily', label: 'Daily', subtitle: 'Every day' },
   { value: 'weekdays', label: 'Weekdays', subtitle: 'Monday to Friday' },
   { value: 'weekly', label: 'Weekly', subtitle: 'On the days you choose' },
   { value: 'everyN', label: 'Every few days', subtitle: 'From 1 to 365 days apart' },
   { value: 'monthly', label: 'Monthly', subtitle: 'Every 1 to 12 months' },
-  { value: 'yearly', label: 'Yearly' },
+  { value: 'yearly', label: 'Yearly', subtitle: 'On the same date each year' },
 ] as const;
 
 interface RepeatRowProps {
@@ -29,7 +31,7 @@ export function RepeatRow({ dueDate, isRequired, value, onChange }: RepeatRowPro
       title="Repeat"
       icon="repeat"
       color={PALETTE.blue.light}
-      options={isRequired ? RULE_OPTIONS : [{ value: null, label: 'None' }, ...RULE_OPTIONS]}
+      options={isRequired ? RULE_OPTIONS : [NO_RULE_OPTION, ...RULE_OPTIONS]}
       value={selectedRule}
       onChange={(rule) => {
         if (rule !== selectedRule) {

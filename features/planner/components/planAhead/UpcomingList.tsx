@@ -5,7 +5,7 @@ import { loadUpcoming } from '@/repositories/planner/upcoming';
 import { Divider } from '@/shared/components/Divider';
 import { Text } from '@/shared/components/Text';
 import { SPACING } from '@/shared/constants/layout';
-import { countDaysBetween, getDayOfMonth } from '@/shared/domain/localDate';
+import { countDaysBetween, getDayOfMonth, getYear } from '@/shared/domain/localDate';
 import {
   UPCOMING_DAY_COUNT,
   type UpcomingEntry,
@@ -20,7 +20,7 @@ import { PlanTaskRow } from './PlanTaskRow';
 
 function Heading({ heading: { kind, date, dailyCount } }: { heading: UpcomingHeading }) {
   const { today, formatter } = useLocalContext();
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(date) === getYear(today);
   return kind === 'month' ? (
     <Text role="heading" variant="heading" style={styles.heading}>
       {formatter.formatDate(date, isThisYear ? 'month' : 'monthYear')}

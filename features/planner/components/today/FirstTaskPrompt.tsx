@@ -56,7 +56,10 @@ export function FirstTaskPrompt({ date }: { date: LocalDate }) {
         A clear day
       </Text>
       <Text color="textSecondary" isCentered>
-        Start with one thing that matters.
+        {/* The offers that say this in full are below the fold of a short window. */}
+        {isCompact && isFreshInstall
+          ? 'Tasks, runs, notes: each is optional.'
+          : 'Start with one thing that matters.'}
       </Text>
       <Button
         label="Add your first task"

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PlannedDay, WeekAhead } from '@/repositories/review/planning';
 import { Card } from '@/shared/components/Card';
@@ -8,6 +8,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { getChartFill } from '@/shared/constants/colors';
 import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
 import type { LocalDate } from '@/shared/domain/localDate';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useLocalContext } from '@/shared/hooks/useLocalContext';
 import { createThemedStyles, useTheme } from '@/shared/hooks/useTheme';
 
@@ -18,8 +19,6 @@ const BLOCK_PITCH = 13;
 const MIN_PLOT_HEIGHT = 52;
 const MAX_PLOT_HEIGHT = 110;
 const BLOCK_GAP_FRACTION = 0.2;
-/** Below this screen width, seven touch targets fit only if the card extends into the gutter. */
-const NARROW_WIDTH = 360;
 
 interface LoadChartProps {
   week: WeekAhead;
@@ -32,7 +31,8 @@ export function LoadChart({ week: { days, areas }, selectedDate, onSelect }: Loa
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { formatter } = useLocalContext();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  // Seven touch targets fit a narrow window only if the card extends into the gutter.
+  const isNarrow = useIsNarrowWindow();
   const maxCount = Math.max(1, ...days.map(({ tasks }) => tasks.length));
   const pitch = Math.min(BLOCK_PITCH, MAX_PLOT_HEIGHT / maxCount);
   const groups = [

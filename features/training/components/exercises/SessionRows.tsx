@@ -82,17 +82,17 @@ export function SessionRows({ control, categories, onCreateCategory }: SessionRo
         />
       </Sheet>
       <Sheet title="When" isVisible={openSheet === 'dateTime'} onClose={closeSheet}>
-        <View style={styles.stack}>
+        <View style={styles.sheet}>
           <PastDateTimeField
             value={dateTime.value}
             onChange={dateTime.onChange}
             TimePicker={adapters.TimePicker}
           />
-          <Button label="Done" onPress={closeSheet} />
+          <Button label="Done" size="large" onPress={closeSheet} />
         </View>
       </Sheet>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ stack: { gap: SPACING.sm }, sheet: { gap: SPACING.lg } });
