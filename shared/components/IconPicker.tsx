@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { resolveColor } from '@/shared/constants/colors';
-import { RADII, SPACING, TARGET_SIZE } from '@/shared/constants/layout';
+import { RADII, TARGET_SIZE } from '@/shared/constants/layout';
 import { RECORD_ICONS, type RecordIcon } from '@/shared/domain/recordIcon';
 import { useTheme } from '@/shared/hooks/useTheme';
 
-import { Field } from './Field';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RadioGrid } from './RadioGrid';
+
+const OPTIONS = [
+  { value: null, label: 'First letter' },
+  ...RECORD_ICONS.map((icon) => ({ value: icon, label: `${icon.replace('-', ' ')} icon` })),
+];
 
 interface IconPickerProps {
   value: RecordIcon | null;
@@ -20,40 +24,24 @@ interface IconPickerProps {
 export function IconPicker({ value, color, onChange }: IconPickerProps) {
   const { scheme, colors } = useTheme();
   return (
-    <Field label="Icon">
-      <View role="radiogroup" aria-label="Icon" style={styles.grid}>
-        {[null, ...RECORD_ICONS].map((icon) => {
-          const isSelected = icon === value;
-          const backgroundColor = isSelected ? resolveColor(color, scheme) : colors.surfaceRaised;
-          return (
-            <Touchable
-              key={icon}
-              role="radio"
-              aria-checked={isSelected}
-              accessibilityLabel={icon ? `${icon.replace('-', ' ')} icon` : 'First letter'}
-              onPress={() => onChange(icon)}
-              style={styles.cell}
-            >
-              <View style={[styles.tile, { backgroundColor }]}>
-                <Icon name={icon ?? 'type'} color={isSelected ? 'background' : 'textSecondary'} />
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioGrid
+      label="Icon"
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
+      renderOption={(icon, isSelected) => {
+        const backgroundColor = isSelected ? resolveColor(color, scheme) : colors.surfaceRaised;
+        return (
+          <View style={[styles.tile, { backgroundColor }]}>
+            <Icon name={icon ?? 'type'} color={isSelected ? 'background' : 'textSecondary'} />
+          </View>
+        );
+      }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.sm,
-  },
-  // At exactly 20%, Yoga's rounding can wrap the fifth cell.
-  cell: { width: '19%', alignItems: 'center' },
   tile: {
     width: TARGET_SIZE,
     height: TARGET_SIZE,
