@@ -46,10 +46,14 @@ function getTaskMatchClauses(getCondition: ConditionBuilder): string {
           AND Later.deletedAt IS NULL AND ${getCondition('Later.searchText')})))`;
 }
 
-const OPEN_TASKS: MatchQuery = {
-  getSql: (getCondition) => `SELECT id, dueDate AS date, ${getRankSql('dueDate', '>=')} AS rank
-    ${getTaskMatchClauses(getCondition)} AND completedAt IS NULL`,
-};
+/** Matches the open tasks whose due date meets `dateCondition`. */
+function createOpenTaskQuery(dateCondition: string, orderSql?: string): MatchQuery {
+  return {
+    getSql: (getCondition) => `SELECT id, dueDate AS date, ${getRankSql('dueDate', '>=')} AS rank
+      ${getTaskMatchClauses(getCondition)} AND completedAt IS NULL AND ${dateCondition}`,
+    orderSql,
+  };
+}
 
 const COMPLETED_TASKS: MatchQuery = {
   getSql: (getCondition) => `SELECT id, completedAt, ${getPastRankSql('completedAt + ?2')} AS rank,
@@ -84,7 +88,12 @@ const ENTRIES = 'ExerciseEntry CROSS JOIN ExerciseCategory AS Category ON Catego
 export const SEARCH_SOURCES: Record<SearchKind, SearchSource> = {
   task: {
     scope: 'tasks',
-    matchQueries: [OPEN_TASKS, COMPLETED_TASKS],
+    matchQueries: [
+      createOpenTaskQuery('dueDate >= ?1'),
+      createOpenTaskQuery('dueDate IS NULL'),
+      createOpenTaskQuery('dueDate < ?1', 'date DESC'),
+      COMPLETED_TASKS,
+    ],
     detailSql: `SELECT id, title, ${getTaskTextSql('Task')} AS text, searchText,
       completedAt IS NOT NULL AS isCompleted, time ->> 'minuteOfDay' AS minuteOfDay FROM Task`,
     extraColumns: ['isCompleted', 'minuteOfDay'],

@@ -22,7 +22,7 @@ function clearEntryAfter(event: 'Insert' | 'Update' | 'Delete'): string {
 
 export const SEARCH_STEPS: MigrationStep[] = [
   ...addSearchText('Task', 'title, notes, checklist'),
-  `CREATE INDEX SearchableTask ON Task (completedAt, searchText, seriesId)
+  `CREATE INDEX SearchableTask ON Task (completedAt, dueDate, searchText, seriesId)
    WHERE searchText IS NOT NULL AND deletedAt IS NULL`,
   ...addSearchText('RepeatSeries', 'title, notes, checklist'),
   ...addSearchText('DayFocus', 'text', 'date'),
