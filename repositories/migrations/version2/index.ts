@@ -1,3 +1,5 @@
+// FROZEN: this directory is database version 2, as release 1.1.0 creates it. A snapshot of that
+// version is checked against these steps. Change the schema in a later migration.
 import type { MigrationStep, RecordUpgrade } from '../migrationStep';
 import { DIRECTION_STEPS } from './direction';
 import { NOTE_STEPS } from './notes';
