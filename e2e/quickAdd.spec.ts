@@ -107,7 +107,7 @@ test.describe('a swiped row', () => {
 
     await app.tapDialogButton('Someday');
 
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await app.waitUntilSheetCloses();
     expect(await app.selectRows(SELECT_TASKS)).toEqual([{ title: 'Shop', dueDate: null }]);
   });
 });

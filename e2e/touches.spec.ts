@@ -56,7 +56,7 @@ test('a double tap on a row leaves its sheet open, and a later tap outside close
   await app.getControl('radio', 'Miles').tap({ trial: true });
   await page.touchscreen.tap(195, 150);
 
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.waitUntilSheetCloses();
   await expect(app.getButton('Units, Kilometres')).toBeVisible();
 });
 

@@ -25,7 +25,7 @@ async function editStep(app, rowName: RegExp, edit: () => Promise<void>) {
   await app.tapButton(rowName);
   await edit();
   await app.tapDialogButton('Done');
-  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await app.waitUntilSheetCloses();
 }
 
 test('4 × 400 m gives each cue once, in order, across a pause and a kill', async ({ app }) => {

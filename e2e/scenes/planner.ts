@@ -74,7 +74,7 @@ export const PLANNER_SCENES = {
       await expect(app.page.getByRole('dialog')).toBeVisible();
       await capture(stateName);
       await app.tapDialogButton('Close');
-      await expect(app.page.getByRole('dialog')).toBeHidden();
+      await app.waitUntilSheetCloses();
     }
     await pickOption(app, 'Repeat', 'Every few days');
     await app.getField('Days apart').fill('400');

@@ -93,10 +93,15 @@ export class AppDriver {
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
   }
 
-  /** Taps a segment, an option or a calendar day, and waits until any sheet is closing. */
+  /** Taps a segment, an option or a calendar day, and waits until any sheet has closed. */
   async selectOption(name: string | RegExp) {
     await this.getControl('radio', name).tap();
-    await expect(this.page.getByRole('dialog')).toBeHidden();
+    await this.waitUntilSheetCloses();
+  }
+
+  /** A closing sheet is already hidden from screen readers, so this includes hidden elements. */
+  async waitUntilSheetCloses() {
+    await expect(this.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   }
 
   async openTab(name: string) {
