@@ -76,7 +76,7 @@ export function App({
     }
   }, [startup]);
 
-  // The failure screen is removed, because its remedies would close the database in mid-migration.
+  // The failure screen is removed, because its actions would close the database in mid-migration.
   function retryStartup() {
     setStartup(undefined);
     setMigrationFraction(undefined);

@@ -1,6 +1,6 @@
 import type { SqlExecutor, SqlValue } from '@/shared/types/sqlConnection';
 
-/** More than one screen with its writes needs. */
+/** Exceeds the number of statements that one screen and its writes use. */
 export const MAX_CACHED_STATEMENT_COUNT = 100;
 /** A multi-row INSERT rarely repeats, and its statement would keep every bound value in memory. */
 export const MAX_CACHED_PARAMETER_COUNT = 100;
@@ -14,8 +14,8 @@ export interface PreparedStatement {
 }
 
 /**
- * Keeps the most recently used statements, because compiling an everyday one takes longer than
- * running it. SQLite recompiles a statement after a schema change.
+ * Keeps the most recently used statements, because compiling is about a third of an everyday
+ * read. SQLite recompiles a statement after a schema change.
  */
 export function createStatementCache(
   prepareStatement: (sql: string) => Promise<PreparedStatement>,
@@ -30,11 +30,16 @@ export function createStatementCache(
   }
 
   async function releaseStatement(sql: string, statement: PreparedStatement) {
-    const duplicate = takeStatement(sql);
+    // A concurrent call prepared its own statement, and has released it first.
+    if (idleStatements.has(sql)) {
+      await statement.finalize();
+      return;
+    }
     idleStatements.set(sql, statement);
-    const [oldestSql = sql] = idleStatements.keys();
-    const isFull = idleStatements.size > MAX_CACHED_STATEMENT_COUNT;
-    await (isFull ? takeStatement(oldestSql) : duplicate)?.finalize();
+    const [oldestSql] = idleStatements.keys();
+    if (oldestSql !== undefined && idleStatements.size > MAX_CACHED_STATEMENT_COUNT) {
+      await takeStatement(oldestSql)?.finalize();
+    }
   }
 
   async function execute<Row>(sql: string, params: SqlValue[]) {
