@@ -1,6 +1,7 @@
 import { getSpeed, type TimedPosition } from '@/shared/domain/runs/fixRepair';
 import { getDistanceMeters } from '@/shared/domain/runs/haversine';
 import type { Position } from '@/shared/domain/runs/run';
+import { getMedian } from '@/shared/utils/median';
 
 // Rules over the latest fixes, in ascending order and without a signal gap. They compare the mean
 // positions of parts of a window, because one fix jitters by more than a slow walker moves.
@@ -64,8 +65,8 @@ function getSpanMs(fixes: readonly TimedPosition[]): number {
 }
 
 function getStopRadiusMeters(fixes: readonly TimedPosition[], center: Position): number {
-  const distances = fixes.map((fix) => getDistanceMeters(center, fix)).sort((a, b) => a - b);
-  const radiusMeters = STOP_RADIUS_FACTOR * (distances[Math.floor(distances.length / 2)] ?? 0);
+  const distances = fixes.map((fix) => getDistanceMeters(center, fix));
+  const radiusMeters = STOP_RADIUS_FACTOR * (getMedian(distances) ?? 0);
   return Math.min(MAX_STOP_RADIUS_METERS, Math.max(MIN_STOP_RADIUS_METERS, radiusMeters));
 }
 

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { getMedian } from '@/shared/utils/median';
+
 import {
   createIntegerSchema,
   idSchema,
@@ -57,8 +59,7 @@ export function hasTimerEnded(timer: MeditationTimer, now: number): boolean {
 
 /** Returns the longest open timer that is believed, from the lengths of the recent sessions. */
 export function getPlausibleLimitMinutes(recentMinutes: readonly number[]): number {
-  const sortedMinutes = [...recentMinutes].sort((a, b) => a - b);
-  const median = sortedMinutes[Math.floor(sortedMinutes.length / 2)] ?? DEFAULT_USUAL_MINUTES;
+  const median = getMedian(recentMinutes) ?? DEFAULT_USUAL_MINUTES;
   const limit = Math.max(MIN_PLAUSIBLE_LIMIT_MINUTES, PLAUSIBLE_MULTIPLE_OF_USUAL * median);
   return Math.min(limit, MAX_MEDITATION_MINUTES);
 }
